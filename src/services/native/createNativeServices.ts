@@ -1,0 +1,22 @@
+import type { Services } from "../Services";
+import { createAppLifecycle } from "./createAppLifecycle";
+import { createNativeNetwork } from "./createNativeNetwork";
+import { nativePermissions } from "./nativePermissions";
+import { secureTokenStorage } from "./secureTokenStorage";
+
+export function createNativeServices(
+  serverUrl: string | undefined = process.env.EXPO_PUBLIC_SERVER_URL,
+): Services {
+  if (!serverUrl) {
+    throw new Error(
+      "EXPO_PUBLIC_SERVER_URL must be set when the app is bundled",
+    );
+  }
+  return {
+    serverUrl,
+    tokenStorage: secureTokenStorage,
+    permissions: nativePermissions,
+    network: createNativeNetwork(),
+    appLifecycle: createAppLifecycle(),
+  };
+}

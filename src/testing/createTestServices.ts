@@ -1,0 +1,59 @@
+import { createStore } from "zustand";
+
+import type { NetworkType } from "../services/Network";
+import type { PermissionName, PermissionStatus } from "../services/Permissions";
+import type { Services } from "../services/Services";
+import type { TokenStorage } from "../services/TokenStorage";
+
+/** In-memory services. The `set*` methods let a test act as the device. */
+export function createTestServices() {
+  return {
+    serverUrl: "https://linnet.test",
+    tokenStorage: createFakeTokenStorage(),
+    permissions: createFakePermissions(),
+    network: createFakeNetwork(),
+    appLifecycle: createFakeAppLifecycle(),
+  } satisfies Services;
+}
+
+export type TestServices = ReturnType<typeof createTestServices>;
+
+function createFakeTokenStorage(): TokenStorage {
+  const tokenStore = createStore<string | null>(() => null);
+  return {
+    getToken: async () => tokenStore.getState(),
+    setToken: async (token) => tokenStore.setState(token),
+    deleteToken: async () => tokenStore.setState(null),
+  };
+}
+
+/** Every permission starts granted, and a prompt for an undetermined one is accepted. */
+function createFakePermissions() {
+  const statuses = new Map<PermissionName, PermissionStatus>();
+  const getStatus = async (name: PermissionName) =>
+    statuses.get(name) ?? "granted";
+  return {
+    get: getStatus,
+    request: (name: PermissionName) => {
+      if (statuses.get(name) === "undetermined") {
+        statuses.set(name, "granted");
+      }
+      return getStatus(name);
+    },
+    openSettings: jest.fn(async () => undefined),
+    setStatus: (name: PermissionName, status: PermissionStatus) =>
+      void statuses.set(name, status),
+  };
+}
+
+function createFakeNetwork() {
+  const { getState, setState, subscribe } = createStore<NetworkType>(
+    () => "wifi",
+  );
+  return { getType: getState, setType: setState, subscribe };
+}
+
+function createFakeAppLifecycle() {
+  const { getState, setState, subscribe } = createStore<boolean>(() => true);
+  return { isForeground: getState, setForeground: setState, subscribe };
+}
