@@ -1,0 +1,40 @@
+// Each locale registers its plural rules with the polyfill, which must load first.
+import "./polyfills";
+
+import { ar } from "./locales/ar";
+import { en } from "./locales/en";
+
+export type Direction = "ltr" | "rtl";
+
+interface LanguageDefinition {
+  nativeName: string;
+  direction: Direction;
+  /** BCP 47 tag for dates and numbers, unless the device has a regional variant of the language. */
+  defaultLocale: string;
+  resources: Record<keyof typeof en, object>;
+}
+
+export const LANGUAGES = {
+  en: {
+    nativeName: "English",
+    direction: "ltr",
+    defaultLocale: "en-US",
+    resources: en,
+  },
+  ar: {
+    nativeName: "العربية",
+    direction: "rtl",
+    defaultLocale: "ar-EG",
+    resources: ar,
+  },
+} satisfies Record<string, LanguageDefinition>;
+
+export type Language = keyof typeof LANGUAGES;
+
+export const DEFAULT_LANGUAGE: Language = "en";
+
+export function isLanguage(value: unknown): value is Language {
+  return typeof value === "string" && Object.hasOwn(LANGUAGES, value);
+}
+
+export const LANGUAGE_CODES = Object.keys(LANGUAGES).filter(isLanguage);

@@ -1,0 +1,31 @@
+import "@formatjs/intl-pluralrules/locale-data/ar.js";
+
+import auth from "./auth.json";
+import calls from "./calls.json";
+import channels from "./channels.json";
+import common from "./common.json";
+import conversations from "./conversations.json";
+import discovery from "./discovery.json";
+import errors from "./errors.json";
+import friends from "./friends.json";
+import messages from "./messages.json";
+import phone from "./phone.json";
+import profile from "./profile.json";
+import settings from "./settings.json";
+import shell from "./shell.json";
+
+export const ar = {
+  auth,
+  calls,
+  channels,
+  common,
+  conversations,
+  discovery,
+  errors,
+  friends,
+  messages,
+  phone,
+  profile,
+  settings,
+  shell,
+};
