@@ -1,4 +1,4 @@
-import { createInstance } from "i18next";
+import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 
 import { DEFAULT_LANGUAGE, LANGUAGE_CODES, LANGUAGES } from "./languages";
@@ -13,7 +13,7 @@ declare module "i18next" {
   }
 }
 
-export const i18n = createInstance();
+export const i18n = i18next;
 
 void i18n.use(initReactI18next).init({
   lng: getLanguage(),

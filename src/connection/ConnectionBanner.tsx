@@ -1,0 +1,49 @@
+import { CloudSlashIcon } from "phosphor-react-native/src/icons/CloudSlash";
+import { useTranslation } from "react-i18next";
+import { type StyleProp, View, type ViewStyle } from "react-native";
+
+import { useIsOffline } from "../api/connectionStore";
+import { Icon } from "../ui/Icon";
+import { Text } from "../ui/Text";
+import { createThemedStyles } from "../ui/theme/createThemedStyles";
+import { spacing } from "../ui/theme/tokens";
+
+/** The notice under a header while the server is unreachable. Renders nothing otherwise. */
+export function ConnectionBanner({ style }: { style?: StyleProp<ViewStyle> }) {
+  const { t } = useTranslation(["shell", "common"]);
+  const styles = useStyles();
+  const isOffline = useIsOffline();
+
+  if (!isOffline) {
+    return null;
+  }
+  return (
+    <View
+      accessible
+      role="alert"
+      aria-live="polite"
+      style={[styles.banner, style]}
+    >
+      <Icon icon={CloudSlashIcon} size={16} tone="warning" weight="fill" />
+      <Text variant="label" tone="warning">
+        {t("common:offline")}
+      </Text>
+      <Text variant="caption" tone="warning">
+        {t("reconnecting")}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  banner: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "center",
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: 6,
+    backgroundColor: colors.warning.soft,
+  },
+}));
