@@ -1,0 +1,5 @@
+from linnet.gateways import Gateways
+
+
+def create_fake_gateways() -> Gateways:
+    return Gateways()

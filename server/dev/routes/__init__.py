@@ -1,0 +1,1 @@
+"""The /dev routes. Each module of this package has a `blueprint`."""

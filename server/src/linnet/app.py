@@ -1,0 +1,73 @@
+"""The application factory that the production, dev and test entries share."""
+
+from flask import Flask
+from redis import Redis
+from socketio import Manager
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+import linnet.realtime.handlers  # noqa: F401  # Registers the fallback handlers.
+from linnet import health
+from linnet.config import Settings
+from linnet.error_handling import handle_http_exception
+from linnet.extensions import db, jwt, limiter, migrate
+from linnet.features import register_features
+from linnet.gateways import Gateways
+from linnet.logs import add_request_id_header, configure_logging
+from linnet.realtime.server import RedisClientManager, configure_socketio
+from linnet.task_queue import configure_celery
+
+MAX_REQUEST_SIZE_BYTES = 1_000_000
+LOCK_TIMEOUT_MS = 5_000
+REDIS_TIMEOUT_SECONDS = 2
+
+
+def create_app(
+    settings: Settings, gateways: Gateways, *, client_manager: Manager | None = None
+) -> Flask:
+    """Builds the app. Socket.IO's test client needs a `client_manager` without Redis."""
+    configure_logging(settings.log_level)
+    app = Flask("linnet", static_folder=None)
+    app.config.update(_build_flask_config(settings))
+    app.extensions["settings"] = settings
+    app.extensions["gateways"] = gateways
+    app.extensions["redis"] = Redis.from_url(
+        settings.redis_url, decode_responses=True, socket_timeout=REDIS_TIMEOUT_SECONDS
+    )
+
+    db.init_app(app)
+    migrate.init_app(app, db)
+    jwt.init_app(app)
+    limiter.init_app(app)
+    configure_celery(app, settings)
+
+    app.register_error_handler(Exception, handle_http_exception)
+    app.after_request(add_request_id_header)
+    app.register_blueprint(health.blueprint)
+    register_features(app)
+
+    configure_socketio(app, client_manager or RedisClientManager(settings.redis_url))
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app,
+        x_for=settings.trusted_proxy_count,
+        x_proto=settings.trusted_proxy_count,
+    )
+    return app
+
+
+def _build_flask_config(settings: Settings) -> dict[str, object]:
+    return {
+        "SECRET_KEY": settings.secret_key.get_secret_value(),
+        "MAX_CONTENT_LENGTH": MAX_REQUEST_SIZE_BYTES,
+        "RATELIMIT_STORAGE_URI": settings.redis_url,
+        "RATELIMIT_STORAGE_OPTIONS": {"socket_timeout": REDIS_TIMEOUT_SECONDS},
+        "SQLALCHEMY_DATABASE_URI": settings.sqlalchemy_url,
+        "SQLALCHEMY_ENGINE_OPTIONS": {
+            "pool_size": settings.database_pool_size,
+            # Parameters hold phone numbers and message text, which must not be logged.
+            "hide_parameters": True,
+            # Without a timeout, waiters on one locked row would exhaust the pool.
+            "connect_args": {
+                "options": f"-c lock_timeout={LOCK_TIMEOUT_MS} -c timezone=UTC"
+            },
+        },
+    }

@@ -1,0 +1,29 @@
+"""Settings of every server process. Each field reads the environment variable of its name."""
+
+from flask import current_app
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import URL, make_url
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
+
+    database_url: str
+    redis_url: str
+    secret_key: SecretStr = Field(min_length=32)
+    database_pool_size: int = 10
+    # Number of reverse proxies whose X-Forwarded-* headers are trusted.
+    trusted_proxy_count: int = 0
+    rate_limits_enabled: bool = True
+    log_level: str = "INFO"
+
+    @property
+    def sqlalchemy_url(self) -> URL:
+        # SQLAlchemy maps the plain postgresql:// scheme to psycopg 3.
+        return make_url(self.database_url).set(drivername="postgresql+psycopg2")
+
+
+def get_settings() -> Settings:
+    settings: Settings = current_app.extensions["settings"]
+    return settings

@@ -1,0 +1,39 @@
+"""The error codes of the wire contract. The app translates each code."""
+
+from enum import StrEnum
+from http import HTTPStatus
+from typing import Self
+
+
+class ErrorCode(StrEnum):
+    """Each member is declared as (wire value, HTTP status)."""
+
+    http_status: HTTPStatus
+
+    def __new__(cls, value: str, http_status: int) -> Self:
+        member = str.__new__(cls, value)
+        member._value_ = value
+        member.http_status = HTTPStatus(http_status)
+        return member
+
+    INVALID_REQUEST = "invalid_request", 400
+    UNAUTHORIZED = "unauthorized", 401
+    FORBIDDEN = "forbidden", 403
+    NOT_FOUND = "not_found", 404
+    METHOD_NOT_ALLOWED = "method_not_allowed", 405
+    PAYLOAD_TOO_LARGE = "payload_too_large", 413
+    RATE_LIMITED = "rate_limited", 429
+    INTERNAL_ERROR = "internal_error", 500
+    SERVER_BUSY = "server_busy", 503
+
+
+class ApiError(Exception):
+    """A failure that is reported to the client, over HTTP or in an acknowledgement."""
+
+    def __init__(
+        self, code: ErrorCode, message: str, *, retry_after_seconds: int | None = None
+    ) -> None:
+        super().__init__(message)
+        self.code = code
+        self.message = message
+        self.retry_after_seconds = retry_after_seconds

@@ -1,0 +1,45 @@
+"""Every rate limit, by name. Routes and socket events share the counters in Redis."""
+
+import math
+import time
+from dataclasses import dataclass
+
+import structlog
+from limits import RateLimitItem, parse
+from redis import RedisError
+
+from linnet.config import get_settings
+from linnet.errors import ApiError, ErrorCode
+from linnet.extensions import limiter
+
+logger = structlog.get_logger()
+
+
+@dataclass(frozen=True)
+class RateLimit:
+    name: str
+    rate: RateLimitItem
+
+
+REQUESTS_PER_USER = RateLimit("requests_per_user", parse("1200/minute"))
+EVENTS_PER_USER = RateLimit("events_per_user", parse("1200/minute"))
+
+
+def enforce_rate_limit(limit: RateLimit, key: object, *, cost: int = 1) -> None:
+    """Counts `cost` uses by `key` and raises rate_limited when `limit` is exceeded."""
+    if not get_settings().rate_limits_enabled:
+        return
+    try:
+        if limiter.limiter.hit(limit.rate, limit.name, str(key), cost=cost):
+            return
+        window = limiter.limiter.get_window_stats(limit.rate, limit.name, str(key))
+    except RedisError:
+        # Messaging must outlive a Redis outage. The sign-in lockout and the
+        # spending caps are in PostgreSQL and still apply.
+        logger.warning("rate_limit_not_checked", limit_name=limit.name)
+        return
+    raise ApiError(
+        ErrorCode.RATE_LIMITED,
+        f"{limit.name} exceeds {limit.rate}",
+        retry_after_seconds=max(1, math.ceil(window.reset_time - time.time())),
+    )

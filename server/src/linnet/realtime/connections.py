@@ -1,0 +1,61 @@
+"""The authenticated sockets of this process."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from blinker import Signal
+from flask import request
+from flask_socketio import join_room
+
+from linnet.extensions import socketio
+
+
+@dataclass(frozen=True, slots=True)
+class SocketConnection:
+    socket_id: str
+    user_id: UUID
+    device_session_id: UUID
+
+
+# Receivers are called with the SocketConnection.
+socket_connected = Signal()
+socket_disconnected = Signal()
+
+_connections_by_socket_id: dict[str, SocketConnection] = {}
+
+
+def format_user_room(user_id: UUID) -> str:
+    return f"user:{user_id}"
+
+
+def format_device_session_room(device_session_id: UUID) -> str:
+    return f"device_session:{device_session_id}"
+
+
+def register_connection(*, user_id: UUID, device_session_id: UUID) -> None:
+    """Binds the connecting socket to the identity that its handshake proved."""
+    connection = SocketConnection(_get_socket_id(), user_id, device_session_id)
+    _connections_by_socket_id[connection.socket_id] = connection
+    join_room(format_user_room(user_id))
+    join_room(format_device_session_room(device_session_id))
+    socket_connected.send(connection)
+
+
+def get_current_connection() -> SocketConnection:
+    return _connections_by_socket_id[_get_socket_id()]
+
+
+def list_local_connections() -> list[SocketConnection]:
+    return list(_connections_by_socket_id.values())
+
+
+@socketio.on("disconnect")
+def unregister_connection(_reason: str) -> None:
+    connection = _connections_by_socket_id.pop(_get_socket_id(), None)
+    if connection is not None:
+        socket_disconnected.send(connection)
+
+
+def _get_socket_id() -> str:
+    socket_id: str = request.sid  # type: ignore[attr-defined]  # Set by Flask-SocketIO.
+    return socket_id

@@ -1,0 +1,73 @@
+"""Events from the client. Every event is acknowledged, with a result or a coded error."""
+
+from collections.abc import Callable
+from types import NoneType
+from typing import Any, TypeVar, get_type_hints
+
+from flask import request
+from flask_socketio import ConnectionRefusedError
+from pydantic import ValidationError
+
+from linnet.error_handling import build_error_response, convert_validation_error
+from linnet.errors import ApiError, ErrorCode
+from linnet.extensions import socketio
+from linnet.rate_limits import EVENTS_PER_USER, RateLimit, enforce_rate_limit
+from linnet.realtime.connections import SocketConnection, get_current_connection
+from linnet.schemas import EmptyResponse, Schema
+from linnet.transactions import commit_transaction
+
+HandlerT = TypeVar("HandlerT", bound=Callable[[SocketConnection, Any], Schema | None])
+Acknowledgement = dict[str, Any]
+
+client_event_schemas: dict[str, type[Schema]] = {}
+acknowledgement_schemas: dict[str, type[Schema]] = {}
+
+
+def handle_event(
+    name: str, *, rate_limit: RateLimit = EVENTS_PER_USER
+) -> Callable[[HandlerT], HandlerT]:
+    """Registers `handler(connection, payload)` for the event `name`.
+
+    The annotation of `payload` validates the event. The transaction commits when the
+    handler returns, and its result is the acknowledgement.
+    """
+
+    def register_handler(handler: HandlerT) -> HandlerT:
+        type_hints = get_type_hints(handler)
+        client_event_schemas[name] = type_hints["payload"]
+        acknowledgement_schemas[name] = (
+            EmptyResponse if type_hints["return"] is NoneType else type_hints["return"]
+        )
+
+        def run_handler(data: object = None, *_: object) -> Acknowledgement:
+            connection = get_current_connection()
+            enforce_rate_limit(rate_limit, connection.user_id)
+            result = handler(connection, _parse_payload(type_hints["payload"], data))
+            commit_transaction()
+            return {} if result is None else result.model_dump(mode="json")
+
+        socketio.on_event(name, run_handler)
+        return handler
+
+    return register_handler
+
+
+@socketio.on("*")
+def reject_unknown_event(*_: object) -> None:
+    raise ApiError(ErrorCode.INVALID_REQUEST, "Unknown event name or malformed JSON")
+
+
+@socketio.on_error_default
+def acknowledge_exception(exception: Exception) -> Acknowledgement:
+    response = build_error_response(exception).model_dump(mode="json")
+    if request.event["message"] == "connect":  # type: ignore[attr-defined]
+        # Returning a value from a failed handshake would accept the socket.
+        raise ConnectionRefusedError(response["error"]["code"], response)
+    return response
+
+
+def _parse_payload(schema: type[Schema], data: object) -> Schema:
+    try:
+        return schema.model_validate(data)
+    except ValidationError as error:
+        raise convert_validation_error(error) from None

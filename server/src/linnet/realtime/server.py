@@ -1,0 +1,90 @@
+"""Configuration of the Socket.IO server."""
+
+from collections.abc import Iterable
+from typing import Any
+from urllib.parse import urlsplit
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
+
+import pydantic_core
+from flask import Flask
+from gevent.monkey import is_module_patched
+from socketio import Manager, RedisManager
+from socketio.packet import Packet
+
+from linnet.extensions import socketio
+from linnet.realtime.publishing import SESSION_REVOKED
+
+MAX_FRAME_SIZE_BYTES = 1_000_000
+
+
+class LocalClientManager(Manager):
+    """Delivers events to this process's sockets, and disconnects revoked ones."""
+
+    def emit(
+        self,
+        event: str,
+        data: object,
+        namespace: str,
+        room: object = None,
+        **options: object,
+    ) -> None:
+        super().emit(event, data, namespace, room=room, **options)
+        if event == SESSION_REVOKED.name:
+            for socket_id, _ in list(self.get_participants(namespace, room)):
+                self.server.disconnect(socket_id, namespace, ignore_queue=True)
+
+
+class RedisClientManager(RedisManager, LocalClientManager):
+    """Forwards each event to the LocalClientManager of every web process."""
+
+    def __init__(self, redis_url: str) -> None:
+        # Pub/sub ignores the database number, so the channel name carries it.
+        super().__init__(redis_url, channel=f"socketio{urlsplit(redis_url).path}")
+
+
+class JsonCodec:
+    @staticmethod
+    def dumps(value: object, **_options: object) -> str:
+        return pydantic_core.to_json(value).decode()
+
+    @staticmethod
+    def loads(text: str) -> object:
+        try:
+            return pydantic_core.from_json(text)
+        except ValueError:
+            # An exception here would drop the packet unacknowledged. This event name
+            # has no handler, so the sender receives invalid_request.
+            return ["malformed_json"]
+
+
+class JsonPacket(Packet):
+    json: Any = JsonCodec
+
+
+def configure_socketio(app: Flask, client_manager: Manager) -> None:
+    socketio.init_app(
+        app,
+        client_manager=client_manager,
+        async_mode="gevent" if is_module_patched("socket") else "threading",
+        # Concurrent handlers would store one socket's messages out of order.
+        async_handlers=False,
+        # Long polling would need sticky sessions.
+        transports=["websocket"],
+        # The handshake carries a token, not a cookie, so no origin gains authority.
+        cors_allowed_origins="*",
+        max_http_buffer_size=MAX_FRAME_SIZE_BYTES,
+        serializer=JsonPacket,
+    )
+    app.wsgi_app = _decline_compression(app.wsgi_app)  # type: ignore[method-assign, assignment]
+
+
+def _decline_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
+    """Hides the permessage-deflate offer, which would double a socket's memory."""
+
+    def handle_request(
+        environ: WSGIEnvironment, start_response: StartResponse
+    ) -> Iterable[bytes]:
+        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+        return wsgi_app(environ, start_response)
+
+    return handle_request

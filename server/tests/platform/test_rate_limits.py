@@ -1,0 +1,19 @@
+import pytest
+from limits import parse
+
+from linnet.errors import ApiError, ErrorCode
+from linnet.rate_limits import RateLimit, enforce_rate_limit
+
+pytestmark = pytest.mark.usefixtures("rate_limits")
+
+ONE_PER_MINUTE = RateLimit("one_per_minute", parse("1/minute"))
+
+
+def test_use_past_the_limit_is_refused_with_a_retry_time():
+    enforce_rate_limit(ONE_PER_MINUTE, "key")
+
+    with pytest.raises(ApiError) as error:
+        enforce_rate_limit(ONE_PER_MINUTE, "key")
+
+    assert error.value.code == ErrorCode.RATE_LIMITED
+    assert 1 <= error.value.retry_after_seconds <= 60

@@ -1,0 +1,18 @@
+from sqlalchemy import event
+
+from linnet.extensions import db
+
+
+def count_queries(function):
+    """Returns the number of SQL statements that `function` executes."""
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_):
+        statements.append(statement)
+
+    event.listen(db.engine, "before_cursor_execute", record_statement)
+    try:
+        function()
+    finally:
+        event.remove(db.engine, "before_cursor_execute", record_statement)
+    return len(statements)
