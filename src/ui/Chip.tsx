@@ -1,0 +1,57 @@
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+
+import { Icon, type IconComponent } from "./Icon";
+import { ScalePressable } from "./ScalePressable";
+import { Text } from "./Text";
+import type { ControlHue } from "./theme/themes";
+import { MIN_TOUCH_SIZE, radii, spacing } from "./theme/tokens";
+import { useTheme } from "./theme/useTheme";
+
+interface ChipProps {
+  label: string;
+  icon?: IconComponent;
+  hue?: ControlHue;
+  onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Chip({
+  label,
+  icon,
+  hue = "neutral",
+  onPress,
+  style,
+}: ChipProps) {
+  const { soft: backgroundColor, text: color } = useTheme().colors[hue];
+  const content = (
+    <View style={[styles.container, { backgroundColor }]}>
+      {icon && <Icon icon={icon} size={16} color={color} />}
+      <Text variant="label" numberOfLines={1} style={[styles.label, { color }]}>
+        {label}
+      </Text>
+    </View>
+  );
+
+  if (!onPress) {
+    return <View style={style}>{content}</View>;
+  }
+  return (
+    <ScalePressable onPress={onPress} style={[styles.touchTarget, style]}>
+      {content}
+    </ScalePressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
+  container: {
+    minHeight: 28,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xs,
+    paddingHorizontal: 10,
+    borderRadius: radii.pill,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,83 @@
+import type { ReactNode } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+
+import {
+  HighlightPressable,
+  type HighlightPressableProps,
+} from "./HighlightPressable";
+import { spacing } from "./theme/tokens";
+import type { Tone } from "./theme/tones";
+import { UserText } from "./UserText";
+
+type ListRowProps = Omit<HighlightPressableProps, "children" | "style"> & {
+  leading?: ReactNode;
+  title: string;
+  titleTone?: Tone;
+  subtitle?: ReactNode;
+  /** Text or icons at the end of the pressable area. */
+  trailing?: ReactNode;
+  /** Buttons, placed outside the pressable area so that screen readers reach each one. */
+  actions?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function ListRow({
+  leading,
+  title,
+  titleTone,
+  subtitle,
+  trailing,
+  actions,
+  style,
+  ...pressableProps
+}: ListRowProps) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.fill}>
+        <HighlightPressable style={[styles.content, style]} {...pressableProps}>
+          {leading}
+          <View style={styles.texts}>
+            <UserText
+              text={title}
+              variant="bodyStrong"
+              tone={titleTone}
+              numberOfLines={1}
+            />
+            {typeof subtitle === "string" ? (
+              <UserText
+                text={subtitle}
+                variant="secondary"
+                tone="muted"
+                numberOfLines={1}
+              />
+            ) : (
+              subtitle
+            )}
+          </View>
+          {trailing}
+        </HighlightPressable>
+      </View>
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  fill: { flex: 1 },
+  content: {
+    minHeight: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1, gap: spacing.xxs },
+  actions: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingEnd: spacing.gutter,
+  },
+});

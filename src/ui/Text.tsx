@@ -1,0 +1,21 @@
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from "react-native";
+
+import { MAX_FONT_SCALE } from "./text/typography";
+import { type TextStyleOptions, useTextStyle } from "./text/useTextStyle";
+
+export type TextProps = NativeTextProps & Omit<TextStyleOptions, "content">;
+
+/** Interface text. Names, messages and anything else that a user wrote take `UserText`. */
+export function Text({ variant, tone, align, style, ...textProps }: TextProps) {
+  const textStyle = useTextStyle({ variant, tone, align });
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[textStyle, style]}
+      {...textProps}
+    />
+  );
+}

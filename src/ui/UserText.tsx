@@ -1,0 +1,32 @@
+import { Text as NativeText } from "react-native";
+
+import type { TextProps } from "./Text";
+import { MAX_FONT_SCALE } from "./text/typography";
+import { useTextStyle } from "./text/useTextStyle";
+
+type UserTextProps = TextProps & { text: string };
+
+/**
+ * Text written by a user: `text` decides the writing direction and the typeface.
+ * Pass `children` to render a formatted version of the same text.
+ */
+export function UserText({
+  text,
+  variant,
+  tone,
+  align,
+  style,
+  children,
+  ...textProps
+}: UserTextProps) {
+  const textStyle = useTextStyle({ variant, tone, align, content: text });
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[textStyle, style]}
+      {...textProps}
+    >
+      {children ?? text}
+    </NativeText>
+  );
+}

@@ -1,0 +1,88 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, ScrollView, View } from "react-native";
+import { Modal } from "react-native-paper";
+
+import { Button } from "../Button";
+import { Text } from "../Text";
+import { createThemedStyles } from "../theme/createThemedStyles";
+import { radii, spacing } from "../theme/tokens";
+import { resolveConfirmation, useDialogStore } from "./dialogStore";
+
+function confirmDialog() {
+  resolveConfirmation(true);
+}
+
+function cancelDialog() {
+  resolveConfirmation(false);
+}
+
+export function DialogHost() {
+  const { t } = useTranslation("common");
+  const styles = useStyles();
+  const { options, resolve } = useDialogStore();
+  const isOpen = resolve !== null;
+
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+    }
+  }, [isOpen]);
+
+  // Paper's Modal also calls onDismiss for Android's back action.
+  return (
+    <Modal
+      visible={isOpen}
+      onDismiss={cancelDialog}
+      overlayAccessibilityLabel={t("close")}
+      style={styles.overlay}
+      contentContainerStyle={styles.dialog}
+    >
+      {options && (
+        <ScrollView
+          role="alertdialog"
+          aria-label={options.title}
+          bounces={false}
+          contentContainerStyle={styles.content}
+        >
+          <Text role="heading" variant="heading" align="center">
+            {options.title}
+          </Text>
+          {options.message ? (
+            <Text tone="muted" align="center">
+              {options.message}
+            </Text>
+          ) : null}
+          <View style={styles.actions}>
+            <Button
+              label={options.confirmLabel}
+              hue={options.isDestructive ? "danger" : "accent"}
+              onPress={confirmDialog}
+            />
+            <Button
+              label={options.cancelLabel ?? t("cancel")}
+              variant="soft"
+              hue="neutral"
+              onPress={cancelDialog}
+            />
+          </View>
+        </ScrollView>
+      )}
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  overlay: { alignItems: "center", padding: spacing.xxl },
+  dialog: {
+    width: "100%",
+    maxWidth: 340,
+    maxHeight: "100%",
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.sm, padding: spacing.xxl },
+  actions: { gap: spacing.sm, marginTop: spacing.md },
+}));

@@ -1,0 +1,80 @@
+import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
+import { InfoIcon } from "phosphor-react-native/src/icons/Info";
+import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
+import { useEffect } from "react";
+import { AccessibilityInfo, Pressable, View } from "react-native";
+import Animated, { FadeInUp, FadeOut } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Icon } from "../Icon";
+import { Text } from "../Text";
+import { createThemedStyles } from "../theme/createThemedStyles";
+import { durations, radii, spacing } from "../theme/tokens";
+import { dismissToast, useToastStore } from "./toastStore";
+
+const ICON_PROPS_BY_KIND = {
+  info: { icon: InfoIcon, tone: "accent" },
+  success: { icon: CheckCircleIcon, tone: "success" },
+  error: { icon: WarningCircleIcon, tone: "danger" },
+} as const;
+
+export function ToastHost() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(dismissToast, durations.toastMs);
+    return () => {
+      clearTimeout(timer);
+    };
+  }, [toast]);
+
+  return (
+    <View
+      pointerEvents="box-none"
+      style={[styles.host, { top: insets.top + spacing.sm }]}
+    >
+      {toast && (
+        <Animated.View
+          entering={FadeInUp.duration(durations.fadeMs)}
+          exiting={FadeOut.duration(durations.fadeMs)}
+          style={styles.bounds}
+        >
+          <Pressable role="alert" onPress={dismissToast} style={styles.toast}>
+            <Icon {...ICON_PROPS_BY_KIND[toast.kind]} size={20} weight="fill" />
+            <Text variant="secondaryStrong" style={styles.message}>
+              {toast.message}
+            </Text>
+          </Pressable>
+        </Animated.View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, scheme }) => ({
+  host: {
+    position: "absolute",
+    start: spacing.gutter,
+    end: spacing.gutter,
+    alignItems: "center",
+  },
+  bounds: { maxWidth: "100%" },
+  toast: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.bubble,
+    borderWidth: 1,
+    borderColor: scheme === "dark" ? colors.pressed : colors.border,
+    backgroundColor: scheme === "dark" ? colors.raised : colors.surface,
+  },
+  message: { flexShrink: 1 },
+}));

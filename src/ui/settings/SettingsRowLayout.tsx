@@ -1,0 +1,89 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import {
+  HighlightPressable,
+  type HighlightPressableProps,
+} from "../HighlightPressable";
+import { Icon, type IconComponent } from "../Icon";
+import { Text } from "../Text";
+import { createThemedStyles } from "../theme/createThemedStyles";
+import { DISABLED_OPACITY, spacing } from "../theme/tokens";
+import { UserText } from "../UserText";
+
+export interface SettingsRowContent {
+  icon?: IconComponent;
+  label: string;
+  description?: string;
+  isDisabled?: boolean;
+}
+
+type SettingsRowLayoutProps = SettingsRowContent &
+  Omit<HighlightPressableProps, "style" | "children"> & {
+    isDestructive?: boolean;
+    /** The value or control at the end of the row. */
+    children?: ReactNode;
+  };
+
+export function SettingsRowLayout({
+  icon,
+  label,
+  description,
+  isDestructive = false,
+  children,
+  ...pressableProps
+}: SettingsRowLayoutProps) {
+  const styles = useStyles();
+  return (
+    <HighlightPressable
+      style={[styles.row, pressableProps.isDisabled && styles.disabled]}
+      {...pressableProps}
+    >
+      {icon && (
+        <Icon
+          icon={icon}
+          size={20}
+          weight="fill"
+          tone={isDestructive ? "danger" : "accent"}
+        />
+      )}
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          <UserText
+            text={label}
+            variant="bodyMedium"
+            tone={isDestructive ? "danger" : "default"}
+          />
+          {description ? (
+            <Text variant="secondary" tone="muted">
+              {description}
+            </Text>
+          ) : null}
+        </View>
+        {children}
+      </View>
+    </HighlightPressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingStart: spacing.lg,
+  },
+  content: {
+    flex: 1,
+    minHeight: 52,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingVertical: 10,
+    paddingEnd: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  texts: { flex: 1 },
+  disabled: { opacity: DISABLED_OPACITY },
+}));
