@@ -1,12 +1,17 @@
 import { startQueryRefetching } from "../api/queryClient";
 import { startConnection } from "../auth/startConnection";
+import { startDrafts } from "../messages/composer/draftStore";
 import type { Services } from "../services/Services";
 
 /** Starts background work for the signed-in user. The returned function stops it and clears its state. */
 type SessionTask = (services: Services) => () => void;
 
 // The connection starts last, so that every task has subscribed before the first event.
-const SESSION_TASKS: SessionTask[] = [startQueryRefetching, startConnection];
+const SESSION_TASKS: SessionTask[] = [
+  startQueryRefetching,
+  startDrafts,
+  startConnection,
+];
 
 export function startSessionTasks(services: Services): () => void {
   const stopFunctions = SESSION_TASKS.map((startTask) =>

@@ -1,0 +1,1 @@
+export { NewConversationScreen as default } from "../../../src/conversations/new/NewConversationScreen";

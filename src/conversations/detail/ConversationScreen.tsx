@@ -1,0 +1,58 @@
+import { router } from "expo-router";
+import { ChatTeardropSlashIcon } from "phosphor-react-native/src/icons/ChatTeardropSlash";
+import { useTranslation } from "react-i18next";
+
+import { ConnectionBanner } from "../../connection/ConnectionBanner";
+import { TimelineSkeleton } from "../../messages/timeline/TimelineSkeleton";
+import { Screen } from "../../ui/Screen";
+import { ScreenHeader } from "../../ui/ScreenHeader";
+import { EmptyState } from "../../ui/states/EmptyState";
+import { ErrorState } from "../../ui/states/ErrorState";
+import { refreshConversations } from "../data/actions";
+import { useConversation } from "../data/useConversation";
+import { ConversationContent } from "./ConversationContent";
+import { ConversationHeader } from "./ConversationHeader";
+
+export function ConversationScreen({
+  conversationId,
+}: {
+  conversationId: string;
+}) {
+  const { t } = useTranslation("conversations");
+  const { conversation, loadState } = useConversation(conversationId);
+
+  if (conversation) {
+    return (
+      <Screen
+        hasCustomBottomInset
+        header={<ConversationHeader conversation={conversation} />}
+      >
+        <ConnectionBanner />
+        <ConversationContent conversation={conversation} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={<ScreenHeader title={t("detail.title")} />}>
+      <ConnectionBanner />
+      {loadState === "loading" && <TimelineSkeleton />}
+      {loadState === "error" && (
+        <ErrorState
+          message={t("detail.error")}
+          onRetry={refreshConversations}
+        />
+      )}
+      {loadState === "ready" && (
+        <EmptyState
+          icon={ChatTeardropSlashIcon}
+          title={t("detail.notFoundTitle")}
+          message={t("detail.notFoundMessage")}
+          action={{
+            label: t("detail.goToChats"),
+            onPress: () => router.dismissTo("/"),
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

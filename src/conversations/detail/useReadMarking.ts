@@ -1,0 +1,26 @@
+import { useIsFocused } from "expo-router";
+import { useEffect, useSyncExternalStore } from "react";
+
+import { useServices } from "../../services/useServices";
+import { markConversationRead } from "../data/actions";
+import type { Conversation } from "../data/types";
+
+/** Marks the conversation as read only while the user can see its latest message. */
+export function useReadMarking(
+  conversation: Conversation,
+  isLatestMessageVisible: boolean,
+): void {
+  const { appLifecycle } = useServices();
+  const isForeground = useSyncExternalStore(
+    appLifecycle.subscribe,
+    appLifecycle.isForeground,
+  );
+  const isFocused = useIsFocused();
+  const isVisible = isForeground && isFocused && isLatestMessageVisible;
+
+  useEffect(() => {
+    if (isVisible && conversation.unreadCount > 0) {
+      markConversationRead(conversation.id);
+    }
+  }, [conversation, isVisible]);
+}

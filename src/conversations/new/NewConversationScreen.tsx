@@ -1,0 +1,60 @@
+import { router } from "expo-router";
+import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
+import { QrCodeIcon } from "phosphor-react-native/src/icons/QrCode";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { ConnectionBanner } from "../../connection/ConnectionBanner";
+import { Icon } from "../../ui/Icon";
+import { IconCircle } from "../../ui/IconCircle";
+import { ListRow } from "../../ui/ListRow";
+import { Screen } from "../../ui/Screen";
+import { ScreenHeader } from "../../ui/ScreenHeader";
+import { SearchField } from "../../ui/SearchField";
+import { spacing } from "../../ui/theme/tokens";
+import { RecipientList } from "./RecipientList";
+
+export function NewConversationScreen() {
+  const { t } = useTranslation("conversations");
+  const [searchText, setSearchText] = useState("");
+
+  return (
+    <Screen header={<ScreenHeader title={t("new.title")} />}>
+      <ConnectionBanner style={styles.banner} />
+      <SearchField
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={t("search.friends")}
+        style={styles.search}
+      />
+      {searchText === "" && (
+        <ListRow
+          leading={<IconCircle icon={QrCodeIcon} size={48} />}
+          title={t("new.findByPin")}
+          subtitle={t("new.findByPinHint")}
+          trailing={
+            <Icon
+              icon={CaretRightIcon}
+              size={16}
+              tone="muted"
+              weight="bold"
+              isDirectional
+            />
+          }
+          onPress={() => router.navigate("/find-by-pin")}
+        />
+      )}
+      <RecipientList searchText={searchText} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: spacing.sm },
+  search: {
+    marginHorizontal: spacing.gutter,
+    marginTop: spacing.xs,
+    marginBottom: spacing.sm,
+  },
+});

@@ -1,0 +1,89 @@
+import { FlashList } from "@shopify/flash-list";
+import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
+import { UsersIcon } from "phosphor-react-native/src/icons/Users";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { getErrorMessage } from "../../api/getErrorMessage";
+import { useFriends } from "../../friends/useFriends";
+import { matchesSearch } from "../../i18n/search";
+import { UserAvatar } from "../../ui/avatar/UserAvatar";
+import { ListRow } from "../../ui/ListRow";
+import { SectionLabel } from "../../ui/SectionLabel";
+import { Spinner } from "../../ui/Spinner";
+import { EmptyState } from "../../ui/states/EmptyState";
+import { ErrorState } from "../../ui/states/ErrorState";
+import { ListSkeleton } from "../../ui/states/ListSkeleton";
+import { spacing } from "../../ui/theme/tokens";
+import { useBottomInset } from "../../ui/useBottomInset";
+import { useOpenConversation } from "../useOpenConversation";
+
+export function RecipientList({ searchText }: { searchText: string }) {
+  const { t } = useTranslation(["conversations", "common"]);
+  const { data: friends, error, refetch } = useFriends();
+  const { openConversation, openingUserId } = useOpenConversation("replace");
+  const bottomInset = useBottomInset();
+
+  if (!friends) {
+    return error ? (
+      <ErrorState
+        message={getErrorMessage(error)}
+        onRetry={() => void refetch()}
+      />
+    ) : (
+      <ListSkeleton rowCount={6} />
+    );
+  }
+  if (friends.length === 0) {
+    return (
+      <EmptyState
+        icon={UsersIcon}
+        title={t("new.emptyTitle")}
+        message={t("new.emptyMessage")}
+      />
+    );
+  }
+
+  const matchingFriends = friends.filter(({ displayName, handle }) =>
+    matchesSearch(`${displayName} @${handle}`, searchText),
+  );
+  if (matchingFriends.length === 0) {
+    return (
+      <EmptyState
+        icon={MagnifyingGlassIcon}
+        title={t("common:noResults")}
+        message={t("new.noResults")}
+      />
+    );
+  }
+  return (
+    <FlashList
+      data={matchingFriends}
+      keyExtractor={(friend) => friend.id}
+      renderItem={({ item: friend }) => (
+        <ListRow
+          leading={<UserAvatar userId={friend.id} size={48} />}
+          title={friend.displayName}
+          subtitle={`@${friend.handle}`}
+          trailing={friend.id === openingUserId && <Spinner />}
+          onPress={() => openConversation(friend.id)}
+        />
+      )}
+      ListHeaderComponent={
+        <SectionLabel title={t("segments.friends")} style={styles.label} />
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: bottomInset }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+});

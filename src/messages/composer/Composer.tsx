@@ -1,0 +1,72 @@
+import { PaperPlaneRightIcon } from "phosphor-react-native/src/icons/PaperPlaneRight";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { IconButton } from "../../ui/IconButton";
+import { Text } from "../../ui/Text";
+import { TextInput } from "../../ui/TextInput";
+import { spacing } from "../../ui/theme/tokens";
+import { ComposerCard } from "./ComposerCard";
+
+interface ComposerProps {
+  text: string;
+  placeholder: string;
+  error?: string;
+  canSend: boolean;
+  onChangeText: (text: string) => void;
+  onSend: () => void;
+}
+
+/** A controlled text composer. The caller owns the draft and its validation. */
+export function Composer({
+  text,
+  placeholder,
+  error,
+  canSend,
+  onChangeText,
+  onSend,
+}: ComposerProps) {
+  const { t } = useTranslation();
+  return (
+    <ComposerCard>
+      {error !== undefined && (
+        <Text role="alert" variant="label" tone="danger" style={styles.error}>
+          {error}
+        </Text>
+      )}
+      <View style={styles.row}>
+        <TextInput
+          multiline
+          align="content"
+          value={text}
+          onChangeText={onChangeText}
+          aria-label={placeholder}
+          placeholder={placeholder}
+          style={styles.input}
+        />
+        <IconButton
+          icon={PaperPlaneRightIcon}
+          label={t("send")}
+          variant={canSend ? "filled" : "soft"}
+          weight="fill"
+          isDirectional
+          isDisabled={!canSend}
+          onPress={onSend}
+        />
+      </View>
+    </ComposerCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { paddingHorizontal: 18, paddingTop: spacing.md },
+  row: {
+    flexDirection: "row",
+    alignItems: "flex-end",
+    gap: spacing.sm,
+    padding: 3,
+    paddingStart: 18,
+  },
+  // Grows to six lines, then scrolls.
+  input: { flex: 1, maxHeight: 154, paddingTop: 11, paddingBottom: 11 },
+});

@@ -1,0 +1,23 @@
+import { StyleSheet } from "react-native";
+
+import { formatDayLabel } from "../../i18n/formatting";
+import { Text } from "../../ui/Text";
+import { spacing } from "../../ui/theme/tokens";
+
+export function DateSeparator({ timestamp }: { timestamp: string }) {
+  return (
+    <Text
+      role="heading"
+      variant="label"
+      tone="muted"
+      align="center"
+      style={styles.separator}
+    >
+      {formatDayLabel(timestamp)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  separator: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+});

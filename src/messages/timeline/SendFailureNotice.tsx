@@ -1,0 +1,70 @@
+import { ArrowClockwiseIcon } from "phosphor-react-native/src/icons/ArrowClockwise";
+import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "../../ui/Button";
+import { IconButton } from "../../ui/IconButton";
+import { requestConfirmation } from "../../ui/overlays/dialogStore";
+import { Text } from "../../ui/Text";
+import { spacing } from "../../ui/theme/tokens";
+import { discardMessage, retryMessage } from "../data/actions";
+import type { Message } from "../data/types";
+
+export function SendFailureNotice({ message }: { message: Message }) {
+  const { t } = useTranslation(["messages", "common", "errors"]);
+  const reason = message.errorCode
+    ? t(message.errorCode, { ns: "errors", defaultValue: t("status.failed") })
+    : t("failure.expired");
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t("failure.deleteTitle"),
+      message: t("failure.deleteMessage"),
+      confirmLabel: t("common:delete"),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      discardMessage(message.id);
+    }
+  }
+
+  return (
+    <View style={styles.notice}>
+      <Text
+        role="alert"
+        variant="caption"
+        tone="danger"
+        align="end"
+        style={styles.reason}
+      >
+        {reason}
+      </Text>
+      <IconButton
+        icon={TrashIcon}
+        label={t("failure.delete")}
+        variant="soft"
+        size="small"
+        onPress={() => void confirmDiscard()}
+      />
+      <Button
+        label={t("common:retry")}
+        icon={ArrowClockwiseIcon}
+        variant="soft"
+        size="small"
+        onPress={() => retryMessage(message.id)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: "row",
+    alignItems: "center",
+    alignSelf: "stretch",
+    gap: spacing.sm,
+    paddingVertical: 6,
+  },
+  reason: { flex: 1 },
+});

@@ -1,0 +1,42 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Skeleton } from "../../ui/states/Skeleton";
+import { radii, spacing } from "../../ui/theme/tokens";
+
+const BUBBLES = [
+  { width: 180, height: 40, isOutgoing: false },
+  { width: 230, height: 62, isOutgoing: false },
+  { width: 200, height: 40, isOutgoing: true },
+  { width: 140, height: 40, isOutgoing: false },
+  { width: 220, height: 62, isOutgoing: true },
+  { width: 120, height: 40, isOutgoing: true },
+];
+
+export function TimelineSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t("loading")}
+      style={styles.skeleton}
+    >
+      {BUBBLES.map(({ width, height, isOutgoing }, index) => (
+        <View key={index} style={isOutgoing && styles.outgoing}>
+          <Skeleton width={width} height={height} radius={radii.bubble} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: {
+    flex: 1,
+    justifyContent: "flex-end",
+    gap: spacing.sm,
+    padding: spacing.gutter,
+  },
+  outgoing: { alignSelf: "flex-end" },
+});

@@ -1,0 +1,83 @@
+import { router } from "expo-router";
+import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { ConnectionBanner } from "../connection/ConnectionBanner";
+import { useConversations } from "../conversations/data/useConversations";
+import { ConversationList } from "../conversations/list/ConversationList";
+import { FriendList } from "../friends/FriendList";
+import { useReceivedRequestCount } from "../friends/useFriendRequests";
+import { useFriends } from "../friends/useFriends";
+import { Button } from "../ui/Button";
+import { Screen } from "../ui/Screen";
+import { SearchField } from "../ui/SearchField";
+import { SegmentedControl } from "../ui/SegmentedControl";
+import { TabHeader } from "../ui/TabHeader";
+import { spacing } from "../ui/theme/tokens";
+
+type Segment = "chats" | "friends";
+
+export function ChatsScreen() {
+  const { t } = useTranslation("conversations");
+  const [segment, setSegment] = useState<Segment>("chats");
+  const [searchText, setSearchText] = useState("");
+  const receivedRequestCount = useReceivedRequestCount();
+  const { conversations } = useConversations();
+  const { data: friends = [] } = useFriends();
+  const isSearchVisible =
+    conversations.length > 0 || friends.length > 0 || searchText !== "";
+
+  return (
+    <Screen
+      hasCustomBottomInset
+      header={
+        <TabHeader
+          title={t("segments.chats")}
+          action={
+            <Button
+              label={t("list.new")}
+              icon={PlusIcon}
+              size="small"
+              onPress={() => router.navigate("/conversations/new")}
+            />
+          }
+        />
+      }
+    >
+      <ConnectionBanner style={styles.banner} />
+      <View style={styles.controls}>
+        <SegmentedControl
+          segments={[
+            { value: "chats", label: t("segments.chats") },
+            {
+              value: "friends",
+              label: t("segments.friends"),
+              badgeCount: receivedRequestCount,
+            },
+          ]}
+          value={segment}
+          onChange={setSegment}
+        />
+        {isSearchVisible && (
+          <SearchField
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder={t(`search.${segment}`)}
+          />
+        )}
+      </View>
+      {segment === "chats" ? (
+        <ConversationList searchText={searchText} />
+      ) : (
+        <FriendList searchText={searchText} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: spacing.md },
+  controls: { gap: 10, paddingHorizontal: spacing.gutter, paddingBottom: 6 },
+});
