@@ -1,0 +1,75 @@
+import type { BottomTabBarProps } from "expo-router/js-tabs";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { GlassSurface } from "../../ui/GlassSurface";
+import { SelectionIndicator } from "../../ui/SelectionIndicator";
+import { spacing } from "../../ui/theme/tokens";
+import { TabBarItem } from "./TabBarItem";
+import {
+  getTabBarOffset,
+  TAB_BAR_HEIGHT,
+  TAB_BAR_MARGIN,
+} from "./tabBarLayout";
+
+// Below this window width the full margin would truncate the labels.
+const MIN_WIDTH_FOR_FULL_MARGIN = 360;
+
+export function TabBar({
+  state,
+  descriptors,
+  emitter,
+  navigateToTab,
+  insets,
+}: BottomTabBarProps) {
+  const { width } = useWindowDimensions();
+  const margin =
+    width < MIN_WIDTH_FOR_FULL_MARGIN ? spacing.sm : TAB_BAR_MARGIN;
+
+  function selectTab(routeKey: string, isSelected: boolean) {
+    // Lists subscribe to this event to scroll to the top when their tab is pressed again.
+    const event = emitter.emit({
+      type: "tabPress",
+      target: routeKey,
+      canPreventDefault: true,
+    });
+    if (!isSelected && !event.defaultPrevented) {
+      navigateToTab(routeKey);
+    }
+  }
+
+  return (
+    <GlassSurface
+      style={[
+        styles.bar,
+        { start: margin, end: margin, bottom: getTabBarOffset(insets.bottom) },
+      ]}
+    >
+      <View role="tablist" style={styles.items}>
+        <SelectionIndicator
+          selectedIndex={state.index}
+          itemCount={state.routes.length}
+        />
+        {state.routes.map(({ key }, index) => (
+          <TabBarItem
+            key={key}
+            options={descriptors[key]?.options ?? {}}
+            isSelected={index === state.index}
+            onPress={() => {
+              selectTab(key, index === state.index);
+            }}
+          />
+        ))}
+      </View>
+    </GlassSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: "absolute",
+    height: TAB_BAR_HEIGHT,
+    padding: spacing.xs,
+    borderRadius: TAB_BAR_HEIGHT / 2,
+  },
+  items: { flex: 1, flexDirection: "row" },
+});

@@ -1,0 +1,67 @@
+import type { BottomTabNavigationOptions } from "expo-router/js-tabs";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Badge } from "../../ui/Badge";
+import { ScalePressable } from "../../ui/ScalePressable";
+import { Text } from "../../ui/Text";
+import { MAX_COMPACT_FONT_SCALE } from "../../ui/text/typography";
+import { useTheme } from "../../ui/theme/useTheme";
+
+const ICON_SIZE = 24;
+
+interface TabBarItemProps {
+  options: BottomTabNavigationOptions;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function TabBarItem({ options, isSelected, onPress }: TabBarItemProps) {
+  const { t } = useTranslation("shell");
+  const { colors } = useTheme();
+  const { title = "", tabBarIcon, tabBarBadge = 0 } = options;
+  const badgeCount = Number(tabBarBadge);
+  const color = isSelected ? colors.accent.text : colors.muted;
+
+  return (
+    <ScalePressable
+      accessibilityRole="tab"
+      aria-label={
+        badgeCount > 0 ? t("tabs.labelWithBadge", { title, badgeCount }) : title
+      }
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.item}
+    >
+      <View>
+        {tabBarIcon?.({ focused: isSelected, color, size: ICON_SIZE })}
+        <View style={styles.badgeAnchor}>
+          <Badge count={badgeCount} />
+        </View>
+      </View>
+      <Text
+        variant="tabLabel"
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={{ color }}
+      >
+        {title}
+      </Text>
+    </ScalePressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { flex: 1, alignItems: "center", justifyContent: "center" },
+  // Wider than the icon, which would otherwise wrap "99+".
+  badgeAnchor: {
+    position: "absolute",
+    top: -5,
+    start: 12,
+    width: 48,
+    alignItems: "flex-start",
+    transform: [{ scale: 0.9 }],
+  },
+});
