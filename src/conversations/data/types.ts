@@ -1,0 +1,19 @@
+import type { Schemas } from "../../api/types";
+import type { Message } from "../../messages/data/types";
+
+export type ServerConversation = Schemas["ConversationResponse"];
+
+/** A conversation as screens show it: the server's fields, with this device's state applied. */
+export interface Conversation extends Omit<
+  ServerConversation,
+  keyof Schemas["ConversationState"] | "lastMessage" | "lastMessageAt"
+> {
+  id: string;
+  /** The other member of a private conversation. */
+  peer: ServerConversation["peers"][number] | null;
+  /** May be a message that is still in the outbox. */
+  lastMessage: Message | null;
+  lastActivityAt: string;
+  lastReadSequence: number;
+  isReadOnly: boolean;
+}

@@ -1,0 +1,48 @@
+import type { Receipts } from "../../conversations/data/conversationRecord";
+import { getSyncContext } from "../../sync/syncContext";
+import type { OutboxEntry } from "./outboxStore";
+import type { Message, MessageStatus, ServerMessage } from "./types";
+
+// A message keeps its identity until it changes, so memoized rows skip rendering.
+const messagesBySource = new WeakMap<ServerMessage | OutboxEntry, Message>();
+
+export function toSentMessage(
+  serverMessage: ServerMessage,
+  receipts: Receipts,
+): Message {
+  const isOutgoing = serverMessage.senderId === getSyncContext().userId;
+  const status = isOutgoing
+    ? getDeliveryStatus(serverMessage.sequence, receipts)
+    : "sent";
+  const cachedMessage = messagesBySource.get(serverMessage);
+  if (cachedMessage?.status === status) {
+    return cachedMessage;
+  }
+  const message = { ...serverMessage, isOutgoing, status, errorCode: null };
+  messagesBySource.set(serverMessage, message);
+  return message;
+}
+
+export function toUnsentMessage(entry: OutboxEntry): Message {
+  const message = messagesBySource.get(entry) ?? {
+    ...entry.request,
+    senderId: getSyncContext().userId,
+    createdAt: new Date(entry.queuedAtMs).toISOString(),
+    sequence: null,
+    isOutgoing: true,
+    status: entry.status,
+    errorCode: entry.errorCode,
+  };
+  messagesBySource.set(entry, message);
+  return message;
+}
+
+function getDeliveryStatus(
+  sequence: number,
+  { deliveredToAllSequence, readByAllSequence }: Receipts,
+): MessageStatus {
+  if (sequence <= readByAllSequence) {
+    return "read";
+  }
+  return sequence <= deliveredToAllSequence ? "delivered" : "sent";
+}

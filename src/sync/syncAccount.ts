@@ -1,0 +1,109 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
+
+import { requestApi } from "../api/client";
+import type { Schemas } from "../api/types";
+import { mergeState } from "../conversations/data/conversationRecord";
+import {
+  getRecord,
+  publishRecords,
+  useConversationStore,
+} from "../conversations/data/conversationStore";
+import { selectRecords } from "../conversations/data/conversationTable";
+import { applyAccountRevision, selectAccountRevision } from "./accountRevision";
+import {
+  addConversations,
+  markReadOnly,
+  schedulePendingTasks,
+  updateConversation,
+} from "./conversationUpdates";
+import type { SyncContext } from "./syncContext";
+
+/** The server's limit for the `ids` parameter of `GET /conversations`. */
+const MAX_IDS_PER_REQUEST = 100;
+
+/** Compares every conversation with the server, and schedules whatever either side lacks. */
+export async function syncAccount(context: SyncContext): Promise<void> {
+  try {
+    if (!isListReady()) {
+      await restoreConversations(context);
+    }
+    await reconcileAccount(context);
+    useConversationStore.setState({ loadState: "ready" });
+  } catch (error) {
+    if (!context.signal.aborted && !isListReady()) {
+      useConversationStore.setState({ loadState: "error" });
+    }
+    throw error;
+  }
+}
+
+function isListReady(): boolean {
+  return useConversationStore.getState().loadState === "ready";
+}
+
+function restoreConversations({ database }: SyncContext): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const records = await selectRecords(transaction);
+    const hasSynchronized = (await selectAccountRevision(transaction)) !== null;
+    transaction.runAfterCommit(() => {
+      publishRecords(records);
+      if (hasSynchronized || records.length > 0) {
+        useConversationStore.setState({ loadState: "ready" });
+      }
+    });
+  });
+}
+
+async function reconcileAccount(context: SyncContext): Promise<void> {
+  // Read before the request: a conversation that is added meanwhile may be absent from the response.
+  const absentIds = new Set(useConversationStore.getState().records.keys());
+  const { states, accountRevision } = await fetchAccountState();
+
+  const unknownIds: string[] = [];
+  for (const state of states) {
+    absentIds.delete(state.id);
+    const record = getRecord(state.id);
+    if (!record) {
+      unknownIds.push(state.id);
+    } else if (replaceEqualDeep(record, mergeState(record, state)) === record) {
+      schedulePendingTasks(context, record);
+    } else {
+      await updateConversation(context, state.id, (storedRecord) =>
+        mergeState(storedRecord, state),
+      );
+    }
+  }
+  for (const conversationId of absentIds) {
+    await markReadOnly(context, conversationId);
+  }
+  await fetchConversations(context, unknownIds);
+  await applyAccountRevision(context, accountRevision);
+  context.historyQueue.schedule();
+}
+
+async function fetchAccountState(): Promise<{
+  states: Schemas["ConversationState"][];
+  accountRevision: number;
+}> {
+  let page = await requestApi("get", "/sync");
+  const states = [...page.items];
+  while (page.nextCursor) {
+    page = await requestApi("get", "/sync", {
+      query: { cursor: page.nextCursor },
+    });
+    states.push(...page.items);
+  }
+  return { states, accountRevision: page.accountRevision };
+}
+
+async function fetchConversations(
+  context: SyncContext,
+  ids: string[],
+): Promise<void> {
+  for (let index = 0; index < ids.length; index += MAX_IDS_PER_REQUEST) {
+    const page = await requestApi("get", "/conversations", {
+      query: { ids: ids.slice(index, index + MAX_IDS_PER_REQUEST).join(",") },
+    });
+    await addConversations(context, page.items);
+  }
+}

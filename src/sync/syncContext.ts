@@ -1,0 +1,33 @@
+import type { Database } from "../database/Database";
+import type { TaskQueue } from "./TaskQueue";
+
+/**
+ * The resources of one session. Asynchronous work keeps the context that it started with, so work
+ * that outlives a sign-out cannot touch the next account.
+ */
+export interface SyncContext {
+  userId: string;
+  database: Database;
+  generateId: () => string;
+  /** Aborted when the session ends. */
+  signal: AbortSignal;
+  accountQueue: TaskQueue;
+  historyQueue: TaskQueue;
+  // These three are keyed by conversation id.
+  changesQueue: TaskQueue<string>;
+  outboxQueue: TaskQueue<string>;
+  receiptQueue: TaskQueue<string>;
+}
+
+let activeContext: SyncContext | null = null;
+
+export function setSyncContext(context: SyncContext | null): void {
+  activeContext = context;
+}
+
+export function getSyncContext(): SyncContext {
+  if (!activeContext) {
+    throw new Error("getSyncContext was called before startSyncEngine");
+  }
+  return activeContext;
+}

@@ -1,0 +1,29 @@
+import { DatabaseSync } from "node:sqlite";
+
+import type { DatabaseStorage } from "../services/DatabaseStorage";
+
+/** Real SQLite in memory. Like a file, a database outlives its connection until it is deleted. */
+export function createMemoryDatabaseStorage(): DatabaseStorage & {
+  getDatabaseNames(): string[];
+} {
+  const databases = new Map<string, DatabaseSync>();
+  return {
+    async openDatabase(name) {
+      const database = databases.get(name) ?? new DatabaseSync(":memory:");
+      databases.set(name, database);
+      return {
+        execAsync: async (sql) => database.exec(sql),
+        runAsync: async (sql, parameters) =>
+          database.prepare(sql).run(...parameters),
+        getAllAsync: async (sql, parameters) =>
+          database.prepare(sql).all(...parameters) as never,
+        closeAsync: async () => undefined,
+      };
+    },
+    async deleteDatabase(name) {
+      databases.get(name)?.close();
+      databases.delete(name);
+    },
+    getDatabaseNames: () => [...databases.keys()],
+  };
+}
