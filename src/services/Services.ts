@@ -1,4 +1,5 @@
 import type { AppLifecycle } from "./AppLifecycle";
+import type { DatabaseStorage } from "./DatabaseStorage";
 import type { Network } from "./Network";
 import type { Permissions } from "./Permissions";
 import type { TokenStorage } from "./TokenStorage";
@@ -7,6 +8,7 @@ import type { TokenStorage } from "./TokenStorage";
 export interface Services {
   serverUrl: string;
   tokenStorage: TokenStorage;
+  databaseStorage: DatabaseStorage;
   permissions: Permissions;
   network: Network;
   appLifecycle: AppLifecycle;

@@ -2,6 +2,7 @@ import { startQueryRefetching } from "../api/queryClient";
 import { startConnection } from "../auth/startConnection";
 import { startDrafts } from "../messages/composer/draftStore";
 import type { Services } from "../services/Services";
+import { startSync } from "../sync/startSync";
 
 /** Starts background work for the signed-in user. The returned function stops it and clears its state. */
 type SessionTask = (services: Services) => () => void;
@@ -9,6 +10,7 @@ type SessionTask = (services: Services) => () => void;
 // The connection starts last, so that every task has subscribed before the first event.
 const SESSION_TASKS: SessionTask[] = [
   startQueryRefetching,
+  startSync,
   startDrafts,
   startConnection,
 ];

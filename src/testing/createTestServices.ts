@@ -4,12 +4,14 @@ import type { NetworkType } from "../services/Network";
 import type { PermissionName, PermissionStatus } from "../services/Permissions";
 import type { Services } from "../services/Services";
 import type { TokenStorage } from "../services/TokenStorage";
+import { createMemoryDatabaseStorage } from "./createMemoryDatabaseStorage";
 
 /** In-memory services. The `set*` methods let a test act as the device. */
 export function createTestServices() {
   return {
     serverUrl: "https://linnet.test",
     tokenStorage: createFakeTokenStorage(),
+    databaseStorage: createMemoryDatabaseStorage(),
     permissions: createFakePermissions(),
     network: createFakeNetwork(),
     appLifecycle: createFakeAppLifecycle(),

@@ -3,6 +3,7 @@ import { createAppLifecycle } from "./createAppLifecycle";
 import { createNativeNetwork } from "./createNativeNetwork";
 import { nativePermissions } from "./nativePermissions";
 import { secureTokenStorage } from "./secureTokenStorage";
+import { sqliteDatabaseStorage } from "./sqliteDatabaseStorage";
 
 export function createNativeServices(
   serverUrl: string | undefined = process.env.EXPO_PUBLIC_SERVER_URL,
@@ -15,6 +16,7 @@ export function createNativeServices(
   return {
     serverUrl,
     tokenStorage: secureTokenStorage,
+    databaseStorage: sqliteDatabaseStorage,
     permissions: nativePermissions,
     network: createNativeNetwork(),
     appLifecycle: createAppLifecycle(),
