@@ -1,5 +1,6 @@
+from dev.fake_sms_gateway import FakeSmsGateway
 from linnet.gateways import Gateways
 
 
 def create_fake_gateways() -> Gateways:
-    return Gateways()
+    return Gateways(sms=FakeSmsGateway())

@@ -16,6 +16,7 @@ class Settings(BaseSettings):
     # Number of reverse proxies whose X-Forwarded-* headers are trusted.
     trusted_proxy_count: int = 0
     rate_limits_enabled: bool = True
+    sign_in_sms_sender: str = "Linnet"
     log_level: str = "INFO"
 
     @property

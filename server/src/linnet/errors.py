@@ -26,6 +26,16 @@ class ErrorCode(StrEnum):
     INTERNAL_ERROR = "internal_error", 500
     SERVER_BUSY = "server_busy", 503
 
+    INVALID_PHONE = "invalid_phone", 400
+    PREMIUM_NUMBER = "premium_number", 400
+    CODE_INCORRECT = "code_incorrect", 400
+    CODE_EXPIRED = "code_expired", 400
+    CODE_ALREADY_SENT = "code_already_sent", 429
+    SIGN_IN_LOCKED = "sign_in_locked", 429
+    HANDLE_TAKEN = "handle_taken", 409
+    FRIEND_LIMIT_REACHED = "friend_limit_reached", 409
+    RECIPIENT_UNAVAILABLE = "recipient_unavailable", 403
+
 
 class ApiError(Exception):
     """A failure that is reported to the client, over HTTP or in an acknowledgement."""

@@ -4,10 +4,12 @@ from dataclasses import dataclass
 
 from flask import current_app
 
+from linnet.sms.gateway import SmsGateway
+
 
 @dataclass(frozen=True)
 class Gateways:
-    pass
+    sms: SmsGateway
 
 
 def get_gateways() -> Gateways:

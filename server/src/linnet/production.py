@@ -6,12 +6,13 @@ from pydantic import ValidationError
 from linnet.app import create_app
 from linnet.config import Settings
 from linnet.gateways import Gateways
+from linnet.sms.kannel_gateway import KannelSettings, KannelSmsGateway
 
 
 def create_production_app() -> Flask:
     try:
         settings = Settings()
-        gateways = Gateways()
+        gateways = Gateways(sms=KannelSmsGateway(KannelSettings()))
     except ValidationError as error:
         raise SystemExit(_format_settings_error(error)) from None
     return create_app(settings, gateways)

@@ -23,6 +23,12 @@ class RateLimit:
 
 REQUESTS_PER_USER = RateLimit("requests_per_user", parse("1200/minute"))
 EVENTS_PER_USER = RateLimit("events_per_user", parse("1200/minute"))
+CONNECTIONS_PER_USER = RateLimit("connections_per_user", parse("120/minute"))
+CODES_PER_PHONE = RateLimit("codes_per_phone", parse("5/hour"))
+CODES_PER_ADDRESS = RateLimit("codes_per_address", parse("30/hour"))
+CODE_ATTEMPTS_PER_ADDRESS = RateLimit("code_attempts_per_address", parse("100/hour"))
+PIN_LOOKUPS_PER_USER = RateLimit("pin_lookups_per_user", parse("60/hour"))
+FRIEND_REQUESTS_PER_USER = RateLimit("friend_requests_per_user", parse("200/hour"))
 
 
 def enforce_rate_limit(limit: RateLimit, key: object, *, cost: int = 1) -> None:

@@ -1,0 +1,59 @@
+from http import HTTPStatus
+
+import requests
+from pydantic import HttpUrl, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from urllib3.exceptions import MaxRetryError
+
+from linnet.sms.encoding import SmsEncoding
+from linnet.sms.gateway import SmsGatewayError, SmsOutcomeUnknownError, SmsSegment
+
+REQUEST_TIMEOUT_SECONDS = 10
+KANNEL_CODINGS = {SmsEncoding.GSM_7: "0", SmsEncoding.UCS_2: "2"}
+
+
+class KannelSettings(BaseSettings):
+    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
+
+    kannel_sendsms_url: HttpUrl
+    kannel_username: str
+    kannel_password: SecretStr
+
+
+class KannelSmsGateway:
+    """Sends through Kannel's `sendsms` HTTP interface."""
+
+    def __init__(self, settings: KannelSettings) -> None:
+        self._settings = settings
+
+    def send_segment(self, segment: SmsSegment) -> None:
+        parameters = {
+            "username": self._settings.kannel_username,
+            "password": self._settings.kannel_password.get_secret_value(),
+            "from": segment.sender,
+            "to": segment.recipient,
+            "text": segment.text,
+            "charset": "UTF-8",
+            "coding": KANNEL_CODINGS[segment.encoding],
+        }
+        try:
+            response = requests.get(
+                str(self._settings.kannel_sendsms_url),
+                params=parameters,
+                timeout=REQUEST_TIMEOUT_SECONDS,
+            )
+        except requests.RequestException as error:
+            # The cause is dropped because its message has the password and the text.
+            message = f"Kannel request failed with {type(error).__name__}"
+            if _is_connect_error(error):
+                raise SmsGatewayError(message) from None
+            raise SmsOutcomeUnknownError(message) from None
+        if response.status_code != HTTPStatus.ACCEPTED:
+            raise SmsGatewayError(
+                f"Kannel returned status={response.status_code}: {response.text}"
+            )
+
+
+def _is_connect_error(error: requests.RequestException) -> bool:
+    """requests wraps only failures that precede the request in MaxRetryError."""
+    return any(isinstance(argument, MaxRetryError) for argument in error.args)

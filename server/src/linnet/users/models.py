@@ -1,0 +1,42 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID, uuid4
+
+from sqlalchemy import BigInteger
+from sqlalchemy.orm import Mapped, mapped_column
+
+from linnet.clock import get_current_time
+from linnet.extensions import Base
+
+
+class Language(StrEnum):
+    ARABIC = "ar"
+    ENGLISH = "en"
+    SPANISH = "es"
+    PERSIAN = "fa"
+    FRENCH = "fr"
+    INDONESIAN = "id"
+    JAPANESE = "ja"
+    KOREAN = "ko"
+    PORTUGUESE = "pt"
+    THAI = "th"
+    VIETNAMESE = "vi"
+    SIMPLIFIED_CHINESE = "zh-Hans"
+    TRADITIONAL_CHINESE = "zh-Hant"
+
+
+class User(Base):
+    __tablename__ = "users"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    phone: Mapped[str] = mapped_column(unique=True)
+    display_name: Mapped[str]
+    handle: Mapped[str] = mapped_column(unique=True)
+    pin: Mapped[str] = mapped_column(unique=True)
+    avatar_url: Mapped[str | None]
+    language: Mapped[Language]
+    nearby_visible: Mapped[bool] = mapped_column(default=False)
+    # False while display_name is the value generated at sign-up.
+    is_profile_complete: Mapped[bool] = mapped_column(default=False)
+    account_revision: Mapped[int] = mapped_column(BigInteger, default=0)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)

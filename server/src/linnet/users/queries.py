@@ -1,0 +1,51 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import Select, select
+
+from linnet.errors import ApiError, ErrorCode
+from linnet.extensions import db
+from linnet.schemas import Page
+from linnet.users.models import User
+from linnet.users.schemas import PublicUser
+
+USER_PAGE_SIZE = 500
+
+
+def get_user(user_id: UUID) -> User:
+    user = db.session.get(User, user_id)
+    if user is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"user_id={user_id} does not exist")
+    return user
+
+
+def find_user_by_phone(phone: str) -> User | None:
+    return db.session.scalar(select(User).where(User.phone == phone))
+
+
+def lock_users(user_ids: Collection[UUID]) -> list[User]:
+    """Locks the existing users in id order, which prevents deadlocks between callers.
+
+    FOR NO KEY UPDATE does not block inserts of rows that reference these users.
+    """
+    return list(
+        db.session.scalars(
+            select(User)
+            .where(User.id.in_(user_ids))
+            .order_by(User.id)
+            .with_for_update(key_share=True)
+            .execution_options(populate_existing=True)
+        )
+    )
+
+
+def list_users(user_ids: Select[UUID], cursor: UUID | None) -> Page[PublicUser]:
+    """Returns the page of `user_ids` that follows `cursor`, in id order."""
+    statement = select(User).where(User.id.in_(user_ids)).order_by(User.id)
+    if cursor is not None:
+        statement = statement.where(User.id > cursor)
+    users = db.session.scalars(statement.limit(USER_PAGE_SIZE)).all()
+    return Page[PublicUser](
+        items=[PublicUser.model_validate(user) for user in users],
+        next_cursor=str(users[-1].id) if len(users) == USER_PAGE_SIZE else None,
+    )
