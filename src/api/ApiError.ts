@@ -37,6 +37,11 @@ export function hasErrorCode(
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+/** Returns the response's `Retry-After` value, or 0 if it had none. */
+export function getRetryAfterSeconds(error: unknown): number {
+  return error instanceof ApiError ? (error.retryAfterSeconds ?? 0) : 0;
+}
+
 export function isErrorResponse(
   body: unknown,
 ): body is Schemas["ErrorResponse"] {

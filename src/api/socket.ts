@@ -11,7 +11,7 @@ const REFUSED_HANDSHAKE_RETRY_DELAY_MS = 5_000;
 interface SocketOptions {
   serverUrl: string;
   token: string;
-  onHandshakeRefused: () => void;
+  onUnauthorized: () => void;
 }
 
 type EventListener = (name: string, payload: unknown) => void;
@@ -23,7 +23,7 @@ let activeSocket: Socket | undefined;
 export function connectSocket({
   serverUrl,
   token,
-  onHandshakeRefused,
+  onUnauthorized,
 }: SocketOptions): () => void {
   const socket = io(serverUrl, {
     auth: { token },
@@ -45,7 +45,12 @@ export function connectSocket({
       socket.connect();
     }
   });
-  socket.on("connect_error", () => {
+  socket.on("connect_error", (error) => {
+    // The message of a refused handshake is its error code.
+    if (error.message === "unauthorized") {
+      onUnauthorized();
+      return;
+    }
     setServerReachable(false);
     if (!socket.active) {
       clearTimeout(retryTimer);
@@ -53,7 +58,6 @@ export function connectSocket({
         () => socket.connect(),
         REFUSED_HANDSHAKE_RETRY_DELAY_MS,
       );
-      onHandshakeRefused();
     }
   });
 

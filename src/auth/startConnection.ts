@@ -1,30 +1,30 @@
 import { requestApi } from "../api/client";
 import { subscribeToConnect, useConnectionStore } from "../api/connectionStore";
-import { connectSocket, reconnectSocket } from "../api/socket";
+import {
+  connectSocket,
+  reconnectSocket,
+  subscribeToEvent,
+} from "../api/socket";
 import type { Services } from "../services/Services";
-import { updateSession } from "./session";
+import { endSession, updateSession } from "./session";
 import { getSession } from "./sessionStore";
 
 /** The session task that keeps the socket connected and the user's own record current. */
-export function startConnection({
-  serverUrl,
-  network,
-  appLifecycle,
-}: Services): () => void {
+export function startConnection(services: Services): () => void {
   const cleanupFunctions = [
     subscribeToConnect(refreshCurrentUser),
+    subscribeToEvent("account:changed", refreshCurrentUser),
     // The open connection is bound to the previous network interface.
-    network.subscribe(reconnectSocket),
-    appLifecycle.subscribe((isForeground) => {
+    services.network.subscribe(reconnectSocket),
+    services.appLifecycle.subscribe((isForeground) => {
       if (isForeground && !useConnectionStore.getState().isSocketConnected) {
         reconnectSocket();
       }
     }),
-    // If the token was revoked, the request gets a 401, which ends the session.
     connectSocket({
-      serverUrl,
+      serverUrl: services.serverUrl,
       token: getSession().token,
-      onHandshakeRefused: refreshCurrentUser,
+      onUnauthorized: () => void endSession(services),
     }),
   ];
   return () => cleanupFunctions.forEach((cleanUp) => cleanUp());

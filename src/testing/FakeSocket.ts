@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { EventEmitter } from "node:events";
 
-export type HandshakeResult = "accepted" | "refused" | "unreachable";
+export type HandshakeResult = "accepted" | "unauthorized" | "unreachable";
 
 interface SocketPeer {
   getHandshakeResult(): HandshakeResult;

@@ -81,7 +81,7 @@ class FakeServer {
     this.disconnectClient = connectSocket({
       serverUrl: "https://linnet.test",
       token: "test-token",
-      onHandshakeRefused: jest.fn(),
+      onUnauthorized: jest.fn(),
     });
     this.socket?.completeHandshake();
   }
@@ -122,7 +122,7 @@ class FakeServer {
     if (!this.isReachable) {
       return "unreachable";
     }
-    return this.isTokenRevoked ? "refused" : "accepted";
+    return this.isTokenRevoked ? "unauthorized" : "accepted";
   }
 
   async acknowledgeEvent(name: string, payload: unknown) {

@@ -1,0 +1,1 @@
+export { LanguageStepScreen as default } from "../../src/onboarding/LanguageStepScreen";

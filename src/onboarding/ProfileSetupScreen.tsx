@@ -1,0 +1,54 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { updateSession } from "../auth/session";
+import { useCurrentUser } from "../auth/sessionStore";
+import { ProfileFields } from "../profile/ProfileFields";
+import { useProfileForm } from "../profile/useProfileForm";
+import { UserAvatar } from "../ui/avatar/UserAvatar";
+import { Button } from "../ui/Button";
+import { useAndroidBack } from "../ui/overlays/useAndroidBack";
+import { Screen } from "../ui/Screen";
+import { ScreenHeader } from "../ui/ScreenHeader";
+import { spacing } from "../ui/theme/tokens";
+import { StepHeading } from "./StepHeading";
+
+function returnToLanguageStep() {
+  void updateSession({ onboardingStep: "language" });
+}
+
+function completeOnboarding() {
+  void updateSession({ onboardingStep: null });
+}
+
+export function ProfileSetupScreen() {
+  const { t } = useTranslation("auth");
+  const user = useCurrentUser();
+  const form = useProfileForm({ onSaved: completeOnboarding });
+  useAndroidBack(true, returnToLanguageStep);
+
+  return (
+    <Screen
+      isScrollable
+      isPadded
+      header={<ScreenHeader onBack={returnToLanguageStep} />}
+      footer={
+        <Button
+          label={t("profileSetup.submit")}
+          isLoading={form.isSaving}
+          onPress={form.submitForm}
+        />
+      }
+      style={styles.content}
+    >
+      <StepHeading
+        illustration={<UserAvatar userId={user.id} size={88} />}
+        title={t("profileSetup.title")}
+        description={t("profileSetup.description")}
+      />
+      <ProfileFields form={form} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.xxl } });

@@ -1,0 +1,24 @@
+import { StyleSheet, View } from "react-native";
+import QRCode from "react-native-qrcode-svg";
+
+import { radii } from "../ui/theme/tokens";
+import { createPinLink } from "./pin";
+
+const QUIET_ZONE_RATIO = 0.1;
+
+/** Black on white in both themes, because some scanners cannot read an inverted code. */
+export function PinQrCode({ pin, size }: { pin: string; size: number }) {
+  return (
+    <View style={styles.frame}>
+      <QRCode
+        value={createPinLink(pin)}
+        size={size}
+        quietZone={size * QUIET_ZONE_RATIO}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: radii.field, overflow: "hidden" },
+});

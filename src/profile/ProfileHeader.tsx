@@ -1,0 +1,49 @@
+import { router } from "expo-router";
+import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useCurrentUser } from "../auth/sessionStore";
+import { UserAvatar } from "../ui/avatar/UserAvatar";
+import { IconButton } from "../ui/IconButton";
+import { LtrText } from "../ui/LtrText";
+import { spacing } from "../ui/theme/tokens";
+import { UserText } from "../ui/UserText";
+
+export function ProfileHeader() {
+  const { t } = useTranslation("profile");
+  const user = useCurrentUser();
+
+  return (
+    <View style={styles.header}>
+      <UserAvatar userId={user.id} size={72} />
+      <View style={styles.names}>
+        <UserText
+          role="heading"
+          text={user.displayName}
+          variant="title"
+          numberOfLines={2}
+        />
+        <LtrText variant="secondary" tone="muted" numberOfLines={1}>
+          {`@${user.handle}`}
+        </LtrText>
+      </View>
+      <IconButton
+        icon={PencilSimpleIcon}
+        label={t("edit")}
+        variant="soft"
+        onPress={() => router.push("/settings/profile")}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
+  names: { flex: 1 },
+});

@@ -1,0 +1,46 @@
+import { normalizeDigits } from "../phone/normalizeDigits";
+
+export const MAX_DISPLAY_NAME_LENGTH = 40;
+export const MIN_HANDLE_LENGTH = 3;
+export const MAX_HANDLE_LENGTH = 32;
+
+const INVISIBLE_TEXT_PATTERN =
+  /^[\s\p{Cc}\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800]*$/u;
+const HANDLE_CHARACTERS_PATTERN = /^[a-z0-9_]*$/;
+
+export type DisplayNameError = "nameMissing" | "nameTooLong";
+export type HandleError =
+  "handleCharacters" | "handleLength" | "handleUnderscore" | "handleTaken";
+
+export function normalizeDisplayName(text: string): string {
+  return text.normalize("NFC").trim();
+}
+
+export function normalizeHandle(text: string): string {
+  return normalizeDigits(text).trim().replace(/^@/, "").toLowerCase();
+}
+
+/** `displayName` must be normalized. Its length is counted in code points, as on the server. */
+export function validateDisplayName(
+  displayName: string,
+): DisplayNameError | null {
+  if (INVISIBLE_TEXT_PATTERN.test(displayName)) {
+    return "nameMissing";
+  }
+  return Array.from(displayName).length > MAX_DISPLAY_NAME_LENGTH
+    ? "nameTooLong"
+    : null;
+}
+
+/** `handle` must be normalized. Only the server knows whether it is taken. */
+export function validateHandle(handle: string): HandleError | null {
+  if (!HANDLE_CHARACTERS_PATTERN.test(handle)) {
+    return "handleCharacters";
+  }
+  if (handle.length < MIN_HANDLE_LENGTH || handle.length > MAX_HANDLE_LENGTH) {
+    return "handleLength";
+  }
+  return handle.startsWith("_") || handle.endsWith("_")
+    ? "handleUnderscore"
+    : null;
+}

@@ -1,0 +1,18 @@
+import { Share } from "react-native";
+
+import { getErrorMessage } from "../api/getErrorMessage";
+import { i18n } from "../i18n/i18n";
+import { showToast } from "../ui/overlays/toastStore";
+import { createPinLink } from "./pin";
+
+/** Opens the system share sheet with an invitation that contains `pin`. */
+export function sharePin(pin: string): void {
+  const message = i18n.t("pin.invitation", {
+    ns: "profile",
+    pin,
+    link: createPinLink(pin),
+  });
+  Share.share({ message }).catch((error: unknown) =>
+    showToast({ message: getErrorMessage(error), kind: "error" }),
+  );
+}

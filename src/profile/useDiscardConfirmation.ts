@@ -1,0 +1,21 @@
+import { usePreventRemove } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { requestConfirmation } from "../ui/overlays/dialogStore";
+
+/** Asks before the back button, Android back or a swipe closes a screen that has unsaved changes. */
+export function useDiscardConfirmation(hasChanges: boolean): void {
+  const { t } = useTranslation("profile");
+
+  usePreventRemove(hasChanges, async ({ repeat }) => {
+    const isConfirmed = await requestConfirmation({
+      title: t("discard.title"),
+      message: t("discard.message"),
+      confirmLabel: t("discard.confirm"),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      repeat();
+    }
+  });
+}

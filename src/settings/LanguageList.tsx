@@ -1,0 +1,29 @@
+import { useTranslation } from "react-i18next";
+
+import { LANGUAGE_CODES, LANGUAGES } from "../i18n/languages";
+import { setLanguage, useLanguage } from "../i18n/languageStore";
+import { SettingsGroup } from "../ui/settings/SettingsGroup";
+import { SettingsRadioRow } from "../ui/settings/SettingsRadioRow";
+
+/** Applies a language as soon as it is selected. */
+export function LanguageList({ onSelect }: { onSelect?: () => void }) {
+  const { t } = useTranslation("settings");
+  const selectedLanguage = useLanguage();
+
+  return (
+    <SettingsGroup footnote={t("languageRestartNotice")}>
+      {LANGUAGE_CODES.map((language) => (
+        <SettingsRadioRow
+          key={language}
+          label={LANGUAGES[language].nativeName}
+          description={t(`languageNames.${language}`)}
+          isSelected={language === selectedLanguage}
+          onPress={() => {
+            setLanguage(language);
+            onSelect?.();
+          }}
+        />
+      ))}
+    </SettingsGroup>
+  );
+}

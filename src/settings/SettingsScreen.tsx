@@ -1,0 +1,77 @@
+import { router } from "expo-router";
+import { DeviceMobileIcon } from "phosphor-react-native/src/icons/DeviceMobile";
+import { SignOutIcon } from "phosphor-react-native/src/icons/SignOut";
+import { UserCircleIcon } from "phosphor-react-native/src/icons/UserCircle";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { useCurrentUser } from "../auth/sessionStore";
+import { signOut } from "../auth/signOut";
+import { isolateLeftToRight } from "../i18n/direction";
+import { formatPhoneNumber } from "../phone/phoneNumbers";
+import { useServices } from "../services/useServices";
+import { requestConfirmation } from "../ui/overlays/dialogStore";
+import { Screen } from "../ui/Screen";
+import { ScreenHeader } from "../ui/ScreenHeader";
+import { SettingsGroup } from "../ui/settings/SettingsGroup";
+import { SettingsRow } from "../ui/settings/SettingsRow";
+import { spacing } from "../ui/theme/tokens";
+import { AppearanceRow } from "./AppearanceRow";
+import { LanguageRow } from "./LanguageRow";
+
+export function SettingsScreen() {
+  const { t } = useTranslation("settings");
+  const services = useServices();
+  const user = useCurrentUser();
+
+  async function confirmSignOut() {
+    const isConfirmed = await requestConfirmation({
+      title: t("signOut.title"),
+      message: t("signOut.message"),
+      confirmLabel: t("signOut.action"),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await signOut(services);
+    }
+  }
+
+  return (
+    <Screen
+      isScrollable
+      isPadded
+      header={<ScreenHeader title={t("title")} />}
+      style={styles.content}
+    >
+      <SettingsGroup title={t("account")}>
+        <SettingsRow
+          icon={UserCircleIcon}
+          label={t("profile")}
+          value={user.displayName}
+          onPress={() => router.push("/settings/profile")}
+        />
+        <SettingsRow
+          icon={DeviceMobileIcon}
+          label={t("phone")}
+          value={isolateLeftToRight(formatPhoneNumber(user.phone))}
+        />
+      </SettingsGroup>
+      <SettingsGroup title={t("preferences")}>
+        <LanguageRow />
+        <AppearanceRow />
+      </SettingsGroup>
+      <SettingsGroup>
+        <SettingsRow
+          isDestructive
+          icon={SignOutIcon}
+          label={t("signOut.action")}
+          onPress={confirmSignOut}
+        />
+      </SettingsGroup>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xl, paddingTop: spacing.sm },
+});
