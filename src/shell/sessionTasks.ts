@@ -2,6 +2,7 @@ import { startQueryRefetching } from "../api/queryClient";
 import { startConnection } from "../auth/startConnection";
 import { startDrafts } from "../messages/composer/draftStore";
 import type { Services } from "../services/Services";
+import { startLanguageSync } from "../settings/startLanguageSync";
 import { startSync } from "../sync/startSync";
 
 /** Starts background work for the signed-in user. The returned function stops it and clears its state. */
@@ -12,6 +13,7 @@ const SESSION_TASKS: SessionTask[] = [
   startQueryRefetching,
   startSync,
   startDrafts,
+  startLanguageSync,
   startConnection,
 ];
 
