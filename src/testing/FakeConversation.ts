@@ -52,8 +52,16 @@ export class FakeConversation {
     return message;
   }
 
-  addMessages(count: number): ServerMessage[] {
-    return Array.from({ length: count }, () => this.addMessage());
+  addMessages(
+    count: number,
+    fields: Partial<ServerMessage> = {},
+  ): ServerMessage[] {
+    return Array.from({ length: count }, () => this.addMessage(fields));
+  }
+
+  /** Handles the test user's `message:send`. */
+  acceptMessage(request: Schemas["SendMessageRequest"]): ServerMessage {
+    return this.addMessage({ ...request, senderId: this.userId });
   }
 
   /** Stores a message and sends `message:new`. */
@@ -79,11 +87,18 @@ export class FakeConversation {
   addReceipt(userId: string, { delivered = 0, read = 0 } = {}): Receipt {
     const { lastDeliveredSequence = 0, lastReadSequence = 0 } =
       this.receipts.get(userId) ?? {};
+    const lastSequence = this.messages.length;
     const receipt = {
       conversationId: this.id,
       userId,
-      lastDeliveredSequence: Math.max(lastDeliveredSequence, delivered, read),
-      lastReadSequence: Math.max(lastReadSequence, read),
+      lastDeliveredSequence: Math.min(
+        Math.max(lastDeliveredSequence, delivered, read),
+        lastSequence,
+      ),
+      lastReadSequence: Math.min(
+        Math.max(lastReadSequence, read),
+        lastSequence,
+      ),
     };
     this.receipts.set(userId, receipt);
     return receipt;

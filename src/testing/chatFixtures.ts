@@ -1,3 +1,5 @@
+import { cleanup } from "@testing-library/react-native";
+
 import { ApiError } from "../api/ApiError";
 import { useConversationStore } from "../conversations/data/conversationStore";
 import type { Services } from "../services/Services";
@@ -46,13 +48,9 @@ export function serveConversations(conversations: FakeConversation[]): void {
     ({ path, query }) =>
       getConversation(path.id).getChangesPage(query.afterRevision),
   );
-  fakeServer.onEvent("message:send", (request) => {
-    const conversation = getConversation(request.conversationId);
-    return conversation.addMessage({
-      ...request,
-      senderId: conversation.userId,
-    });
-  });
+  fakeServer.onEvent("message:send", (request) =>
+    getConversation(request.conversationId).acceptMessage(request),
+  );
   fakeServer.onEvent("message:delivered", ({ conversationId, sequence }) => {
     const conversation = getConversation(conversationId);
     return conversation.addReceipt(conversation.userId, {
@@ -90,4 +88,8 @@ export function stopTestSync(): void {
   stopSync = undefined;
 }
 
-afterEach(stopTestSync);
+// Unmounting first keeps the store resets from updating components outside `act`.
+afterEach(async () => {
+  await cleanup();
+  stopTestSync();
+});

@@ -22,6 +22,7 @@ const TRANSIENT_ERROR_CODES: ApiErrorCode[] = [
   "offline",
   "internal_error",
   "rate_limited",
+  "server_busy",
   "unauthorized",
 ];
 

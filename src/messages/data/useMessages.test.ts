@@ -1,0 +1,112 @@
+import { startTestSync } from "../../testing/chatFixtures";
+import { FakeConversation } from "../../testing/FakeConversation";
+import { fakeServer } from "../../testing/fakeServer";
+import {
+  advanceTime,
+  renderConversation,
+  runAndFlush,
+} from "../../testing/renderChatHooks";
+
+jest.useFakeTimers();
+
+const HISTORY_PATH = "/conversations/{id}/messages";
+
+async function openConversation(messageCount) {
+  const conversation = new FakeConversation();
+  conversation.addMessages(messageCount);
+  await runAndFlush(() => startTestSync([conversation]));
+  return { conversation, result: await renderConversation(conversation.id) };
+}
+
+test("history loads a page at a time, down to the first message", async () => {
+  const { conversation, result } = await openConversation(120);
+  expect(result.current.messages).toHaveLength(50);
+
+  await runAndFlush(result.current.loadOlder);
+  expect(result.current.hasOlder).toBe(true);
+  await runAndFlush(result.current.loadOlder);
+
+  expect(result.current.messages).toMatchObject(conversation.messages);
+  expect(result.current.hasOlder).toBe(false);
+});
+
+test("a conversation that was never opened is readable offline", async () => {
+  const conversation = new FakeConversation();
+  conversation.addMessages(10);
+  await runAndFlush(() => startTestSync([conversation]));
+  fakeServer.setReachable(false);
+
+  const result = await renderConversation(conversation.id);
+
+  expect(result.current.messages).toMatchObject(conversation.messages);
+});
+
+test("a failed history request keeps the messages and can be retried", async () => {
+  const { result } = await openConversation(60);
+  fakeServer.setReachable(false);
+  await runAndFlush(result.current.loadOlder);
+  expect(result.current).toMatchObject({
+    loadState: "ready",
+    olderLoadState: "error",
+  });
+  await runAndFlush(() => fakeServer.setReachable(true));
+
+  await runAndFlush(result.current.loadOlder);
+
+  expect(result.current.messages).toHaveLength(60);
+});
+
+test("a change below the stored range is ignored", async () => {
+  const { conversation, result } = await openConversation(200);
+  await runAndFlush(result.current.loadOlder);
+
+  conversation.changeMessage(1, { body: "changed" });
+  await advanceTime(30_000);
+
+  expect(result.current.bodies).not.toContain("changed");
+});
+
+test("a message that changes while its history page is in transit is refetched", async () => {
+  const { conversation, result } = await openConversation(60);
+  const stalePage = conversation.getHistoryPage(10, 50);
+  const response = Promise.withResolvers();
+  fakeServer.onRequest("get", HISTORY_PATH, () => response.promise);
+  await runAndFlush(result.current.loadOlder);
+  conversation.changeMessage(1, { body: "changed" });
+  await advanceTime(30_000);
+
+  await runAndFlush(() => response.resolve(stalePage));
+
+  expect(result.current.bodies[0]).toBe("changed");
+});
+
+test("a new message and a receipt replace only the affected message objects", async () => {
+  const { conversation, result } = await openConversation(3);
+  await runAndFlush(() =>
+    conversation.publishMessage({ senderId: conversation.userId }),
+  );
+  const previousMessages = result.current.messages;
+
+  await runAndFlush(() => {
+    conversation.publishReceipt(conversation.peer.id, { read: 4 });
+    conversation.publishMessage();
+  });
+
+  expect(
+    result.current.messages.filter(
+      (message) => !previousMessages.includes(message),
+    ),
+  ).toMatchObject([{ sequence: 4 }, { sequence: 5 }]);
+});
+
+test("a repeated event and an idle synchronization render nothing", async () => {
+  const { conversation, result } = await openConversation(3);
+  const previousResult = result.current;
+
+  await runAndFlush(() =>
+    fakeServer.publishEvent("message:new", conversation.messages[2]),
+  );
+  await advanceTime(30_000);
+
+  expect(result.current).toBe(previousResult);
+});
