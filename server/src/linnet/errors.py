@@ -35,6 +35,7 @@ class ErrorCode(StrEnum):
     HANDLE_TAKEN = "handle_taken", 409
     FRIEND_LIMIT_REACHED = "friend_limit_reached", 409
     RECIPIENT_UNAVAILABLE = "recipient_unavailable", 403
+    MESSAGE_ID_CONFLICT = "message_id_conflict", 409
 
 
 class ApiError(Exception):

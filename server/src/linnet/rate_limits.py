@@ -29,6 +29,9 @@ CODES_PER_ADDRESS = RateLimit("codes_per_address", parse("30/hour"))
 CODE_ATTEMPTS_PER_ADDRESS = RateLimit("code_attempts_per_address", parse("100/hour"))
 PIN_LOOKUPS_PER_USER = RateLimit("pin_lookups_per_user", parse("60/hour"))
 FRIEND_REQUESTS_PER_USER = RateLimit("friend_requests_per_user", parse("200/hour"))
+CONVERSATIONS_PER_USER = RateLimit("conversations_per_user", parse("100/hour"))
+# Separate from EVENTS_PER_USER, because other users' messages cause receipts.
+RECEIPTS_PER_USER = RateLimit("receipts_per_user", parse("3000/minute"))
 
 
 def enforce_rate_limit(limit: RateLimit, key: object, *, cost: int = 1) -> None:

@@ -1,0 +1,60 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID, uuid4
+
+from sqlalchemy import BigInteger, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from linnet.clock import get_current_time
+from linnet.extensions import Base
+from linnet.users.models import User
+
+
+class ConversationType(StrEnum):
+    PRIVATE = "private"
+    GROUP = "group"
+
+
+class MemberRole(StrEnum):
+    ADMIN = "admin"
+    MEMBER = "member"
+
+
+class Conversation(Base):
+    """The row lock orders every change to the conversation.
+
+    `last_sequence`, `revision` and `last_message_at` change with each message. They
+    have no index, so that PostgreSQL updates the row without writing to any.
+    """
+
+    __tablename__ = "conversations"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    type: Mapped[ConversationType]
+    # The two sorted user ids of a private conversation.
+    private_pair_key: Mapped[str | None] = mapped_column(unique=True)
+    title: Mapped[str | None]
+    created_by: Mapped[UUID] = mapped_column(ForeignKey(User.id))
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    last_message_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    last_sequence: Mapped[int] = mapped_column(BigInteger, default=0)
+    revision: Mapped[int] = mapped_column(BigInteger, default=0)
+
+
+class Member(Base):
+    __tablename__ = "members"
+    __table_args__ = (Index(None, "user_id", "conversation_id"),)
+
+    conversation_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Conversation.id, ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey(User.id, ondelete="CASCADE"), primary_key=True
+    )
+    role: Mapped[MemberRole] = mapped_column(default=MemberRole.MEMBER)
+    # The first sequence that the member may read.
+    joined_sequence: Mapped[int] = mapped_column(BigInteger, default=1)
+    last_delivered_sequence: Mapped[int] = mapped_column(BigInteger, default=0)
+    last_read_sequence: Mapped[int] = mapped_column(BigInteger, default=0)
+
+    user: Mapped[User] = relationship(lazy="raise")

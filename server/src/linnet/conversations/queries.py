@@ -1,0 +1,35 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+
+from linnet.conversations.models import Member
+from linnet.errors import ApiError, ErrorCode
+from linnet.extensions import db
+
+
+class ConversationNotFoundError(ApiError):
+    """Also raised for a non-member, who must not learn that the conversation exists."""
+
+    def __init__(self, conversation_id: UUID) -> None:
+        super().__init__(
+            ErrorCode.NOT_FOUND, f"conversation_id={conversation_id} was not found"
+        )
+
+
+def require_member(*, conversation_id: UUID, user_id: UUID) -> Member:
+    member = db.session.get(Member, (conversation_id, user_id), populate_existing=True)
+    if member is None:
+        raise ConversationNotFoundError(conversation_id)
+    return member
+
+
+def list_members(*, conversation_id: UUID, user_id: UUID) -> Sequence[Member]:
+    require_member(conversation_id=conversation_id, user_id=user_id)
+    return db.session.scalars(
+        select(Member)
+        .options(joinedload(Member.user))
+        .where(Member.conversation_id == conversation_id)
+        .order_by(Member.joined_sequence, Member.user_id)
+    ).all()

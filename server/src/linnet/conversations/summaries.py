@@ -1,0 +1,154 @@
+"""Conversations as one member sees them, read with a fixed number of statements.
+
+Callers start a snapshot first, so that counters, last message and unread count agree.
+"""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, func, select, true
+from sqlalchemy.orm import aliased
+
+from linnet.conversations.models import Conversation, Member
+from linnet.conversations.queries import ConversationNotFoundError
+from linnet.conversations.schemas import ConversationResponse, ConversationState
+from linnet.extensions import db
+from linnet.messages.models import Message
+from linnet.messages.queries import IS_READABLE_BY_MEMBER, get_messages_by_id
+from linnet.users.models import User
+
+MAX_PEER_COUNT = 4
+
+Peer = aliased(Member, name="peer")
+IS_PEER_OF_MEMBER = (Peer.conversation_id == Member.conversation_id) & (
+    Peer.user_id != Member.user_id
+)
+PEER_AGGREGATES = (
+    select(
+        func.count().label("peer_count"),
+        func.min(Peer.last_delivered_sequence).label("delivered_sequence"),
+        func.min(Peer.last_read_sequence).label("read_sequence"),
+    )
+    .where(IS_PEER_OF_MEMBER)
+    .lateral()
+)
+LAST_MESSAGE_ID = (
+    select(Message.id)
+    .where(IS_READABLE_BY_MEMBER)
+    .order_by(Message.sequence.desc())
+    .limit(1)
+    .label("last_message_id")
+)
+UNREAD_COUNT = (
+    select(func.count())
+    .where(
+        IS_READABLE_BY_MEMBER,
+        Message.sequence > Member.last_read_sequence,
+        Message.sender_id != Member.user_id,
+    )
+    .label("unread_count")
+)
+
+
+def list_conversation_states(
+    *, user_id: UUID, after_id: UUID | None, limit: int
+) -> list[ConversationState]:
+    rows = db.session.execute(_select_states(user_id, after_id).limit(limit))
+    return [ConversationState(**row) for row in rows.mappings()]
+
+
+def list_conversations(
+    *,
+    user_id: UUID,
+    conversation_ids: Sequence[UUID] | None = None,
+    after_id: UUID | None = None,
+    limit: int,
+) -> list[ConversationResponse]:
+    statement = _select_states(user_id, after_id).add_columns(
+        Conversation.type,
+        Conversation.title,
+        Conversation.created_by,
+        Conversation.created_at,
+        Conversation.last_message_at,
+        Member.joined_sequence,
+        (PEER_AGGREGATES.c.peer_count + 1).label("member_count"),
+        LAST_MESSAGE_ID,
+        UNREAD_COUNT,
+    )
+    if conversation_ids is not None:
+        statement = statement.where(Member.conversation_id.in_(conversation_ids))
+    rows = db.session.execute(statement.limit(limit)).all()
+
+    peers = _get_peers_by_conversation_id(user_id, [row.id for row in rows])
+    messages = get_messages_by_id([row.last_message_id for row in rows])
+    return [
+        ConversationResponse.model_validate(
+            {
+                **row._asdict(),
+                "peers": peers[row.id],
+                "last_message": messages.get(row.last_message_id),
+            }
+        )
+        for row in rows
+    ]
+
+
+def get_conversation(*, conversation_id: UUID, user_id: UUID) -> ConversationResponse:
+    """Raises not_found unless `user_id` is a member."""
+    conversations = list_conversations(
+        user_id=user_id, conversation_ids=[conversation_id], limit=1
+    )
+    if not conversations:
+        raise ConversationNotFoundError(conversation_id)
+    return conversations[0]
+
+
+def _select_states(user_id: UUID, after_id: UUID | None) -> Select[*tuple[Any, ...]]:
+    statement = (
+        select(
+            Conversation.id,
+            Conversation.revision,
+            Conversation.last_sequence,
+            Member.last_delivered_sequence,
+            Member.last_read_sequence,
+            func.coalesce(PEER_AGGREGATES.c.delivered_sequence, 0).label(
+                "delivered_to_all_sequence"
+            ),
+            func.coalesce(PEER_AGGREGATES.c.read_sequence, 0).label(
+                "read_by_all_sequence"
+            ),
+        )
+        .join_from(Member, Conversation)
+        .join(PEER_AGGREGATES, true())
+        .where(Member.user_id == user_id)
+        # Unlike last_message_at, the id cannot move a row between two page requests.
+        .order_by(Member.conversation_id)
+    )
+    if after_id is None:
+        return statement
+    return statement.where(Member.conversation_id > after_id)
+
+
+def _get_peers_by_conversation_id(
+    user_id: UUID, conversation_ids: Sequence[UUID]
+) -> defaultdict[UUID, list[User]]:
+    first_peers = (
+        select(Peer.user_id, Peer.joined_sequence)
+        .where(IS_PEER_OF_MEMBER)
+        .order_by(Peer.joined_sequence, Peer.user_id)
+        .limit(MAX_PEER_COUNT)
+        .lateral()
+    )
+    rows = db.session.execute(
+        select(Member.conversation_id, User)
+        .join_from(Member, first_peers, true())
+        .join(User, User.id == first_peers.c.user_id)
+        .where(Member.user_id == user_id, Member.conversation_id.in_(conversation_ids))
+        .order_by(first_peers.c.joined_sequence, User.id)
+    )
+    peers: defaultdict[UUID, list[User]] = defaultdict(list)
+    for conversation_id, user in rows:
+        peers[conversation_id].append(user)
+    return peers

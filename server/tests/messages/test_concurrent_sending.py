@@ -1,0 +1,52 @@
+from concurrent.futures import ThreadPoolExecutor
+from functools import partial
+
+from sqlalchemy import delete, select
+
+from linnet.conversations.models import Conversation, Member
+from linnet.extensions import db
+from tests.concurrency import run_concurrently
+from tests.factories.messages import build_message_payload
+from tests.factories.users import connect_socket
+from tests.polling import wait_for_lock_waiter
+
+
+def test_concurrent_messages_get_consecutive_sequences(conversation, sender, recipient):
+    sends = [
+        partial(
+            connect_socket(user).emit,
+            "message:send",
+            build_message_payload(conversation),
+        )
+        for user in [sender, recipient] * 5
+    ]
+
+    messages = run_concurrently(sends)
+
+    assert sorted(message["sequence"] for message in messages) == list(range(1, 11))
+
+
+def test_concurrent_retries_store_one_message(conversation, sender):
+    payload = build_message_payload(conversation)
+    sends = [
+        partial(connect_socket(sender).emit, "message:send", payload) for _ in range(8)
+    ]
+
+    messages = run_concurrently(sends)
+
+    assert [message["sequence"] for message in messages] == [1] * 8
+    assert conversation.last_sequence == 1
+
+
+def test_member_removed_while_waiting_for_the_lock_cannot_send(conversation, sender):
+    socket = connect_socket(sender)
+    payload = build_message_payload(conversation)
+    db.session.execute(select(Conversation).with_for_update())
+    db.session.execute(delete(Member).where(Member.user_id == sender.id))
+
+    with ThreadPoolExecutor() as executor:
+        acknowledgement = executor.submit(socket.emit, "message:send", payload)
+        wait_for_lock_waiter()
+        db.session.commit()
+
+    assert acknowledgement.result()["error"]["code"] == "not_found"
