@@ -1,4 +1,5 @@
 from pathlib import Path
+from urllib.parse import urlsplit
 
 from pydantic import SecretStr
 from pydantic_settings import SettingsConfigDict
@@ -21,3 +22,16 @@ class DevSettings(Settings):
     rate_limits_enabled: bool = False
     log_level: str = "WARNING"
     server_port: int = 8000
+
+
+def create_isolated_settings(*, database_suffix: str, redis_offset: int) -> DevSettings:
+    """Returns the developer's settings with another database and Redis number."""
+    settings = DevSettings()
+    url = settings.sqlalchemy_url
+    database_url = url.set(database=f"{url.database}_{database_suffix}")
+    redis_url = urlsplit(settings.redis_url)
+    redis_number = int(redis_url.path.lstrip("/") or 0) + redis_offset
+    return DevSettings(
+        database_url=database_url.render_as_string(hide_password=False),
+        redis_url=redis_url._replace(path=f"/{redis_number}").geturl(),
+    )

@@ -7,6 +7,7 @@ from sqlalchemy.exc import DBAPIError
 
 from dev.app import create_dev_app
 from dev.databases import create_database_if_absent, drop_database
+from dev.demo_data import load_demo_data
 from linnet.config import get_settings
 from linnet.extensions import get_redis
 
@@ -18,6 +19,7 @@ def prepare_data_stores(reset: bool) -> None:
         _prepare_redis(reset=reset)
         _prepare_postgresql(reset=reset)
         flask_migrate.upgrade()
+        load_demo_data()
 
 
 def _prepare_redis(*, reset: bool) -> None:

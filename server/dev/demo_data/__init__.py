@@ -1,0 +1,20 @@
+"""Demo data of the dev server. Each feature has one module."""
+
+from sqlalchemy import select
+
+from dev.demo_data.conversations import create_demo_conversations
+from dev.demo_data.friends import create_demo_friendships
+from dev.demo_data.users import create_demo_users
+from linnet.extensions import db
+from linnet.transactions import commit_transaction
+from linnet.users.models import User
+
+
+def load_demo_data() -> None:
+    """Fills an empty database, and leaves one that has any user unchanged."""
+    if db.session.scalar(select(User.id).limit(1)) is not None:
+        return
+    users = create_demo_users()
+    create_demo_friendships(users)
+    create_demo_conversations(users)
+    commit_transaction()

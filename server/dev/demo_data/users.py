@@ -1,0 +1,49 @@
+from dataclasses import dataclass
+
+from linnet.users.models import Language, User
+from linnet.users.schemas import UpdateUserRequest
+from linnet.users.service import create_user, update_user
+
+
+@dataclass(frozen=True)
+class DemoProfile:
+    handle: str
+    display_name: str
+    # From the ranges that are reserved for fiction.
+    phone: str
+    pin: str
+
+
+# Operated by dev.demo_user.
+AUTOMATED_PROFILE = DemoProfile("robin", "Robin Hale", "+12025550199", "RBN23456")
+TEST_LOGIN_PROFILES = [
+    DemoProfile("sam", "Sam Okafor", "+12025550100", "K7MQ4XRD"),
+    DemoProfile("ana", "Ana Ribeiro", "+12025550101", "A3NR8BWE"),
+    DemoProfile("kenji", "Kenji Mori", "+12025550102", "M5KJ2TQZ"),
+    DemoProfile("leila", "Leila Karimi", "+442079460103", "H9LK6PVC"),
+    DemoProfile("dewi", "Dewi Lestari", "+61491570156", "D4WS7GYN"),
+    DemoProfile("omar", "Omar Haddad", "+442079460105", "R8HD3MFU"),
+    DemoProfile("chloe", "Chloé Martin", "+442079460106", "C6EM9ZAT"),
+    DemoProfile("mateo", "Mateo García", "+12025550107", "G2TC5VXB"),
+    DemoProfile("minjun", "Kim Min-jun", "+12025550108", "J7NU4KSP"),
+    DemoProfile("linh", "Linh Nguyễn", "+12025550109", "N3YH8QLW"),
+    DemoProfile("priya", "Priya Nair", "+442079460110", "P5AY2RJE"),
+    DemoProfile("noor", "Noor Rahman", "+12025550111", "W9RM6CDH"),
+]
+
+
+def create_demo_users() -> dict[str, User]:
+    """Returns the users by handle."""
+    return {
+        profile.handle: create_demo_user(profile)
+        for profile in [*TEST_LOGIN_PROFILES, AUTOMATED_PROFILE]
+    }
+
+
+def create_demo_user(profile: DemoProfile) -> User:
+    user = create_user(phone=profile.phone, language=Language.ENGLISH)
+    user.pin = profile.pin
+    return update_user(
+        user.id,
+        UpdateUserRequest(display_name=profile.display_name, handle=profile.handle),
+    )
