@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { getErrorMessage } from "../../api/getErrorMessage";
+import { filterUsers } from "../../friends/filterUsers";
 import { useFriends } from "../../friends/useFriends";
-import { matchesSearch } from "../../i18n/search";
 import { UserAvatar } from "../../ui/avatar/UserAvatar";
 import { ListRow } from "../../ui/ListRow";
 import { SectionLabel } from "../../ui/SectionLabel";
@@ -44,9 +44,7 @@ export function RecipientList({ searchText }: { searchText: string }) {
     );
   }
 
-  const matchingFriends = friends.filter(({ displayName, handle }) =>
-    matchesSearch(`${displayName} @${handle}`, searchText),
-  );
+  const matchingFriends = filterUsers(friends, searchText);
   if (matchingFriends.length === 0) {
     return (
       <EmptyState

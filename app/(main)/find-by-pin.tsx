@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
+
+import { FindByPinScreen } from "../../src/discovery/FindByPinScreen";
+
+export default function FindByPinRoute() {
+  const { pin = "" } = useLocalSearchParams();
+  return <FindByPinScreen key={String(pin)} initialPin={String(pin)} />;
+}

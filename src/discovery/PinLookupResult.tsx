@@ -1,0 +1,57 @@
+import { useQuery } from "@tanstack/react-query";
+import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
+import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+
+import { hasErrorCode } from "../api/ApiError";
+import { requestApi } from "../api/client";
+import { getErrorMessage } from "../api/getErrorMessage";
+import { Banner } from "../ui/Banner";
+import { PinOwnerCard, PinOwnerSkeleton } from "./PinOwnerCard";
+
+export function PinLookupResult({ pin }: { pin: string }) {
+  const { t } = useTranslation(["discovery", "common"]);
+  const {
+    data: profile,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: ["account", "pinLookup", pin],
+    queryFn: () => requestApi("get", "/users/by-pin/{pin}", { path: { pin } }),
+    // A PIN can be regenerated, so an earlier result is not reused.
+    gcTime: 0,
+  });
+
+  const isFound = profile !== undefined;
+  useEffect(() => {
+    if (isFound) {
+      Keyboard.dismiss();
+    }
+  }, [isFound]);
+
+  if (hasErrorCode(error, "not_found")) {
+    return (
+      <Banner
+        hue="neutral"
+        icon={MagnifyingGlassIcon}
+        message={t("pin.notFound")}
+      />
+    );
+  }
+  if (profile) {
+    return <PinOwnerCard profile={profile} />;
+  }
+  if (error) {
+    return (
+      <Banner
+        hue="danger"
+        icon={WarningCircleIcon}
+        message={getErrorMessage(error)}
+        action={{ label: t("common:retry"), onPress: () => void refetch() }}
+      />
+    );
+  }
+  return <PinOwnerSkeleton />;
+}

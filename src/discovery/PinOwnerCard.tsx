@@ -1,0 +1,79 @@
+import { router } from "expo-router";
+import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
+import { ChatTeardropTextIcon } from "phosphor-react-native/src/icons/ChatTeardropText";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useOpenConversation } from "../conversations/useOpenConversation";
+import { RelationshipControls } from "../friends/RelationshipControls";
+import type { UserProfile } from "../friends/types";
+import { UserAvatar } from "../ui/avatar/UserAvatar";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { Icon } from "../ui/Icon";
+import { ListRow } from "../ui/ListRow";
+import { ListSkeleton } from "../ui/states/ListSkeleton";
+import { Text } from "../ui/Text";
+import { spacing } from "../ui/theme/tokens";
+
+export function PinOwnerCard({ profile }: { profile: UserProfile }) {
+  const { t } = useTranslation(["discovery", "friends"]);
+  const { openConversation, isOpening } = useOpenConversation();
+
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        leading={<UserAvatar userId={profile.id} size={56} />}
+        title={profile.displayName}
+        subtitle={`@${profile.handle}`}
+        trailing={
+          <Icon
+            icon={CaretRightIcon}
+            size={16}
+            tone="muted"
+            weight="bold"
+            isDirectional
+          />
+        }
+        onPress={() => router.navigate(`/users/${profile.id}`)}
+        style={styles.row}
+      />
+      <View style={styles.actions}>
+        <RelationshipControls profile={profile} />
+        {profile.relationship === "self" ? (
+          <Text variant="secondary" tone="muted">
+            {t("pin.own")}
+          </Text>
+        ) : (
+          <Button
+            label={t("friends:profile.message")}
+            icon={ChatTeardropTextIcon}
+            iconWeight="fill"
+            variant={profile.relationship === "friend" ? "filled" : "soft"}
+            isLoading={isOpening}
+            onPress={() => openConversation(profile.id)}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+export function PinOwnerSkeleton() {
+  return (
+    <Card style={[styles.card, styles.skeleton]}>
+      <ListSkeleton rowCount={1} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, overflow: "hidden" },
+  skeleton: { paddingVertical: spacing.sm },
+  row: { paddingVertical: spacing.lg },
+  actions: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+});

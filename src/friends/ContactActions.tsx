@@ -1,0 +1,64 @@
+import { ChatTeardropTextIcon } from "phosphor-react-native/src/icons/ChatTeardropText";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useOpenConversation } from "../conversations/useOpenConversation";
+import type { ButtonAction } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { Icon, type IconComponent } from "../ui/Icon";
+import { Spinner } from "../ui/Spinner";
+import { Text } from "../ui/Text";
+import { spacing } from "../ui/theme/tokens";
+import type { PublicUser } from "./types";
+
+export function ContactActions({ user }: { user: PublicUser }) {
+  const { t } = useTranslation("friends");
+  const { openConversation, isOpening } = useOpenConversation();
+
+  return (
+    <View style={styles.row}>
+      <ContactButton
+        icon={ChatTeardropTextIcon}
+        label={t("profile.message")}
+        isLoading={isOpening}
+        onPress={() => openConversation(user.id)}
+      />
+    </View>
+  );
+}
+
+interface ContactButtonProps extends ButtonAction {
+  icon: IconComponent;
+  isLoading?: boolean;
+}
+
+function ContactButton({
+  icon,
+  label,
+  isLoading,
+  onPress,
+}: ContactButtonProps) {
+  return (
+    <Card accessibilityLabel={label} onPress={onPress} style={styles.button}>
+      {isLoading ? (
+        <Spinner size={24} />
+      ) : (
+        <Icon icon={icon} size={24} tone="accent" weight="fill" />
+      )}
+      <Text variant="secondaryStrong" align="center">
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: spacing.md },
+  button: {
+    flex: 1,
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+});

@@ -1,0 +1,112 @@
+import { FlashList } from "@shopify/flash-list";
+import { router } from "expo-router";
+import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
+import { UserPlusIcon } from "phosphor-react-native/src/icons/UserPlus";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { getErrorMessage } from "../api/getErrorMessage";
+import { IconCircle } from "../ui/IconCircle";
+import { ListRow } from "../ui/ListRow";
+import { SectionLabel } from "../ui/SectionLabel";
+import { EmptyState } from "../ui/states/EmptyState";
+import { ErrorState } from "../ui/states/ErrorState";
+import { ListSkeleton } from "../ui/states/ListSkeleton";
+import { spacing } from "../ui/theme/tokens";
+import { useBottomInset } from "../ui/useBottomInset";
+import { buildFriendListItems } from "./friendListItems";
+import { FriendRowActions } from "./FriendRowActions";
+import { useFriendRequests } from "./useFriendRequests";
+import { useFriends } from "./useFriends";
+import { UserRow } from "./UserRow";
+
+function openFindByPin() {
+  router.navigate("/find-by-pin");
+}
+
+/** The Friends segment of Chats: received requests, friends and sent requests. */
+export function FriendList({ searchText }: { searchText: string }) {
+  const { t } = useTranslation(["friends", "common"]);
+  const friendsQuery = useFriends();
+  const requestsQuery = useFriendRequests();
+  const bottomInset = useBottomInset();
+
+  function refetchLists() {
+    void friendsQuery.refetch();
+    void requestsQuery.refetch();
+  }
+
+  if (!friendsQuery.data || !requestsQuery.data) {
+    const error = friendsQuery.error ?? requestsQuery.error;
+    return error ? (
+      <ErrorState message={getErrorMessage(error)} onRetry={refetchLists} />
+    ) : (
+      <ListSkeleton rowCount={6} />
+    );
+  }
+
+  const items = buildFriendListItems(
+    { ...requestsQuery.data, friends: friendsQuery.data },
+    searchText,
+  );
+  if (items.length === 0) {
+    return searchText.trim() ? (
+      <EmptyState
+        icon={MagnifyingGlassIcon}
+        title={t("common:noResults")}
+        message={t("list.noResults")}
+      />
+    ) : (
+      <EmptyState
+        hasAvatars
+        icon={UserPlusIcon}
+        title={t("list.emptyTitle")}
+        message={t("list.emptyMessage")}
+        action={{ label: t("list.addByPin"), onPress: openFindByPin }}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      renderItem={({ item }) =>
+        item.type === "header" ? (
+          <SectionLabel
+            title={t(`list.sections.${item.section}`)}
+            style={styles.header}
+          />
+        ) : (
+          <UserRow
+            user={item.user}
+            actions={
+              <FriendRowActions section={item.section} user={item.user} />
+            }
+          />
+        )
+      }
+      ListHeaderComponent={
+        <ListRow
+          leading={<IconCircle icon={UserPlusIcon} size={48} />}
+          title={t("list.addByPin")}
+          titleTone="accent"
+          onPress={openFindByPin}
+        />
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: bottomInset }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+});

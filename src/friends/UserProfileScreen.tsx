@@ -1,0 +1,96 @@
+import { UserIcon } from "phosphor-react-native/src/icons/User";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { hasErrorCode } from "../api/ApiError";
+import { getErrorMessage } from "../api/getErrorMessage";
+import { ConnectionBanner } from "../connection/ConnectionBanner";
+import { Screen } from "../ui/Screen";
+import { ScreenHeader } from "../ui/ScreenHeader";
+import { EmptyState } from "../ui/states/EmptyState";
+import { ErrorState } from "../ui/states/ErrorState";
+import { Skeleton } from "../ui/states/Skeleton";
+import { radii, spacing } from "../ui/theme/tokens";
+import { useBottomInset } from "../ui/useBottomInset";
+import { ContactActions } from "./ContactActions";
+import { RelationshipControls } from "./RelationshipControls";
+import { PROFILE_CARD_HEIGHT, UserProfileCard } from "./UserProfileCard";
+import { UserProfileOptions } from "./UserProfileOptions";
+import { useUserProfile } from "./useUserProfile";
+
+export function UserProfileScreen({ userId }: { userId: string }) {
+  const { t } = useTranslation("friends");
+  return (
+    <Screen header={<ScreenHeader title={t("profile.title")} />}>
+      <ConnectionBanner />
+      <UserProfileContent userId={userId} />
+    </Screen>
+  );
+}
+
+function UserProfileContent({ userId }: { userId: string }) {
+  const { t } = useTranslation("friends");
+  const { data: profile, error, refetch } = useUserProfile(userId);
+  const bottomInset = useBottomInset();
+
+  if (hasErrorCode(error, "not_found")) {
+    return (
+      <EmptyState
+        icon={UserIcon}
+        title={t("profile.notFoundTitle")}
+        message={t("profile.notFoundMessage")}
+      />
+    );
+  }
+  if (!profile) {
+    return error ? (
+      <ErrorState
+        message={getErrorMessage(error)}
+        onRetry={() => void refetch()}
+      />
+    ) : (
+      <UserProfileSkeleton />
+    );
+  }
+
+  const canContact =
+    profile.relationship !== "self" && profile.relationship !== "blocked";
+  return (
+    <ScrollView
+      contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
+    >
+      <UserProfileCard profile={profile} />
+      <RelationshipControls profile={profile} />
+      {canContact && <ContactActions user={profile} />}
+      {canContact && <UserProfileOptions profile={profile} />}
+    </ScrollView>
+  );
+}
+
+function UserProfileSkeleton() {
+  const { t } = useTranslation("common");
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t("loading")}
+      style={styles.content}
+    >
+      <Skeleton
+        width="100%"
+        height={PROFILE_CARD_HEIGHT}
+        radius={radii.sheet}
+      />
+      <Skeleton width="100%" height={74} radius={radii.card} />
+      <Skeleton width="100%" height={106} radius={radii.card} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: spacing.md,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+  },
+});

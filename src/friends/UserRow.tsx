@@ -1,0 +1,24 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { UserAvatar } from "../ui/avatar/UserAvatar";
+import { ListRow } from "../ui/ListRow";
+import type { PublicUser } from "./types";
+
+interface UserRowProps {
+  user: PublicUser;
+  actions?: ReactNode;
+}
+
+/** A list row that opens the user's profile. */
+export function UserRow({ user, actions }: UserRowProps) {
+  return (
+    <ListRow
+      leading={<UserAvatar userId={user.id} size={48} />}
+      title={user.displayName}
+      subtitle={`@${user.handle}`}
+      actions={actions}
+      onPress={() => router.navigate(`/users/${user.id}`)}
+    />
+  );
+}
