@@ -17,8 +17,9 @@ const UNCOMPILED_PACKAGES = [
 /** @type {import("jest").Config} */
 module.exports = {
   preset: "jest-expo",
-  roots: ["<rootDir>/src"],
   testMatch: ["**/*.test.{ts,tsx}"],
+  modulePathIgnorePatterns: ["<rootDir>/server/.venv/"],
+  clearMocks: true,
   testTimeout: 60_000,
   resolver: "react-native-reanimated/jest/resolver",
   setupFiles: [
@@ -26,6 +27,7 @@ module.exports = {
     "@shopify/flash-list/jestSetup",
     "<rootDir>/src/testing/mockNativeModules.ts",
   ],
+  setupFilesAfterEnv: ["<rootDir>/src/testing/setUpTests.ts"],
   moduleNameMapper: {
     // The build that the phone preset selects returns no response body in Node.
     "^axios$": "<rootDir>/node_modules/axios/dist/node/axios.cjs",

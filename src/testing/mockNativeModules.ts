@@ -20,3 +20,14 @@ jest.mock(
 jest.mock("expo-crypto", () => ({
   randomUUID: jest.requireActual("node:crypto").randomUUID,
 }));
+
+jest.mock("react-native-worklets", () =>
+  jest.requireActual("react-native-worklets/src/mock"),
+);
+
+jest.mock("expo-localization", () => ({
+  getCalendars: jest.fn(() => [{ uses24hourClock: false }]),
+  getLocales: jest.fn(() => [
+    { languageCode: "en", languageTag: "en-US", regionCode: "US" },
+  ]),
+}));
