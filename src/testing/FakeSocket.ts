@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { EventEmitter } from "node:events";
 
-export type HandshakeResult = "accepted" | "unauthorized" | "unreachable";
+export type HandshakeResult =
+  "accepted" | "unauthorized" | "server_busy" | "unreachable";
 
 interface SocketPeer {
   getHandshakeResult(): HandshakeResult;
