@@ -72,6 +72,8 @@ async function getDeviceState(conversationId) {
 }
 
 async function assertConvergence(steps) {
+  stopTestSync();
+  fakeServer.resetState();
   const conversation = new FakeConversation();
   const events = conversation
     .addMessages(3)
@@ -93,15 +95,13 @@ async function assertConvergence(steps) {
 }
 
 test("a device converges on the server's state after dropped, repeated and reordered events", async () => {
-  const property = fc
-    .asyncProperty(
-      fc.array(stepArbitrary, { maxLength: 40, size: "max" }),
-      assertConvergence,
-    )
-    .afterEach(() => {
-      stopTestSync();
-      fakeServer.resetState();
-    });
+  const stepsArbitrary = fc.array(stepArbitrary, {
+    maxLength: 40,
+    size: "max",
+  });
 
-  await fc.assert(property, { seed: 1, numRuns: 100 });
+  await fc.assert(fc.asyncProperty(stepsArbitrary, assertConvergence), {
+    seed: 1,
+    numRuns: 100,
+  });
 });

@@ -1,7 +1,7 @@
 import { subscribeToConnect } from "../api/connectionStore";
 import { subscribeToEvent } from "../api/socket";
 import { resetConversationStore } from "../conversations/data/conversationStore";
-import { drainOutbox, restoreOutbox } from "../messages/data/outbox";
+import { drainOutbox } from "../messages/data/outbox";
 import { resetOutboxStore } from "../messages/data/outboxStore";
 import type { AppLifecycle } from "../services/AppLifecycle";
 import { applyAccountRevision } from "./accountRevision";
@@ -40,7 +40,6 @@ export function startSyncEngine(
   ];
 
   setSyncContext(context);
-  restoreOutbox(context).catch(logUnexpectedError);
   context.accountQueue.schedule();
 
   return () => {

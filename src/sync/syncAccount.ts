@@ -9,6 +9,7 @@ import {
   useConversationStore,
 } from "../conversations/data/conversationStore";
 import { selectRecords } from "../conversations/data/conversationTable";
+import { restoreOutbox } from "../messages/data/outbox";
 import { applyAccountRevision, selectAccountRevision } from "./accountRevision";
 import {
   addConversations,
@@ -25,7 +26,7 @@ const MAX_IDS_PER_REQUEST = 100;
 export async function syncAccount(context: SyncContext): Promise<void> {
   try {
     if (!isListReady()) {
-      await restoreConversations(context);
+      await restoreStores(context);
     }
     await reconcileAccount(context);
     useConversationStore.setState({ loadState: "ready" });
@@ -41,8 +42,9 @@ function isListReady(): boolean {
   return useConversationStore.getState().loadState === "ready";
 }
 
-function restoreConversations({ database }: SyncContext): Promise<void> {
-  return database.runTransaction(async (transaction) => {
+function restoreStores(context: SyncContext): Promise<void> {
+  return context.database.runTransaction(async (transaction) => {
+    await restoreOutbox(context, transaction);
     const records = await selectRecords(transaction);
     const hasSynchronized = (await selectAccountRevision(transaction)) !== null;
     transaction.runAfterCommit(() => {
@@ -74,7 +76,9 @@ async function reconcileAccount(context: SyncContext): Promise<void> {
     }
   }
   for (const conversationId of absentIds) {
-    await markReadOnly(context, conversationId);
+    if (!getRecord(conversationId)?.isReadOnly) {
+      await markReadOnly(context, conversationId);
+    }
   }
   await fetchConversations(context, unknownIds);
   await applyAccountRevision(context, accountRevision);

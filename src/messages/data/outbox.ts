@@ -6,6 +6,7 @@ import type { SyncContext } from "../../sync/syncContext";
 import {
   appendOutboxEntry,
   type OutboxEntry,
+  prependOutboxEntries,
   replaceOutboxEntry,
   useOutboxStore,
 } from "./outboxStore";
@@ -26,17 +27,17 @@ const TRANSIENT_ERROR_CODES: ApiErrorCode[] = [
   "unauthorized",
 ];
 
-export function restoreOutbox(context: SyncContext): Promise<void> {
-  return context.database.runTransaction(async (transaction) => {
-    const storedEntries = await selectOutboxEntries(transaction);
-    transaction.runAfterCommit(() => {
-      useOutboxStore.setState(({ entries }) => ({
-        entries: [...storedEntries, ...entries],
-      }));
-      storedEntries.forEach(({ request }) =>
-        context.outboxQueue.schedule(request.conversationId),
-      );
-    });
+/** Resumes the stored entries, ahead of any that exist only in memory. */
+export async function restoreOutbox(
+  { outboxQueue }: SyncContext,
+  transaction: Transaction,
+): Promise<void> {
+  const storedEntries = await selectOutboxEntries(transaction);
+  transaction.runAfterCommit(() => {
+    prependOutboxEntries(storedEntries);
+    storedEntries.forEach(({ request }) =>
+      outboxQueue.schedule(request.conversationId),
+    );
   });
 }
 

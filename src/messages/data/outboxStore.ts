@@ -30,6 +30,15 @@ export function appendOutboxEntry(entry: OutboxEntry): void {
   }));
 }
 
+export function prependOutboxEntries(olderEntries: OutboxEntry[]): void {
+  const missingEntries = olderEntries.filter(
+    ({ request }) => !getOutboxEntry(request.id),
+  );
+  useOutboxStore.setState(({ entries }) => ({
+    entries: [...missingEntries, ...entries],
+  }));
+}
+
 export function replaceOutboxEntry(entry: OutboxEntry): void {
   useOutboxStore.setState(({ entries }) => ({
     entries: entries.map((storedEntry) =>
