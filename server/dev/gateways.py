@@ -1,6 +1,10 @@
+from dev.fake_relay_gateway import FakeRelayGateway
 from dev.fake_sms_gateway import FakeSmsGateway
 from linnet.gateways import Gateways
 
 
 def create_fake_gateways() -> Gateways:
-    return Gateways(sms=FakeSmsGateway())
+    return Gateways(
+        sms=FakeSmsGateway(),
+        relay=FakeRelayGateway(),
+    )

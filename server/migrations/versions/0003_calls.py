@@ -1,12 +1,52 @@
 """Create calls and participants."""
 
+import sqlalchemy as sa
+from alembic import op
+
 revision = "0003"
 down_revision = "0002"
 
 
 def upgrade() -> None:
-    pass
+    op.create_table(
+        "calls",
+        sa.Column("id", sa.Uuid(), primary_key=True),
+        sa.Column("kind", sa.String(32), nullable=False),
+        sa.Column("caller_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["caller_id"], ["users.id"]),
+    )
+    op.create_table(
+        "participants",
+        sa.Column("id", sa.Uuid(), primary_key=True),
+        sa.Column("call_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("device_session_id", sa.Uuid(), index=True),
+        sa.Column("state", sa.String(32), nullable=False),
+        sa.Column("is_held", sa.Boolean(), nullable=False),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.Column("is_reconnecting", sa.Boolean(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("answered_at", sa.DateTime(timezone=True)),
+        sa.Column("ended_at", sa.DateTime(timezone=True)),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True)),
+        sa.ForeignKeyConstraint(["call_id"], ["calls.id"]),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"]),
+        sa.ForeignKeyConstraint(
+            ["device_session_id"], ["device_sessions.id"], ondelete="SET NULL"
+        ),
+        sa.UniqueConstraint("call_id", "position"),
+    )
+    op.create_index(None, "participants", ["user_id", "started_at", "id"])
+    op.create_index(
+        "ix_participants_live",
+        "participants",
+        ["user_id"],
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
 
 
 def downgrade() -> None:
-    pass
+    op.drop_table("participants")
+    op.drop_table("calls")

@@ -37,6 +37,12 @@ class ErrorCode(StrEnum):
     RECIPIENT_UNAVAILABLE = "recipient_unavailable", 403
     MESSAGE_ID_CONFLICT = "message_id_conflict", 409
 
+    ALREADY_IN_CALL = "already_in_call", 409
+    CALL_ENDED = "call_ended", 409
+    CALL_FULL = "call_full", 409
+    CALL_NOT_ACTIVE = "call_not_active", 409
+    CALL_ON_OTHER_DEVICE = "call_on_other_device", 409
+
 
 class ApiError(Exception):
     """A failure that is reported to the client, over HTTP or in an acknowledgement."""

@@ -4,12 +4,14 @@ from dataclasses import dataclass
 
 from flask import current_app
 
+from linnet.calls.relay_gateway import RelayGateway
 from linnet.sms.gateway import SmsGateway
 
 
 @dataclass(frozen=True)
 class Gateways:
     sms: SmsGateway
+    relay: RelayGateway
 
 
 def get_gateways() -> Gateways:

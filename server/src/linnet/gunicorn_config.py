@@ -1,14 +1,22 @@
 """Settings of the web process: `gunicorn -c python:linnet.gunicorn_config`."""
 
+from typing import TYPE_CHECKING
+
+if TYPE_CHECKING:
+    from gunicorn.workers.base import Worker
+
 worker_class = "gevent"
 worker_connections = 20_000
 # Open sockets never finish by themselves, and their clients reconnect.
 graceful_timeout = 3
 
 
-def post_worker_init(_worker: object) -> None:
+def post_worker_init(worker: "Worker") -> None:
     # Imported here because gevent must patch the standard library first.
     from psycogreen.gevent import patch_psycopg
 
+    from linnet.realtime.periodic_jobs import start_periodic_jobs
+
     # Unpatched, one query that waits for a lock would stall every greenlet.
     patch_psycopg()
+    start_periodic_jobs(worker.wsgi)

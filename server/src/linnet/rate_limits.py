@@ -32,6 +32,7 @@ FRIEND_REQUESTS_PER_USER = RateLimit("friend_requests_per_user", parse("200/hour
 CONVERSATIONS_PER_USER = RateLimit("conversations_per_user", parse("100/hour"))
 # Separate from EVENTS_PER_USER, because other users' messages cause receipts.
 RECEIPTS_PER_USER = RateLimit("receipts_per_user", parse("3000/minute"))
+CALL_INVITATIONS_PER_USER = RateLimit("call_invitations_per_user", parse("20/minute"))
 
 
 def enforce_rate_limit(limit: RateLimit, key: object, *, cost: int = 1) -> None:

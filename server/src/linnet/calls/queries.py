@@ -1,0 +1,91 @@
+from collections.abc import Iterable, Sequence
+from uuid import UUID
+
+import sqlalchemy as sa
+from sqlalchemy.orm import aliased, joinedload, selectinload
+
+from linnet.calls.models import Call, Participant
+from linnet.errors import ApiError, ErrorCode
+from linnet.extensions import db
+from linnet.users.queries import lock_users
+
+IS_LIVE = Participant.ended_at.is_(None)
+
+
+def find_call(call_id: UUID) -> Call | None:
+    return db.session.scalar(
+        sa.select(Call)
+        .where(Call.id == call_id)
+        .options(selectinload(Call.participants).joinedload(Participant.user))
+        .execution_options(populate_existing=True)
+    )
+
+
+def lock_call(call_id: UUID, user_ids: Iterable[UUID] = ()) -> Call | None:
+    """Locks the call's users and `user_ids`, then all their live calls, in id order.
+
+    A change to one call can hold or resume another call of the same user.
+    """
+    participant_user_ids = db.session.scalars(
+        sa.select(Participant.user_id).where(Participant.call_id == call_id, IS_LIVE)
+    )
+    locked_user_ids = {*participant_user_ids, *user_ids}
+    lock_users(locked_user_ids)
+    live_call_ids = db.session.scalars(
+        sa.select(Participant.call_id).where(
+            Participant.user_id.in_(locked_user_ids), IS_LIVE
+        )
+    )
+    db.session.execute(
+        sa.select(Call.id)
+        .where(Call.id.in_({call_id, *live_call_ids}))
+        .order_by(Call.id)
+        .with_for_update()
+    )
+    return find_call(call_id)
+
+
+def get_participant(call: Call | None, user_id: UUID) -> Participant:
+    """Raises not_found both for an unknown call and for someone else's."""
+    participant = call.find_participant(user_id) if call else None
+    if participant is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"user_id={user_id} has no such call")
+    return participant
+
+
+def list_live_participants(user_id: UUID) -> Sequence[Participant]:
+    return db.session.scalars(
+        _select_participants(user_id).where(IS_LIVE).order_by(Participant.started_at)
+    ).all()
+
+
+def list_ended_participants(
+    user_id: UUID, *, before_participant_id: UUID | None, limit: int
+) -> Sequence[Participant]:
+    statement = (
+        _select_participants(user_id)
+        .where(~IS_LIVE)
+        .order_by(Participant.started_at.desc(), Participant.id.desc())
+        .limit(limit)
+    )
+    if before_participant_id is not None:
+        boundary = aliased(Participant)
+        statement = statement.where(
+            sa.tuple_(Participant.started_at, Participant.id)
+            < sa.select(boundary.started_at, boundary.id)
+            .where(boundary.id == before_participant_id, boundary.user_id == user_id)
+            .scalar_subquery()
+        )
+    return db.session.scalars(statement).all()
+
+
+def _select_participants(user_id: UUID) -> sa.Select[Participant]:
+    return (
+        sa.select(Participant)
+        .where(Participant.user_id == user_id)
+        .options(
+            joinedload(Participant.call)
+            .selectinload(Call.participants)
+            .joinedload(Participant.user)
+        )
+    )

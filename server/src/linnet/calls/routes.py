@@ -1,0 +1,58 @@
+from uuid import UUID
+
+from flask import Blueprint
+
+from linnet.auth.authentication import (
+    get_current_device_session_id,
+    get_current_user_id,
+)
+from linnet.calls import queries
+from linnet.calls.schemas import CallHistoryQuery, CallResponse, CurrentCallsResponse
+from linnet.calls.serialization import serialize_call
+from linnet.http import validate_route
+from linnet.schemas import Page
+from linnet.transactions import begin_snapshot
+
+blueprint = Blueprint("calls", __name__)
+
+HISTORY_PAGE_SIZE = 50
+
+
+@blueprint.get("/calls")
+@validate_route
+def list_call_history(query: CallHistoryQuery) -> Page[CallResponse]:
+    """Lists the user's ended calls, newest first."""
+    participants = queries.list_ended_participants(
+        get_current_user_id(),
+        before_participant_id=query.cursor,
+        limit=HISTORY_PAGE_SIZE,
+    )
+    is_full_page = len(participants) == HISTORY_PAGE_SIZE
+    return Page[CallResponse](
+        items=[serialize_call(participant) for participant in participants],
+        next_cursor=str(participants[-1].id) if is_full_page else None,
+    )
+
+
+@blueprint.get("/calls/current")
+@validate_route
+def list_current_calls() -> CurrentCallsResponse:
+    """Lists the calls that ring for the user or are bound to this device session."""
+    device_session_id = get_current_device_session_id()
+    begin_snapshot()
+    return CurrentCallsResponse(
+        items=[
+            serialize_call(participant)
+            for participant in queries.list_live_participants(get_current_user_id())
+            if participant.device_session_id in (None, device_session_id)
+        ],
+        device_session_id=device_session_id,
+    )
+
+
+@blueprint.get("/calls/<uuid:call_id>")
+@validate_route
+def get_call(call_id: UUID) -> CallResponse:
+    begin_snapshot()
+    call = queries.find_call(call_id)
+    return serialize_call(queries.get_participant(call, get_current_user_id()))
