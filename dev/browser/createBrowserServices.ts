@@ -1,0 +1,18 @@
+import { createAppLifecycle } from "../../src/services/native/createAppLifecycle";
+import { sqliteDatabaseStorage } from "../../src/services/native/sqliteDatabaseStorage";
+import type { Services } from "../../src/services/Services";
+import { getDevServerUrl } from "../getDevServerUrl";
+import { browserNetwork } from "./browserNetwork";
+import { browserPermissions } from "./browserPermissions";
+import { browserTokenStorage } from "./browserTokenStorage";
+
+export function createBrowserServices(): Services {
+  return {
+    serverUrl: getDevServerUrl(location.href),
+    tokenStorage: browserTokenStorage,
+    databaseStorage: sqliteDatabaseStorage,
+    permissions: browserPermissions,
+    network: browserNetwork,
+    appLifecycle: createAppLifecycle(),
+  };
+}

@@ -1,0 +1,15 @@
+import Constants from "expo-constants";
+
+import { createNativeServices } from "../../src/services/native/createNativeServices";
+import type { Services } from "../../src/services/Services";
+import { getDevServerUrl } from "../getDevServerUrl";
+
+export function createPhoneServices(): Services {
+  const hostUri = Constants.expoConfig?.hostUri;
+  if (!hostUri) {
+    throw new Error(
+      "expoConfig.hostUri is not set: load the dev entry from `npm run dev`",
+    );
+  }
+  return createNativeServices(getDevServerUrl(`http://${hostUri}`));
+}

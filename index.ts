@@ -1,0 +1,4 @@
+import { createNativeServices } from "./src/services/native/createNativeServices";
+import { registerApp } from "./src/shell/registerApp";
+
+registerApp(createNativeServices());
