@@ -1,5 +1,6 @@
 import { ApiError, type ApiErrorCode } from "../../api/ApiError";
 import { emitEvent } from "../../api/socket";
+import type { Transaction } from "../../database/Database";
 import { applyMessage } from "../../sync/changes";
 import { logUnexpectedError } from "../../sync/logUnexpectedError";
 import type { SyncContext } from "../../sync/syncContext";
