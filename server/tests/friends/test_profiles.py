@@ -2,7 +2,9 @@ from uuid import uuid4
 
 import pytest
 
+from linnet.rate_limits import PIN_LOOKUPS_PER_USER
 from tests.factories.friends import create_friend_request, create_friendship
+from tests.factories.rate_limits import exhaust_rate_limit
 from tests.factories.users import create_client, create_user
 
 
@@ -50,3 +52,11 @@ def test_mutual_friend_count_excludes_pending_requests():
     create_friend_request(user, other_friend)
 
     assert create_client(viewer).get(f"/users/{user.id}").json["mutualFriendCount"] == 1
+
+
+@pytest.mark.usefixtures("rate_limits")
+def test_pin_lookups_are_rate_limited():
+    user = create_user()
+    exhaust_rate_limit(PIN_LOOKUPS_PER_USER, user.id)
+
+    assert create_client(user).get(f"/users/by-pin/{user.pin}").status_code == 429

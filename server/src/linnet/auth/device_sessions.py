@@ -6,7 +6,7 @@ from uuid import UUID
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import ColumnElement, update
+from sqlalchemy import ColumnElement, and_, select
 
 from linnet.auth.models import DeviceSession
 from linnet.clock import get_current_time
@@ -24,7 +24,8 @@ def create_device_session(user_id: UUID) -> str:
     device_session = DeviceSession(user_id=user_id)
     db.session.add(device_session)
     db.session.flush()
-    return create_access_token(str(device_session.id), expires_delta=False)
+    token: str = create_access_token(str(device_session.id), expires_delta=False)
+    return token
 
 
 def authenticate_token(token: str, *, for_update: bool = False) -> DeviceSession:
@@ -32,14 +33,22 @@ def authenticate_token(token: str, *, for_update: bool = False) -> DeviceSession
         claims = decode_token(token)
     except (PyJWTError, JWTExtendedException):
         raise ApiError(ErrorCode.UNAUTHORIZED, "token is missing or invalid") from None
-    device_session = db.session.get(
-        DeviceSession, UUID(claims["sub"]), with_for_update=for_update
+    statement = select(DeviceSession).where(
+        DeviceSession.id == UUID(claims["sub"]), _build_validity_condition()
     )
-    if device_session is None or device_session.revoked_at is not None:
-        raise ApiError(ErrorCode.UNAUTHORIZED, "The device session is revoked")
-    if device_session.last_active_at + IDLE_TIMEOUT <= get_current_time():
-        raise ApiError(ErrorCode.UNAUTHORIZED, "The device session has expired")
+    device_session = db.session.scalar(
+        statement.with_for_update(key_share=True) if for_update else statement
+    )
+    if device_session is None:
+        raise ApiError(ErrorCode.UNAUTHORIZED, "token is revoked or expired")
     return device_session
+
+
+def filter_valid_device_session_ids(device_session_ids: set[UUID]) -> set[UUID]:
+    statement = select(DeviceSession.id).where(
+        DeviceSession.id.in_(device_session_ids), _build_validity_condition()
+    )
+    return set(db.session.scalars(statement))
 
 
 def record_activity(device_session: DeviceSession) -> None:
@@ -48,21 +57,12 @@ def record_activity(device_session: DeviceSession) -> None:
 
 
 def revoke_device_session(device_session_id: UUID) -> None:
-    _revoke_device_sessions(DeviceSession.id == device_session_id)
+    db.session.get_one(DeviceSession, device_session_id).revoked_at = get_current_time()
+    disconnect_device_session(device_session_id)
 
 
-def revoke_idle_device_sessions() -> None:
-    _revoke_device_sessions(
-        DeviceSession.last_active_at <= get_current_time() - IDLE_TIMEOUT
+def _build_validity_condition() -> ColumnElement[bool]:
+    return and_(
+        DeviceSession.revoked_at.is_(None),
+        DeviceSession.last_active_at > get_current_time() - IDLE_TIMEOUT,
     )
-
-
-def _revoke_device_sessions(condition: ColumnElement[bool]) -> None:
-    revoked_ids = db.session.scalars(
-        update(DeviceSession)
-        .where(condition, DeviceSession.revoked_at.is_(None))
-        .values(revoked_at=get_current_time())
-        .returning(DeviceSession.id)
-    )
-    for device_session_id in revoked_ids:
-        disconnect_device_session(device_session_id)

@@ -23,11 +23,11 @@ def send_code(*, phone_input: str, language: Language) -> None:
     text = format_sign_in_sms(issue_code(phone), language)
     # Counted last, so that a request refused above uses none of the number's quota.
     enforce_rate_limit(CODES_PER_PHONE, phone)
-    run_after_commit(
-        lambda: send_sign_in_sms.apply_async(
-            (phone, text), argsrepr="(redacted)", expires=CODE_LIFETIME.total_seconds()
-        )
+    # argsrepr keeps the number and the code out of the worker's log.
+    task = send_sign_in_sms.s(phone, text).set(
+        argsrepr="(redacted)", expires=CODE_LIFETIME.total_seconds()
     )
+    run_after_commit(task.delay)
 
 
 def verify_code(

@@ -9,7 +9,7 @@ SIGN_IN_SMS_TEMPLATES = {
     Language.FRENCH: "Votre code Linnet est {code}. Ne le communiquez à personne.",
     Language.INDONESIAN: "Kode Linnet Anda: {code}. Jangan bagikan kepada siapa pun.",
     Language.JAPANESE: "Linnetの認証コードは {code} です。誰にも教えないでください。",
-    Language.KOREAN: "Linnet 인증 코드는 {code}입니다. 타인에게 알려주지 마세요.",
+    Language.KOREAN: "Linnet 인증 코드는 {code}입니다. 타인과 공유하지 마세요.",
     Language.PORTUGUESE: "Seu código do Linnet é {code}. Não o compartilhe com ninguém.",
     Language.THAI: "รหัส Linnet ของคุณคือ {code} โปรดอย่าบอกรหัสนี้กับผู้อื่น",
     Language.VIETNAMESE: "Mã Linnet của bạn là {code}. Đừng chia sẻ với bất kỳ ai.",

@@ -1,7 +1,18 @@
-from linnet.auth.device_sessions import authenticate_token, record_activity
+from datetime import timedelta
+
+from linnet.auth.device_sessions import (
+    authenticate_token,
+    filter_valid_device_session_ids,
+    record_activity,
+)
 from linnet.extensions import socketio
 from linnet.rate_limits import CONNECTIONS_PER_USER, enforce_rate_limit
-from linnet.realtime.connections import register_connection
+from linnet.realtime.connections import (
+    disconnect_local_socket,
+    list_local_connections,
+    register_connection,
+)
+from linnet.realtime.periodic_jobs import register_periodic_job
 from linnet.transactions import commit_transaction
 
 
@@ -20,4 +31,16 @@ def authenticate_socket(auth: object = None) -> None:
     commit_transaction()
 
 
+def disconnect_invalid_sockets() -> None:
+    """Covers expired device sessions, and revocations whose event Redis lost."""
+    connections = list_local_connections()
+    valid_ids = filter_valid_device_session_ids(
+        {connection.device_session_id for connection in connections}
+    )
+    for connection in connections:
+        if connection.device_session_id not in valid_ids:
+            disconnect_local_socket(connection)
+
+
 socketio.on_event("connect", authenticate_socket)
+register_periodic_job(disconnect_invalid_sockets, timedelta(seconds=30))

@@ -1,12 +1,11 @@
-from datetime import timedelta
-
-from linnet.auth.device_sessions import revoke_idle_device_sessions
 from linnet.auth.sign_in_codes import delete_expired_codes
 from linnet.config import get_settings
 from linnet.gateways import get_gateways
 from linnet.sms.encoding import detect_encoding
 from linnet.sms.gateway import SmsGatewayError, SmsSegment
 from linnet.task_queue import celery
+
+CLEANUP_INTERVAL_SECONDS = 3600
 
 
 # Acknowledged early, because a redelivered task would send the SMS twice.
@@ -24,9 +23,8 @@ def send_sign_in_sms(phone: str, text: str) -> None:
 
 
 @celery.task
-def expire_credentials() -> None:
+def delete_expired_sign_in_codes() -> None:
     delete_expired_codes()
-    revoke_idle_device_sessions()
 
 
-celery.add_periodic_task(timedelta(minutes=10), expire_credentials.s())
+celery.add_periodic_task(CLEANUP_INTERVAL_SECONDS, delete_expired_sign_in_codes.s())

@@ -49,6 +49,11 @@ def list_local_connections() -> list[SocketConnection]:
     return list(_connections_by_socket_id.values())
 
 
+def disconnect_local_socket(connection: SocketConnection) -> None:
+    """Bypasses the message queue, so it also works while Redis is down."""
+    socketio.server.disconnect(connection.socket_id, ignore_queue=True)  # type: ignore[attr-defined]
+
+
 @socketio.on("disconnect")
 def unregister_connection(_reason: str) -> None:
     connection = _connections_by_socket_id.pop(_get_socket_id(), None)
