@@ -1,0 +1,82 @@
+import { generatePhone, waitForSignInCode } from "../harness/api";
+import { test } from "../harness/fixtures";
+
+const WRONG_CODE_LIMIT = 5;
+
+test("welcome", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp();
+  const phoneInput = page.getByLabel(t("phone:phoneNumber"));
+  const submitButton = page.getByLabel(t("auth:welcome.sendCode"));
+  await phoneInput.fill("+61 491");
+  await submitButton.click();
+  await captureScreen(page, "welcome-invalid");
+
+  await phoneInput.fill("491570157");
+  await phoneInput.blur();
+  await captureScreen(page, "welcome");
+
+  await page.route("**/auth/code", (route) => route.abort());
+  await submitButton.click();
+  await page.getByText(t("errors:offline")).waitFor();
+  await captureScreen(page, "welcome-offline");
+
+  await page.route("**/auth/code", () => undefined);
+  await submitButton.click();
+  await captureScreen(page, "welcome-submitting");
+});
+
+test("country-picker", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp();
+  await page.getByLabel(t("phone:selectedCountry", { name: "" })).click();
+  const searchInput = page.getByPlaceholder(t("phone:countryPicker.search"));
+  await searchInput.waitFor();
+  await captureScreen(page, "country-picker");
+
+  await searchInput.fill("Atlantis");
+  await captureScreen(page, "country-picker-empty");
+});
+
+test("code", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp();
+  const codeInput = page.getByLabel(t("auth:code.inputLabel"));
+  await page.getByLabel(t("phone:phoneNumber")).fill(await generatePhone());
+  await page.getByLabel(t("auth:welcome.sendCode")).click();
+  await codeInput.fill("045");
+  await captureScreen(page, "code");
+
+  for (let attemptCount = 1; attemptCount < WRONG_CODE_LIMIT; attemptCount++) {
+    await codeInput.fill("000000");
+    await page.getByText(t("errors:code_incorrect")).waitFor();
+  }
+  await captureScreen(page, "code-incorrect");
+
+  await codeInput.fill("000000");
+  await codeInput.waitFor({ state: "detached" });
+  await captureScreen(page, "code-locked");
+});
+
+test("profile-setup", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp();
+  const phone = await generatePhone();
+  await page.getByLabel(t("phone:phoneNumber")).fill(phone);
+  await page.getByLabel(t("auth:welcome.sendCode")).click();
+  await page
+    .getByLabel(t("auth:code.inputLabel"))
+    .fill(await waitForSignInCode(phone));
+  await page.getByText(t("auth:languageStep.title")).waitFor();
+  await captureScreen(page, "language-step");
+
+  await page.getByLabel(t("continue")).click();
+  await page.getByText(t("auth:profileSetup.title")).waitFor();
+  await captureScreen(page, "profile-setup-empty");
+
+  const nameInput = page.getByLabel(t("profile:form.name"), { exact: true });
+  await nameInput.fill("Noor Rahman");
+  await page.getByText(t("profile:form.handleAvailable")).waitFor();
+  await captureScreen(page, "profile-setup");
+
+  await nameInput.fill("Maria Fernanda de Albuquerque e Vasconcelos");
+  await page.getByLabel(t("profile:form.handle")).fill("sam_okafor");
+  await page.getByText(t("profile:form.errors.handleTaken")).waitFor();
+  await captureScreen(page, "profile-setup-invalid");
+});
