@@ -8,7 +8,6 @@ import { useMessages } from "../../messages/data/useMessages";
 import { Timeline } from "../../messages/timeline/Timeline";
 import { TimelineSkeleton } from "../../messages/timeline/TimelineSkeleton";
 import { ErrorState } from "../../ui/states/ErrorState";
-import { refreshConversations } from "../data/actions";
 import type { Conversation } from "../data/types";
 import { EmptyConversation } from "./EmptyConversation";
 import { useReadMarking } from "./useReadMarking";
@@ -39,12 +38,7 @@ export function ConversationContent({
       );
     }
     if (loadState === "error") {
-      return (
-        <ErrorState
-          message={t("detail.error")}
-          onRetry={refreshConversations}
-        />
-      );
+      return <ErrorState message={t("detail.error")} onRetry={loadOlder} />;
     }
     return loadState === "loading" ? (
       <TimelineSkeleton />

@@ -1,6 +1,4 @@
 import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
-import { router } from "expo-router";
-import { ChatTeardropTextIcon } from "phosphor-react-native/src/icons/ChatTeardropText";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { useTranslation } from "react-i18next";
 
@@ -14,6 +12,7 @@ import type { Conversation } from "../data/types";
 import { useConversations } from "../data/useConversations";
 import { getConversationTitle } from "../getConversationTitle";
 import { ConversationRow } from "./ConversationRow";
+import { EmptyConversationList } from "./EmptyConversationList";
 
 function renderConversation({ item }: ListRenderItemInfo<Conversation>) {
   return <ConversationRow conversation={item} />;
@@ -33,22 +32,7 @@ export function ConversationList({ searchText }: { searchText: string }) {
     );
   }
   if (conversations.length === 0) {
-    return (
-      <EmptyState
-        hasAvatars
-        icon={ChatTeardropTextIcon}
-        title={t("list.emptyTitle")}
-        message={t("list.emptyMessage")}
-        action={{
-          label: t("findFriends"),
-          onPress: () => router.navigate("/discover"),
-        }}
-        secondaryAction={{
-          label: t("list.sharePin"),
-          onPress: () => router.navigate("/me"),
-        }}
-      />
-    );
+    return <EmptyConversationList />;
   }
 
   const matchingConversations = conversations.filter((conversation) =>

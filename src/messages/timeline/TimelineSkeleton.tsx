@@ -22,8 +22,8 @@ export function TimelineSkeleton() {
       aria-label={t("loading")}
       style={styles.skeleton}
     >
-      {BUBBLES.map(({ width, height, isOutgoing }, index) => (
-        <View key={index} style={isOutgoing && styles.outgoing}>
+      {BUBBLES.map(({ width, height, isOutgoing }) => (
+        <View key={width} style={isOutgoing && styles.outgoing}>
           <Skeleton width={width} height={height} radius={radii.bubble} />
         </View>
       ))}

@@ -1,0 +1,257 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
+
+import { ApiError } from "../../api/ApiError";
+import { MessageBubble } from "../../messages/timeline/MessageBubble";
+import { startTestSync } from "../../testing/chatFixtures";
+import { createTestServices } from "../../testing/createTestServices";
+import { FakeConversation } from "../../testing/FakeConversation";
+import { fakeServer } from "../../testing/fakeServer";
+import { renderScreen } from "../../testing/renderScreen";
+import { ConversationScreen } from "./ConversationScreen";
+
+// Wraps the real component to count its renders.
+jest.mock("../../messages/timeline/MessageBubble", () => ({
+  MessageBubble: jest.fn(
+    jest.requireActual("../../messages/timeline/MessageBubble").MessageBubble,
+  ),
+}));
+
+const VIEWPORT_HEIGHT = 900;
+
+async function renderConversation({ messageCount = 1 } = {}) {
+  const services = createTestServices();
+  const conversation = new FakeConversation();
+  conversation.addMessages(messageCount);
+  conversation.addReceipt(conversation.userId, { read: messageCount });
+  await startTestSync([conversation], services);
+  const { getPathname } = await renderScreen(
+    <ConversationScreen conversationId={conversation.id} />,
+    { services },
+  );
+  await screen.findAllByText(
+    messageCount > 0 ? /^Message \d+$/ : /No messages yet/,
+  );
+  return { conversation, services, getPathname };
+}
+
+function getInput() {
+  return screen.getByLabelText("Message");
+}
+
+async function pressButton(name) {
+  await fireEvent.press(await screen.findByRole("button", { name }));
+}
+
+async function sendText(text) {
+  await fireEvent.changeText(getInput(), text);
+  await pressButton("Send");
+}
+
+async function receiveText(conversation, body) {
+  await act(async () => conversation.publishMessage({ body }));
+  await screen.findByText(body);
+  await waitFor(() =>
+    expect(conversation.getState().lastDeliveredSequence).toBe(
+      conversation.messages.length,
+    ),
+  );
+}
+
+function scrollToTop() {
+  return fireEvent.scroll(screen.getByTestId("timeline"), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: 0 },
+      contentSize: { width: 400, height: VIEWPORT_HEIGHT * 5 },
+      layoutMeasurement: { width: 400, height: VIEWPORT_HEIGHT },
+    },
+  });
+}
+
+function rejectMessages() {
+  fakeServer.onEvent(
+    "message:send",
+    new ApiError("recipient_unavailable", "The recipient is blocked"),
+  );
+}
+
+describe("sending", () => {
+  test("a sent message appears and clears the composer", async () => {
+    await renderConversation();
+
+    await sendText(" hi ");
+
+    expect(await screen.findByLabelText("Sent")).toBeOnTheScreen();
+    expect(fakeServer.getEvents("message:send")).toMatchObject([
+      { body: "hi" },
+    ]);
+    expect(getInput()).toHaveDisplayValue("");
+  });
+
+  test.each([
+    ["Delivered", { delivered: 2 }],
+    ["Read", { read: 2 }],
+  ])("the recipient's receipt shows %s", async (expectedLabel, sequences) => {
+    const { conversation } = await renderConversation();
+    await sendText("hi");
+    await screen.findByLabelText("Sent");
+
+    await act(async () =>
+      conversation.publishReceipt(conversation.peer.id, sequences),
+    );
+
+    expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  test("a message written offline shows as sending under the offline notice", async () => {
+    await renderConversation();
+    await act(async () => fakeServer.setReachable(false));
+
+    await sendText("hi");
+
+    expect(screen.getByLabelText("Sending")).toBeOnTheScreen();
+    expect(await screen.findByText("Offline")).toBeOnTheScreen();
+  });
+
+  test("Retry sends a rejected message again", async () => {
+    const { conversation } = await renderConversation();
+    rejectMessages();
+    await sendText("hi");
+    await screen.findByLabelText("Not sent");
+    fakeServer.onEvent("message:send", (request) =>
+      conversation.acceptMessage(request),
+    );
+
+    await pressButton("Retry");
+
+    expect(await screen.findByLabelText("Sent")).toBeOnTheScreen();
+  });
+
+  test("a rejected message is deleted after confirmation", async () => {
+    await renderConversation();
+    rejectMessages();
+    await sendText("hi");
+
+    await pressButton("Delete message");
+    await pressButton("Delete");
+
+    await waitFor(() => expect(screen.queryByText("hi")).toBeNull());
+  });
+
+  test("a draft over the limit is kept, with an error that names the limit", async () => {
+    await renderConversation();
+    const text = "a".repeat(8003);
+
+    await sendText(text);
+
+    expect(
+      screen.getByText(/up to 8,000 characters. Remove 3/),
+    ).toBeOnTheScreen();
+    expect(getInput()).toHaveDisplayValue(text);
+    expect(fakeServer.getEvents("message:send")).toEqual([]);
+  });
+
+  test("an empty conversation offers a greeting", async () => {
+    await renderConversation({ messageCount: 0 });
+
+    await pressButton("Say hello");
+
+    expect(await screen.findByText("👋")).toBeOnTheScreen();
+  });
+});
+
+describe("read marking", () => {
+  test("a message that arrives while visible is marked as read", async () => {
+    const { conversation } = await renderConversation();
+
+    await receiveText(conversation, "hi");
+
+    await waitFor(() =>
+      expect(conversation.getState().lastReadSequence).toBe(2),
+    );
+  });
+
+  test("a message that arrives in the background is read only on foreground", async () => {
+    const { conversation, services } = await renderConversation();
+    await act(async () => services.appLifecycle.setForeground(false));
+    await receiveText(conversation, "hi");
+    expect(conversation.getState().lastReadSequence).toBe(1);
+
+    await act(async () => services.appLifecycle.setForeground(true));
+
+    await waitFor(() =>
+      expect(conversation.getState().lastReadSequence).toBe(2),
+    );
+  });
+
+  test("a message that arrives under another screen stays unread", async () => {
+    const { conversation } = await renderConversation();
+    await act(async () => router.push("/settings"));
+
+    await act(async () => conversation.publishMessage());
+
+    await waitFor(() =>
+      expect(conversation.getState()).toMatchObject({
+        lastDeliveredSequence: 2,
+        lastReadSequence: 1,
+      }),
+    );
+  });
+
+  test("a message that arrives below the viewport is counted on the jump button", async () => {
+    const { conversation } = await renderConversation();
+    await scrollToTop();
+
+    await receiveText(conversation, "hi");
+
+    expect(
+      screen.getByRole("button", { name: "1 unread message" }),
+    ).toBeOnTheScreen();
+    expect(conversation.getState().lastReadSequence).toBe(1);
+  });
+});
+
+describe("rendering", () => {
+  test("a keystroke renders no message", async () => {
+    await renderConversation({ messageCount: 5 });
+    await screen.findByText("Message 1");
+    MessageBubble.mockClear();
+
+    await fireEvent.changeText(getInput(), "h");
+
+    expect(MessageBubble).not.toHaveBeenCalled();
+  });
+
+  test("a new message renders only itself and its predecessor", async () => {
+    const { conversation } = await renderConversation({ messageCount: 5 });
+    await screen.findByText("Message 1");
+    MessageBubble.mockClear();
+
+    await receiveText(conversation, "hi");
+
+    const renderedBodies = MessageBubble.mock.calls.map(
+      ([{ message }]) => message.body,
+    );
+    expect(renderedBodies.sort()).toEqual(["Message 5", "hi"]);
+  });
+});
+
+test("the header opens the other user's profile", async () => {
+  const { conversation, getPathname } = await renderConversation();
+
+  await fireEvent.press(screen.getByText("Ana Souza"));
+
+  await waitFor(() =>
+    expect(getPathname()).toBe(`/users/${conversation.peer.id}`),
+  );
+});
+
+test("an unknown conversation shows that it was not found", async () => {
+  await startTestSync([]);
+
+  await renderScreen(
+    <ConversationScreen conversationId={new FakeConversation().id} />,
+  );
+
+  expect(await screen.findByText("Chat not found")).toBeOnTheScreen();
+});
