@@ -15,6 +15,7 @@ export type Override<Value> = Value | "device";
 export interface DevSettings {
   isToolbarHidden: boolean;
   networkType: Override<NetworkType>;
+  callMedia: Override<"fake">;
   permissions: Partial<Record<PermissionName, Override<PermissionStatus>>>;
 }
 
@@ -23,6 +24,7 @@ export const useDevSettingsStore = create<DevSettings>()(
     (): DevSettings => ({
       isToolbarHidden: false,
       networkType: "device",
+      callMedia: "device",
       permissions: {},
     }),
     { name: "devSettings", storage: createJSONStorage(() => AsyncStorage) },

@@ -1,6 +1,8 @@
 import { createAppLifecycle } from "../../src/services/native/createAppLifecycle";
 import { sqliteDatabaseStorage } from "../../src/services/native/sqliteDatabaseStorage";
 import type { Services } from "../../src/services/Services";
+import { browserWebRtc } from "../calls/browserWebRtc";
+import { createBrowserCallAudio } from "../calls/createBrowserCallAudio";
 import { getDevServerUrl } from "../getDevServerUrl";
 import { browserNetwork } from "./browserNetwork";
 import { browserPermissions } from "./browserPermissions";
@@ -14,5 +16,7 @@ export function createBrowserServices(): Services {
     permissions: browserPermissions,
     network: browserNetwork,
     appLifecycle: createAppLifecycle(),
+    webRtc: browserWebRtc,
+    callAudio: createBrowserCallAudio(),
   };
 }

@@ -1,4 +1,5 @@
 import type { Services } from "../../src/services/Services";
+import { createFakeWebRtc } from "../calls/createFakeWebRtc";
 import { createFakeAppLifecycle } from "./createFakeAppLifecycle";
 import { createFakeNetwork } from "./createFakeNetwork";
 import { createFakePermissions } from "./createFakePermissions";
@@ -10,5 +11,6 @@ export function applyFakes(services: Services): Services {
     appLifecycle: createFakeAppLifecycle(services.appLifecycle),
     network: createFakeNetwork(services.network),
     permissions: createFakePermissions(services.permissions),
+    webRtc: createFakeWebRtc(services.webRtc),
   };
 }

@@ -6,6 +6,7 @@ import { useAndroidBack } from "../../src/ui/overlays/useAndroidBack";
 import { TabHeader } from "../../src/ui/TabHeader";
 import { createThemedStyles } from "../../src/ui/theme/createThemedStyles";
 import { spacing } from "../../src/ui/theme/tokens";
+import { CallMediaSection } from "../calls/CallMediaSection";
 import { closeDevMenu } from "./devMenuStore";
 import { NetworkSection } from "./NetworkSection";
 import { PermissionsSection } from "./PermissionsSection";
@@ -24,6 +25,7 @@ export function DevMenu() {
       <ScrollView contentContainerStyle={styles.sections}>
         <TestLoginsSection />
         <NetworkSection />
+        <CallMediaSection />
         <PermissionsSection />
       </ScrollView>
     </SafeAreaView>

@@ -1,8 +1,10 @@
 import type { AppLifecycle } from "./AppLifecycle";
+import type { CallAudio } from "./CallAudio";
 import type { DatabaseStorage } from "./DatabaseStorage";
 import type { Network } from "./Network";
 import type { Permissions } from "./Permissions";
 import type { TokenStorage } from "./TokenStorage";
+import type { WebRtc } from "./WebRtc";
 
 /** The platform capabilities that an entry point provides to the app. */
 export interface Services {
@@ -12,4 +14,6 @@ export interface Services {
   permissions: Permissions;
   network: Network;
   appLifecycle: AppLifecycle;
+  webRtc: WebRtc;
+  callAudio: CallAudio;
 }

@@ -1,5 +1,6 @@
 import { startQueryRefetching } from "../api/queryClient";
 import { startConnection } from "../auth/startConnection";
+import { startCalls } from "../calls/startCalls";
 import { startDrafts } from "../messages/composer/draftStore";
 import type { Services } from "../services/Services";
 import { startLanguageSync } from "../settings/startLanguageSync";
@@ -14,6 +15,7 @@ const SESSION_TASKS: SessionTask[] = [
   startSync,
   startDrafts,
   startLanguageSync,
+  startCalls,
   startConnection,
 ];
 

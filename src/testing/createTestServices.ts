@@ -1,5 +1,9 @@
 import { createStore } from "zustand";
 
+import {
+  createFakeCallAudio,
+  createFakeWebRtc,
+} from "../calls/testing/fakeCallServices";
 import type { NetworkType } from "../services/Network";
 import type { PermissionName, PermissionStatus } from "../services/Permissions";
 import type { Services } from "../services/Services";
@@ -15,6 +19,8 @@ export function createTestServices() {
     permissions: createFakePermissions(),
     network: createFakeNetwork(),
     appLifecycle: createFakeAppLifecycle(),
+    webRtc: createFakeWebRtc(),
+    callAudio: createFakeCallAudio(),
   } satisfies Services;
 }
 

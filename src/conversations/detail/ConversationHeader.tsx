@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 
+import { StartCallButtons } from "../../calls/StartCallButtons";
 import { isolateLeftToRight } from "../../i18n/direction";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { ConversationAvatar } from "../ConversationAvatar";
@@ -24,6 +25,7 @@ export function ConversationHeader({
       title={title}
       subtitle={isolateLeftToRight(`@${peer.handle}`)}
       leading={avatar}
+      actions={<StartCallButtons user={peer} />}
       onTitlePress={() => router.navigate(`/users/${peer.id}`)}
     />
   );

@@ -1,7 +1,9 @@
 import type { Services } from "../Services";
 import { createAppLifecycle } from "./createAppLifecycle";
 import { createNativeNetwork } from "./createNativeNetwork";
+import { nativeCallAudio } from "./nativeCallAudio";
 import { nativePermissions } from "./nativePermissions";
+import { nativeWebRtc } from "./nativeWebRtc";
 import { secureTokenStorage } from "./secureTokenStorage";
 import { sqliteDatabaseStorage } from "./sqliteDatabaseStorage";
 
@@ -20,5 +22,7 @@ export function createNativeServices(
     permissions: nativePermissions,
     network: createNativeNetwork(),
     appLifecycle: createAppLifecycle(),
+    webRtc: nativeWebRtc,
+    callAudio: nativeCallAudio,
   };
 }

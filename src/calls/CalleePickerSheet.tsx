@@ -1,0 +1,99 @@
+import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
+import { UsersIcon } from "phosphor-react-native/src/icons/Users";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { getErrorMessage } from "../api/getErrorMessage";
+import { filterUsers } from "../friends/filterUsers";
+import type { PublicUser } from "../friends/types";
+import { useFriends } from "../friends/useFriends";
+import { ListRow } from "../ui/ListRow";
+import { Sheet } from "../ui/overlays/Sheet";
+import { SearchField } from "../ui/SearchField";
+import { EmptyState } from "../ui/states/EmptyState";
+import { ErrorState } from "../ui/states/ErrorState";
+import { ListSkeleton } from "../ui/states/ListSkeleton";
+import { spacing } from "../ui/theme/tokens";
+import { useBottomInset } from "../ui/useBottomInset";
+import { CallAvatar } from "./CallAvatar";
+
+interface CalleeListProps {
+  onSelect: (user: PublicUser) => void;
+}
+
+interface CalleePickerSheetProps extends CalleeListProps {
+  isOpen: boolean;
+  title: string;
+  onClose: () => void;
+}
+
+export function CalleePickerSheet({
+  onSelect,
+  ...sheetProps
+}: CalleePickerSheetProps) {
+  return (
+    <Sheet isFullHeight {...sheetProps}>
+      <CalleeList
+        onSelect={(user) => {
+          sheetProps.onClose();
+          onSelect(user);
+        }}
+      />
+    </Sheet>
+  );
+}
+
+function CalleeList({ onSelect }: CalleeListProps) {
+  const { t } = useTranslation(["calls", "common"]);
+  const friends = useFriends();
+  const bottomInset = useBottomInset();
+  const [searchText, setSearchText] = useState("");
+
+  if (!friends.data) {
+    return friends.error ? (
+      <ErrorState
+        message={getErrorMessage(friends.error)}
+        onRetry={() => void friends.refetch()}
+      />
+    ) : (
+      <ListSkeleton avatarSize={48} />
+    );
+  }
+  return (
+    <>
+      <SearchField
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={t("common:search")}
+        style={styles.search}
+      />
+      <BottomSheetFlatList
+        data={filterUsers(friends.data, searchText)}
+        keyExtractor={(user: PublicUser) => user.id}
+        renderItem={({ item: user }: { item: PublicUser }) => (
+          <ListRow
+            leading={<CallAvatar users={[user]} size={48} />}
+            title={user.displayName}
+            subtitle={`@${user.handle}`}
+            onPress={() => onSelect(user)}
+          />
+        )}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.list, { paddingBottom: bottomInset }]}
+        ListEmptyComponent={
+          <EmptyState
+            icon={UsersIcon}
+            title={t(searchText ? "common:noResults" : "picker.emptyTitle")}
+            message={t("picker.emptyMessage")}
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+  list: { flexGrow: 1 },
+});

@@ -1,0 +1,127 @@
+import { ArrowDownLeftIcon } from "phosphor-react-native/src/icons/ArrowDownLeft";
+import { ArrowUpRightIcon } from "phosphor-react-native/src/icons/ArrowUpRight";
+import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { formatTime } from "../../i18n/formatting";
+import { Card } from "../../ui/Card";
+import { Icon } from "../../ui/Icon";
+import { IconButton } from "../../ui/IconButton";
+import { ListRow } from "../../ui/ListRow";
+import { Text } from "../../ui/Text";
+import { radii, spacing } from "../../ui/theme/tokens";
+import { getPeerUsers, isStartedByViewer } from "../call";
+import { CallAvatar } from "../CallAvatar";
+import { getCallOutcome } from "../callOutcome";
+import { formatNames } from "../formatNames";
+import { useStartCall } from "../useStartCall";
+import { describeCall, summarizeCall } from "./callDescriptions";
+import type { CallGroup } from "./groupCalls";
+
+const AVATAR_SIZE = 48;
+
+interface CallGroupRowProps {
+  calls: CallGroup["calls"];
+  isExpanded: boolean;
+  onPress: () => void;
+}
+
+export function CallGroupRow({
+  calls,
+  isExpanded,
+  onPress,
+}: CallGroupRowProps) {
+  const { t } = useTranslation("calls");
+  const startCall = useStartCall();
+  const [newestCall] = calls;
+  const users = getPeerUsers(newestCall);
+  const [callee] = users;
+  const isMissed = getCallOutcome(newestCall) === "missed";
+  const names = formatNames(users);
+  const title =
+    calls.length > 1
+      ? t("history.repeated", { names, value: calls.length })
+      : names;
+
+  return (
+    <>
+      <ListRow
+        aria-expanded={isExpanded}
+        leading={<CallAvatar users={users} size={AVATAR_SIZE} />}
+        title={isMissed ? t("history.missed", { title }) : title}
+        titleTone={isMissed ? "danger" : "default"}
+        subtitle={
+          <View aria-label={describeCall(newestCall, t)} style={styles.summary}>
+            <Icon
+              icon={
+                isStartedByViewer(newestCall)
+                  ? ArrowUpRightIcon
+                  : ArrowDownLeftIcon
+              }
+              size={16}
+              tone="muted"
+            />
+            <Text
+              variant="secondary"
+              tone="muted"
+              numberOfLines={1}
+              style={styles.fill}
+            >
+              {summarizeCall(newestCall, t)}
+            </Text>
+          </View>
+        }
+        trailing={
+          <Text variant="caption" tone="muted">
+            {formatTime(newestCall.startedAt)}
+          </Text>
+        }
+        actions={
+          callee && (
+            <IconButton
+              icon={PhoneIcon}
+              label={t("history.call", { name: callee.displayName })}
+              variant="soft"
+              hue="accent"
+              weight="fill"
+              onPress={() => startCall(callee, newestCall.kind)}
+            />
+          )
+        }
+        onPress={onPress}
+        style={styles.row}
+      />
+      {isExpanded && (
+        <Card style={styles.entries}>
+          {calls.map((call) => (
+            <View key={call.ownParticipant.id} accessible style={styles.entry}>
+              <Text variant="secondary" tone="muted" style={styles.fill}>
+                {describeCall(call, t)}
+              </Text>
+              <Text variant="secondary" tone="muted">
+                {formatTime(call.startedAt)}
+              </Text>
+            </View>
+          ))}
+        </Card>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingEnd: 10 },
+  summary: { flexDirection: "row", alignItems: "center", gap: spacing.xxs },
+  fill: { flex: 1 },
+  entries: {
+    gap: 10,
+    marginStart: spacing.gutter + AVATAR_SIZE + spacing.md,
+    marginEnd: spacing.gutter,
+    marginBottom: 6,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: radii.field,
+  },
+  entry: { flexDirection: "row", gap: spacing.sm },
+});

@@ -1,0 +1,95 @@
+import { FlashList } from "@shopify/flash-list";
+import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { getErrorMessage } from "../../api/getErrorMessage";
+import { formatDayLabel } from "../../i18n/formatting";
+import { SectionLabel } from "../../ui/SectionLabel";
+import { EmptyState } from "../../ui/states/EmptyState";
+import { ErrorState } from "../../ui/states/ErrorState";
+import { ListSkeleton } from "../../ui/states/ListSkeleton";
+import { spacing } from "../../ui/theme/tokens";
+import { useBottomInset } from "../../ui/useBottomInset";
+import { CallGroupRow } from "./CallGroupRow";
+import { type CallGroup, groupCalls } from "./groupCalls";
+import { useCallHistory } from "./useCallHistory";
+
+function getGroupId({ calls }: CallGroup): string {
+  return calls[0].ownParticipant.id;
+}
+
+export function CallHistoryList({ onNewCall }: { onNewCall: () => void }) {
+  const { t } = useTranslation("calls");
+  const history = useCallHistory();
+  const bottomInset = useBottomInset();
+  const [expandedId, setExpandedId] = useState<string | null>(null);
+
+  if (!history.data) {
+    return history.error ? (
+      <ErrorState
+        message={getErrorMessage(history.error)}
+        onRetry={() => void history.refetch()}
+      />
+    ) : (
+      <ListSkeleton avatarSize={48} />
+    );
+  }
+  if (history.data.length === 0) {
+    return (
+      <EmptyState
+        hasAvatars
+        icon={PhoneIcon}
+        title={t("history.emptyTitle")}
+        message={t("history.emptyMessage")}
+        action={{ label: t("history.emptyAction"), onPress: onNewCall }}
+      />
+    );
+  }
+  return (
+    <FlashList
+      data={groupCalls(history.data)}
+      keyExtractor={getGroupId}
+      renderItem={({ item }) => {
+        const isExpanded = getGroupId(item) === expandedId;
+        return (
+          <>
+            {item.isFirstOfDay && (
+              <SectionLabel
+                title={formatDayLabel(item.calls[0].startedAt)}
+                style={styles.day}
+              />
+            )}
+            <CallGroupRow
+              calls={item.calls}
+              isExpanded={isExpanded}
+              onPress={() =>
+                setExpandedId(isExpanded ? null : getGroupId(item))
+              }
+            />
+          </>
+        );
+      }}
+      onEndReached={() => {
+        if (history.hasNextPage && !history.isFetching)
+          void history.fetchNextPage();
+      }}
+      ListFooterComponent={
+        history.isFetchingNextPage ? (
+          <ListSkeleton rowCount={2} avatarSize={48} />
+        ) : null
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom: bottomInset }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  day: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.lg,
+    paddingBottom: 6,
+  },
+});

@@ -1,0 +1,123 @@
+import { PhoneXIcon } from "phosphor-react-native/src/icons/PhoneX";
+import { SwapIcon } from "phosphor-react-native/src/icons/Swap";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "../../ui/Button";
+import { Card } from "../../ui/Card";
+import { IconButton } from "../../ui/IconButton";
+import { Text } from "../../ui/Text";
+import { spacing } from "../../ui/theme/tokens";
+import { UserText } from "../../ui/UserText";
+import { type Call, getPeerUsers, isIncoming } from "../call";
+import { endCall, setCallHeld } from "../callActions";
+import { CallAvatar } from "../CallAvatar";
+import { selectCurrentCall, useCallStore } from "../callStore";
+import { formatNames } from "../formatNames";
+import { useAnswerCall } from "../useAnswerCall";
+
+/** The call that is waiting or held behind the current one, if there is any. */
+export function OtherCallBanner() {
+  const currentCall = useCallStore(selectCurrentCall);
+  const call = useCallStore(({ calls }) =>
+    calls.find(({ id }) => id !== currentCall?.id),
+  );
+
+  if (!call || !currentCall) return null;
+  return (
+    <Card style={styles.card}>
+      {isIncoming(call) ? (
+        <WaitingCall call={call} currentCallId={currentCall.id} />
+      ) : (
+        <HeldCall call={call} />
+      )}
+    </Card>
+  );
+}
+
+function WaitingCall({
+  call,
+  currentCallId,
+}: {
+  call: Call;
+  currentCallId: string;
+}) {
+  const { t } = useTranslation(["calls", "common"]);
+  const answer = useAnswerCall(call);
+
+  return (
+    <>
+      <View role="alert" style={styles.row}>
+        <CallSummary call={call} status={t(`incoming.${call.kind}`)} />
+        <IconButton
+          icon={PhoneXIcon}
+          label={t("common:decline")}
+          variant="soft"
+          hue="danger"
+          weight="fill"
+          onPress={() => endCall(call.id)}
+        />
+      </View>
+      <View style={styles.row}>
+        <Button
+          label={t("actions.endAndAnswer")}
+          variant="soft"
+          size="medium"
+          isDisabled={answer.isPending}
+          onPress={() => answer.mutate({ callIdToEnd: currentCallId })}
+          style={styles.fill}
+        />
+        <Button
+          label={t("actions.holdAndAnswer")}
+          hue="success"
+          size="medium"
+          isDisabled={answer.isPending}
+          onPress={() => answer.mutate({})}
+          style={styles.fill}
+        />
+      </View>
+    </>
+  );
+}
+
+function HeldCall({ call }: { call: Call }) {
+  const { t } = useTranslation("calls");
+  return (
+    <View style={styles.row}>
+      <CallSummary call={call} status={t("status.held")} />
+      <Button
+        label={t("actions.swap")}
+        icon={SwapIcon}
+        variant="soft"
+        size="small"
+        onPress={() => setCallHeld(call.id, false)}
+      />
+    </View>
+  );
+}
+
+function CallSummary({ call, status }: { call: Call; status: string }) {
+  const users = getPeerUsers(call);
+  return (
+    <>
+      <CallAvatar users={users} size={40} />
+      <View style={styles.texts}>
+        <UserText
+          text={formatNames(users)}
+          variant="bodyStrong"
+          numberOfLines={1}
+        />
+        <Text variant="caption" tone="muted">
+          {status}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, padding: spacing.md },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  texts: { flex: 1, marginStart: spacing.xs },
+  fill: { flex: 1 },
+});
