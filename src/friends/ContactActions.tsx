@@ -1,7 +1,9 @@
 import { ChatTeardropTextIcon } from "phosphor-react-native/src/icons/ChatTeardropText";
+import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useStartCall } from "../calls/useStartCall";
 import { useOpenConversation } from "../conversations/useOpenConversation";
 import type { ButtonAction } from "../ui/Button";
 import { Card } from "../ui/Card";
@@ -14,6 +16,7 @@ import type { PublicUser } from "./types";
 export function ContactActions({ user }: { user: PublicUser }) {
   const { t } = useTranslation("friends");
   const { openConversation, isOpening } = useOpenConversation();
+  const startCall = useStartCall();
 
   return (
     <View style={styles.row}>
@@ -22,6 +25,11 @@ export function ContactActions({ user }: { user: PublicUser }) {
         label={t("profile.message")}
         isLoading={isOpening}
         onPress={() => openConversation(user.id)}
+      />
+      <ContactButton
+        icon={PhoneIcon}
+        label={t("profile.call")}
+        onPress={() => startCall(user, "app_voice")}
       />
     </View>
   );
