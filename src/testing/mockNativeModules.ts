@@ -31,3 +31,9 @@ jest.mock("expo-localization", () => ({
     { languageCode: "en", languageTag: "en-US", regionCode: "US" },
   ]),
 }));
+
+// The entry that Metro bundles. In the CommonJS build, worklets capture the whole
+// react-native module, and Reanimated then evaluates each of its lazy exports.
+jest.mock("@gorhom/bottom-sheet", () =>
+  jest.requireActual("@gorhom/bottom-sheet/src"),
+);
