@@ -2,6 +2,7 @@
 
 from sqlalchemy import select
 
+from dev.demo_data.calls import create_demo_calls
 from dev.demo_data.conversations import create_demo_conversations
 from dev.demo_data.friends import create_demo_friendships
 from dev.demo_data.users import create_demo_users
@@ -17,4 +18,5 @@ def load_demo_data() -> None:
     users = create_demo_users()
     create_demo_friendships(users)
     create_demo_conversations(users)
+    create_demo_calls(users)
     commit_transaction()

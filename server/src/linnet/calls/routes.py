@@ -10,6 +10,7 @@ from linnet.calls import queries
 from linnet.calls.schemas import CallHistoryQuery, CallResponse, CurrentCallsResponse
 from linnet.calls.serialization import serialize_call
 from linnet.http import validate_route
+from linnet.pagination import split_page
 from linnet.schemas import Page
 from linnet.transactions import begin_snapshot
 
@@ -25,12 +26,14 @@ def list_call_history(query: CallHistoryQuery) -> Page[CallResponse]:
     participants = queries.list_ended_participants(
         get_current_user_id(),
         before_participant_id=query.cursor,
-        limit=HISTORY_PAGE_SIZE,
+        limit=HISTORY_PAGE_SIZE + 1,
     )
-    is_full_page = len(participants) == HISTORY_PAGE_SIZE
+    page, next_cursor = split_page(
+        participants, HISTORY_PAGE_SIZE, lambda participant: participant.id
+    )
     return Page[CallResponse](
-        items=[serialize_call(participant) for participant in participants],
-        next_cursor=str(participants[-1].id) if is_full_page else None,
+        items=[serialize_call(participant) for participant in page],
+        next_cursor=next_cursor,
     )
 
 
