@@ -43,7 +43,9 @@ export function getCountry(region: CountryCode, language: Language): Country {
 
 export function getDeviceRegion(): CountryCode {
   const regionCodes = getLocales().map((locale) => locale.regionCode ?? "");
-  return regionCodes.find(isSupportedCountry) ?? FALLBACK_REGION;
+  return (
+    regionCodes.find((code) => isSupportedCountry(code)) ?? FALLBACK_REGION
+  );
 }
 
 /** Returns every country in the alphabetical order of `language`. */
