@@ -84,7 +84,11 @@ export const test = baseTest.extend<Fixtures>({
   async captureScreen({ themes }, provideFixture, { project }) {
     await provideFixture(async (page, name) => {
       for (const theme of themes) {
-        await captureScreen(page, theme, `${name}-${theme}-${project.name}.png`);
+        await captureScreen(
+          page,
+          theme,
+          `${name}-${theme}-${project.name}.png`,
+        );
       }
     });
   },

@@ -4,10 +4,15 @@ import { parseEnv } from "node:util";
 
 export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, "../..");
 
-export type StackSettings = NodeJS.ProcessEnv & Record<
-  "DATABASE_URL" | "REDIS_URL" | "SERVER_HOST" | "SERVER_PORT" | "PREVIEW_PORT",
-  string
->;
+export type StackSettings = NodeJS.ProcessEnv &
+  Record<
+    | "DATABASE_URL"
+    | "REDIS_URL"
+    | "SERVER_HOST"
+    | "SERVER_PORT"
+    | "PREVIEW_PORT",
+    string
+  >;
 
 function readEnvFile(fileName: string): NodeJS.Dict<string> {
   const filePath = path.join(ROOT_DIRECTORY, fileName);

@@ -37,3 +37,10 @@ jest.mock("expo-localization", () => ({
 jest.mock("@gorhom/bottom-sheet", () =>
   jest.requireActual("@gorhom/bottom-sheet/src"),
 );
+
+// Creating a URL needs the app's manifest.
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  addEventListener: () => ({ remove: jest.fn() }),
+  createURL: (path: string) => `linnet://${path}`,
+}));

@@ -1,4 +1,5 @@
-import { getMockContext } from "expo-router/testing-library";
+import { globSync } from "node:fs";
+import path from "node:path";
 
 import { useSessionStore } from "../auth/sessionStore";
 import { RootLayout } from "../shell/RootLayout";
@@ -6,12 +7,14 @@ import { startApp } from "../shell/startApp";
 import { createTestServices } from "./createTestServices";
 import { renderRoutes } from "./renderRoutes";
 
+const APP_DIRECTORY = path.join(__dirname, "../../app");
+
 // Routes load with this module, because compiling them can exceed a test's timeout.
-const loadRoute = getMockContext("app");
 const routes = Object.fromEntries(
-  loadRoute
-    .keys()
-    .map((path) => [path.replace(/^\.\/|\.tsx?$/g, ""), loadRoute(path)]),
+  globSync("**/*.{ts,tsx}", { cwd: APP_DIRECTORY }).map((routePath) => [
+    `./${routePath}`,
+    jest.requireActual(path.join(APP_DIRECTORY, routePath)),
+  ]),
 );
 
 let stopApp: (() => void) | undefined;

@@ -1,6 +1,5 @@
 import { configure, render } from "@testing-library/react-native";
 import { ExpoRoot, usePathname } from "expo-router";
-import { getMockContext } from "expo-router/testing-library";
 import type { ComponentType } from "react";
 
 import { queryClient } from "../api/queryClient";
@@ -26,15 +25,26 @@ beforeEach(() => {
   dismissToast();
 });
 
+/** By path under app/, such as "./settings/index.tsx". */
+type RouteModules = Record<string, { default: ComponentType }>;
+
+/** Builds what Metro's `require.context` returns. */
+function createRouteContext(routes: RouteModules) {
+  return Object.assign((path: string) => routes[path], {
+    id: "routes",
+    keys: () => Object.keys(routes),
+    resolve: (path: string) => path,
+  });
+}
+
 interface RenderRoutesOptions {
   Layout: ComponentType;
-  /** Components or route modules, by their path under app/. */
-  routes: Record<string, ComponentType | object>;
+  routes: RouteModules;
   services: Services;
   url: string;
 }
 
-/** Renders the real router. Unlike expo-router's `renderRouter`, it does not install fake timers. */
+/** Renders the real router. Unlike expo-router's `renderRouter`, it fakes neither timers nor Reanimated. */
 export async function renderRoutes({
   Layout,
   routes,
@@ -48,7 +58,10 @@ export async function renderRoutes({
     return <Layout />;
   }
 
-  const context = getMockContext({ ...routes, _layout: ObservedLayout });
+  const context = createRouteContext({
+    ...routes,
+    "./_layout.tsx": { ...routes["./_layout.tsx"], default: ObservedLayout },
+  });
   await render(
     <ServicesContext value={services}>
       <ExpoRoot context={context} location={url} />

@@ -28,9 +28,9 @@ export function renderScreen(
   return renderRoutes({
     Layout: ScreenLayout,
     routes: {
-      subject: () => element,
-      index: () => null,
-      "[...segments]": () => null,
+      "./subject.tsx": { default: () => element },
+      "./index.tsx": { default: () => null },
+      "./[...segments].tsx": { default: () => null },
     },
     services,
     url: `/subject?${new URLSearchParams(params)}`,
