@@ -31,6 +31,7 @@ def test_typed_number_resolves_to_e164(text, region, expected_phone):
         ("+1 202 555 0143 456789", "US"),
         ("0491570156", None),
         ("0491570156", "unknown"),
+        ("+1202555\x000143", None),
         ("112", "FR"),
         ("*100#", "VN"),
     ],

@@ -4,7 +4,7 @@ import re
 from typing import Annotated
 
 from anyascii import anyascii
-from pydantic import AfterValidator
+from pydantic import AfterValidator, StringConstraints
 
 from linnet.text import convert_digits
 
@@ -13,12 +13,8 @@ MAX_SLUG_LENGTH = 32
 SLUG_PATTERN = re.compile(r"[a-z0-9][a-z0-9_]*[a-z0-9]")
 
 
-def parse_slug(text: str) -> str:
-    slug = convert_digits(text.strip()).lower()
-    if not MIN_SLUG_LENGTH <= len(slug) <= MAX_SLUG_LENGTH:
-        raise ValueError(
-            f"length={len(slug)} is outside {MIN_SLUG_LENGTH}..{MAX_SLUG_LENGTH}"
-        )
+def _normalize_slug(text: str) -> str:
+    slug = convert_digits(text).lower()
     if not SLUG_PATTERN.fullmatch(slug):
         raise ValueError(f"slug={slug!a} does not match {SLUG_PATTERN.pattern}")
     return slug
@@ -31,4 +27,10 @@ def transliterate_to_slug(name: str, max_length: int = MAX_SLUG_LENGTH) -> str:
     return "_".join(re.findall(r"[a-z0-9]+", ascii_name))[:max_length].rstrip("_")
 
 
-Slug = Annotated[str, AfterValidator(parse_slug)]
+Slug = Annotated[
+    str,
+    StringConstraints(
+        strip_whitespace=True, min_length=MIN_SLUG_LENGTH, max_length=MAX_SLUG_LENGTH
+    ),
+    AfterValidator(_normalize_slug),
+]

@@ -10,7 +10,8 @@ from pydantic_core import CoreSchema, core_schema
 INVISIBLE_CATEGORIES = frozenset({"Cc", "Cf", "Me", "Mn", "Zl", "Zp", "Zs"})
 # Hangul fillers and the blank Braille pattern are letters and symbols without a glyph.
 BLANK_CHARACTERS = frozenset("\u115f\u1160\u2800\u3164\uffa0")
-SEPARATOR_CATEGORIES = frozenset({"Cc", "Cf", "Pd", "Zl", "Zp", "Zs"})
+# Format characters, which include the bidi marks, and dashes.
+SEPARATOR_CATEGORIES = frozenset({"Cf", "Pd"})
 
 
 def convert_digits(text: str) -> str:
@@ -23,7 +24,8 @@ def normalize_code(text: str) -> str:
     return "".join(
         character
         for character in convert_digits(unicodedata.normalize("NFKC", text))
-        if unicodedata.category(character) not in SEPARATOR_CATEGORIES
+        if not character.isspace()
+        and unicodedata.category(character) not in SEPARATOR_CATEGORIES
     )
 
 

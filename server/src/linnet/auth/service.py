@@ -23,8 +23,9 @@ def send_code(*, phone_input: str, language: Language) -> None:
     text = format_sign_in_sms(issue_code(phone), language)
     # Counted last, so that a request refused above uses none of the number's quota.
     enforce_rate_limit(CODES_PER_PHONE, phone)
-    # argsrepr keeps the number and the code out of the worker's log.
-    task = send_sign_in_sms.s(phone, text).set(
+    # argsrepr keeps the number and the code out of the worker's log. Celery documents
+    # the option, but its type annotations omit it.
+    task = send_sign_in_sms.s(phone, text).set(  # type: ignore[call-arg]
         argsrepr="(redacted)", expires=CODE_LIFETIME.total_seconds()
     )
     run_after_commit(task.delay)
