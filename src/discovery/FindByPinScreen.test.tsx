@@ -1,0 +1,92 @@
+import { screen } from "@testing-library/react-native";
+
+import { createTestServices } from "../testing/createTestServices";
+import { fakeServer } from "../testing/fakeServer";
+import {
+  createUserProfile,
+  serveUserProfiles,
+} from "../testing/friendFixtures";
+import { enterText, pressButton } from "../testing/interactions";
+import { renderScreen } from "../testing/renderScreen";
+import { startTestSession } from "../testing/startTestSession";
+import { FindByPinScreen } from "./FindByPinScreen";
+
+const PIN = "ANA23456";
+
+async function renderFindByPin({
+  initialPin = "",
+  relationship = "none",
+} = {}) {
+  const profile = createUserProfile("Ana", relationship);
+  serveUserProfiles([profile]);
+  fakeServer.onRequest("get", `/users/by-pin/${PIN}`, profile);
+  const services = createTestServices();
+  await startTestSession(services);
+  await renderScreen(<FindByPinScreen initialPin={initialPin} />, { services });
+}
+
+function enterPin(text) {
+  return enterText("Friend’s PIN", text);
+}
+
+test("the owner of a typed PIN can be added as a friend", async () => {
+  await renderFindByPin();
+
+  await enterPin("ana2-3456");
+  await pressButton("Add friend");
+
+  expect(await screen.findByText("Request sent")).toBeOnTheScreen();
+});
+
+test("a PIN from a link is looked up at once", async () => {
+  await renderFindByPin({ initialPin: PIN });
+
+  expect(await screen.findByText("Ana")).toBeOnTheScreen();
+});
+
+test("editing the PIN removes the previous result", async () => {
+  await renderFindByPin({ initialPin: PIN });
+  await screen.findByText("Ana");
+
+  await enterPin("ANA2 345");
+
+  expect(screen.queryByText("Ana")).not.toBeOnTheScreen();
+});
+
+test("an unknown PIN is reported and stays in the field", async () => {
+  await renderFindByPin();
+
+  await enterPin("ZZZZ9999");
+
+  expect(await screen.findByText(/^No one has this PIN/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue("ZZZZ 9999")).toBeOnTheScreen();
+});
+
+test("an ambiguous character is explained without a request", async () => {
+  await renderFindByPin();
+
+  await enterPin("ANA2345O");
+
+  expect(
+    screen.getByText("A PIN never contains 0, O, 1 or I."),
+  ).toBeOnTheScreen();
+  expect(fakeServer.getRequests("get", "/users/by-pin/{pin}")).toEqual([]);
+});
+
+test("the user's own PIN offers no friend request", async () => {
+  await renderFindByPin({ initialPin: PIN, relationship: "self" });
+
+  expect(await screen.findByText(/^This is your own PIN/)).toBeOnTheScreen();
+  expect(screen.queryByText("Add friend")).not.toBeOnTheScreen();
+});
+
+test("Retry repeats a lookup that failed offline", async () => {
+  fakeServer.setReachable(false);
+  await renderFindByPin({ initialPin: PIN });
+  await screen.findByRole("button", { name: "Retry" });
+  fakeServer.setReachable(true);
+
+  await pressButton("Retry");
+
+  expect(await screen.findByText("Ana")).toBeOnTheScreen();
+});
