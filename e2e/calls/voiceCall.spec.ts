@@ -1,0 +1,57 @@
+import { expect } from "@playwright/test";
+
+import { createFriendship } from "../harness/api";
+import {
+  type CallDevice,
+  expectAudible,
+  expectInaudible,
+  pressButton,
+  test,
+} from "./fixtures";
+
+async function startCall(caller: CallDevice, callee: CallDevice) {
+  await createFriendship(caller.session, callee.session);
+  await pressButton(caller, "New call");
+  await pressButton(caller, new RegExp(`^${callee.session.user.displayName}`));
+}
+
+test("two users hear each other until one mutes or hangs up", async ({
+  openCallDevice,
+}) => {
+  const [ana, kenji] = await Promise.all([
+    openCallDevice("Ana", 440),
+    openCallDevice("Kenji", 1000),
+  ]);
+
+  await startCall(ana, kenji);
+  await pressButton(kenji, "Answer");
+  await expectAudible(ana, kenji);
+  await expectAudible(kenji, ana);
+
+  await pressButton(ana, "Mute");
+  await expect(
+    kenji.page.getByRole("img", { name: "Ana, Muted" }),
+  ).toBeVisible();
+  await expectInaudible(ana, kenji);
+  await expectAudible(kenji, ana);
+
+  await pressButton(kenji, "End");
+  await expectInaudible(kenji, ana);
+  await expect(ana.page.getByText(/^Voice · \d+ (sec|min)$/)).toBeVisible();
+});
+
+test("a call survives a restart of either app", async ({ openCallDevice }) => {
+  const [ana, kenji] = await Promise.all([
+    openCallDevice("Ana", 440),
+    openCallDevice("Kenji", 1000),
+  ]);
+  await startCall(ana, kenji);
+  await pressButton(kenji, "Answer");
+  await expectAudible(ana, kenji);
+
+  await kenji.page.reload();
+  await expectAudible(ana, kenji);
+
+  await ana.page.reload();
+  await expectAudible(kenji, ana);
+});

@@ -1,0 +1,104 @@
+import { randomUUID } from "node:crypto";
+
+import { expect } from "@playwright/test";
+
+import {
+  createFriendship,
+  createUser,
+  emitEvent,
+  requestApi,
+  type Session,
+  signInDemoUser,
+} from "../harness/api";
+import { test } from "../harness/fixtures";
+
+const devSettings = { callMedia: "fake" };
+
+async function inviteUser(
+  caller: Session,
+  callee: Session,
+  callId = randomUUID(),
+) {
+  await emitEvent(caller, "call:invite", {
+    callId,
+    kind: "app_voice",
+    calleeId: callee.user.id,
+  });
+  return callId;
+}
+
+test("calls-history", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({
+    session: await signInDemoUser("sam"),
+    path: "/calls",
+    devSettings: { permissions: { microphone: "denied" } },
+  });
+  await page.getByText(/^Ana Ribeiro \(/).click();
+  await captureScreen(page, "calls-history");
+
+  await page.getByRole("button", { name: t("calls:newCall") }).click();
+  await page.getByText("@kenji").waitFor();
+  await captureScreen(page, "calls-new");
+
+  await page.getByText("@kenji").click();
+  await page.getByText(t("calls:permissions.microphone.title")).waitFor();
+  await captureScreen(page, "calls-microphone-denied");
+});
+
+test("calls-incoming", async ({ openApp, captureScreen, t }) => {
+  const [sam, ana, kenji, leila] = await Promise.all(
+    ["Sam Okafor", "Ana Ribeiro", "Kenji Mori", "Leila Karimi"].map(createUser),
+  );
+  const page = await openApp({ session: sam, path: "/calls", devSettings });
+  const pressButton = (key: string) =>
+    page
+      .getByRole("button", { name: t(`calls:actions.${key}`), exact: true })
+      .click();
+  await page.getByText(t("calls:history.emptyTitle")).waitFor();
+  await captureScreen(page, "calls-empty");
+
+  const callId = await inviteUser(ana, sam);
+  await page.getByText(t("calls:incoming.app_voice")).waitFor();
+  await captureScreen(page, "calls-incoming");
+
+  await pressButton("answer");
+  await page.getByText(t("calls:status.connected")).waitFor();
+  await captureScreen(page, "calls-active");
+
+  await pressButton("minimize");
+  await captureScreen(page, "calls-minimized");
+
+  await pressButton("returnToCall");
+  await inviteUser(ana, kenji, callId);
+  await emitEvent(kenji, "call:answer", { callId });
+  await emitEvent(kenji, "call:media", { callId, isMuted: true });
+  await inviteUser(leila, sam);
+  await page.getByText(t("calls:actions.holdAndAnswer")).waitFor();
+  await captureScreen(page, "calls-waiting");
+
+  await pressButton("holdAndAnswer");
+  await page.getByText(t("calls:actions.swap")).waitFor();
+  await captureScreen(page, "calls-held");
+});
+
+test("calls-outgoing", async ({ openApp, captureScreen, t }) => {
+  const [sam, kenji] = await Promise.all(
+    ["Sam Okafor", "Kenji Mori"].map(createUser),
+  );
+  await createFriendship(sam, kenji);
+  const page = await openApp({ session: sam, path: "/calls", devSettings });
+
+  await page.getByRole("button", { name: t("calls:newCall") }).click();
+  await page.getByText("Kenji Mori").click();
+  await page.getByText(t("calls:status.calling")).waitFor();
+  await captureScreen(page, "calls-outgoing");
+
+  await expect(async () => {
+    const { items } = await requestApi("get", "/calls/current", {
+      session: kenji,
+    });
+    await emitEvent(kenji, "call:end", { callId: items[0].id });
+  }).toPass();
+  await page.getByText(t("calls:actions.callAgain")).waitFor();
+  await captureScreen(page, "calls-declined");
+});

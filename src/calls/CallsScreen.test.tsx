@@ -1,0 +1,194 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { ApiError } from "../api/ApiError";
+import { fakeServer } from "../testing/fakeServer";
+import { renderScreen } from "../testing/renderScreen";
+import type { Call } from "./call";
+import { CallsScreen } from "./CallsScreen";
+import { CallOverlay } from "./overlay/CallOverlay";
+import {
+  createActiveCall,
+  createCompletedCall,
+  createIncomingCall,
+  createMissedCall,
+  createOutgoingCall,
+} from "./testing/callFactories";
+import { publishCall, startTestCalls } from "./testing/startTestCalls";
+
+const MISSED_CALLS = ["1", "2", "3"].map((id) =>
+  createMissedCall("Ana", { id }),
+);
+
+async function renderCalls(
+  calls: Call[] = [],
+  history: Call[] | ApiError = MISSED_CALLS,
+) {
+  fakeServer.onRequest(
+    "get",
+    "/calls",
+    Array.isArray(history) ? { items: history, nextCursor: null } : history,
+  );
+  const services = await startTestCalls(calls);
+  await renderScreen(
+    <>
+      <CallsScreen />
+      <CallOverlay />
+    </>,
+    { services },
+  );
+  return services;
+}
+
+async function pressButton(name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole("button", { name }));
+}
+
+describe("history", () => {
+  test("a grouped row expands to its entries", async () => {
+    await renderCalls();
+
+    await fireEvent.press(await screen.findByText("Ana (3) – missed"));
+
+    expect(screen.getAllByText("Missed voice call")).toHaveLength(3);
+  });
+
+  test("an empty history offers to call a friend", async () => {
+    await renderCalls([], []);
+
+    expect(
+      await screen.findByRole("button", { name: "Call a friend" }),
+    ).toBeOnTheScreen();
+  });
+
+  test("a failed request offers a retry", async () => {
+    await renderCalls([], new ApiError("server_busy", "Lock timeout"));
+
+    expect(
+      await screen.findByRole("button", { name: "Retry" }),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe("dialing", () => {
+  test("calling back shows the outgoing screen", async () => {
+    await renderCalls();
+    fakeServer.onEvent("call:invite", createOutgoingCall("Ana"));
+
+    await pressButton("Call Ana");
+
+    expect(await screen.findByText("Calling…")).toBeOnTheScreen();
+    expect(fakeServer.getEvents("call:invite")).toMatchObject([
+      { calleeId: "user-ana" },
+    ]);
+  });
+
+  test("a busy callee is reported", async () => {
+    await renderCalls();
+    fakeServer.onEvent(
+      "call:invite",
+      createOutgoingCall("Ana", { own: { state: "busy" } }),
+    );
+
+    await pressButton("Call Ana");
+
+    expect(await screen.findByText("Busy")).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["declined", "Declined"],
+    ["unanswered", "No answer"],
+    ["failed", "Call failed"],
+  ])("a call that ends as %s says why", async (state, expectedText) => {
+    await renderCalls([createOutgoingCall("Ana")]);
+
+    await act(() => publishCall(createOutgoingCall("Ana", { own: { state } })));
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test("a refused invitation shows the reason", async () => {
+    await renderCalls();
+    fakeServer.onEvent(
+      "call:invite",
+      new ApiError("recipient_unavailable", "Blocked"),
+    );
+
+    await pressButton("Call Ana");
+
+    expect(
+      await screen.findByText("This person is unavailable."),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText("Calling…")).toBeNull();
+  });
+
+  test("a denied microphone blocks the call and links to the settings", async () => {
+    const { permissions } = await renderCalls();
+    permissions.setStatus("microphone", "denied");
+
+    await pressButton("Call Ana");
+    await pressButton("Open settings");
+
+    await waitFor(() => expect(permissions.openSettings).toHaveBeenCalled());
+    expect(fakeServer.getEvents("call:invite")).toEqual([]);
+  });
+
+  test("no call starts offline", async () => {
+    await renderCalls();
+    await screen.findByText("Ana (3) – missed");
+    await act(() => fakeServer.setReachable(false));
+
+    await pressButton("Call Ana");
+
+    expect(
+      await screen.findByText("Offline. Calls need a connection."),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe("in a call", () => {
+  test("answering shows the connected call", async () => {
+    await renderCalls([createIncomingCall("Ana")]);
+    fakeServer.onEvent("call:answer", createActiveCall("Ana"));
+
+    await pressButton("Answer");
+
+    expect(await screen.findByText("Free call")).toBeOnTheScreen();
+  });
+
+  test("declining closes the overlay", async () => {
+    await renderCalls([createIncomingCall("Ana")]);
+
+    await pressButton("Decline");
+
+    expect(screen.queryByText("Incoming voice call")).toBeNull();
+    expect(fakeServer.getEvents("call:end")).toHaveLength(1);
+  });
+
+  test("losing the server shows Reconnecting", async () => {
+    await renderCalls([createActiveCall("Ana")]);
+
+    await act(() => fakeServer.setReachable(false));
+
+    expect(screen.getByText("Reconnecting")).toBeOnTheScreen();
+  });
+
+  test("the peer's hang-up shows the duration", async () => {
+    await renderCalls([createActiveCall("Ana")]);
+
+    await act(() => publishCall(createCompletedCall("Ana")));
+
+    expect(screen.getByText("Call ended · 6:12")).toBeOnTheScreen();
+  });
+
+  test("end and answer replaces the current call", async () => {
+    await renderCalls([createActiveCall("Ana"), createIncomingCall("Kenji")]);
+    fakeServer.onEvent("call:answer", createActiveCall("Kenji"));
+
+    await pressButton("End and answer");
+
+    expect(await screen.findByRole("img", { name: "Kenji" })).toBeOnTheScreen();
+    expect(fakeServer.getEvents("call:end")).toMatchObject([
+      { callId: "call-ana" },
+    ]);
+  });
+});

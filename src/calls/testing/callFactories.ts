@@ -1,0 +1,116 @@
+import type { Call, Participant } from "../call";
+
+export const DEVICE_SESSION_ID = "this-device";
+
+export function createParticipant(
+  name: string,
+  overrides: Partial<Participant> = {},
+): Participant {
+  const handle = name.toLowerCase();
+  return {
+    id: `participant-${handle}`,
+    position: 0,
+    user: { id: `user-${handle}`, displayName: name, handle, avatarUrl: null },
+    state: "joined",
+    isHeld: false,
+    isMuted: false,
+    isReconnecting: false,
+    ...overrides,
+  };
+}
+
+interface CallOverrides extends Partial<Call> {
+  own?: Partial<Participant>;
+  peer?: Partial<Participant>;
+}
+
+/** A call from `name` that the user has answered on this device. */
+export function createActiveCall(
+  name: string,
+  { own, peer, ...overrides }: CallOverrides = {},
+): Call {
+  const id = overrides.id ?? `call-${name.toLowerCase()}`;
+  return {
+    id,
+    kind: "app_voice",
+    roomName: id,
+    callerId: `user-${name.toLowerCase()}`,
+    participants: [],
+    state: "active",
+    startedAt: "2026-03-10T09:00:00",
+    answeredAt: "2026-03-10T09:00:05",
+    endedAt: null,
+    durationSeconds: 0,
+    revision: 2,
+    ownParticipant: createParticipant("Sam", {
+      id: `own-${id}`,
+      position: 1,
+      ...own,
+    }),
+    peers: [createParticipant(name, peer)],
+    deviceSessionId: DEVICE_SESSION_ID,
+    iceConfiguration: { iceServers: [], iceTransportPolicy: "all" },
+    ...overrides,
+  };
+}
+
+const UNANSWERED = {
+  answeredAt: null,
+  durationSeconds: null,
+  iceConfiguration: null,
+};
+
+export function createIncomingCall(
+  name: string,
+  overrides: CallOverrides = {},
+): Call {
+  return createActiveCall(name, {
+    ...UNANSWERED,
+    state: "ringing",
+    revision: 1,
+    deviceSessionId: null,
+    own: { state: "ringing" },
+    peer: { state: "dialing" },
+    ...overrides,
+  });
+}
+
+export function createOutgoingCall(
+  name: string,
+  { own, ...overrides }: CallOverrides = {},
+): Call {
+  return createActiveCall(name, {
+    ...UNANSWERED,
+    state: "ringing",
+    revision: 1,
+    own: { state: "dialing", position: 0, ...own },
+    peer: { state: "ringing", position: 1 },
+    ...overrides,
+  });
+}
+
+export function createMissedCall(
+  name: string,
+  overrides: CallOverrides = {},
+): Call {
+  return createIncomingCall(name, {
+    state: "missed",
+    revision: 2,
+    own: { state: "unanswered" },
+    ...overrides,
+  });
+}
+
+export function createCompletedCall(
+  name: string,
+  overrides: CallOverrides = {},
+): Call {
+  return createActiveCall(name, {
+    state: "ended",
+    revision: 9,
+    durationSeconds: 372,
+    own: { state: "left" },
+    peer: { state: "left" },
+    ...overrides,
+  });
+}
