@@ -2,10 +2,10 @@
 
 import pytest
 
+from dev.raw_socket import RawSocket
 from dev.web_process import run_web_process
 from tests.factories.users import create_token
 from tests.settings import create_test_settings
-from tests.web_process.raw_socket import RawSocket
 
 
 @pytest.fixture(scope="session")
@@ -30,4 +30,4 @@ def connect_raw_socket(server_url):
 
     yield connect_socket
     for socket in sockets:
-        socket.websocket.shutdown()
+        socket.close()
