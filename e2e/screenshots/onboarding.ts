@@ -76,7 +76,7 @@ test("profile-setup", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "profile-setup");
 
   await nameInput.fill("Maria Fernanda de Albuquerque e Vasconcelos");
-  await page.getByLabel(t("profile:form.handle")).fill("sam_okafor");
+  await page.getByLabel(t("profile:form.handle")).fill("sam");
   await page.getByText(t("profile:form.errors.handleTaken")).waitFor();
   await captureScreen(page, "profile-setup-invalid");
 });

@@ -3,7 +3,7 @@ import { test } from "../harness/fixtures";
 
 test("me-tab", async ({ openApp, captureScreen, t }) => {
   const page = await openApp({
-    session: await signInDemoUser("sam_okafor"),
+    session: await signInDemoUser("sam"),
     path: "/me",
   });
   const qrCodeButton = page.getByLabel(t("profile:pin.showQrCode"));
@@ -27,7 +27,7 @@ test("me-long-name-offline", async ({ openApp, captureScreen, t }) => {
 
 test("edit-profile", async ({ openApp, captureScreen, t }) => {
   const page = await openApp({
-    session: await signInDemoUser("sam_okafor"),
+    session: await signInDemoUser("sam"),
     path: "/settings/profile",
   });
   await page.getByLabel(t("profile:form.handle")).waitFor();

@@ -3,7 +3,7 @@ import { test } from "../harness/fixtures";
 
 test("settings", async ({ openApp, captureScreen, t }) => {
   const page = await openApp({
-    session: await signInDemoUser("sam_okafor"),
+    session: await signInDemoUser("sam"),
     path: "/settings",
   });
   const signOutRow = page.getByText(t("settings:signOut.action"));
@@ -22,7 +22,7 @@ test("settings", async ({ openApp, captureScreen, t }) => {
 
 test("settings-language", async ({ openApp, captureScreen, t }) => {
   const page = await openApp({
-    session: await signInDemoUser("sam_okafor"),
+    session: await signInDemoUser("sam"),
     path: "/settings/language",
   });
   await page.getByText(t("settings:languageRestartNotice")).waitFor();

@@ -1,4 +1,3 @@
-import { Redirect } from "expo-router";
 import { ChatTeardropDotsIcon } from "phosphor-react-native/src/icons/ChatTeardropDots";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -21,7 +20,7 @@ export function CodeScreen() {
   const lockoutSeconds = useLockoutSeconds(codeRequest?.phone);
 
   if (!codeRequest) {
-    return <Redirect href="/welcome" />;
+    return null;
   }
   return (
     <Screen

@@ -1,5 +1,12 @@
+import { getLocales } from "expo-localization";
+
 import { LANGUAGE_CODES } from "../i18n/languages";
-import { getCountry, listCountries, searchCountries } from "./countries";
+import {
+  getCountry,
+  getDeviceRegion,
+  listCountries,
+  searchCountries,
+} from "./countries";
 
 test("describes a country in the given language", () => {
   expect(getCountry("EG", "ar")).toEqual({
@@ -32,4 +39,15 @@ test("a blank search matches every country", () => {
   const countries = listCountries("en");
 
   expect(searchCountries(countries, " ")).toEqual(countries);
+});
+
+test.each([
+  [[null, "419", "MX"], "MX"],
+  [[null], "US"],
+])("device regions %j select %s", (regionCodes, expectedRegion) => {
+  jest
+    .mocked(getLocales)
+    .mockReturnValueOnce(regionCodes.map((regionCode) => ({ regionCode })));
+
+  expect(getDeviceRegion()).toBe(expectedRegion);
 });
