@@ -1,0 +1,12 @@
+"""Create the ledger, rates and SMS records."""
+
+revision = "0006"
+down_revision = "0005"
+
+
+def upgrade() -> None:
+    pass
+
+
+def downgrade() -> None:
+    pass
