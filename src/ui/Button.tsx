@@ -67,7 +67,11 @@ export function Button({
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
-  const { backgroundColor, color } = getControlColors(colors, hue, variant);
+  const { backgroundColor, color } = getControlColors(
+    colors,
+    hue,
+    isDisabled && variant === "filled" ? "soft" : variant,
+  );
   const { iconSize, textVariant, ...dimensions } = SIZES[size];
 
   return (
@@ -76,10 +80,16 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={onPress}
-      style={[styles.touchTarget, isDisabled && styles.disabled, style]}
+      style={[styles.touchTarget, style]}
     >
       <View style={[styles.container, dimensions, { backgroundColor }]}>
-        <View style={[styles.content, isLoading && styles.hidden]}>
+        <View
+          style={[
+            styles.content,
+            isDisabled && styles.disabled,
+            isLoading && styles.hidden,
+          ]}
+        >
           {icon && (
             <Icon
               icon={icon}

@@ -19,6 +19,8 @@ export function TextInput({
   const textStyle = useTextStyle({ variant, align, content: inputProps.value });
   // On iOS a line height shifts the text of a single-line input off center.
   const lineHeight = inputProps.multiline ? textStyle.lineHeight : undefined;
+  // Without `align`, the platform aligns typed text by its own direction.
+  const textAlign = align && textStyle.textAlign;
 
   return (
     <NativeTextInput
@@ -26,7 +28,7 @@ export function TextInput({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.muted}
       selectionColor={colors.accent.fill}
-      style={[styles.input, { ...textStyle, lineHeight }, style]}
+      style={[styles.input, { ...textStyle, lineHeight, textAlign }, style]}
       {...inputProps}
     />
   );

@@ -6,6 +6,7 @@ import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { PaperProvider } from "react-native-paper";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { useDirection } from "../i18n/direction";
 import { useLanguage } from "../i18n/languageStore";
@@ -27,7 +28,7 @@ function usePreferredScheme(): ColorScheme {
 
 /**
  * Everything that the components of `src/ui` need. Sheets render here, so their content sees
- * only the providers above this one. PaperProvider adds a safe area provider if none exists.
+ * only the providers above this one.
  */
 export function UiProvider({ children }: { children: ReactNode }) {
   const scheme = usePreferredScheme();
@@ -44,21 +45,23 @@ export function UiProvider({ children }: { children: ReactNode }) {
 
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>
-        <ThemeContext value={themes[scheme]}>
-          <InterfaceScriptContext value={script}>
-            <PaperProvider theme={paperThemes[scheme]}>
-              <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-              <BottomSheetModalProvider>
-                {children}
-                <ActionSheetHost />
-              </BottomSheetModalProvider>
-              <DialogHost />
-              <ToastHost />
-            </PaperProvider>
-          </InterfaceScriptContext>
-        </ThemeContext>
-      </KeyboardProvider>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ThemeContext value={themes[scheme]}>
+            <InterfaceScriptContext value={script}>
+              <PaperProvider theme={paperThemes[scheme]}>
+                <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+                <BottomSheetModalProvider>
+                  {children}
+                  <ActionSheetHost />
+                </BottomSheetModalProvider>
+                <DialogHost />
+                <ToastHost />
+              </PaperProvider>
+            </InterfaceScriptContext>
+          </ThemeContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { GlassSurface } from "../../ui/GlassSurface";
 import { SelectionIndicator } from "../../ui/SelectionIndicator";
@@ -21,7 +22,7 @@ export function TabBar({
   navigateToTab,
   insets,
 }: BottomTabBarProps) {
-  const { width } = useWindowDimensions();
+  const { width } = useSafeAreaFrame();
   const margin =
     width < MIN_WIDTH_FOR_FULL_MARGIN ? spacing.sm : TAB_BAR_MARGIN;
 

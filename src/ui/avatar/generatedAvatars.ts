@@ -6,6 +6,22 @@ import { getAvatarColors } from "./avatarColors";
 
 const MAX_CACHE_SIZE = 500;
 
+// Users do not choose their face, so the heart eyes, the wince and the kiss are excluded.
+const EYES_VARIANTS = [
+  "variant02",
+  "variant04",
+  "variant05",
+  "variant06",
+  "variant07",
+  "variant08",
+] as const;
+const MOUTH_VARIANTS = [
+  "variant01",
+  "variant02",
+  "variant03",
+  "variant04",
+] as const;
+
 const thumbsStyle = new Style(thumbsDefinition);
 const planetsStyle = new Style(planetsDefinition);
 const uriCache = new Map<string, string>();
@@ -38,6 +54,8 @@ export function getUserAvatarUri(userId: string): string {
       seed: userId,
       backgroundColor: base,
       shapeColor: light,
+      eyesVariant: EYES_VARIANTS,
+      mouthVariant: MOUTH_VARIANTS,
     }).toString();
   });
 }

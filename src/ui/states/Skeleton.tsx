@@ -25,7 +25,8 @@ export function Skeleton({
   radius = radii.small,
   style,
 }: SkeletonProps) {
-  const { colors } = useTheme();
+  const { scheme, colors } = useTheme();
+  const backgroundColor = scheme === "dark" ? colors.raised : colors.border;
   const opacity = useSharedValue(1);
   const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -42,7 +43,7 @@ export function Skeleton({
   return (
     <Animated.View
       style={[
-        { width, height, borderRadius: radius, backgroundColor: colors.border },
+        { width, height, borderRadius: radius, backgroundColor },
         style,
         opacityStyle,
       ]}
