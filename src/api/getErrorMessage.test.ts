@@ -15,6 +15,6 @@ test.each([
   ["a programming error", new TypeError("technical text")],
 ])("uses the generic text for %s", (_name, error) => {
   expect(getErrorMessage(error)).toBe(
-    "Something went wrong. Please try again.",
+    "Linnet ran into a problem. Please try again.",
   );
 });
