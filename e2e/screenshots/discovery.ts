@@ -1,5 +1,14 @@
-import { createUser } from "../harness/api";
+import { createUser, signInDemoUser } from "../harness/api";
 import { test } from "../harness/fixtures";
+
+test("discover", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({
+    session: await signInDemoUser("sam"),
+    path: "/discover",
+  });
+  await page.getByText(t("friends:list.sections.received")).waitFor();
+  await captureScreen(page, "discover");
+});
 
 test("find-by-pin", async ({ openApp, captureScreen, t }) => {
   const { user: pinOwner } = await createUser("Mateo Rojas");
@@ -7,11 +16,7 @@ test("find-by-pin", async ({ openApp, captureScreen, t }) => {
     session: await createUser("Noor Rahman"),
     path: "/discover",
   });
-  const tile = page.getByRole("button", { name: t("discovery:pin.title") });
-  await tile.waitFor();
-  await captureScreen(page, "discover");
-
-  await tile.click();
+  await page.getByRole("button", { name: t("discovery:pin.title") }).click();
   const field = page.getByRole("textbox", { name: t("discovery:pin.label") });
   await field.waitFor();
   await captureScreen(page, "find-by-pin");

@@ -22,7 +22,7 @@ export function DiscoveryTile({
   onPress,
 }: DiscoveryTileProps) {
   return (
-    <Card hue={hue} onPress={onPress}>
+    <Card hue={hue} onPress={onPress} style={styles.tile}>
       <Icon icon={icon} size={24} tone={hue} weight="fill" />
       <Text variant="header" style={styles.title}>
         {title}
@@ -34,4 +34,7 @@ export function DiscoveryTile({
   );
 }
 
-const styles = StyleSheet.create({ title: { marginTop: spacing.md } });
+const styles = StyleSheet.create({
+  tile: { flex: 1 },
+  title: { marginTop: spacing.md },
+});

@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
 
-import { ConnectionBanner } from "../connection/ConnectionBanner";
 import { formatPin } from "../profile/pin";
 import { PinCard } from "../profile/PinCard";
 import { Screen } from "../ui/Screen";
@@ -27,12 +26,7 @@ export function FindByPinScreen({ initialPin }: { initialPin: string }) {
     <Screen
       isScrollable
       isPadded
-      header={
-        <>
-          <ScreenHeader title={t("pin.title")} />
-          <ConnectionBanner />
-        </>
-      }
+      header={<ScreenHeader title={t("pin.title")} />}
       style={styles.content}
     >
       <TextField

@@ -18,7 +18,8 @@ export function PinLookupResult({ pin }: { pin: string }) {
     error,
     refetch,
   } = useQuery({
-    queryKey: ["account", "pinLookup", pin],
+    // Not an "account" key, because each refetch would count toward the rate limit.
+    queryKey: ["pinLookup", pin],
     queryFn: () => requestApi("get", "/users/by-pin/{pin}", { path: { pin } }),
     // A PIN can be regenerated, so an earlier result is not reused.
     gcTime: 0,
@@ -41,12 +42,12 @@ export function PinLookupResult({ pin }: { pin: string }) {
     );
   }
   if (profile) {
-    return <PinOwnerCard profile={profile} />;
+    return <PinOwnerCard initialProfile={profile} />;
   }
   if (error) {
     return (
       <Banner
-        hue="danger"
+        hue={hasErrorCode(error, "offline") ? "warning" : "danger"}
         icon={WarningCircleIcon}
         message={getErrorMessage(error)}
         action={{ label: t("common:retry"), onPress: () => void refetch() }}

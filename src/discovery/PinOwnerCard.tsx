@@ -1,3 +1,4 @@
+import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { ChatTeardropTextIcon } from "phosphor-react-native/src/icons/ChatTeardropText";
@@ -5,8 +6,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useOpenConversation } from "../conversations/useOpenConversation";
+import { canContactUser } from "../friends/canContactUser";
 import { RelationshipControls } from "../friends/RelationshipControls";
 import type { UserProfile } from "../friends/types";
+import { getUserProfileOptions } from "../friends/useUserProfile";
 import { UserAvatar } from "../ui/avatar/UserAvatar";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
@@ -16,8 +19,16 @@ import { ListSkeleton } from "../ui/states/ListSkeleton";
 import { Text } from "../ui/Text";
 import { spacing } from "../ui/theme/tokens";
 
-export function PinOwnerCard({ profile }: { profile: UserProfile }) {
+export function PinOwnerCard({
+  initialProfile,
+}: {
+  initialProfile: UserProfile;
+}) {
   const { t } = useTranslation(["discovery", "friends"]);
+  const { data: profile } = useQuery({
+    ...getUserProfileOptions(initialProfile.id),
+    initialData: initialProfile,
+  });
   const { openConversation, isOpening } = useOpenConversation();
 
   return (
@@ -40,11 +51,12 @@ export function PinOwnerCard({ profile }: { profile: UserProfile }) {
       />
       <View style={styles.actions}>
         <RelationshipControls profile={profile} />
-        {profile.relationship === "self" ? (
+        {profile.relationship === "self" && (
           <Text variant="secondary" tone="muted">
             {t("pin.own")}
           </Text>
-        ) : (
+        )}
+        {canContactUser(profile) && (
           <Button
             label={t("friends:profile.message")}
             icon={ChatTeardropTextIcon}

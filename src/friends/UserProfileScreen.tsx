@@ -12,6 +12,7 @@ import { ErrorState } from "../ui/states/ErrorState";
 import { Skeleton } from "../ui/states/Skeleton";
 import { radii, spacing } from "../ui/theme/tokens";
 import { useBottomInset } from "../ui/useBottomInset";
+import { canContactUser } from "./canContactUser";
 import { ContactActions } from "./ContactActions";
 import { RelationshipControls } from "./RelationshipControls";
 import { PROFILE_CARD_HEIGHT, UserProfileCard } from "./UserProfileCard";
@@ -53,8 +54,7 @@ function UserProfileContent({ userId }: { userId: string }) {
     );
   }
 
-  const canContact =
-    profile.relationship !== "self" && profile.relationship !== "blocked";
+  const canContact = canContactUser(profile);
   return (
     <ScrollView
       contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}

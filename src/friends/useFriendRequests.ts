@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 
 import { requestApi } from "../api/client";
+import { RELATIONSHIPS_QUERY_KEY } from "./queryKeys";
 import { sortUsersByName } from "./sortUsersByName";
 import type { FriendRequests } from "./types";
 
@@ -18,7 +19,7 @@ async function fetchFriendRequests(): Promise<FriendRequests> {
 
 export function useFriendRequests() {
   return useQuery({
-    queryKey: ["account", "friendRequests"],
+    queryKey: [...RELATIONSHIPS_QUERY_KEY, "friendRequests"],
     queryFn: fetchFriendRequests,
   });
 }

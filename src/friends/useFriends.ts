@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 
 import { requestApi } from "../api/client";
+import { RELATIONSHIPS_QUERY_KEY } from "./queryKeys";
 import { sortUsersByName } from "./sortUsersByName";
 import type { PublicUser } from "./types";
 
@@ -18,7 +19,7 @@ async function fetchFriends(): Promise<PublicUser[]> {
 
 export function useFriends() {
   return useQuery({
-    queryKey: ["account", "friends"],
+    queryKey: [...RELATIONSHIPS_QUERY_KEY, "friends"],
     queryFn: fetchFriends,
     select: sortUsersByName,
   });

@@ -3,6 +3,7 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { requestApi } from "../api/client";
 import { getErrorMessage } from "../api/getErrorMessage";
 import { showToast } from "../ui/overlays/toastStore";
+import { RELATIONSHIPS_QUERY_KEY } from "./queryKeys";
 import { getUserProfileOptions } from "./useUserProfile";
 
 const ENDPOINTS = {
@@ -36,7 +37,9 @@ export function useRelationshipAction(userId: string) {
         getUserProfileOptions(profile.id).queryKey,
         profile,
       );
-      await queryClient.invalidateQueries({ queryKey: ["account"] });
+      await queryClient.invalidateQueries({
+        queryKey: RELATIONSHIPS_QUERY_KEY,
+      });
     },
     onError: (error) =>
       showToast({ message: getErrorMessage(error), kind: "error" }),
