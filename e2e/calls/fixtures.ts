@@ -6,7 +6,7 @@ import { createUser, type Session } from "../harness/api";
 import { test as baseTest } from "../harness/fixtures";
 import { launchOptions } from "../harness/launchOptions";
 
-export const FAKE_MEDIA_ARGUMENTS = [
+const FAKE_MEDIA_ARGUMENTS = [
   "--use-fake-ui-for-media-stream",
   "--use-fake-device-for-media-stream",
   "--autoplay-policy=no-user-gesture-required",

@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 
-import { createFriendship } from "../harness/api";
+import { createFriendship, signInDemoUser } from "../harness/api";
 import {
   type CallDevice,
   expectAudible,
@@ -54,4 +54,18 @@ test("a call survives a restart of either app", async ({ openCallDevice }) => {
 
   await ana.page.reload();
   await expectAudible(kenji, ana);
+});
+
+test("the demo user answers and stays connected", async ({ openApp }) => {
+  const page = await openApp({
+    session: await signInDemoUser("sam"),
+    path: "/calls",
+  });
+
+  await page.getByRole("button", { name: "Call Robin Hale" }).click();
+
+  // Without the web process's heartbeat, the status would be "Reconnecting" by now.
+  await expect(page.getByRole("timer")).toHaveText(/0:(0[6-9]|[1-5]\d)/);
+  await expect(page.getByText("Free call")).toBeVisible();
+  await page.getByRole("button", { name: "End" }).click();
 });

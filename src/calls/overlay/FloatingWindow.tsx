@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import {
   GestureDetector,
   Pressable,
@@ -11,7 +11,10 @@ import Animated, {
   useSharedValue,
   withSpring,
 } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from "react-native-safe-area-context";
 
 import { useDirection } from "../../i18n/direction";
 import { spacing } from "../../ui/theme/tokens";
@@ -36,7 +39,7 @@ export function FloatingWindow({
   onPress,
   children,
 }: FloatingWindowProps) {
-  const { width, height } = useWindowDimensions();
+  const { width, height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) =>
     state.isVisible ? state.height : 0,
