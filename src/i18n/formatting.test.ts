@@ -16,7 +16,7 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 test.each([
-  ["2027-03-13T00:05:00", "00:05", "Today"],
+  ["2027-03-13T00:05:00", "12:05 AM", "Today"],
   ["2027-03-12T23:59:00", "Yesterday", "Yesterday"],
   ["2027-03-07T08:00:00", "Sun", "Sunday"],
   ["2027-03-06T23:00:00", "Mar 6", "March 6"],

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { ApiError } from "../../api/ApiError";
+import { useCallStore } from "../../calls/callStore";
 import { MessageBubble } from "../../messages/timeline/MessageBubble";
 import { startTestSync } from "../../testing/chatFixtures";
 import { createTestServices } from "../../testing/createTestServices";
@@ -161,6 +162,10 @@ describe("sending", () => {
 });
 
 describe("read marking", () => {
+  afterEach(() =>
+    act(async () => useCallStore.setState({ pendingCall: null })),
+  );
+
   test("a message that arrives while visible is marked as read", async () => {
     const { conversation } = await renderConversation();
 
@@ -196,6 +201,20 @@ describe("read marking", () => {
         lastReadSequence: 1,
       }),
     );
+  });
+
+  test("a message that arrives under a call stays unread", async () => {
+    const { conversation } = await renderConversation();
+    const pendingCall = {
+      id: "call",
+      kind: "app_voice",
+      callee: conversation.peer,
+    };
+    await act(async () => useCallStore.setState({ pendingCall }));
+
+    await receiveText(conversation, "hi");
+
+    expect(conversation.getState().lastReadSequence).toBe(1);
   });
 
   test("a message that arrives below the viewport is counted on the jump button", async () => {

@@ -1,6 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useSyncExternalStore } from "react";
 
+import { selectIsFullScreen, useCallStore } from "../../calls/callStore";
 import { useServices } from "../../services/useServices";
 import { markConversationRead } from "../data/actions";
 import type { Conversation } from "../data/types";
@@ -16,7 +17,9 @@ export function useReadMarking(
     appLifecycle.isForeground,
   );
   const isFocused = useIsFocused();
-  const isVisible = isForeground && isFocused && isLatestMessageVisible;
+  const isCoveredByCall = useCallStore(selectIsFullScreen);
+  const isVisible =
+    isForeground && isFocused && !isCoveredByCall && isLatestMessageVisible;
 
   useEffect(() => {
     if (isVisible && conversation.unreadCount > 0) {

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { formatListTimestamp } from "../../i18n/formatting";
+import { useCurrentDay } from "../../i18n/useCurrentDay";
 import { DeliveryStatusIcon } from "../../messages/DeliveryStatusIcon";
 import { Badge } from "../../ui/Badge";
 import { HighlightPressable } from "../../ui/HighlightPressable";
@@ -21,6 +22,7 @@ export const ConversationRow = memo(function ConversationRow({
   conversation: Conversation;
 }) {
   const { t } = useTranslation(["conversations", "messages"]);
+  useCurrentDay();
   const { id, lastMessage, unreadCount } = conversation;
   const title = getConversationTitle(conversation);
   const preview = lastMessage ? getMessagePreview(lastMessage) : "";

@@ -68,5 +68,11 @@ const styles = StyleSheet.create({
     paddingStart: 18,
   },
   // Grows to six lines, then scrolls.
-  input: { flex: 1, maxHeight: 154, paddingTop: 11, paddingBottom: 11 },
+  input: {
+    flex: 1,
+    maxHeight: 142,
+    marginVertical: 6,
+    paddingTop: 5,
+    paddingBottom: 5,
+  },
 });

@@ -1,10 +1,12 @@
 import { StyleSheet } from "react-native";
 
 import { formatDayLabel } from "../../i18n/formatting";
+import { useCurrentDay } from "../../i18n/useCurrentDay";
 import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/theme/tokens";
 
 export function DateSeparator({ timestamp }: { timestamp: string }) {
+  useCurrentDay();
   return (
     <Text
       role="heading"

@@ -3,10 +3,10 @@ import { View } from "react-native";
 import { Text } from "../../ui/Text";
 import { createThemedStyles } from "../../ui/theme/createThemedStyles";
 import { radii, spacing } from "../../ui/theme/tokens";
-import { UserText } from "../../ui/UserText";
 import type { Message } from "../data/types";
 import { isEmojiOnly } from "./isEmojiOnly";
 import { MessageMetadata } from "./MessageMetadata";
+import { MessageText } from "./MessageText";
 
 const LAST_IN_GROUP_RADIUS = 6;
 
@@ -37,19 +37,13 @@ export function MessageBubble({ message, isLastInGroup }: MessageBubbleProps) {
           (message.isOutgoing ? styles.lastOutgoing : styles.lastIncoming),
       ]}
     >
-      <UserText text={body} align="content" style={styles.body} />
-      <MessageMetadata message={message} />
+      <MessageText message={message} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // The metadata shares the line of a short body and wraps below a long one.
   bubble: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "flex-end",
-    columnGap: 10,
     maxWidth: "80%",
     paddingHorizontal: 14,
     paddingVertical: 9,
@@ -59,6 +53,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   outgoing: { backgroundColor: colors.outgoingBubble },
   lastIncoming: { borderBottomStartRadius: LAST_IN_GROUP_RADIUS },
   lastOutgoing: { borderBottomEndRadius: LAST_IN_GROUP_RADIUS },
-  body: { flexShrink: 1, maxWidth: "100%" },
   emoji: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
 }));
