@@ -1,6 +1,8 @@
 import which from "which";
 
 const CHROMIUM_COMMANDS = [
+  // It has no browser interface to start, so each context costs less.
+  "chromium-headless-shell",
   "chromium",
   "chromium-browser",
   "google-chrome",
