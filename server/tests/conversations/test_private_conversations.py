@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from linnet.rate_limits import CONVERSATIONS_PER_USER, enforce_rate_limit
 from tests.concurrency import run_concurrently
 from tests.factories.blocks import create_block
 from tests.factories.conversations import create_private_conversation
@@ -82,3 +83,19 @@ def test_existing_conversation_opens_after_a_block():
     response = post_conversation(create_client(user), blocker.id)
 
     assert response.json["id"] == str(conversation.id)
+
+
+@pytest.mark.usefixtures("rate_limits")
+def test_rate_limit_applies_only_to_new_conversations():
+    user, peer = create_user(), create_user()
+    create_private_conversation(user, peer)
+    enforce_rate_limit(
+        CONVERSATIONS_PER_USER, user.id, cost=CONVERSATIONS_PER_USER.rate.amount - 1
+    )
+    client = create_client(user)
+
+    responses = [
+        post_conversation(client, peer_id) for peer_id in (peer.id, create_user().id)
+    ]
+
+    assert [response.status_code for response in responses] == [200, 429]
