@@ -1,8 +1,11 @@
-from dataclasses import dataclass
+from dataclasses import asdict, dataclass
+from uuid import UUID, uuid5
 
+from linnet.extensions import db
 from linnet.users.models import Language, User
-from linnet.users.schemas import UpdateUserRequest
-from linnet.users.service import create_user, update_user
+
+# The app derives avatars from ids, so fixed ids keep screenshots comparable.
+ID_NAMESPACE = UUID("67b6f3e2-706e-4aac-a8d6-9105054e47c2")
 
 
 @dataclass(frozen=True)
@@ -34,16 +37,15 @@ TEST_LOGIN_PROFILES = [
 
 def create_demo_users() -> dict[str, User]:
     """Returns the users by handle."""
-    return {
-        profile.handle: create_demo_user(profile)
+    users = {
+        profile.handle: User(
+            id=uuid5(ID_NAMESPACE, profile.handle),
+            language=Language.ENGLISH,
+            is_profile_complete=True,
+            **asdict(profile),
+        )
         for profile in [*TEST_LOGIN_PROFILES, AUTOMATED_PROFILE]
     }
-
-
-def create_demo_user(profile: DemoProfile) -> User:
-    user = create_user(phone=profile.phone, language=Language.ENGLISH)
-    user.pin = profile.pin
-    return update_user(
-        user.id,
-        UpdateUserRequest(display_name=profile.display_name, handle=profile.handle),
-    )
+    db.session.add_all(users.values())
+    db.session.flush()
+    return users
