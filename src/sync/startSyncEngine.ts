@@ -1,6 +1,7 @@
 import { subscribeToConnect } from "../api/connectionStore";
 import { subscribeToEvent } from "../api/socket";
 import { resetConversationStore } from "../conversations/data/conversationStore";
+import { persistDraft, resetDraftStore } from "../conversations/data/drafts";
 import { drainOutbox } from "../messages/data/outbox";
 import { resetOutboxStore } from "../messages/data/outboxStore";
 import type { AppLifecycle } from "../services/AppLifecycle";
@@ -47,6 +48,7 @@ export function startSyncEngine(
     clearInterval(syncInterval);
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     resetConversationStore();
+    resetDraftStore();
     resetOutboxStore();
     setSyncContext(null);
   };
@@ -59,6 +61,7 @@ function createSyncContext(account: Account, signal: AbortSignal): SyncContext {
     accountQueue: new TaskQueue(() => syncAccount(context), signal),
     historyQueue: new TaskQueue(() => fetchLatestPages(context), signal),
     changesQueue: new TaskQueue((id) => fetchChanges(context, id), signal),
+    draftQueue: new TaskQueue((id) => persistDraft(context, id), signal),
     outboxQueue: new TaskQueue((id) => drainOutbox(context, id), signal),
     receiptQueue: new TaskQueue((id) => sendReceipt(context, id), signal),
   };

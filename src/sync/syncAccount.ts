@@ -9,6 +9,7 @@ import {
   useConversationStore,
 } from "../conversations/data/conversationStore";
 import { selectRecords } from "../conversations/data/conversationTable";
+import { restoreDrafts } from "../conversations/data/drafts";
 import { restoreOutbox } from "../messages/data/outbox";
 import { applyAccountRevision, selectAccountRevision } from "./accountRevision";
 import {
@@ -45,6 +46,7 @@ function isListReady(): boolean {
 function restoreStores(context: SyncContext): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
     await restoreOutbox(context, transaction);
+    await restoreDrafts(transaction);
     const records = await selectRecords(transaction);
     const hasSynchronized = (await selectAccountRevision(transaction)) !== null;
     transaction.runAfterCommit(() => {

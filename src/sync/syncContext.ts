@@ -13,8 +13,9 @@ export interface SyncContext {
   signal: AbortSignal;
   accountQueue: TaskQueue;
   historyQueue: TaskQueue;
-  // These three are keyed by conversation id.
+  // These are keyed by conversation id.
   changesQueue: TaskQueue<string>;
+  draftQueue: TaskQueue<string>;
   outboxQueue: TaskQueue<string>;
   receiptQueue: TaskQueue<string>;
 }

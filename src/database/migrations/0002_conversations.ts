@@ -3,6 +3,7 @@
 export const CREATE_CONVERSATIONS = `
   CREATE TABLE conversations (
     id TEXT PRIMARY KEY,
+    draft TEXT NOT NULL DEFAULT '',
     data TEXT NOT NULL
   );
 

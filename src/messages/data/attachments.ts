@@ -1,0 +1,73 @@
+import { create } from "zustand";
+
+import type { Schemas } from "../../api/types";
+
+/** A local file that the outbox uploads before it sends the message. */
+export interface OutboxAttachment {
+  /** A copy that the app owns, so that it survives a restart. */
+  uri: string;
+  mimeType: string;
+  fileName: string;
+  sizeBytes: number;
+  width?: number;
+  height?: number;
+  durationMs?: number;
+  waveform?: number[];
+}
+
+export interface UploadOptions {
+  request: Schemas["SendMessageRequest"];
+  signal: AbortSignal;
+  /** Takes a fraction from 0 to 1. */
+  onProgress: (progress: number) => void;
+}
+
+export interface AttachmentUploader {
+  /** Resolves with the media key. */
+  upload(attachment: OutboxAttachment, options: UploadOptions): Promise<string>;
+  /** The outbox no longer needs the file. `sentMediaKey` is null if the message was discarded. */
+  release(
+    attachment: OutboxAttachment,
+    sentMediaKey: string | null,
+  ): Promise<void>;
+}
+
+interface Upload {
+  progress: number;
+  abortController: AbortController;
+}
+
+/** The running uploads by message id. */
+const useUploadStore = create<Record<string, Upload>>(() => ({}));
+
+/** Null unless the message's attachment is being uploaded. */
+export function useUploadProgress(messageId: string): number | null {
+  return useUploadStore((uploads) => uploads[messageId]?.progress ?? null);
+}
+
+export async function uploadAttachment(
+  uploader: AttachmentUploader,
+  attachment: OutboxAttachment,
+  request: UploadOptions["request"],
+): Promise<string> {
+  const abortController = new AbortController();
+  const onProgress = (progress: number) =>
+    useUploadStore.setState({ [request.id]: { progress, abortController } });
+  onProgress(0);
+  try {
+    return await uploader.upload(attachment, {
+      request,
+      signal: abortController.signal,
+      onProgress,
+    });
+  } finally {
+    useUploadStore.setState(
+      ({ [request.id]: _finishedUpload, ...uploads }) => uploads,
+      true,
+    );
+  }
+}
+
+export function abortUpload(messageId: string): void {
+  useUploadStore.getState()[messageId]?.abortController.abort();
+}
