@@ -18,6 +18,12 @@ class Settings(BaseSettings):
     rate_limits_enabled: bool = True
     sign_in_sms_sender: str = "Linnet"
     log_level: str = "INFO"
+    # Download links on the public channel page.
+    app_store_url: str | None = None
+    play_store_url: str | None = None
+    # Published under /.well-known, so that https channel links open the app.
+    apple_team_id: str | None = None
+    android_certificate_fingerprint: str | None = None
 
     @property
     def sqlalchemy_url(self) -> URL:

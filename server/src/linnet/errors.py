@@ -43,6 +43,8 @@ class ErrorCode(StrEnum):
     CALL_NOT_ACTIVE = "call_not_active", 409
     CALL_ON_OTHER_DEVICE = "call_on_other_device", 409
 
+    SLUG_TAKEN = "slug_taken", 409
+
 
 class ApiError(Exception):
     """A failure that is reported to the client, over HTTP or in an acknowledgement."""

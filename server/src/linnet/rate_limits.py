@@ -33,6 +33,11 @@ CONVERSATIONS_PER_USER = RateLimit("conversations_per_user", parse("100/hour"))
 # Separate from EVENTS_PER_USER, because other users' messages cause receipts.
 RECEIPTS_PER_USER = RateLimit("receipts_per_user", parse("3000/minute"))
 CALL_INVITATIONS_PER_USER = RateLimit("call_invitations_per_user", parse("20/minute"))
+SLUG_CLAIMS_PER_USER = RateLimit("slug_claims_per_user", parse("10/day"))
+POSTS_PER_USER = RateLimit("posts_per_user", parse("30/minute"))
+FOLLOWS_PER_USER = RateLimit("follows_per_user", parse("300/day"))
+CHANNEL_SEARCHES_PER_USER = RateLimit("channel_searches_per_user", parse("120/minute"))
+PUBLIC_PAGES_PER_ADDRESS = RateLimit("public_pages_per_address", parse("600/minute"))
 
 
 def enforce_rate_limit(limit: RateLimit, key: object, *, cost: int = 1) -> None:

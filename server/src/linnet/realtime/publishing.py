@@ -35,7 +35,7 @@ def publish_event(
     event: ServerEvent[PayloadT], payload: PayloadT, user_ids: Iterable[UUID]
 ) -> None:
     """Sends `payload` to every connected device of `user_ids` after the commit."""
-    _publish_to_rooms(
+    publish_to_rooms(
         event, payload, [format_user_room(user_id) for user_id in user_ids]
     )
 
@@ -44,7 +44,7 @@ def publish_device_event(
     event: ServerEvent[PayloadT], payload: PayloadT, device_session_id: UUID
 ) -> None:
     """Sends `payload` to the sockets of one device session after the commit."""
-    _publish_to_rooms(event, payload, [format_device_session_room(device_session_id)])
+    publish_to_rooms(event, payload, [format_device_session_room(device_session_id)])
 
 
 def disconnect_device_session(device_session_id: UUID) -> None:
@@ -52,7 +52,7 @@ def disconnect_device_session(device_session_id: UUID) -> None:
     publish_device_event(SESSION_REVOKED, EmptyResponse(), device_session_id)
 
 
-def _publish_to_rooms(
+def publish_to_rooms(
     event: ServerEvent[PayloadT], payload: PayloadT, rooms: list[str]
 ) -> None:
     # Socket.IO treats an empty room list as a broadcast to every socket.

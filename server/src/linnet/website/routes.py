@@ -1,0 +1,80 @@
+"""Pages for people without the app, and the files that let links open the app."""
+
+from http import HTTPStatus
+from pathlib import Path
+
+from flask import (
+    Blueprint,
+    Response,
+    abort,
+    jsonify,
+    render_template,
+    request,
+    send_from_directory,
+)
+from flask.typing import ResponseReturnValue
+
+from linnet.channels.post_queries import list_channel_posts
+from linnet.channels.queries import find_channel_by_slug
+from linnet.config import get_settings
+from linnet.http import allow_anonymous
+from linnet.rate_limits import PUBLIC_PAGES_PER_ADDRESS, enforce_rate_limit
+from linnet.website.security_headers import add_security_headers
+
+APPLICATION_ID = "app.linnet.messenger"
+STATIC_DIRECTORY = Path(__file__).parent / "static"
+CACHE_MAX_AGE_SECONDS = 3600
+
+blueprint = Blueprint("website", __name__, template_folder="templates")
+blueprint.after_request(add_security_headers)
+
+
+@blueprint.get("/c/<slug>")
+@allow_anonymous
+def show_channel(slug: str) -> ResponseReturnValue:
+    enforce_rate_limit(PUBLIC_PAGES_PER_ADDRESS, request.remote_addr)
+    channel = find_channel_by_slug(slug)
+    if channel is None:
+        return render_template("channel_not_found.html"), HTTPStatus.NOT_FOUND
+    settings = get_settings()
+    return render_template(
+        "channel.html",
+        channel=channel,
+        posts=list_channel_posts(viewer_id=None, channel_id=channel.id).items,
+        app_store_url=settings.app_store_url,
+        play_store_url=settings.play_store_url,
+    )
+
+
+@blueprint.get("/static/<path:filename>")
+@allow_anonymous
+def send_asset(filename: str) -> Response:
+    return send_from_directory(
+        STATIC_DIRECTORY, filename, max_age=CACHE_MAX_AGE_SECONDS
+    )
+
+
+@blueprint.get("/.well-known/apple-app-site-association")
+@allow_anonymous
+def get_apple_association() -> Response:
+    team_id = get_settings().apple_team_id
+    if team_id is None:
+        abort(HTTPStatus.NOT_FOUND)
+    detail = {"appIDs": [f"{team_id}.{APPLICATION_ID}"], "components": [{"/": "/c/*"}]}
+    return jsonify({"applinks": {"details": [detail]}})
+
+
+@blueprint.get("/.well-known/assetlinks.json")
+@allow_anonymous
+def get_android_association() -> Response:
+    fingerprint = get_settings().android_certificate_fingerprint
+    if fingerprint is None:
+        abort(HTTPStatus.NOT_FOUND)
+    target = {
+        "namespace": "android_app",
+        "package_name": APPLICATION_ID,
+        "sha256_cert_fingerprints": [fingerprint],
+    }
+    return jsonify(
+        [{"relation": ["delegate_permission/common.handle_all_urls"], "target": target}]
+    )

@@ -1,0 +1,59 @@
+{% extends "base.html" %}
+
+{% set follower_text %}{{ "{:,}".format(channel.follower_count) }} follower{{ "" if channel.follower_count == 1 else "s" }}{% endset %}
+{% set summary = channel.description or "Follow this channel on Linnet." %}
+{% set page_url = url_for("website.show_channel", slug=channel.slug, _external=True) %}
+{% set image_url = url_for("website.send_asset", filename="icon.png", _external=True) %}
+
+{% block title %}{{ channel.name }}{% endblock %}
+
+{% block head %}
+  <link rel="stylesheet" href="{{ url_for('website.send_asset', filename='channel.css') }}" />
+  <link rel="canonical" href="{{ page_url }}" />
+  <meta name="description" content="{{ summary }}" />
+  <meta property="og:type" content="website" />
+  <meta property="og:site_name" content="Linnet" />
+  <meta property="og:title" content="{{ channel.name }}" />
+  <meta property="og:description" content="{{ summary }}" />
+  <meta property="og:url" content="{{ page_url }}" />
+  <meta property="og:image" content="{{ image_url }}" />
+  <meta name="twitter:card" content="summary" />
+{% endblock %}
+
+{% block content %}
+  <section class="card stack centered channel">
+    <img class="channel-photo" src="{{ image_url }}" alt="" width="96" height="96" />
+    <div>
+      <h1 dir="auto">{{ channel.name }}</h1>
+      <p class="muted">{{ follower_text }}</p>
+    </div>
+    {% if channel.description %}
+      <p class="user-text" dir="auto">{{ channel.description }}</p>
+    {% endif %}
+    <a class="button" href="linnet://c/{{ channel.slug }}">Open in Linnet</a>
+    {% if app_store_url or play_store_url %}
+      <p class="row muted">
+        Don’t have the app?
+        {% if app_store_url %}<a href="{{ app_store_url }}">App Store</a>{% endif %}
+        {% if play_store_url %}<a href="{{ play_store_url }}">Google Play</a>{% endif %}
+      </p>
+    {% endif %}
+  </section>
+
+  <h2 class="label">Latest posts</h2>
+  {% for post in posts %}
+    <article class="card stack">
+      {% if post.body %}
+        <p class="user-text" dir="auto">{{ post.body }}</p>
+      {% endif %}
+      <p class="caption">
+        <time datetime="{{ post.created_at.isoformat(timespec='seconds') }}">{{ post.created_at.day }} {{ post.created_at.strftime("%B %Y") }}</time>
+        {% if post.like_count %}
+          · {{ "{:,}".format(post.like_count) }} like{{ "" if post.like_count == 1 else "s" }}
+        {% endif %}
+      </p>
+    </article>
+  {% else %}
+    <p class="card centered muted">No posts yet.</p>
+  {% endfor %}
+{% endblock %}
