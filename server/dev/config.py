@@ -20,6 +20,8 @@ class DevSettings(Settings):
     redis_url: str = "redis://127.0.0.1:6379/0"
     secret_key: SecretStr = SecretStr("development-secret-key-not-for-production")
     rate_limits_enabled: bool = False
+    daily_spending_limit_cents: int | None = None
+    daily_free_minute_limit: int | None = None
     log_level: str = "WARNING"
     server_port: int = 8000
 

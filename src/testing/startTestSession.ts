@@ -14,6 +14,7 @@ export function createCurrentUser(
     avatarUrl: null,
     language: "en",
     nearbyVisible: false,
+    findableByPhone: true,
     isProfileComplete: true,
     createdAt: "2026-01-01T00:00:00Z",
     ...overrides,

@@ -18,6 +18,7 @@ def upgrade() -> None:
         sa.Column("avatar_url", sa.Text()),
         sa.Column("language", sa.String(32), nullable=False),
         sa.Column("nearby_visible", sa.Boolean(), nullable=False),
+        sa.Column("findable_by_phone", sa.Boolean(), nullable=False),
         sa.Column("is_profile_complete", sa.Boolean(), nullable=False),
         sa.Column("account_revision", sa.BigInteger(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),

@@ -17,6 +17,9 @@ class Settings(BaseSettings):
     trusted_proxy_count: int = 0
     rate_limits_enabled: bool = True
     sign_in_sms_sender: str = "Linnet"
+    # For each user, in any 24 hours.
+    daily_spending_limit_cents: int | None = 5000
+    daily_free_minute_limit: int | None = 120
     log_level: str = "INFO"
     # Download links on the public channel page.
     app_store_url: str | None = None

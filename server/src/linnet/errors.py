@@ -45,6 +45,19 @@ class ErrorCode(StrEnum):
 
     SLUG_TAKEN = "slug_taken", 409
 
+    INSUFFICIENT_CREDIT = "insufficient_credit", 402
+    DAILY_SPENDING_LIMIT_REACHED = "daily_spending_limit_reached", 403
+    DAILY_FREE_LIMIT_REACHED = "daily_free_limit_reached", 403
+    EMERGENCY_NUMBER = "emergency_number", 400
+    RATE_UNAVAILABLE = "rate_unavailable", 400
+    PRICE_CHANGED = "price_changed", 409
+    SMS_TOO_LONG = "sms_too_long", 400
+    INVALID_RECEIPT = "invalid_receipt", 400
+    PURCHASE_PENDING = "purchase_pending", 409
+    PURCHASE_REFUNDED = "purchase_refunded", 409
+    PURCHASE_USER_MISMATCH = "purchase_user_mismatch", 403
+    STORE_UNAVAILABLE = "store_unavailable", 503
+
 
 class ApiError(Exception):
     """A failure that is reported to the client, over HTTP or in an acknowledgement."""

@@ -1,5 +1,7 @@
 """Builds the app for every production process, from environment variables."""
 
+import os
+
 from flask import Flask
 from pydantic import ValidationError
 
@@ -7,6 +9,11 @@ from linnet.app import create_app
 from linnet.calls.coturn_gateway import CoturnGateway, CoturnSettings
 from linnet.config import Settings
 from linnet.gateways import Gateways
+from linnet.purchases.app_store_gateway import AppStoreSettings, StoreKitGateway
+from linnet.purchases.google_play_gateway import (
+    AndroidPublisherGateway,
+    GooglePlaySettings,
+)
 from linnet.sms.kannel_gateway import KannelSettings, KannelSmsGateway
 
 
@@ -15,11 +22,25 @@ def create_production_app() -> Flask:
         settings = Settings()
         gateways = Gateways(
             sms=KannelSmsGateway(KannelSettings()),
+            app_store=_create_app_store_gateway(),
+            google_play=_create_google_play_gateway(),
             relay=CoturnGateway(CoturnSettings()),
         )
     except ValidationError as error:
         raise SystemExit(_format_settings_error(error)) from None
     return create_app(settings, gateways)
+
+
+def _create_app_store_gateway() -> StoreKitGateway | None:
+    if not os.environ.get("APP_STORE_BUNDLE_ID"):
+        return None
+    return StoreKitGateway(AppStoreSettings())
+
+
+def _create_google_play_gateway() -> AndroidPublisherGateway | None:
+    if not os.environ.get("GOOGLE_PLAY_PACKAGE_NAME"):
+        return None
+    return AndroidPublisherGateway(GooglePlaySettings())
 
 
 def _format_settings_error(error: ValidationError) -> str:

@@ -38,6 +38,9 @@ POSTS_PER_USER = RateLimit("posts_per_user", parse("30/minute"))
 FOLLOWS_PER_USER = RateLimit("follows_per_user", parse("300/day"))
 CHANNEL_SEARCHES_PER_USER = RateLimit("channel_searches_per_user", parse("120/minute"))
 PUBLIC_PAGES_PER_ADDRESS = RateLimit("public_pages_per_address", parse("600/minute"))
+PURCHASES_PER_USER = RateLimit("purchases_per_user", parse("60/hour"))
+SMS_PER_USER = RateLimit("sms_per_user", parse("100/hour"))
+CONTACT_PHONES_PER_USER = RateLimit("contact_phones_per_user", parse("20000/day"))
 
 
 def enforce_rate_limit(limit: RateLimit, key: object, *, cost: int = 1) -> None:

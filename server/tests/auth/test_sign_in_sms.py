@@ -4,8 +4,8 @@ import pytest
 
 from linnet.auth.sms_text import format_sign_in_sms
 from linnet.gateways import get_gateways
-from linnet.sms.encoding import SmsEncoding
 from linnet.sms.gateway import SmsGatewayError, SmsOutcomeUnknownError
+from linnet.sms.segmentation import SmsEncoding
 from linnet.users.models import Language
 from tests.factories.auth import PHONE, post_code_request
 

@@ -14,6 +14,7 @@ REQUIRED_ENVIRONMENT = {
     "KANNEL_SENDSMS_URL": "http://kannel.invalid/cgi-bin/sendsms",
     "KANNEL_USERNAME": "linnet",
     "KANNEL_PASSWORD": "kannel-secret",
+    "KANNEL_REPORT_SERVER_URL": "http://web.invalid",
     "TURN_URLS": "turn:turn.invalid:3478",
     "TURN_SECRET": "turn-secret",
 }

@@ -5,9 +5,9 @@ from urllib.parse import parse_qsl, urlsplit
 
 import pytest
 
-from linnet.sms.encoding import SmsEncoding
 from linnet.sms.gateway import SmsGatewayError, SmsOutcomeUnknownError, SmsSegment
 from linnet.sms.kannel_gateway import KannelSettings, KannelSmsGateway
+from linnet.sms.segmentation import SmsEncoding
 
 SEGMENT = SmsSegment(
     sender="Linnet",
@@ -42,6 +42,7 @@ def gateway(kannel):
         kannel_sendsms_url=f"http://127.0.0.1:{kannel.server_port}/cgi-bin/sendsms",
         kannel_username="linnet",
         kannel_password="kannel-secret",
+        kannel_report_server_url="http://web.invalid",
     )
     return KannelSmsGateway(settings)
 

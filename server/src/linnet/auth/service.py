@@ -1,12 +1,9 @@
-from phonenumbers import PhoneNumberType, number_type
-
 from linnet.auth.device_sessions import create_device_session
 from linnet.auth.schemas import VerifyCodeResponse
 from linnet.auth.sign_in_codes import CODE_LIFETIME, consume_code, issue_code
 from linnet.auth.sms_text import format_sign_in_sms
 from linnet.auth.tasks import send_sign_in_sms
-from linnet.errors import ApiError, ErrorCode
-from linnet.phone_numbers import format_e164, parse_phone_number
+from linnet.phone_numbers import format_e164, parse_phone_number, reject_premium_number
 from linnet.rate_limits import CODES_PER_PHONE, enforce_rate_limit
 from linnet.transactions import run_after_commit
 from linnet.users.models import Language
@@ -17,8 +14,7 @@ from linnet.users.service import create_user
 
 def send_code(*, phone_input: str, language: Language) -> None:
     number = parse_phone_number(phone_input)
-    if number_type(number) == PhoneNumberType.PREMIUM_RATE:
-        raise ApiError(ErrorCode.PREMIUM_NUMBER, "phone is a premium-rate number")
+    reject_premium_number(number)
     phone = format_e164(number)
     text = format_sign_in_sms(issue_code(phone), language)
     # Counted last, so that a request refused above uses none of the number's quota.

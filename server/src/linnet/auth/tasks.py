@@ -1,8 +1,8 @@
 from linnet.auth.sign_in_codes import delete_expired_codes
 from linnet.config import get_settings
 from linnet.gateways import get_gateways
-from linnet.sms.encoding import detect_encoding
 from linnet.sms.gateway import SmsGatewayError, SmsSegment
+from linnet.sms.segmentation import detect_encoding
 from linnet.task_queue import celery
 
 CLEANUP_INTERVAL_SECONDS = 3600

@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 from typing import Protocol
 
-from linnet.sms.encoding import SmsEncoding
+from linnet.sms.segmentation import SmsEncoding
 
 
 class SmsGatewayError(Exception):
@@ -13,11 +13,25 @@ class SmsOutcomeUnknownError(Exception):
 
 
 @dataclass(frozen=True)
+class Concatenation:
+    """Tells the recipient's phone how to join the segments of a multipart SMS."""
+
+    # The same value from 0 to 255 in every segment of one SMS.
+    reference: int
+    segment_count: int
+    # Starts at 1.
+    position: int
+
+
+@dataclass(frozen=True)
 class SmsSegment:
     sender: str
     recipient: str
     text: str
     encoding: SmsEncoding
+    concatenation: Concatenation | None = None
+    # Requests delivery reports, each of which returns this token.
+    report_token: str | None = None
 
 
 class SmsGateway(Protocol):

@@ -5,11 +5,20 @@ from pydantic import HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from urllib3.exceptions import MaxRetryError
 
-from linnet.sms.encoding import SmsEncoding
 from linnet.sms.gateway import SmsGatewayError, SmsOutcomeUnknownError, SmsSegment
+from linnet.sms.models import SmsStatus
+from linnet.sms.segmentation import SmsEncoding
 
 REQUEST_TIMEOUT_SECONDS = 10
 KANNEL_CODINGS = {SmsEncoding.GSM_7: "0", SmsEncoding.UCS_2: "2"}
+# Header length, the element "concatenation with an 8-bit reference", and its length.
+CONCATENATION_HEADER_PREFIX = bytes([5, 0, 3])
+STATUSES_BY_REPORT_TYPE = {
+    1: SmsStatus.DELIVERED,
+    2: SmsStatus.FAILED,
+    8: SmsStatus.SENT,
+    16: SmsStatus.FAILED,
+}
 
 
 class KannelSettings(BaseSettings):
@@ -18,6 +27,8 @@ class KannelSettings(BaseSettings):
     kannel_sendsms_url: HttpUrl
     kannel_username: str
     kannel_password: SecretStr
+    # The address at which Kannel reaches the web process.
+    kannel_report_server_url: HttpUrl
 
 
 class KannelSmsGateway:
@@ -27,19 +38,10 @@ class KannelSmsGateway:
         self._settings = settings
 
     def send_segment(self, segment: SmsSegment) -> None:
-        parameters = {
-            "username": self._settings.kannel_username,
-            "password": self._settings.kannel_password.get_secret_value(),
-            "from": segment.sender,
-            "to": segment.recipient,
-            "text": segment.text,
-            "charset": "UTF-8",
-            "coding": KANNEL_CODINGS[segment.encoding],
-        }
         try:
             response = requests.get(
                 str(self._settings.kannel_sendsms_url),
-                params=parameters,
+                params=self._build_parameters(segment),
                 timeout=REQUEST_TIMEOUT_SECONDS,
             )
         except requests.RequestException as error:
@@ -52,6 +54,29 @@ class KannelSmsGateway:
             raise SmsGatewayError(
                 f"Kannel returned status={response.status_code}: {response.text}"
             )
+
+    def _build_parameters(self, segment: SmsSegment) -> dict[str, str | bytes]:
+        parameters: dict[str, str | bytes] = {
+            "username": self._settings.kannel_username,
+            "password": self._settings.kannel_password.get_secret_value(),
+            "from": segment.sender,
+            "to": segment.recipient,
+            "text": segment.text,
+            "charset": "UTF-8",
+            "coding": KANNEL_CODINGS[segment.encoding],
+        }
+        if part := segment.concatenation:
+            parameters["udh"] = CONCATENATION_HEADER_PREFIX + bytes(
+                [part.reference, part.segment_count, part.position]
+            )
+        if segment.report_token:
+            server_url = str(self._settings.kannel_report_server_url).rstrip("/")
+            # Kannel replaces %d with the report type.
+            parameters["dlr-url"] = (
+                f"{server_url}/sms/kannel-reports?token={segment.report_token}&type=%d"
+            )
+            parameters["dlr-mask"] = str(sum(STATUSES_BY_REPORT_TYPE))
+        return parameters
 
 
 def _is_connect_error(error: requests.RequestException) -> bool:

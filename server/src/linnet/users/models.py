@@ -36,6 +36,7 @@ class User(Base):
     avatar_url: Mapped[str | None]
     language: Mapped[Language]
     nearby_visible: Mapped[bool] = mapped_column(default=False)
+    findable_by_phone: Mapped[bool] = mapped_column(default=True)
     # False while display_name is the value generated at sign-up.
     is_profile_complete: Mapped[bool] = mapped_column(default=False)
     account_revision: Mapped[int] = mapped_column(BigInteger, default=0)

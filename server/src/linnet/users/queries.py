@@ -5,6 +5,7 @@ from sqlalchemy import Select, select
 
 from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
+from linnet.pagination import split_page
 from linnet.schemas import Page
 from linnet.users.models import User
 from linnet.users.schemas import PublicUser
@@ -44,8 +45,9 @@ def list_users(user_ids: Select[UUID], cursor: UUID | None) -> Page[PublicUser]:
     statement = select(User).where(User.id.in_(user_ids)).order_by(User.id)
     if cursor is not None:
         statement = statement.where(User.id > cursor)
-    users = db.session.scalars(statement.limit(USER_PAGE_SIZE)).all()
+    users = db.session.scalars(statement.limit(USER_PAGE_SIZE + 1)).all()
+    page, next_cursor = split_page(users, USER_PAGE_SIZE, lambda user: user.id)
     return Page[PublicUser](
-        items=[PublicUser.model_validate(user) for user in users],
-        next_cursor=str(users[-1].id) if len(users) == USER_PAGE_SIZE else None,
+        items=[PublicUser.model_validate(user) for user in page],
+        next_cursor=next_cursor,
     )

@@ -24,6 +24,7 @@ class CurrentUser(PublicUser):
     pin: str
     language: Language
     nearby_visible: bool
+    findable_by_phone: bool
     is_profile_complete: bool
     created_at: datetime
 
@@ -33,6 +34,7 @@ class UpdateUserRequest(Schema):
     handle: Slug | None = None
     language: Language | None = None
     nearby_visible: bool | None = None
+    findable_by_phone: bool | None = None
 
 
 class UserPageQuery(Schema):

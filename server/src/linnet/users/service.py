@@ -36,6 +36,8 @@ def update_user(user_id: UUID, changes: UpdateUserRequest) -> User:
         user.language = changes.language
     if changes.nearby_visible is not None:
         user.nearby_visible = changes.nearby_visible
+    if changes.findable_by_phone is not None:
+        user.findable_by_phone = changes.findable_by_phone
     if changes.handle is not None:
         _set_handle(user, changes.handle)
     increment_account_revision([user_id])
