@@ -34,12 +34,21 @@ const { result } = concurrently(
     {
       name: "expo",
       command: `exec expo start dev --dev-client --scheme linnet --port ${settings.PREVIEW_PORT}`,
-      env: { ...settings, EXPO_PUBLIC_SERVER_PORT: settings.SERVER_PORT },
+      env: {
+        ...settings,
+        // The root tsconfig.json covers dev/.
+        EXPO_NO_TYPESCRIPT_SETUP: "1",
+        EXPO_PUBLIC_SERVER_PORT: settings.SERVER_PORT,
+      },
       // Expo needs the terminal for its QR code and keyboard commands.
       raw: true,
     },
   ],
-  { killOthersOn: ["failure", "success"], prefixColors: ["auto"] },
+  {
+    killOthersOn: ["failure", "success"],
+    prefixColors: ["auto"],
+    successCondition: "first",
+  },
 );
 await result.catch(() => {
   process.exitCode = 1;
