@@ -56,14 +56,18 @@ export function PinCard() {
         </Text>
         <LtrText variant="pin">{formatPin(pin)}</LtrText>
         <View style={styles.actions}>
-          <Chip icon={CopyIcon} label={t("common:copy")} onPress={copyPin} />
+          <Chip
+            icon={CopyIcon}
+            label={t("common:copy")}
+            onPress={() => void copyPin()}
+          />
           {regeneration.isPending ? (
             <Spinner />
           ) : (
             <Chip
               icon={ArrowsClockwiseIcon}
               label={t("pin.regenerate")}
-              onPress={confirmRegeneration}
+              onPress={() => void confirmRegeneration()}
             />
           )}
         </View>

@@ -1,4 +1,5 @@
 import { usePreventRemove } from "expo-router";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { requestConfirmation } from "../ui/overlays/dialogStore";
@@ -6,8 +7,9 @@ import { requestConfirmation } from "../ui/overlays/dialogStore";
 /** Asks before the back button, Android back or a swipe closes a screen that has unsaved changes. */
 export function useDiscardConfirmation(hasChanges: boolean): void {
   const { t } = useTranslation("profile");
+  const [isDiscarded, setIsDiscarded] = useState(false);
 
-  usePreventRemove(hasChanges, async ({ repeat }) => {
+  usePreventRemove(hasChanges && !isDiscarded, async ({ repeat }) => {
     const isConfirmed = await requestConfirmation({
       title: t("discard.title"),
       message: t("discard.message"),
@@ -15,6 +17,7 @@ export function useDiscardConfirmation(hasChanges: boolean): void {
       isDestructive: true,
     });
     if (isConfirmed) {
+      setIsDiscarded(true);
       repeat();
     }
   });

@@ -65,7 +65,7 @@ export function SettingsScreen() {
           isDestructive
           icon={SignOutIcon}
           label={t("signOut.action")}
-          onPress={confirmSignOut}
+          onPress={() => void confirmSignOut()}
         />
       </SettingsGroup>
     </Screen>
