@@ -24,6 +24,11 @@ class DevSettings(Settings):
     daily_free_minute_limit: int | None = None
     log_level: str = "WARNING"
     server_port: int = 8000
+    media_directory: Path = REPOSITORY_DIRECTORY / "server/instance/media"
+
+    def model_post_init(self, _context: object) -> None:
+        # Tests and benchmarks have their own database, and so their own files.
+        self.media_directory /= str(self.sqlalchemy_url.database)
 
 
 def create_isolated_settings(*, database_suffix: str, redis_offset: int) -> DevSettings:

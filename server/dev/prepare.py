@@ -1,5 +1,7 @@
 """Creates and migrates the dev database: `python -m dev.prepare [--reset]`."""
 
+import shutil
+
 import click
 import flask_migrate
 from redis import RedisError
@@ -18,6 +20,8 @@ def prepare_data_stores(reset: bool) -> None:
     with create_dev_app().app_context():
         _prepare_redis(reset=reset)
         _prepare_postgresql(reset=reset)
+        if reset:
+            shutil.rmtree(get_settings().media_directory, ignore_errors=True)
         flask_migrate.upgrade()
         load_demo_data()
 

@@ -22,8 +22,9 @@ hypothesis.settings.load_profile("seeded")
 
 
 @pytest.fixture(scope="session")
-def app():
+def app(tmp_path_factory):
     settings = create_test_settings()
+    settings.media_directory = tmp_path_factory.mktemp("media")
     drop_database(settings.sqlalchemy_url)
     create_database_if_absent(settings.sqlalchemy_url)
     app = create_app(

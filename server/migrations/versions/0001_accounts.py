@@ -15,7 +15,6 @@ def upgrade() -> None:
         sa.Column("display_name", sa.Text(), nullable=False),
         sa.Column("handle", sa.Text(), nullable=False, unique=True),
         sa.Column("pin", sa.Text(), nullable=False, unique=True),
-        sa.Column("avatar_url", sa.Text()),
         sa.Column("language", sa.String(32), nullable=False),
         sa.Column("nearby_visible", sa.Boolean(), nullable=False),
         sa.Column("findable_by_phone", sa.Boolean(), nullable=False),

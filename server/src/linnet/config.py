@@ -1,5 +1,7 @@
 """Settings of every server process. Each field reads the environment variable of its name."""
 
+from pathlib import Path
+
 from flask import current_app
 from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -12,6 +14,8 @@ class Settings(BaseSettings):
     database_url: str
     redis_url: str
     secret_key: SecretStr = Field(min_length=32)
+    # Every web and worker process needs the same directory.
+    media_directory: Path = Path("/var/lib/linnet/media")
     database_pool_size: int = 10
     # Number of reverse proxies whose X-Forwarded-* headers are trusted.
     trusted_proxy_count: int = 0

@@ -57,6 +57,9 @@ class ErrorCode(StrEnum):
     PURCHASE_REFUNDED = "purchase_refunded", 409
     PURCHASE_USER_MISMATCH = "purchase_user_mismatch", 403
     STORE_UNAVAILABLE = "store_unavailable", 503
+    INVALID_MEDIA = "invalid_media", 400
+    FILE_TOO_LARGE = "file_too_large", 413
+    IMAGE_TOO_LARGE = "image_too_large", 413
 
 
 class ApiError(Exception):

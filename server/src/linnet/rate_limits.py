@@ -41,6 +41,7 @@ PUBLIC_PAGES_PER_ADDRESS = RateLimit("public_pages_per_address", parse("600/minu
 PURCHASES_PER_USER = RateLimit("purchases_per_user", parse("60/hour"))
 SMS_PER_USER = RateLimit("sms_per_user", parse("100/hour"))
 CONTACT_PHONES_PER_USER = RateLimit("contact_phones_per_user", parse("20000/day"))
+UPLOADED_MEGABYTES_PER_USER = RateLimit("uploaded_megabytes", parse("3000/hour"))
 
 
 def enforce_rate_limit(limit: RateLimit, key: object, *, cost: int = 1) -> None:

@@ -2,11 +2,12 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import BigInteger, ForeignKey
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from linnet.clock import get_current_time
 from linnet.extensions import Base
+from linnet.media.models import Media, build_media_url
 
 
 class Language(StrEnum):
@@ -33,7 +34,8 @@ class User(Base):
     display_name: Mapped[str]
     handle: Mapped[str] = mapped_column(unique=True)
     pin: Mapped[str] = mapped_column(unique=True)
-    avatar_url: Mapped[str | None]
+    avatar_key: Mapped[UUID | None] = mapped_column(ForeignKey(Media.key), index=True)
+    avatar_url: Mapped[str | None] = column_property(build_media_url(avatar_key))
     language: Mapped[Language]
     nearby_visible: Mapped[bool] = mapped_column(default=False)
     findable_by_phone: Mapped[bool] = mapped_column(default=True)

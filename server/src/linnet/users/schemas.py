@@ -32,6 +32,8 @@ class CurrentUser(PublicUser):
 class UpdateUserRequest(Schema):
     display_name: DisplayName | None = None
     handle: Slug | None = None
+    # An explicit null removes the photo.
+    avatar_key: UUID | None = None
     language: Language | None = None
     nearby_visible: bool | None = None
     findable_by_phone: bool | None = None

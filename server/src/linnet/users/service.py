@@ -5,6 +5,7 @@ from sqlalchemy.exc import IntegrityError
 
 from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
+from linnet.media.access import attach_avatar
 from linnet.users.account_revision import increment_account_revision
 from linnet.users.handles import generate_handle
 from linnet.users.models import Language, User
@@ -38,6 +39,8 @@ def update_user(user_id: UUID, changes: UpdateUserRequest) -> User:
         user.nearby_visible = changes.nearby_visible
     if changes.findable_by_phone is not None:
         user.findable_by_phone = changes.findable_by_phone
+    if "avatar_key" in changes.model_fields_set:
+        user.avatar_key = attach_avatar(changes.avatar_key, user_id=user_id)
     if changes.handle is not None:
         _set_handle(user, changes.handle)
     increment_account_revision([user_id])

@@ -1,0 +1,57 @@
+"""Who may read media: its uploader, and anyone who can read a row that references it."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, or_, select
+
+from linnet.errors import ApiError, ErrorCode
+from linnet.extensions import db
+from linnet.media.models import Media, MediaKind
+from linnet.users.models import User
+
+
+def _build_ownership_condition(user_id: UUID) -> ColumnElement[bool]:
+    return or_(Media.is_public, Media.uploader_id == user_id)
+
+
+def _build_user_photo_condition(_user_id: UUID) -> ColumnElement[bool]:
+    return exists().where(User.avatar_key == Media.key)
+
+
+READ_CONDITIONS = (
+    _build_ownership_condition,
+    _build_user_photo_condition,
+)
+
+
+def get_readable_media(media_key: UUID, *, user_id: UUID) -> Media:
+    """Raises not_found also for media that exists, so that a key reveals nothing."""
+    is_readable = or_(
+        *(build_condition(user_id) for build_condition in READ_CONDITIONS)
+    )
+    media = db.session.scalar(select(Media).where(Media.key == media_key, is_readable))
+    if media is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"media_key={media_key} is not found")
+    return media
+
+
+def attach_media(
+    media_key: UUID, *, user_id: UUID, kinds: Collection[MediaKind]
+) -> Media:
+    """Authorizes a new reference to media. Store the reference in the same transaction."""
+    media = get_readable_media(media_key, user_id=user_id)
+    if media.kind not in kinds:
+        raise ApiError(
+            ErrorCode.INVALID_MEDIA,
+            f"media_key={media_key} has kind={media.kind}, expected {', '.join(kinds)}",
+        )
+    media.was_attached = True
+    return media
+
+
+def attach_avatar(media_key: UUID | None, *, user_id: UUID) -> UUID | None:
+    """Authorizes and returns the new value of an avatar_key column."""
+    if media_key is not None:
+        attach_media(media_key, user_id=user_id, kinds={MediaKind.IMAGE})
+    return media_key

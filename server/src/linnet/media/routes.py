@@ -1,0 +1,90 @@
+from http import HTTPStatus
+from uuid import UUID
+
+from flask import Blueprint, Response, request, send_from_directory
+from werkzeug.exceptions import RequestedRangeNotSatisfiable
+
+from linnet.auth.authentication import get_current_user_id
+from linnet.error_handling import handle_http_exception
+from linnet.http import validate_route
+from linnet.media import service
+from linnet.media.access import get_readable_media
+from linnet.media.conversion_output import CONTENT_FILE_NAME, THUMBNAIL_FILE_NAME
+from linnet.media.models import MediaKind
+from linnet.media.schemas import MediaResponse, UploadMediaForm
+from linnet.media.storage import get_media_directory
+from linnet.rate_limits import UPLOADED_MEGABYTES_PER_USER, enforce_rate_limit
+from linnet.transactions import commit_transaction
+
+BYTES_PER_MEGABYTE = 1024 * 1024
+MULTIPART_OVERHEAD_BYTES = 16 * 1024
+DOWNLOAD_HEADERS = {
+    "Cache-Control": "private, no-cache",
+    "Content-Security-Policy": "default-src 'none'; sandbox",
+    "X-Content-Type-Options": "nosniff",
+}
+
+blueprint = Blueprint("media", __name__)
+
+
+@blueprint.before_request
+def prepare_upload() -> None:
+    """Applies the limits before the body is read."""
+    if request.method != "POST":
+        return
+    request.max_content_length = service.MAX_FILE_SIZE_BYTES + MULTIPART_OVERHEAD_BYTES
+    body_size_bytes = request.content_length or service.MAX_FILE_SIZE_BYTES
+    service.require_allowed_size(body_size_bytes - MULTIPART_OVERHEAD_BYTES)
+    enforce_rate_limit(
+        UPLOADED_MEGABYTES_PER_USER,
+        get_current_user_id(),
+        cost=1 + body_size_bytes // BYTES_PER_MEGABYTE,
+    )
+    # A slow upload must not hold the connection that authentication took from the pool.
+    commit_transaction()
+
+
+@blueprint.post("/media")
+@validate_route
+def upload_media(form: UploadMediaForm) -> MediaResponse:
+    media = service.create_media(
+        form.file.stream,
+        kind=MediaKind(form.kind),
+        uploader_id=get_current_user_id(),
+        file_name=form.file_name or form.file.filename or "",
+    )
+    return MediaResponse.model_validate(media)
+
+
+@blueprint.get("/media/<uuid:media_key>")
+def download_media(media_key: UUID) -> Response:
+    media = get_readable_media(media_key, user_id=get_current_user_id())
+    # The content of a file is not validated, so no browser may render it.
+    is_file = media.kind is MediaKind.FILE
+    response = send_from_directory(
+        get_media_directory(media.key),
+        CONTENT_FILE_NAME,
+        mimetype=service.BINARY_MIME_TYPE if is_file else media.mime_type,
+        as_attachment=is_file,
+        download_name=media.file_name,
+    )
+    response.headers.update(DOWNLOAD_HEADERS)
+    return response
+
+
+@blueprint.get("/media/<uuid:media_key>/thumbnail")
+def download_thumbnail(media_key: UUID) -> Response:
+    media = get_readable_media(media_key, user_id=get_current_user_id())
+    response = send_from_directory(
+        get_media_directory(media.key), THUMBNAIL_FILE_NAME, mimetype="image/webp"
+    )
+    response.headers.update(DOWNLOAD_HEADERS)
+    return response
+
+
+@blueprint.errorhandler(RequestedRangeNotSatisfiable)
+def handle_invalid_range(error: RequestedRangeNotSatisfiable) -> Response:
+    response = handle_http_exception(error)
+    response.status_code = HTTPStatus.REQUESTED_RANGE_NOT_SATISFIABLE
+    response.headers["Content-Range"] = f"bytes */{error.length}"
+    return response
