@@ -23,7 +23,6 @@ def run_web_process(settings: Settings) -> Iterator[str]:
                 "--config=python:linnet.gunicorn_config",
                 f"--bind=fd://{listener.fileno()}",
                 "--workers=1",
-                "--no-control-socket",
                 "--log-level=warning",
             ],
             cwd=REPOSITORY_DIRECTORY / "server",

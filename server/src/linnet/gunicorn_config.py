@@ -9,6 +9,8 @@ worker_class = "gevent"
 worker_connections = 20_000
 # Open sockets never finish by themselves, and their clients reconnect.
 graceful_timeout = 3
+# Its default path is shared by every gunicorn of the same system user.
+control_socket_disable = True
 
 
 def post_worker_init(worker: "Worker") -> None:
