@@ -36,6 +36,10 @@ class ErrorCode(StrEnum):
     FRIEND_LIMIT_REACHED = "friend_limit_reached", 409
     RECIPIENT_UNAVAILABLE = "recipient_unavailable", 403
     MESSAGE_ID_CONFLICT = "message_id_conflict", 409
+    EDIT_WINDOW_EXPIRED = "edit_window_expired", 403
+    ADMIN_REQUIRED = "admin_required", 403
+    NOT_FRIENDS = "not_friends", 403
+    GROUP_FULL = "group_full", 409
 
     ALREADY_IN_CALL = "already_in_call", 409
     CALL_ENDED = "call_ended", 409

@@ -32,6 +32,7 @@ FRIEND_REQUESTS_PER_USER = RateLimit("friend_requests_per_user", parse("200/hour
 CONVERSATIONS_PER_USER = RateLimit("conversations_per_user", parse("100/hour"))
 # Separate from EVENTS_PER_USER, because other users' messages cause receipts.
 RECEIPTS_PER_USER = RateLimit("receipts_per_user", parse("3000/minute"))
+TYPING_EVENTS_PER_USER = RateLimit("typing_events_per_user", parse("120/minute"))
 CALL_INVITATIONS_PER_USER = RateLimit("call_invitations_per_user", parse("20/minute"))
 SLUG_CLAIMS_PER_USER = RateLimit("slug_claims_per_user", parse("10/day"))
 POSTS_PER_USER = RateLimit("posts_per_user", parse("30/minute"))
