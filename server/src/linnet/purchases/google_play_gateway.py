@@ -73,10 +73,10 @@ class VoidedPurchasePage(Schema):
 class AndroidPublisherGateway:
     def __init__(self, settings: GooglePlaySettings) -> None:
         self._settings = settings
-        credentials = Credentials.from_service_account_file(
+        credentials = Credentials.from_service_account_file(  # type: ignore[no-untyped-call]
             settings.google_play_service_account_file, scopes=[API_SCOPE]
         )
-        self._session: requests.Session = AuthorizedSession(credentials)
+        self._session: requests.Session = AuthorizedSession(credentials)  # type: ignore[no-untyped-call]
 
     def verify_receipt(self, receipt: str) -> StoreTransaction:
         try:
