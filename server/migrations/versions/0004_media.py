@@ -6,7 +6,7 @@ from alembic import op
 revision = "0004"
 down_revision = "0003"
 
-REFERENCE_COLUMNS = [("users", "avatar_key")]
+REFERENCE_COLUMNS = [("users", "avatar_key"), ("conversations", "avatar_key")]
 
 
 def upgrade() -> None:
@@ -36,9 +36,18 @@ def upgrade() -> None:
             table_name,
             sa.Column(column_name, sa.Uuid(), sa.ForeignKey("media.key"), index=True),
         )
+    op.add_column(
+        "messages", sa.Column("media_key", sa.Uuid(), sa.ForeignKey("media.key"))
+    )
+    # Partial indexes, which a text message does not write to.
+    for columns in (["media_key"], ["conversation_id", "sequence"]):
+        op.create_index(
+            None, "messages", columns, postgresql_where="media_key IS NOT NULL"
+        )
 
 
 def downgrade() -> None:
+    op.drop_column("messages", "media_key")
     for table_name, column_name in REFERENCE_COLUMNS:
         op.drop_column(table_name, column_name)
     op.drop_table("media")

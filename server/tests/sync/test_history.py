@@ -42,11 +42,13 @@ def test_fetched_message_equals_the_published_message(
 
 
 @pytest.mark.parametrize("resource", ["messages", "changes"])
-def test_messages_before_the_joined_sequence_are_hidden(
+def test_messages_before_the_first_visible_sequence_are_hidden(
     client, conversation, user, peer, resource
 ):
     create_messages(conversation, peer, 3)
-    require_member(conversation_id=conversation.id, user_id=user.id).joined_sequence = 3
+    require_member(
+        conversation_id=conversation.id, user_id=user.id
+    ).first_visible_sequence = 3
     db.session.commit()
 
     page = client.get(f"/conversations/{conversation.id}/{resource}").json

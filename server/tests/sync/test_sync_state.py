@@ -1,3 +1,5 @@
+from unittest.mock import ANY
+
 from linnet.sync import service
 from tests.factories.conversations import create_private_conversation
 from tests.factories.friends import create_friend_request
@@ -25,6 +27,11 @@ def test_state_has_the_revision_and_the_receipts_of_both_sides(
             "lastDeliveredSequence": 2,
             "readByAllSequence": 3,
             "deliveredToAllSequence": 4,
+            "firstVisibleSequence": 1,
+            "settingsRevision": ANY,
+            "pinnedAt": None,
+            "muted": False,
+            "archived": False,
         }
     ]
 

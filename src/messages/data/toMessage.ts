@@ -1,3 +1,4 @@
+import { getSession } from "../../auth/sessionStore";
 import type { Receipts } from "../../conversations/data/conversationRecord";
 import { getSyncContext } from "../../sync/syncContext";
 import type { OutboxEntry } from "./outboxStore";
@@ -25,7 +26,23 @@ export function toSentMessage(
 
 export function toUnsentMessage(entry: OutboxEntry): Message {
   const message = messagesBySource.get(entry) ?? {
+    body: null,
+    mediaKey: null,
+    mediaSize: 0,
+    media: null,
+    effect: "none",
+    replyTo: null,
+    quote: null,
+    isForwarded: false,
+    editedAt: null,
+    deletedForAll: false,
+    deletedForMe: false,
+    countsAsUnread: true,
+    reactions: [],
+    systemEvent: null,
+    call: null,
     ...entry.request,
+    sender: getSession().user,
     senderId: getSyncContext().userId,
     createdAt: new Date(entry.queuedAtMs).toISOString(),
     sequence: null,

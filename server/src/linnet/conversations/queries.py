@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
-from linnet.conversations.models import Member
+from linnet.conversations.models import Conversation, Member
 from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
 
@@ -16,6 +16,19 @@ class ConversationNotFoundError(ApiError):
         super().__init__(
             ErrorCode.NOT_FOUND, f"conversation_id={conversation_id} was not found"
         )
+
+
+def lock_conversation(conversation_id: UUID) -> Conversation:
+    """Callers authorize afterwards, to see changes committed during the wait."""
+    conversation = db.session.get(
+        Conversation,
+        conversation_id,
+        with_for_update={"key_share": True},
+        populate_existing=True,
+    )
+    if conversation is None:
+        raise ConversationNotFoundError(conversation_id)
+    return conversation
 
 
 def require_member(*, conversation_id: UUID, user_id: UUID) -> Member:
@@ -31,5 +44,5 @@ def list_members(*, conversation_id: UUID, user_id: UUID) -> Sequence[Member]:
         select(Member)
         .options(joinedload(Member.user))
         .where(Member.conversation_id == conversation_id)
-        .order_by(Member.joined_sequence, Member.user_id)
+        .order_by(Member.join_order)
     ).all()

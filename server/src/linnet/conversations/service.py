@@ -1,40 +1,46 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.dialects.postgresql import insert
 
 from linnet.blocks.queries import require_recipient_available
+from linnet.conversations.authorization import authorize_sender
+from linnet.conversations.events import CONVERSATION_TYPING
 from linnet.conversations.models import Conversation, ConversationType, Member
+from linnet.conversations.queries import ConversationNotFoundError
+from linnet.conversations.schemas import TypingEvent
 from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
 from linnet.rate_limits import CONVERSATIONS_PER_USER, enforce_rate_limit
+from linnet.realtime.publishing import publish_event
+
+
+def open_private_conversation(*, user_id: UUID, peer_id: UUID) -> UUID:
+    """Authorizes a user's request. An existing conversation opens even after a block."""
+    if peer_id == user_id:
+        raise ApiError(ErrorCode.INVALID_REQUEST, "peer_id equals the caller's user_id")
+    existing_id = db.session.scalar(_select_private_id(user_id, peer_id))
+    if existing_id is not None:
+        return existing_id
+    enforce_rate_limit(CONVERSATIONS_PER_USER, user_id)
+    require_recipient_available(sender_id=user_id, recipient_id=peer_id)
+    return get_or_create_private_conversation(user_id=user_id, peer_id=peer_id)
 
 
 def get_or_create_private_conversation(*, user_id: UUID, peer_id: UUID) -> UUID:
     """Returns the id of the only private conversation between the two users."""
-    if peer_id == user_id:
-        raise ApiError(ErrorCode.INVALID_REQUEST, "peer_id equals the caller's user_id")
-
-    pair_key = ":".join(sorted([str(user_id), str(peer_id)]))
-    select_id = select(Conversation.id).where(Conversation.private_pair_key == pair_key)
-    # An existing conversation stays readable after a block.
-    existing_id = db.session.scalar(select_id)
-    if existing_id is not None:
-        return existing_id
-
-    enforce_rate_limit(CONVERSATIONS_PER_USER, user_id)
-    require_recipient_available(sender_id=user_id, recipient_id=peer_id)
     inserted_id = db.session.scalar(
         insert(Conversation)
         .values(
-            type=ConversationType.PRIVATE, private_pair_key=pair_key, created_by=user_id
+            type=ConversationType.PRIVATE,
+            private_pair_key=_format_pair_key(user_id, peer_id),
+            created_by=user_id,
         )
         .on_conflict_do_nothing()
         .returning(Conversation.id)
     )
     if inserted_id is None:
-        # A concurrent request has committed the conversation and its members.
-        return db.session.scalars(select_id).one()
+        return db.session.scalars(_select_private_id(user_id, peer_id)).one()
 
     db.session.add_all(
         Member(conversation_id=inserted_id, user_id=member_id)
@@ -42,3 +48,25 @@ def get_or_create_private_conversation(*, user_id: UUID, peer_id: UUID) -> UUID:
     )
     db.session.flush()
     return inserted_id
+
+
+def publish_typing(*, conversation_id: UUID, user_id: UUID) -> None:
+    conversation = db.session.get(Conversation, conversation_id)
+    if conversation is None:
+        raise ConversationNotFoundError(conversation_id)
+    user, member_ids = authorize_sender(
+        sender_id=user_id,
+        conversation_id=conversation_id,
+        conversation_type=conversation.type,
+    )
+    event = TypingEvent(conversation_id=conversation_id, user=user)
+    publish_event(CONVERSATION_TYPING, event, set(member_ids) - {user_id})
+
+
+def _select_private_id(user_id: UUID, peer_id: UUID) -> Select[UUID]:
+    pair_key = _format_pair_key(user_id, peer_id)
+    return select(Conversation.id).where(Conversation.private_pair_key == pair_key)
+
+
+def _format_pair_key(user_id: UUID, peer_id: UUID) -> str:
+    return ":".join(sorted([str(user_id), str(peer_id)]))

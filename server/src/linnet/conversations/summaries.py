@@ -1,6 +1,6 @@
 """Conversations as one member sees them, read with a fixed number of statements.
 
-Callers start a snapshot first, so that counters, last message and unread count agree.
+Read them in a snapshot, so that counters, last message and unread count agree.
 """
 
 from collections import defaultdict
@@ -17,6 +17,7 @@ from linnet.conversations.schemas import ConversationResponse, ConversationState
 from linnet.extensions import db
 from linnet.messages.models import Message
 from linnet.messages.queries import IS_READABLE_BY_MEMBER, get_messages_by_id
+from linnet.transactions import begin_snapshot
 from linnet.users.models import User
 
 MAX_PEER_COUNT = 4
@@ -47,6 +48,7 @@ UNREAD_COUNT = (
         IS_READABLE_BY_MEMBER,
         Message.sequence > Member.last_read_sequence,
         Message.sender_id != Member.user_id,
+        Message.counts_as_unread,
     )
     .label("unread_count")
 )
@@ -69,10 +71,12 @@ def list_conversations(
     statement = _select_states(user_id, after_id).add_columns(
         Conversation.type,
         Conversation.title,
+        Conversation.avatar_url.label("avatar_url"),
         Conversation.created_by,
         Conversation.created_at,
         Conversation.last_message_at,
         Member.joined_sequence,
+        Member.role,
         (PEER_AGGREGATES.c.peer_count + 1).label("member_count"),
         LAST_MESSAGE_ID,
         UNREAD_COUNT,
@@ -82,7 +86,9 @@ def list_conversations(
     rows = db.session.execute(statement.limit(limit)).all()
 
     peers = _get_peers_by_conversation_id(user_id, [row.id for row in rows])
-    messages = get_messages_by_id([row.last_message_id for row in rows])
+    messages = get_messages_by_id(
+        message_ids=[row.last_message_id for row in rows], user_id=user_id
+    )
     return [
         ConversationResponse.model_validate(
             {
@@ -95,8 +101,11 @@ def list_conversations(
     ]
 
 
-def get_conversation(*, conversation_id: UUID, user_id: UUID) -> ConversationResponse:
-    """Raises not_found unless `user_id` is a member."""
+def read_conversation_snapshot(
+    *, conversation_id: UUID, user_id: UUID
+) -> ConversationResponse:
+    """Begins a snapshot, which stays open. Raises not_found for a non-member."""
+    begin_snapshot()
     conversations = list_conversations(
         user_id=user_id, conversation_ids=[conversation_id], limit=1
     )
@@ -113,12 +122,18 @@ def _select_states(user_id: UUID, after_id: UUID | None) -> Select[*tuple[Any, .
             Conversation.last_sequence,
             Member.last_delivered_sequence,
             Member.last_read_sequence,
-            func.coalesce(PEER_AGGREGATES.c.delivered_sequence, 0).label(
-                "delivered_to_all_sequence"
-            ),
-            func.coalesce(PEER_AGGREGATES.c.read_sequence, 0).label(
-                "read_by_all_sequence"
-            ),
+            Member.first_visible_sequence,
+            Member.settings_revision,
+            Member.pinned_at,
+            Member.muted,
+            Member.archived,
+            # Without peers, any lower value would make these counters decrease.
+            func.coalesce(
+                PEER_AGGREGATES.c.delivered_sequence, Conversation.last_sequence
+            ).label("delivered_to_all_sequence"),
+            func.coalesce(
+                PEER_AGGREGATES.c.read_sequence, Conversation.last_sequence
+            ).label("read_by_all_sequence"),
         )
         .join_from(Member, Conversation)
         .join(PEER_AGGREGATES, true())
@@ -135,9 +150,9 @@ def _get_peers_by_conversation_id(
     user_id: UUID, conversation_ids: Sequence[UUID]
 ) -> defaultdict[UUID, list[User]]:
     first_peers = (
-        select(Peer.user_id, Peer.joined_sequence)
+        select(Peer.user_id, Peer.join_order)
         .where(IS_PEER_OF_MEMBER)
-        .order_by(Peer.joined_sequence, Peer.user_id)
+        .order_by(Peer.join_order)
         .limit(MAX_PEER_COUNT)
         .lateral()
     )
@@ -146,7 +161,7 @@ def _get_peers_by_conversation_id(
         .join_from(Member, first_peers, true())
         .join(User, User.id == first_peers.c.user_id)
         .where(Member.user_id == user_id, Member.conversation_id.in_(conversation_ids))
-        .order_by(first_peers.c.joined_sequence, User.id)
+        .order_by(first_peers.c.join_order)
     )
     peers: defaultdict[UUID, list[User]] = defaultdict(list)
     for conversation_id, user in rows:

@@ -5,9 +5,12 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, exists, or_, select
 
+from linnet.conversations.models import Conversation, Member
 from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
 from linnet.media.models import Media, MediaKind
+from linnet.messages.models import Message
+from linnet.messages.queries import IS_READABLE_BY_MEMBER
 from linnet.users.models import User
 
 
@@ -19,9 +22,25 @@ def _build_user_photo_condition(_user_id: UUID) -> ColumnElement[bool]:
     return exists().where(User.avatar_key == Media.key)
 
 
+def _build_message_condition(user_id: UUID) -> ColumnElement[bool]:
+    return exists().where(
+        Message.media_key == Media.key, Member.user_id == user_id, IS_READABLE_BY_MEMBER
+    )
+
+
+def _build_group_photo_condition(user_id: UUID) -> ColumnElement[bool]:
+    return exists().where(
+        Conversation.avatar_key == Media.key,
+        Member.conversation_id == Conversation.id,
+        Member.user_id == user_id,
+    )
+
+
 READ_CONDITIONS = (
     _build_ownership_condition,
     _build_user_photo_condition,
+    _build_message_condition,
+    _build_group_photo_condition,
 )
 
 

@@ -11,7 +11,6 @@ from linnet.conversations.models import Conversation, Member
 from linnet.conversations.queries import ConversationNotFoundError
 from linnet.extensions import db
 from linnet.messages.models import Message
-from linnet.messages.queries import IS_READABLE_BY_MEMBER
 from linnet.messages.schemas import ReceiptResponse
 from linnet.realtime.publishing import declare_event, publish_event
 
@@ -42,7 +41,11 @@ UPDATE_READER = (
 SELECT_SENDER_IDS = (
     select(Message.sender_id)
     .distinct()
-    .join(Member, IS_READABLE_BY_MEMBER & (Member.user_id == Message.sender_id))
+    .join(
+        Member,
+        (Member.conversation_id == Message.conversation_id)
+        & (Member.user_id == Message.sender_id),
+    )
     .where(
         Message.conversation_id == bindparam("conversation_id"),
         Message.sequence > bindparam("previous_sequence"),

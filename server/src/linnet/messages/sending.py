@@ -1,124 +1,106 @@
-"""Stores a message and publishes it.
+"""Stores a user's message and publishes it.
 
-This is the server's busiest path. Its statements are built once, at import, and run
-on the connection, because ORM objects would triple the CPU time of a message.
+This is the server's busiest path. A plain text message takes three statements that are
+built at import and run on the connection, because ORM objects would triple its CPU time.
 """
 
 from uuid import UUID
 
-from sqlalchemy import Boolean, bindparam, func, select, update
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
-from linnet.blocks.queries import build_block_condition
-from linnet.clock import get_current_time
-from linnet.conversations.models import Conversation, ConversationType, Member
-from linnet.conversations.queries import ConversationNotFoundError
+from linnet.conversations.authorization import authorize_sender
+from linnet.conversations.counters import allocate_sequence
+from linnet.conversations.models import Member
 from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
-from linnet.messages.models import Message
-from linnet.messages.queries import get_messages_by_id
+from linnet.media.access import attach_media
+from linnet.media.models import MediaKind
+from linnet.messages.events import MESSAGE_NEW, publish_message
+from linnet.messages.models import SERVER_KINDS, Message
+from linnet.messages.queries import find_message
 from linnet.messages.schemas import MessageResponse, SendMessageRequest
-from linnet.realtime.publishing import declare_event, publish_event
+from linnet.messages.serialization import serialize_tombstone
+from linnet.realtime.publishing import publish_event
 
-MESSAGE_NEW = declare_event("message:new", MessageResponse)
-
-# Takes the conversation's row lock. A rollback returns the sequence, leaving no gap.
-ALLOCATE_SEQUENCE = (
-    update(Conversation)
-    .where(Conversation.id == bindparam("conversation_id"))
-    .values(
-        last_sequence=Conversation.last_sequence + 1,
-        revision=Conversation.revision + 1,
-        last_message_at=func.greatest(Conversation.last_message_at, bindparam("now")),
-    )
-    .returning(
-        Conversation.type,
-        Conversation.last_sequence,
-        Conversation.revision,
-        Conversation.last_message_at,
-    )
-)
 INSERT_MESSAGE = insert(Message).on_conflict_do_nothing(index_elements=[Message.id])
-SELECT_RECIPIENTS = select(
-    func.array_agg(Member.user_id),
-    func.bool_or(
-        bindparam("is_private", type_=Boolean)
-        & build_block_condition(bindparam("sender_id"), Member.user_id)
-    ),
-).where(Member.conversation_id == bindparam("conversation_id"))
 
 
 def send_message(*, sender_id: UUID, request: SendMessageRequest) -> MessageResponse:
     """Stores the message once. A repeated `request.id` rolls the transaction back."""
-    connection = db.session.connection()
-    conversation = connection.execute(
-        ALLOCATE_SEQUENCE,
-        {"conversation_id": request.conversation_id, "now": get_current_time()},
-    ).first()
-    if conversation is None:
-        raise ConversationNotFoundError(request.conversation_id)
+    if request.reply_to is not None:
+        _require_quotable_message(sender_id, request)
+    if request.media_key is not None:
+        attach_media(
+            request.media_key, user_id=sender_id, kinds={MediaKind(request.kind)}
+        )
 
+    allocation = allocate_sequence(request.conversation_id)
     columns = {
         "id": request.id,
         "conversation_id": request.conversation_id,
         "sender_id": sender_id,
-        "sequence": conversation.last_sequence,
-        "revision": conversation.revision,
+        "sequence": allocation.sequence,
+        "revision": allocation.revision,
         "kind": request.kind,
         "body": request.body,
-        "created_at": conversation.last_message_at,
+        "media_key": request.media_key,
+        "effect": request.effect,
+        "reply_to": request.reply_to,
+        "is_forwarded": request.is_forwarded,
+        "counts_as_unread": True,
+        "created_at": allocation.created_at,
     }
-    if connection.execute(INSERT_MESSAGE, columns).rowcount == 0:
+    if db.session.connection().execute(INSERT_MESSAGE, columns).rowcount == 0:
         db.session.rollback()
         return _get_stored_message(sender_id, request)
 
     # This follows the duplicate check: a message that was stored before a block
     # must still be acknowledged when its sender retries.
-    member_ids = _authorize_sender(
-        sender_id, request.conversation_id, conversation.type
+    sender, member_ids = authorize_sender(
+        sender_id=sender_id,
+        conversation_id=request.conversation_id,
+        conversation_type=allocation.conversation_type,
     )
-    message = MessageResponse.model_validate(columns)
+    if request.reply_to or request.media_key:
+        return publish_message(MESSAGE_NEW, request.id)[sender_id]
+    message = MessageResponse.model_validate({**columns, "sender": sender})
     publish_event(MESSAGE_NEW, message, member_ids)
     return message
 
 
-def _authorize_sender(
-    sender_id: UUID, conversation_id: UUID, conversation_type: ConversationType
-) -> list[UUID]:
-    """Returns the member ids.
-
-    This cannot be part of ALLOCATE_SEQUENCE: a statement that waits for a lock keeps
-    its earlier snapshot, and would accept a member who was removed meanwhile.
-    """
-    is_private = conversation_type is ConversationType.PRIVATE
-    parameters = {
-        "conversation_id": conversation_id,
-        "sender_id": sender_id,
-        "is_private": is_private,
-    }
-    member_ids, is_blocked = (
-        db.session.connection().execute(SELECT_RECIPIENTS, parameters).one()
-    )
-    if sender_id not in (member_ids or []):
-        raise ConversationNotFoundError(conversation_id)
-    if is_blocked or (is_private and len(member_ids) == 1):
-        raise ApiError(
-            ErrorCode.RECIPIENT_UNAVAILABLE,
-            f"The recipient in conversation_id={conversation_id} is unavailable",
+def _require_quotable_message(sender_id: UUID, request: SendMessageRequest) -> None:
+    """Accepts a deleted original, because the reply may have been written offline."""
+    statement = (
+        select(Message.id)
+        .join(Member, Member.conversation_id == Message.conversation_id)
+        .where(
+            Member.conversation_id == request.conversation_id,
+            Member.user_id == sender_id,
+            Message.id == request.reply_to,
+            Message.sequence >= Member.joined_sequence,
+            Message.kind.not_in(SERVER_KINDS),
         )
-    return list(member_ids)
+    )
+    if db.session.scalar(statement) is None:
+        raise ApiError(
+            ErrorCode.INVALID_REQUEST,
+            f"reply_to={request.reply_to} is not a quotable message of the conversation",
+        )
 
 
 def _get_stored_message(
     sender_id: UUID, request: SendMessageRequest
 ) -> MessageResponse:
-    message = get_messages_by_id([request.id])[request.id]
+    stored_message = db.session.get_one(Message, request.id)
     if (
-        message.sender_id != sender_id
-        or message.conversation_id != request.conversation_id
+        stored_message.sender_id != sender_id
+        or stored_message.conversation_id != request.conversation_id
     ):
         raise ApiError(
             ErrorCode.MESSAGE_ID_CONFLICT,
             f"id={request.id} belongs to another sender or conversation",
         )
-    return message
+    # A sender who has since cleared or left the conversation gets a tombstone.
+    message = find_message(message_id=request.id, user_id=sender_id)
+    return message or serialize_tombstone(stored_message, stored_message.revision)

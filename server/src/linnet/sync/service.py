@@ -7,7 +7,10 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from linnet.conversations.summaries import get_conversation, list_conversation_states
+from linnet.conversations.summaries import (
+    list_conversation_states,
+    read_conversation_snapshot,
+)
 from linnet.extensions import db
 from linnet.messages.queries import list_changes, list_history
 from linnet.pagination import split_page
@@ -35,8 +38,9 @@ def get_sync_state(*, user_id: UUID, after_id: UUID | None) -> SyncResponse:
 def get_history(
     *, conversation_id: UUID, user_id: UUID, before_sequence: int | None, limit: int
 ) -> HistoryResponse:
-    begin_snapshot()
-    conversation = get_conversation(conversation_id=conversation_id, user_id=user_id)
+    conversation = read_conversation_snapshot(
+        conversation_id=conversation_id, user_id=user_id
+    )
     messages = list_history(
         conversation_id=conversation_id,
         user_id=user_id,
@@ -52,8 +56,9 @@ def get_history(
 def get_changes(
     *, conversation_id: UUID, user_id: UUID, after_revision: int, limit: int
 ) -> ChangesResponse:
-    begin_snapshot()
-    conversation = get_conversation(conversation_id=conversation_id, user_id=user_id)
+    conversation = read_conversation_snapshot(
+        conversation_id=conversation_id, user_id=user_id
+    )
     messages = list_changes(
         conversation_id=conversation_id,
         user_id=user_id,
