@@ -66,7 +66,7 @@ export function authorizeRequests(
 }
 
 /** Resolves with the response body, or rejects with an `ApiError`. */
-export async function requestApi<
+export function requestApi<
   Method extends HttpMethod,
   Path extends ApiPath<Method>,
 >(
@@ -75,22 +75,36 @@ export async function requestApi<
   ...[options]: OptionsArgument<ApiRequest<Method, Path>>
 ): Promise<ApiResponse<Method, Path>> {
   const request = (options ?? {}) as UntypedRequest;
-  const authorization = request.authorization ?? sessionAuthorization;
+  return sendAuthorizedRequest(
+    {
+      method,
+      url: expandPathTemplate(pathTemplate, request.path),
+      params: request.query,
+      data: request.body,
+      timeout: request.timeoutMs ?? REQUEST_TIMEOUT_MS,
+    },
+    request.authorization,
+  );
+}
+
+export async function sendAuthorizedRequest<Data>(
+  config: AxiosRequestConfig & { signal?: AbortSignal },
+  authorization = sessionAuthorization,
+): Promise<Data> {
+  const signals = [config.signal, authorization?.signal].filter(
+    (signal) => signal !== undefined,
+  );
   const response = await sendRequest({
-    method,
-    url: expandPathTemplate(pathTemplate, request.path),
-    params: request.query,
-    data: request.body,
+    ...config,
     headers: authorization && {
       Authorization: `Bearer ${authorization.token}`,
     },
-    signal: authorization?.signal,
-    timeout: request.timeoutMs ?? REQUEST_TIMEOUT_MS,
+    signal: signals.length > 1 ? AbortSignal.any(signals) : signals[0],
   });
 
   if (response.status < 400) {
     setServerReachable(true);
-    return response.data as ApiResponse<Method, Path>;
+    return response.data as Data;
   }
   const error = parseErrorResponse(response);
   setServerReachable(error.code !== "offline");

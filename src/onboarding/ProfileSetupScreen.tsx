@@ -2,10 +2,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { updateSession } from "../auth/session";
-import { useCurrentUser } from "../auth/sessionStore";
 import { ProfileFields } from "../profile/ProfileFields";
+import { ProfilePhotoEditor } from "../profile/ProfilePhotoEditor";
 import { useProfileForm } from "../profile/useProfileForm";
-import { UserAvatar } from "../ui/avatar/UserAvatar";
 import { Button } from "../ui/Button";
 import { useAndroidBack } from "../ui/overlays/useAndroidBack";
 import { Screen } from "../ui/Screen";
@@ -23,7 +22,6 @@ function completeOnboarding() {
 
 export function ProfileSetupScreen() {
   const { t } = useTranslation("auth");
-  const user = useCurrentUser();
   const form = useProfileForm({ onSaved: completeOnboarding });
   useAndroidBack(true, returnToLanguageStep);
 
@@ -42,7 +40,7 @@ export function ProfileSetupScreen() {
       style={styles.content}
     >
       <StepHeading
-        illustration={<UserAvatar userId={user.id} size={88} />}
+        illustration={<ProfilePhotoEditor size={88} />}
         title={t("profileSetup.title")}
         description={t("profileSetup.description")}
       />

@@ -2,20 +2,18 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useCurrentUser } from "../auth/sessionStore";
-import { UserAvatar } from "../ui/avatar/UserAvatar";
 import { Button } from "../ui/Button";
 import { showToast } from "../ui/overlays/toastStore";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { spacing } from "../ui/theme/tokens";
 import { ProfileFields } from "./ProfileFields";
+import { ProfilePhotoEditor } from "./ProfilePhotoEditor";
 import { useDiscardConfirmation } from "./useDiscardConfirmation";
 import { useProfileForm } from "./useProfileForm";
 
 export function EditProfileScreen() {
   const { t } = useTranslation(["profile", "common"]);
-  const user = useCurrentUser();
   const form = useProfileForm({
     onSaved: () => {
       showToast({ message: t("saved"), kind: "success" });
@@ -39,7 +37,7 @@ export function EditProfileScreen() {
       }
     >
       <View style={styles.avatar}>
-        <UserAvatar userId={user.id} size={104} />
+        <ProfilePhotoEditor size={104} />
       </View>
       <ProfileFields form={form} />
     </Screen>

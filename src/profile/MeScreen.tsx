@@ -7,6 +7,7 @@ import { StyleSheet } from "react-native";
 
 import { useCurrentUser } from "../auth/sessionStore";
 import { ConnectionBanner } from "../connection/ConnectionBanner";
+import { AutoDownloadRow } from "../media/settings/AutoDownloadRow";
 import { LanguageRow } from "../settings/LanguageRow";
 import { Screen } from "../ui/Screen";
 import { SettingsGroup } from "../ui/settings/SettingsGroup";
@@ -48,6 +49,7 @@ export function MeScreen() {
           onPress={() => router.push("/settings")}
         />
         <LanguageRow />
+        <AutoDownloadRow />
       </SettingsGroup>
     </Screen>
   );

@@ -6,8 +6,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { getErrorMessage } from "../api/getErrorMessage";
 import { useCurrentUser } from "../auth/sessionStore";
+import { showErrorToast } from "../connection/showErrorToast";
 import { Card } from "../ui/Card";
 import { Chip } from "../ui/Chip";
 import { LtrText } from "../ui/LtrText";
@@ -28,8 +28,7 @@ export function PinCard() {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const regeneration = useMutation({
     mutationFn: regeneratePin,
-    onError: (error) =>
-      showToast({ message: getErrorMessage(error), kind: "error" }),
+    onError: showErrorToast,
   });
 
   async function copyPin() {

@@ -16,7 +16,7 @@ export function ProfileHeader() {
 
   return (
     <View style={styles.header}>
-      <UserAvatar userId={user.id} size={72} />
+      <UserAvatar userId={user.id} photoUrl={user.avatarUrl} size={72} />
       <View style={styles.names}>
         <UserText
           role="heading"

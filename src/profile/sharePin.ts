@@ -1,8 +1,7 @@
 import { Share } from "react-native";
 
-import { getErrorMessage } from "../api/getErrorMessage";
+import { showErrorToast } from "../connection/showErrorToast";
 import { i18n } from "../i18n/i18n";
-import { showToast } from "../ui/overlays/toastStore";
 import { createPinLink } from "./pin";
 
 /** Opens the system share sheet with an invitation that contains `pin`. */
@@ -12,7 +11,5 @@ export function sharePin(pin: string): void {
     pin,
     link: createPinLink(pin),
   });
-  Share.share({ message }).catch((error: unknown) =>
-    showToast({ message: getErrorMessage(error), kind: "error" }),
-  );
+  Share.share({ message }).catch(showErrorToast);
 }

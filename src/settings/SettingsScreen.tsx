@@ -8,6 +8,7 @@ import { StyleSheet } from "react-native";
 import { useCurrentUser } from "../auth/sessionStore";
 import { signOut } from "../auth/signOut";
 import { isolateLeftToRight } from "../i18n/direction";
+import { AutoDownloadRow } from "../media/settings/AutoDownloadRow";
 import { formatPhoneNumber } from "../phone/phoneNumbers";
 import { useServices } from "../services/useServices";
 import { requestConfirmation } from "../ui/overlays/dialogStore";
@@ -59,6 +60,7 @@ export function SettingsScreen() {
       <SettingsGroup title={t("preferences")}>
         <LanguageRow />
         <AppearanceRow />
+        <AutoDownloadRow />
       </SettingsGroup>
       <SettingsGroup>
         <SettingsRow

@@ -1,0 +1,1 @@
+export { AutoDownloadScreen as default } from "../../../src/media/settings/AutoDownloadScreen";

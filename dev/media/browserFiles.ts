@@ -1,0 +1,45 @@
+import axios from "axios";
+
+import type { Files, LocalFile } from "../../src/services/Files";
+import { createCacheFileStore, readBlob } from "./createCacheFileStore";
+
+const transferClient = axios.create({ validateStatus: () => true });
+
+async function saveToDownloads({ uri, fileName }: LocalFile): Promise<void> {
+  Object.assign(document.createElement("a"), {
+    href: uri,
+    download: fileName,
+  }).click();
+}
+
+export const browserFiles: Files = {
+  cache: createCacheFileStore("media"),
+  outbox: createCacheFileStore("outbox"),
+  getFileSizeBytes: async (uri) => (await readBlob(uri)).size,
+
+  async uploadFile({ uri }, fields, { url, headers, signal, onProgress }) {
+    return transferClient.postForm(
+      url,
+      { ...fields, file: await readBlob(uri) },
+      {
+        headers,
+        signal,
+        responseType: "text",
+        onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+      },
+    );
+  },
+
+  async downloadFile({ url, headers, signal, onProgress }) {
+    const { status, data } = await transferClient.get<Blob>(url, {
+      headers,
+      signal,
+      responseType: "blob",
+      onDownloadProgress: ({ progress = 0 }) => onProgress(progress),
+    });
+    return { status, data: URL.createObjectURL(data) };
+  },
+
+  openFile: saveToDownloads,
+  shareFile: saveToDownloads,
+};

@@ -1,0 +1,55 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { formatDuration } from "../i18n/formatting";
+import { Text } from "../ui/Text";
+import { MAX_COMPACT_FONT_SCALE } from "../ui/text/typography";
+import { createThemedStyles } from "../ui/theme/createThemedStyles";
+import { radii, spacing } from "../ui/theme/tokens";
+import { formatFileSize } from "./formatFileSize";
+import type { Media } from "./types";
+
+/** The duration, "GIF" and download size in the corner of a preview. */
+export function MediaBadge({
+  media,
+  hasSize,
+}: {
+  media: Media;
+  hasSize: boolean;
+}) {
+  const { t } = useTranslation("media");
+  const styles = useStyles();
+  const labels = [
+    media.kind === "animation" && t("kinds.animation"),
+    media.durationMs && formatDuration(Math.round(media.durationMs / 1000)),
+    hasSize && formatFileSize(media.sizeBytes),
+  ].filter(Boolean);
+
+  if (labels.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.badge}>
+      <Text
+        variant="badge"
+        tone="onMedia"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
+        {labels.join(t("separator"))}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  badge: {
+    position: "absolute",
+    top: spacing.sm,
+    start: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.scrim,
+    pointerEvents: "none",
+  },
+}));

@@ -1,0 +1,51 @@
+import { Image } from "expo-image";
+import { StyleSheet } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { durations } from "../ui/theme/tokens";
+import { getContentSource, getThumbnailSource } from "./downloads/fileSources";
+import { useFile } from "./downloads/useFile";
+import { isServerMedia, type Media, type ServerMedia } from "./types";
+
+interface MediaImageProps {
+  media: Media;
+  uri: string | null;
+  /** Decodes every pixel instead of only those that the view shows, for zooming. */
+  hasFullResolution?: boolean;
+}
+
+/** Fills its parent with the image at `uri`, or with the blurred placeholder until there is one. */
+export function MediaImage({
+  media,
+  uri,
+  hasFullResolution = false,
+}: MediaImageProps) {
+  const isMotionReduced = useReducedMotion();
+  const blurhash = isServerMedia(media) ? media.blurhash : null;
+
+  return (
+    <Image
+      source={uri}
+      placeholder={blurhash ? { blurhash } : null}
+      placeholderContentFit="cover"
+      recyclingKey={getContentSource(media).key}
+      // The file is already on disk, where sign-out and Clear cache can delete it.
+      cachePolicy="memory"
+      allowDownscaling={!hasFullResolution}
+      autoplay={!isMotionReduced}
+      transition={durations.fadeMs}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+export function MediaThumbnail({
+  media,
+  shouldDownload,
+}: {
+  media: ServerMedia;
+  shouldDownload: boolean;
+}) {
+  const { uri } = useFile(getThumbnailSource(media.mediaKey), shouldDownload);
+  return <MediaImage media={media} uri={uri} />;
+}
