@@ -4,6 +4,8 @@ import type { Services } from "../../src/services/Services";
 import { browserWebRtc } from "../calls/browserWebRtc";
 import { createBrowserCallAudio } from "../calls/createBrowserCallAudio";
 import { getDevServerUrl } from "../getDevServerUrl";
+import { browserFiles } from "../media/browserFiles";
+import { browserMediaPicker } from "../media/browserMediaPicker";
 import { browserNetwork } from "./browserNetwork";
 import { browserPermissions } from "./browserPermissions";
 import { browserTokenStorage } from "./browserTokenStorage";
@@ -16,6 +18,8 @@ export function createBrowserServices(): Services {
     permissions: browserPermissions,
     network: browserNetwork,
     appLifecycle: createAppLifecycle(),
+    files: browserFiles,
+    mediaPicker: browserMediaPicker,
     webRtc: browserWebRtc,
     callAudio: createBrowserCallAudio(),
   };

@@ -1,6 +1,8 @@
 import type { AppLifecycle } from "./AppLifecycle";
 import type { CallAudio } from "./CallAudio";
 import type { DatabaseStorage } from "./DatabaseStorage";
+import type { Files } from "./Files";
+import type { MediaPicker } from "./MediaPicker";
 import type { Network } from "./Network";
 import type { Permissions } from "./Permissions";
 import type { TokenStorage } from "./TokenStorage";
@@ -14,6 +16,8 @@ export interface Services {
   permissions: Permissions;
   network: Network;
   appLifecycle: AppLifecycle;
+  files: Files;
+  mediaPicker: MediaPicker;
   webRtc: WebRtc;
   callAudio: CallAudio;
 }

@@ -4,12 +4,21 @@ import { StyleSheet, View } from "react-native";
 import { selectIsFullScreen, useCallStore } from "../calls/callStore";
 import { CallOverlay } from "../calls/overlay/CallOverlay";
 
+// A contained modal stays beneath the call overlay and toasts.
+const VIEWER_OPTIONS = {
+  presentation: "containedTransparentModal",
+  animation: "fade",
+} as const;
+
 export function MainNavigator() {
   const isCovered = useCallStore(selectIsFullScreen);
   return (
     <>
       <View aria-hidden={isCovered} style={styles.fill}>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="media-viewer" options={VIEWER_OPTIONS} />
+        </Stack>
       </View>
       <CallOverlay />
     </>

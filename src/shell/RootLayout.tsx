@@ -5,6 +5,8 @@ import { useEffect } from "react";
 import { queryClient } from "../api/queryClient";
 import { useSessionStatus } from "../auth/sessionStore";
 import { useIsLanguageRestored } from "../i18n/languageStore";
+import { AvatarPhoto } from "../media/avatars/AvatarPhoto";
+import { AvatarPhotoContext } from "../ui/avatar/AvatarPhotoContext";
 import { UiProvider } from "../ui/UiProvider";
 import { useIsUiReady } from "../ui/useIsUiReady";
 import { RootNavigator } from "./RootNavigator";
@@ -26,9 +28,11 @@ export function RootLayout() {
   }
   return (
     <QueryClientProvider client={queryClient}>
-      <UiProvider>
-        <RootNavigator />
-      </UiProvider>
+      <AvatarPhotoContext value={AvatarPhoto}>
+        <UiProvider>
+          <RootNavigator />
+        </UiProvider>
+      </AvatarPhotoContext>
     </QueryClientProvider>
   );
 }

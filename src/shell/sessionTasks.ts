@@ -1,6 +1,7 @@
 import { startQueryRefetching } from "../api/queryClient";
 import { startConnection } from "../auth/startConnection";
 import { startCalls } from "../calls/startCalls";
+import { startMedia } from "../media/startMedia";
 import { startDrafts } from "../messages/composer/draftStore";
 import type { Services } from "../services/Services";
 import { startLanguageSync } from "../settings/startLanguageSync";
@@ -14,6 +15,7 @@ const SESSION_TASKS: SessionTask[] = [
   startQueryRefetching,
   startSync,
   startDrafts,
+  startMedia,
   startLanguageSync,
   startCalls,
   startConnection,

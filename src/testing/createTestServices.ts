@@ -8,6 +8,7 @@ import type { NetworkType } from "../services/Network";
 import type { PermissionName, PermissionStatus } from "../services/Permissions";
 import type { Services } from "../services/Services";
 import type { TokenStorage } from "../services/TokenStorage";
+import { createFakeFiles, createFakeMediaPicker } from "./createFakeFiles";
 import { createMemoryDatabaseStorage } from "./createMemoryDatabaseStorage";
 
 /** In-memory services. The `set*` methods let a test act as the device. */
@@ -19,6 +20,8 @@ export function createTestServices() {
     permissions: createFakePermissions(),
     network: createFakeNetwork(),
     appLifecycle: createFakeAppLifecycle(),
+    files: createFakeFiles(),
+    mediaPicker: createFakeMediaPicker(),
     webRtc: createFakeWebRtc(),
     callAudio: createFakeCallAudio(),
   } satisfies Services;

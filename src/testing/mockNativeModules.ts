@@ -44,3 +44,8 @@ jest.mock("expo-linking", () => ({
   addEventListener: () => ({ remove: jest.fn() }),
   createURL: (path: string) => `linnet://${path}`,
 }));
+
+jest.mock("expo-video", () => ({
+  useVideoPlayer: () => ({ play: jest.fn() }),
+  VideoView: "VideoView",
+}));

@@ -1,11 +1,13 @@
 import type { Services } from "../Services";
 import { createAppLifecycle } from "./createAppLifecycle";
+import { createNativeFiles } from "./createNativeFiles";
 import { createNativeNetwork } from "./createNativeNetwork";
 import { nativeCallAudio } from "./nativeCallAudio";
 import { nativePermissions } from "./nativePermissions";
 import { nativeWebRtc } from "./nativeWebRtc";
 import { secureTokenStorage } from "./secureTokenStorage";
 import { sqliteDatabaseStorage } from "./sqliteDatabaseStorage";
+import { systemMediaPicker } from "./systemMediaPicker";
 
 export function createNativeServices(
   serverUrl: string | undefined = process.env.EXPO_PUBLIC_SERVER_URL,
@@ -22,6 +24,8 @@ export function createNativeServices(
     permissions: nativePermissions,
     network: createNativeNetwork(),
     appLifecycle: createAppLifecycle(),
+    files: createNativeFiles(),
+    mediaPicker: systemMediaPicker,
     webRtc: nativeWebRtc,
     callAudio: nativeCallAudio,
   };

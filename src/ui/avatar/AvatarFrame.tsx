@@ -1,32 +1,33 @@
-import { Image, type ImageSource } from "expo-image";
-import type { ReactNode } from "react";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { type ReactNode, use } from "react";
+import { type StyleProp, View, type ViewStyle } from "react-native";
 
 import { createThemedStyles } from "../theme/createThemedStyles";
-import { durations } from "../theme/tokens";
+import { AvatarPhotoContext } from "./AvatarPhotoContext";
 
 const RADIUS_RATIOS = { circle: 0.5, square: 0.28 };
 
 export interface AvatarProps {
   size: number;
-  photo?: ImageSource | null;
+  /** The `avatarUrl` of the user, group or channel. */
+  photoUrl?: string | null;
   style?: StyleProp<ViewStyle>;
 }
 
 interface AvatarFrameProps extends AvatarProps {
   shape: keyof typeof RADIUS_RATIOS;
-  /** The generated artwork, which stays visible until `photo` has loaded. */
+  /** The generated artwork, which stays visible until the photo has loaded. */
   children: ReactNode;
 }
 
 export function AvatarFrame({
   size,
   shape,
-  photo,
+  photoUrl,
   style,
   children,
 }: AvatarFrameProps) {
   const styles = useStyles();
+  const Photo = use(AvatarPhotoContext);
   return (
     <View
       aria-hidden
@@ -41,14 +42,7 @@ export function AvatarFrame({
       ]}
     >
       {children}
-      {photo && (
-        <Image
-          source={photo}
-          recyclingKey={photo.uri}
-          transition={durations.fadeMs}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {photoUrl ? <Photo url={photoUrl} /> : null}
     </View>
   );
 }

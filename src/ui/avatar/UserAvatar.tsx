@@ -17,7 +17,7 @@ interface UserAvatarProps extends AvatarProps {
 export function UserAvatar({
   userId,
   size,
-  photo,
+  photoUrl,
   isOnline = false,
   style,
 }: UserAvatarProps) {
@@ -28,7 +28,7 @@ export function UserAvatar({
   );
   return (
     <View style={[{ width: size, height: size }, style]}>
-      <AvatarFrame shape="circle" size={size} photo={photo}>
+      <AvatarFrame shape="circle" size={size} photoUrl={photoUrl}>
         <GeneratedImage uri={getUserAvatarUri(userId)} />
       </AvatarFrame>
       {isOnline && (
