@@ -1,16 +1,32 @@
+import { GroupAvatar } from "../ui/avatar/GroupAvatar";
 import { UserAvatar } from "../ui/avatar/UserAvatar";
 import type { Conversation } from "./data/types";
 
 interface ConversationAvatarProps {
   conversation: Conversation;
   size: number;
+  isOnline?: boolean;
 }
 
 export function ConversationAvatar({
   conversation,
   size,
+  isOnline,
 }: ConversationAvatarProps) {
+  const { id, type, peer, peers, avatarUrl } = conversation;
+  if (type === "group") {
+    const memberIds =
+      peers.length > 0 ? peers.map((member) => member.id) : [id];
+    return (
+      <GroupAvatar memberIds={memberIds} photoUrl={avatarUrl} size={size} />
+    );
+  }
   return (
-    <UserAvatar userId={conversation.peer?.id ?? conversation.id} size={size} />
+    <UserAvatar
+      userId={peer?.id ?? id}
+      photoUrl={peer?.avatarUrl}
+      size={size}
+      isOnline={isOnline}
+    />
   );
 }

@@ -10,6 +10,7 @@ import { ConversationList } from "../conversations/list/ConversationList";
 import { FriendList } from "../friends/FriendList";
 import { useReceivedRequestCount } from "../friends/useFriendRequests";
 import { useFriends } from "../friends/useFriends";
+import { SearchResults } from "../search/SearchResults";
 import { Button } from "../ui/Button";
 import { Screen } from "../ui/Screen";
 import { SearchField } from "../ui/SearchField";
@@ -28,6 +29,17 @@ export function ChatsScreen() {
   const { data: friends = [] } = useFriends();
   const isSearchVisible =
     conversations.length > 0 || friends.length > 0 || searchText !== "";
+
+  function renderSegment() {
+    if (segment === "friends") {
+      return <FriendList searchText={searchText} />;
+    }
+    return searchText.trim() === "" ? (
+      <ConversationList />
+    ) : (
+      <SearchResults searchText={searchText} />
+    );
+  }
 
   return (
     <Screen
@@ -68,11 +80,7 @@ export function ChatsScreen() {
           />
         )}
       </View>
-      {segment === "chats" ? (
-        <ConversationList searchText={searchText} />
-      ) : (
-        <FriendList searchText={searchText} />
-      )}
+      {renderSegment()}
     </Screen>
   );
 }

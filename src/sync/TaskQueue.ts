@@ -2,7 +2,7 @@ import { Semaphore } from "async-mutex";
 
 import { logUnexpectedError } from "./logUnexpectedError";
 
-const MAX_CONCURRENT_TASKS = 6;
+const DEFAULT_CONCURRENCY = 6;
 const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
@@ -16,12 +16,14 @@ interface TaskState {
 /** Runs an idempotent task one at a time per key, and retries a failure with jittered backoff. */
 export class TaskQueue<Key = void> {
   private readonly states = new Map<Key, TaskState>();
-  private readonly semaphore = new Semaphore(MAX_CONCURRENT_TASKS);
+  private readonly semaphore: Semaphore;
 
   constructor(
     private readonly runTask: (key: Key) => Promise<void>,
     private readonly signal: AbortSignal,
+    concurrency = DEFAULT_CONCURRENCY,
   ) {
+    this.semaphore = new Semaphore(concurrency);
     signal.addEventListener("abort", () =>
       this.states.forEach((state) => clearTimeout(state.retryTimer)),
     );

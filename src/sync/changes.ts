@@ -1,15 +1,15 @@
 import { hasErrorCode } from "../api/ApiError";
 import { requestApi } from "../api/client";
+import { getRecord } from "../conversations/data/conversationStore";
 import {
   mergeChangesPage,
   mergeMessage,
-} from "../conversations/data/conversationRecord";
-import { getRecord } from "../conversations/data/conversationStore";
+} from "../conversations/data/recordMerging";
 import type { ServerMessage } from "../messages/data/types";
 import { markReadOnly, updateConversation } from "./conversationUpdates";
 import type { SyncContext } from "./syncContext";
 
-/** Stores a message from an event or an acknowledgement. */
+/** Stores a message from an event, an acknowledgement or a response. */
 export function applyMessage(
   context: SyncContext,
   message: ServerMessage,
@@ -18,7 +18,7 @@ export function applyMessage(
     context,
     message.conversationId,
     (record) => mergeMessage(record, message),
-    [message],
+    { changes: [message] },
   );
 }
 
@@ -41,7 +41,7 @@ export async function fetchChanges(
       context,
       conversationId,
       (record) => mergeChangesPage(record, page, afterRevision),
-      page.items,
+      { changes: page.items },
     );
   } catch (error) {
     await handleConversationError(context, conversationId, error);

@@ -1,10 +1,12 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 
+import { queryClient } from "../api/queryClient";
 import {
   type ConversationRecord,
-  createRecord,
   getPendingReceipt,
   hasAllUnreadMessages,
+  hasOlderHistory,
+  hasPendingDeletion,
   isOutdated,
 } from "../conversations/data/conversationRecord";
 import { publishRecords } from "../conversations/data/conversationStore";
@@ -13,18 +15,27 @@ import {
   selectRecord,
   updateRecord,
 } from "../conversations/data/conversationTable";
+import { createRecord } from "../conversations/data/recordMerging";
 import type { ServerConversation } from "../conversations/data/types";
+import { createMembersQuery } from "../conversations/data/useMembers";
 import type { Transaction } from "../database/Database";
 import { publishMessages } from "../messages/data/messageEvents";
 import {
-  countIncomingMessages,
+  deleteMessagesBefore,
   saveMessages,
   selectMessages,
+  selectUnreadSummary,
 } from "../messages/data/messageTable";
 import { removeOutboxEntries } from "../messages/data/outboxStore";
 import { deleteOutboxEntries } from "../messages/data/outboxTable";
 import type { ServerMessage } from "../messages/data/types";
+import { logUnexpectedError } from "./logUnexpectedError";
 import type { SyncContext } from "./syncContext";
+
+interface ReceivedMessages {
+  changes?: ServerMessage[];
+  history?: ServerMessage[];
+}
 
 /** Stores the conversations that are new to this device, each with its last message. */
 export function addConversations(
@@ -39,6 +50,7 @@ export function addConversations(
     await saveMessages(
       transaction,
       records.flatMap((record) => record.lastMessage ?? []),
+      context.user.id,
     );
     transaction.runAfterCommit(() => {
       publishRecords(records);
@@ -48,17 +60,17 @@ export function addConversations(
 }
 
 /**
- * The one path by which events, acknowledgements and fetched pages change a stored conversation.
- * The record and `messages` commit together, so the cursor is never ahead of the rows.
+ * The one path by which events, responses and the user's actions change a stored conversation.
+ * The record and the messages commit together, so the cursor is never ahead of the rows.
  */
 export function updateConversation(
   context: SyncContext,
   conversationId: string,
   mergeUpdate: (record: ConversationRecord) => ConversationRecord,
-  messages: ServerMessage[] = [],
+  { changes = [], history = [] }: ReceivedMessages = {},
 ): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
-    await removeFromOutbox(transaction, messages, context.userId);
+    await removeFromOutbox(context, transaction, [...changes, ...history]);
     const storedRecord = await selectRecord(transaction, conversationId);
     if (!storedRecord) {
       transaction.runAfterCommit(() => context.accountQueue.schedule());
@@ -66,11 +78,33 @@ export function updateConversation(
     }
 
     const mergedRecord = mergeUpdate(storedRecord);
-    await storeMessages(transaction, mergedRecord, messages);
+    const { firstVisibleSequence } = mergedRecord;
+    if (firstVisibleSequence > storedRecord.firstVisibleSequence) {
+      await deleteMessagesBefore(
+        transaction,
+        conversationId,
+        firstVisibleSequence,
+      );
+    }
+    // History omits a message that the user has deleted, so a late event must not restore it.
+    const newChanges = changes.filter(
+      ({ revision }) => revision > storedRecord.cursor,
+    );
+    await storeMessages(context, transaction, mergedRecord, [
+      ...newChanges,
+      ...history,
+    ]);
+    if (newChanges.some(({ kind }) => kind === "system")) {
+      const { queryKey } = createMembersQuery(conversationId);
+      transaction.runAfterCommit(
+        () => void queryClient.invalidateQueries({ queryKey }),
+      );
+    }
+
     const record = replaceEqualDeep(storedRecord, {
       ...mergedRecord,
       lastMessage: await selectLastMessage(transaction, conversationId),
-      unreadCount: await countUnread(transaction, mergedRecord, context.userId),
+      unreadCount: await countUnread(transaction, mergedRecord),
     });
     if (record !== storedRecord) {
       await updateRecord(transaction, record);
@@ -96,41 +130,67 @@ export function schedulePendingTasks(
   context: SyncContext,
   record: ConversationRecord,
 ): void {
+  if (record.isReadOnly) {
+    return;
+  }
   if (isOutdated(record)) {
     context.changesQueue.schedule(record.id);
   }
   if (getPendingReceipt(record)) {
     context.receiptQueue.schedule(record.id);
   }
+  if (record.pendingSettings || hasPendingDeletion(record)) {
+    context.settingsQueue.schedule(record.id);
+  }
+  if (!record.lastMessage && hasOlderHistory(record)) {
+    context.historyQueue.schedule();
+  }
 }
 
 /** The server's copy proves that a message was sent, even if its acknowledgement was lost. */
 async function removeFromOutbox(
+  { user, attachmentUploader }: SyncContext,
   transaction: Transaction,
   messages: ServerMessage[],
-  userId: string,
 ): Promise<void> {
   const messageIds = messages
-    .filter((message) => message.senderId === userId)
+    .filter((message) => message.senderId === user.id)
     .map((message) => message.id);
-  if (messageIds.length > 0) {
-    await deleteOutboxEntries(transaction, messageIds);
-    transaction.runAfterCommit(() => removeOutboxEntries(messageIds));
+  if (messageIds.length === 0) {
+    return;
   }
+  const entries = await deleteOutboxEntries(transaction, messageIds);
+  transaction.runAfterCommit(() => {
+    for (const { attachment, request } of entries) {
+      if (attachment) {
+        attachmentUploader
+          ?.release(attachment, request.mediaKey ?? null)
+          .catch(logUnexpectedError);
+      }
+    }
+    removeOutboxEntries(messageIds);
+  });
 }
 
 async function storeMessages(
+  { user }: SyncContext,
   transaction: Transaction,
-  { oldestSequence }: ConversationRecord,
+  { oldestSequence, firstVisibleSequence }: ConversationRecord,
   messages: ServerMessage[],
 ): Promise<void> {
-  const messagesInRange = messages.filter(
-    (message) => message.sequence >= oldestSequence,
+  const messagesInRange = messages
+    .filter((message) => message.sequence >= oldestSequence)
+    .map((message) =>
+      message.quote && message.quote.sequence < firstVisibleSequence
+        ? { ...message, quote: null }
+        : message,
+    );
+  const savedMessages = await saveMessages(
+    transaction,
+    messagesInRange,
+    user.id,
   );
-  if (messagesInRange.length > 0) {
-    const savedMessages = await saveMessages(transaction, messagesInRange);
-    transaction.runAfterCommit(() => publishMessages(savedMessages));
-  }
+  transaction.runAfterCommit(() => publishMessages(savedMessages));
 }
 
 async function selectLastMessage(
@@ -139,6 +199,7 @@ async function selectLastMessage(
 ): Promise<ServerMessage | null> {
   const [message] = await selectMessages(transaction, {
     conversationId,
+    order: "DESC",
     limit: 1,
   });
   return message ?? null;
@@ -148,17 +209,15 @@ async function selectLastMessage(
 async function countUnread(
   transaction: Transaction,
   record: ConversationRecord,
-  userId: string,
 ): Promise<number> {
   const { snapshot } = record;
   const baseline = hasAllUnreadMessages(record)
     ? { count: 0, sequence: record.lastReadSequence }
     : { count: snapshot.unreadCount, sequence: snapshot.lastSequence };
-  const storedCount = await countIncomingMessages(transaction, {
+  const { count } = await selectUnreadSummary(transaction, {
     conversationId: record.id,
-    userId,
     minSequence: baseline.sequence + 1,
     maxSequence: record.newestSequence,
   });
-  return baseline.count + storedCount;
+  return baseline.count + count;
 }

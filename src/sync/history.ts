@@ -2,22 +2,27 @@ import { requestApi } from "../api/client";
 import {
   type ConversationRecord,
   hasOlderHistory,
-  mergeHistoryPage,
 } from "../conversations/data/conversationRecord";
 import {
   getRecord,
   useConversationStore,
 } from "../conversations/data/conversationStore";
+import { mergeHistoryPage } from "../conversations/data/recordMerging";
 import { handleConversationError } from "./changes";
 import { updateConversation } from "./conversationUpdates";
 import type { SyncContext } from "./syncContext";
 
 export const MESSAGE_PAGE_SIZE = 50;
+/** The server's limit. */
+const MAX_PAGE_SIZE = 200;
+/** With more unread messages than this, a conversation opens at the oldest stored one. */
+export const MAX_PREFETCHED_UNREAD_COUNT = 1_000;
 
 /** Extends the stored range downward by one page. */
 export async function fetchOlderPage(
   context: SyncContext,
   conversationId: string,
+  limit = MESSAGE_PAGE_SIZE,
 ): Promise<void> {
   const record = getRecord(conversationId);
   if (!record || !hasOlderHistory(record)) {
@@ -29,38 +34,72 @@ export async function fetchOlderPage(
       "/conversations/{conversation_id}/messages",
       {
         path: { conversation_id: conversationId },
-        query: {
-          beforeSequence: record.oldestSequence,
-          limit: MESSAGE_PAGE_SIZE,
-        },
+        query: { beforeSequence: record.oldestSequence, limit },
       },
     );
     await updateConversation(
       context,
       conversationId,
       (storedRecord) => mergeHistoryPage(storedRecord, page),
-      page.items,
+      {
+        history: page.items,
+      },
     );
   } catch (error) {
     await handleConversationError(context, conversationId, error);
   }
 }
 
-/** Stores a page of every conversation, most recent first, so that each is readable offline. */
-export async function fetchLatestPages(context: SyncContext): Promise<void> {
+/** Extends the stored range downward until it includes `sequence` or the history ends. */
+export async function fetchHistoryFrom(
+  context: SyncContext,
+  conversationId: string,
+  sequence: number,
+): Promise<void> {
+  let record = getRecord(conversationId);
+  while (
+    record &&
+    hasOlderHistory(record) &&
+    record.oldestSequence > sequence
+  ) {
+    await fetchOlderPage(context, conversationId, MAX_PAGE_SIZE);
+    record = getRecord(conversationId);
+  }
+}
+
+export async function fetchUnreadMessages(
+  context: SyncContext,
+  conversationId: string,
+): Promise<void> {
+  const record = getRecord(conversationId);
+  if (record && record.unreadCount > 0) {
+    const precedingSequence = Math.max(
+      record.lastReadSequence,
+      record.newestSequence - MAX_PREFETCHED_UNREAD_COUNT,
+    );
+    await fetchHistoryFrom(context, conversationId, precedingSequence + 1);
+  }
+}
+
+/** Stores the latest page and the unread messages of every conversation, most recent first. */
+export async function prefetchHistory(context: SyncContext): Promise<void> {
   const records = [...useConversationStore.getState().records.values()]
-    .filter(isLatestPageMissing)
+    .filter(hasOlderHistory)
+    .filter((record) => isLatestPageMissing(record) || record.unreadCount > 0)
     .sort(
       (first, second) =>
         Date.parse(second.snapshot.lastMessageAt) -
         Date.parse(first.snapshot.lastMessageAt),
     );
   for (const record of records) {
-    await fetchOlderPage(context, record.id);
+    if (isLatestPageMissing(record)) {
+      await fetchOlderPage(context, record.id);
+    }
+    await fetchUnreadMessages(context, record.id);
   }
 }
 
 function isLatestPageMissing(record: ConversationRecord): boolean {
   const storedCount = record.newestSequence - record.oldestSequence + 1;
-  return hasOlderHistory(record) && storedCount < MESSAGE_PAGE_SIZE;
+  return storedCount < MESSAGE_PAGE_SIZE || record.lastMessage === null;
 }

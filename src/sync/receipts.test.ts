@@ -48,6 +48,22 @@ describe("outgoing messages", () => {
   });
 });
 
+test("a group message is read once every member has read it, for one request", async () => {
+  const group = new FakeConversation({}, { title: "Group", otherPeers: [{}] });
+  group.addMessage({ senderId: group.userId });
+  await startTestSync([group]);
+  const result = await renderConversation(group.id);
+  await runAndFlush(() => group.publishReceipt(group.peers[0].id, { read: 1 }));
+  expect(result.current.statuses).toEqual(["sent"]);
+
+  await runAndFlush(() => group.publishReceipt(group.peers[1].id, { read: 1 }));
+
+  expect(result.current.statuses).toEqual(["read"]);
+  expect(
+    fakeServer.getRequests("get", "/conversations/{id}/members"),
+  ).toHaveLength(1);
+});
+
 describe("incoming messages", () => {
   async function listWithUnread(unreadCount, services = createTestServices()) {
     const conversation = new FakeConversation();
@@ -61,7 +77,7 @@ describe("incoming messages", () => {
 
     await runAndFlush(() => conversation.publishMessage());
 
-    expect(result.current.totalUnreadCount).toBe(2);
+    expect(result.current.conversations[0].unreadCount).toBe(2);
     expect(conversation.getState()).toMatchObject({
       lastDeliveredSequence: 2,
       lastReadSequence: 0,
@@ -75,31 +91,31 @@ describe("incoming messages", () => {
       conversation.publishMessage({ senderId: conversation.userId }),
     );
 
-    expect(result.current.totalUnreadCount).toBe(1);
+    expect(result.current.conversations[0].unreadCount).toBe(1);
   });
 
   test("are counted below the stored range too", async () => {
-    const { conversation, result } = await listWithUnread(300);
+    const { conversation, result } = await listWithUnread(1_500);
 
     await runAndFlush(() => conversation.publishMessage());
 
-    expect(result.current.totalUnreadCount).toBe(301);
+    expect(result.current.conversations[0].unreadCount).toBe(1_501);
   });
 
   test.each([
-    { read: 300, expectedCount: 0 },
-    { read: 290, expectedCount: 10 },
-    { read: 100, expectedCount: 200 },
+    { read: 1_500, expectedCount: 0 },
+    { read: 1_490, expectedCount: 10 },
+    { read: 100, expectedCount: 1_400 },
   ])(
-    "leave $expectedCount of 300 unread after another device reads $read",
+    "leave $expectedCount of 1,500 unread after another device reads $read",
     async ({ read, expectedCount }) => {
-      const { conversation, result } = await listWithUnread(300);
+      const { conversation, result } = await listWithUnread(1_500);
 
       await runAndFlush(() =>
         conversation.publishReceipt(conversation.userId, { read }),
       );
 
-      expect(result.current.totalUnreadCount).toBe(expectedCount);
+      expect(result.current.conversations[0].unreadCount).toBe(expectedCount);
     },
   );
 
@@ -108,7 +124,7 @@ describe("incoming messages", () => {
     const { conversation, result } = await listWithUnread(2, services);
     fakeServer.setReachable(false);
     await runAndFlush(() => markConversationRead(conversation.id));
-    expect(result.current.totalUnreadCount).toBe(0);
+    expect(result.current.conversations[0].unreadCount).toBe(0);
     await runAndFlush(stopTestSync);
 
     fakeServer.setReachable(true);

@@ -12,11 +12,11 @@ export function startSync({
   databaseStorage,
   appLifecycle,
 }: Services): () => void {
-  const userId = getSession().user.id;
-  const database = new Database(databaseStorage, `account-${userId}.db`);
+  const { user } = getSession();
+  const database = new Database(databaseStorage, `account-${user.id}.db`);
   const stopQueryPersistence = startQueryPersistence(database);
   const stopSyncEngine = startSyncEngine(
-    { userId, database, generateId: randomUUID },
+    { user, database, generateId: randomUUID },
     appLifecycle,
   );
 
@@ -24,7 +24,7 @@ export function startSync({
     stopSyncEngine();
     stopQueryPersistence();
     // Stopping the app with the session intact keeps the cache and the outbox.
-    const isSignedOut = useSessionStore.getState().session?.user.id !== userId;
+    const isSignedOut = useSessionStore.getState().session?.user.id !== user.id;
     database.close({ shouldDelete: isSignedOut }).catch(logUnexpectedError);
   };
 }

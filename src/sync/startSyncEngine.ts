@@ -1,22 +1,29 @@
 import { subscribeToConnect } from "../api/connectionStore";
-import { subscribeToEvent } from "../api/socket";
 import { resetConversationStore } from "../conversations/data/conversationStore";
 import { persistDraft, resetDraftStore } from "../conversations/data/drafts";
+import { resetPresenceStore } from "../conversations/data/presence";
+import { resetTypingStore } from "../conversations/data/typing";
+import { abortAllUploads } from "../messages/data/attachments";
 import { drainOutbox } from "../messages/data/outbox";
 import { resetOutboxStore } from "../messages/data/outboxStore";
 import type { AppLifecycle } from "../services/AppLifecycle";
-import { applyAccountRevision } from "./accountRevision";
-import { applyMessage, fetchChanges } from "./changes";
-import { fetchLatestPages } from "./history";
-import { logUnexpectedError } from "./logUnexpectedError";
-import { applyReceipt, sendReceipt } from "./receipts";
+import { fetchChanges } from "./changes";
+import { prefetchHistory } from "./history";
+import { sendReceipt } from "./receipts";
+import { subscribeToServerEvents } from "./serverEvents";
+import { sendPendingSettings } from "./settings";
 import { syncAccount } from "./syncAccount";
 import { setSyncContext, type SyncContext } from "./syncContext";
 import { TaskQueue } from "./TaskQueue";
 
 export const SYNC_INTERVAL_MS = 30_000;
+/** High enough that slow uploads never delay another conversation. */
+const MAX_SENDING_CONVERSATION_COUNT = 100;
 
-type Account = Pick<SyncContext, "userId" | "database" | "generateId">;
+type Account = Pick<
+  SyncContext,
+  "user" | "database" | "generateId" | "attachmentUploader"
+>;
 
 /** Keeps the account's database and the server consistent until the returned function is called. */
 export function startSyncEngine(
@@ -45,40 +52,39 @@ export function startSyncEngine(
 
   return () => {
     abortController.abort();
+    abortAllUploads();
     clearInterval(syncInterval);
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     resetConversationStore();
     resetDraftStore();
     resetOutboxStore();
+    resetPresenceStore();
+    resetTypingStore();
     setSyncContext(null);
   };
 }
 
-function createSyncContext(account: Account, signal: AbortSignal): SyncContext {
+export function createSyncContext(
+  account: Account,
+  signal: AbortSignal,
+): SyncContext {
   const context: SyncContext = {
     ...account,
     signal,
     accountQueue: new TaskQueue(() => syncAccount(context), signal),
-    historyQueue: new TaskQueue(() => fetchLatestPages(context), signal),
+    historyQueue: new TaskQueue(() => prefetchHistory(context), signal),
     changesQueue: new TaskQueue((id) => fetchChanges(context, id), signal),
     draftQueue: new TaskQueue((id) => persistDraft(context, id), signal),
-    outboxQueue: new TaskQueue((id) => drainOutbox(context, id), signal),
+    outboxQueue: new TaskQueue(
+      (id) => drainOutbox(context, id),
+      signal,
+      MAX_SENDING_CONVERSATION_COUNT,
+    ),
     receiptQueue: new TaskQueue((id) => sendReceipt(context, id), signal),
+    settingsQueue: new TaskQueue(
+      (id) => sendPendingSettings(context, id),
+      signal,
+    ),
   };
   return context;
-}
-
-/** An event that fails to apply is equivalent to a lost one: the next `GET /sync` repairs it. */
-function subscribeToServerEvents(context: SyncContext): (() => void)[] {
-  return [
-    subscribeToEvent("message:new", (message) => {
-      applyMessage(context, message).catch(logUnexpectedError);
-    }),
-    subscribeToEvent("message:status", (receipt) => {
-      applyReceipt(context, receipt).catch(logUnexpectedError);
-    }),
-    subscribeToEvent("account:changed", ({ accountRevision }) => {
-      applyAccountRevision(context, accountRevision).catch(logUnexpectedError);
-    }),
-  ];
 }

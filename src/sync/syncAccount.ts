@@ -2,7 +2,6 @@ import { replaceEqualDeep } from "@tanstack/react-query";
 
 import { requestApi } from "../api/client";
 import type { Schemas } from "../api/types";
-import { mergeState } from "../conversations/data/conversationRecord";
 import {
   getRecord,
   publishRecords,
@@ -10,6 +9,8 @@ import {
 } from "../conversations/data/conversationStore";
 import { selectRecords } from "../conversations/data/conversationTable";
 import { restoreDrafts } from "../conversations/data/drafts";
+import { fetchPresence } from "../conversations/data/presence";
+import { mergeState } from "../conversations/data/recordMerging";
 import { restoreOutbox } from "../messages/data/outbox";
 import { applyAccountRevision, selectAccountRevision } from "./accountRevision";
 import {
@@ -18,6 +19,7 @@ import {
   schedulePendingTasks,
   updateConversation,
 } from "./conversationUpdates";
+import { logUnexpectedError } from "./logUnexpectedError";
 import type { SyncContext } from "./syncContext";
 
 /** The server's limit for the `ids` parameter of `GET /conversations`. */
@@ -85,6 +87,7 @@ async function reconcileAccount(context: SyncContext): Promise<void> {
   await fetchConversations(context, unknownIds);
   await applyAccountRevision(context, accountRevision);
   context.historyQueue.schedule();
+  fetchPresence().catch(logUnexpectedError);
 }
 
 async function fetchAccountState(): Promise<{

@@ -1,4 +1,6 @@
+import type { Schemas } from "../api/types";
 import type { Database } from "../database/Database";
+import type { AttachmentUploader } from "../messages/data/attachments";
 import type { TaskQueue } from "./TaskQueue";
 
 /**
@@ -6,9 +8,11 @@ import type { TaskQueue } from "./TaskQueue";
  * that outlives a sign-out cannot touch the next account.
  */
 export interface SyncContext {
-  userId: string;
+  user: Schemas["PublicUser"];
   database: Database;
   generateId: () => string;
+  /** Absent in scripts that send only text. */
+  attachmentUploader?: AttachmentUploader;
   /** Aborted when the session ends. */
   signal: AbortSignal;
   accountQueue: TaskQueue;
@@ -18,6 +22,7 @@ export interface SyncContext {
   draftQueue: TaskQueue<string>;
   outboxQueue: TaskQueue<string>;
   receiptQueue: TaskQueue<string>;
+  settingsQueue: TaskQueue<string>;
 }
 
 let activeContext: SyncContext | null = null;

@@ -4,64 +4,54 @@ import type { Schemas } from "../api/types";
 import type { ServerConversation } from "../conversations/data/types";
 import type { ServerMessage } from "../messages/data/types";
 import { fakeServer } from "./fakeServer";
+import { FakeTimeline } from "./FakeTimeline";
 import { createCurrentUser } from "./startTestSession";
 
-const CHANGES_PAGE_SIZE = 200;
-
 type Receipt = Schemas["ReceiptResponse"];
+type PublicUser = Schemas["PublicUser"];
 
-/** The server's side of one private conversation between the test user and `peer`. */
-export class FakeConversation {
-  readonly id = randomUUID();
+function createPublicUser({
+  id = randomUUID(),
+  displayName = "Ana Souza",
+  handle = "ana_souza",
+  avatarUrl = null,
+}: Partial<PublicUser>): PublicUser {
+  return { id, displayName, handle, avatarUrl };
+}
+
+/** The server's side of one conversation of the test user. With `group`, it is a group. */
+export class FakeConversation extends FakeTimeline {
   readonly userId = createCurrentUser().id;
-  readonly peer: Schemas["PublicUser"];
-  readonly messages: ServerMessage[] = [];
-  private revision = 0;
+  readonly peers = this.users.filter(({ id }) => id !== this.userId);
+  readonly peer = this.peers[0];
+  title: string | null;
+  role: ServerConversation["role"] = "member";
+  isMember = true;
+  maxPageSize = 200;
   private readonly receipts = new Map<string, Receipt>();
+  private settings = {
+    settingsRevision: 0,
+    firstVisibleSequence: 1,
+    pinnedAt: null,
+    muted: false,
+    archived: false,
+  };
 
-  constructor(peer: Partial<Schemas["PublicUser"]> = {}) {
-    this.peer = {
-      id: randomUUID(),
-      displayName: "Ana Souza",
-      handle: "ana_souza",
-      avatarUrl: null,
-      ...peer,
-    };
-  }
-
-  /** Stores a message, by default the peer's, without an event. The same id returns the same message. */
-  addMessage(fields: Partial<ServerMessage> = {}): ServerMessage {
-    const storedMessage = this.messages.find(({ id }) => id === fields.id);
-    if (storedMessage) {
-      return storedMessage;
-    }
-    this.revision += 1;
-    const sequence = this.messages.length + 1;
-    const message: ServerMessage = {
-      id: randomUUID(),
-      conversationId: this.id,
-      senderId: this.peer.id,
-      kind: "text",
-      body: `Message ${sequence}`,
-      createdAt: new Date().toISOString(),
-      ...fields,
-      sequence,
-      revision: this.revision,
-    };
-    this.messages.push(message);
-    return message;
-  }
-
-  addMessages(
-    count: number,
-    fields: Partial<ServerMessage> = {},
-  ): ServerMessage[] {
-    return Array.from({ length: count }, () => this.addMessage(fields));
+  constructor(
+    peer: Partial<PublicUser> = {},
+    group?: { title: string; otherPeers?: Partial<PublicUser>[] },
+  ) {
+    super(
+      [peer, ...(group?.otherPeers ?? []), createCurrentUser()].map(
+        createPublicUser,
+      ),
+    );
+    this.title = group?.title ?? null;
   }
 
   /** Handles the test user's `message:send`. */
   acceptMessage(request: Schemas["SendMessageRequest"]): ServerMessage {
-    return this.addMessage({ ...request, senderId: this.userId });
+    return this.addMessage({ body: null, ...request, senderId: this.userId });
   }
 
   /** Stores a message and sends `message:new`. */
@@ -71,24 +61,11 @@ export class FakeConversation {
     return message;
   }
 
-  /** Changes a message under a new revision, without an event. */
-  changeMessage(
-    sequence: number,
-    fields: Partial<ServerMessage>,
-  ): ServerMessage {
-    this.revision += 1;
-    const index = sequence - 1;
-    const { revision } = this;
-    this.messages[index] = { ...this.messages[index], ...fields, revision };
-    return this.messages[index];
-  }
-
   /** Advances a member's receipt without an event. */
   addReceipt(userId: string, { delivered = 0, read = 0 } = {}): Receipt {
-    const { lastDeliveredSequence = 0, lastReadSequence = 0 } =
-      this.receipts.get(userId) ?? {};
+    const { lastDeliveredSequence, lastReadSequence } = this.getReceipt(userId);
     const lastSequence = this.messages.length;
-    const receipt = {
+    this.receipts.set(userId, {
       conversationId: this.id,
       userId,
       lastDeliveredSequence: Math.min(
@@ -99,9 +76,8 @@ export class FakeConversation {
         Math.max(lastReadSequence, read),
         lastSequence,
       ),
-    };
-    this.receipts.set(userId, receipt);
-    return receipt;
+    });
+    return this.receipts.get(userId);
   }
 
   /** Advances a member's receipt and sends `message:status`. */
@@ -115,67 +91,142 @@ export class FakeConversation {
     );
   }
 
+  updateSettings({
+    pinned,
+    ...flags
+  }: Schemas["UpdateSettingsRequest"]): ServerConversation {
+    const settingsRevision = this.settings.settingsRevision + 1;
+    this.settings = { ...this.settings, ...flags, settingsRevision };
+    if (pinned !== undefined) {
+      this.settings.pinnedAt = pinned ? new Date().toISOString() : null;
+    }
+    return this.getSnapshot();
+  }
+
+  clearHistory(throughSequence = this.messages.length): ServerConversation {
+    this.settings.firstVisibleSequence = Math.max(
+      this.settings.firstVisibleSequence,
+      throughSequence + 1,
+    );
+    return this.updateSettings({ pinned: false, archived: false });
+  }
+
   getState(): Schemas["ConversationState"] {
-    const userReceipt = this.receipts.get(this.userId);
-    const peerReceipt = this.receipts.get(this.peer.id);
+    const { lastDeliveredSequence, lastReadSequence } = this.getReceipt(
+      this.userId,
+    );
+    const peerReceipts = this.peers.map(({ id }) => this.getReceipt(id));
     return {
+      ...this.settings,
       id: this.id,
       revision: this.revision,
       lastSequence: this.messages.length,
-      lastDeliveredSequence: userReceipt?.lastDeliveredSequence ?? 0,
-      lastReadSequence: userReceipt?.lastReadSequence ?? 0,
-      deliveredToAllSequence: peerReceipt?.lastDeliveredSequence ?? 0,
-      readByAllSequence: peerReceipt?.lastReadSequence ?? 0,
+      lastDeliveredSequence,
+      lastReadSequence,
+      deliveredToAllSequence: Math.min(
+        ...peerReceipts.map((receipt) => receipt.lastDeliveredSequence),
+      ),
+      readByAllSequence: Math.min(
+        ...peerReceipts.map((receipt) => receipt.lastReadSequence),
+      ),
     };
   }
 
   getSnapshot(): ServerConversation {
     const state = this.getState();
     const createdAt = "2026-01-01T00:00:00Z";
-    const lastMessage = this.messages.at(-1) ?? null;
+    const history = this.getHistory();
     return {
       ...state,
-      type: "private",
-      title: null,
+      type: this.title === null ? "private" : "group",
+      title: this.title,
+      avatarUrl: null,
+      role: this.role,
       createdBy: this.userId,
       createdAt,
-      lastMessageAt: lastMessage?.createdAt ?? createdAt,
+      lastMessageAt: this.messages.at(-1)?.createdAt ?? createdAt,
       joinedSequence: 1,
-      memberCount: 2,
-      peers: [{ ...this.peer }],
-      lastMessage,
-      unreadCount: this.messages
-        .slice(state.lastReadSequence)
-        .filter(({ senderId }) => senderId !== this.userId).length,
+      memberCount: this.users.length,
+      peers: this.peers.map(createPublicUser),
+      lastMessage: history.at(-1) ?? null,
+      unreadCount: history.filter(
+        ({ countsAsUnread, senderId, sequence }) =>
+          countsAsUnread &&
+          senderId !== this.userId &&
+          sequence > state.lastReadSequence,
+      ).length,
     };
+  }
+
+  getMembers(): Schemas["MemberResponse"][] {
+    return this.users.map((user) => {
+      const { lastDeliveredSequence, lastReadSequence } = this.getReceipt(
+        user.id,
+      );
+      const role = user.id === this.userId ? this.role : "member";
+      return {
+        user,
+        role,
+        joinedSequence: 1,
+        lastDeliveredSequence,
+        lastReadSequence,
+      };
+    });
+  }
+
+  /** Every message that the test user may read, oldest first. */
+  getHistory(): ServerMessage[] {
+    return this.getVisibleRows().filter(({ deletedForMe }) => !deletedForMe);
   }
 
   getHistoryPage(
     beforeSequence: number,
     limit: number,
   ): Schemas["HistoryResponse"] {
-    const page = this.messages.slice(0, beforeSequence - 1).slice(-limit);
-    const oldestSequence = page[0]?.sequence ?? 1;
+    const olderMessages = this.getHistory().filter(
+      ({ sequence }) => sequence < beforeSequence,
+    );
+    const page = olderMessages.slice(-Math.min(limit, this.maxPageSize));
     return {
+      nextCursor:
+        page.length < olderMessages.length ? String(page[0].sequence) : null,
       items: page.reverse(),
-      nextCursor: oldestSequence > 1 ? String(oldestSequence) : null,
       conversation: this.getSnapshot(),
     };
   }
 
   getChangesPage(afterRevision: number): Schemas["ChangesResponse"] {
-    const changes = this.messages
+    const changes = this.getVisibleRows()
       .filter(({ revision }) => revision > afterRevision)
       .sort((first, second) => first.revision - second.revision);
-    const hasNextPage = changes.length > CHANGES_PAGE_SIZE;
-    const revision = hasNextPage
-      ? changes[CHANGES_PAGE_SIZE - 1].revision
-      : this.revision;
+    const items = changes.slice(0, this.maxPageSize);
+    const hasNextPage = items.length < changes.length;
+    const revision = hasNextPage ? items.at(-1).revision : this.revision;
     return {
-      items: changes.slice(0, CHANGES_PAGE_SIZE),
+      items,
       revision,
       nextCursor: hasNextPage ? String(revision) : null,
       conversation: this.getSnapshot(),
     };
+  }
+
+  private getVisibleRows(): ServerMessage[] {
+    const { firstVisibleSequence } = this.settings;
+    return this.messages
+      .slice(firstVisibleSequence - 1)
+      .map((message) =>
+        message.quote?.sequence < firstVisibleSequence
+          ? { ...message, quote: null }
+          : message,
+      );
+  }
+
+  private getReceipt(userId: string) {
+    return (
+      this.receipts.get(userId) ?? {
+        lastDeliveredSequence: 0,
+        lastReadSequence: 0,
+      }
+    );
   }
 }

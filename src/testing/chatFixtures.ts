@@ -9,58 +9,114 @@ import type { FakeConversation } from "./FakeConversation";
 import { fakeServer } from "./fakeServer";
 import { startTestSession } from "./startTestSession";
 
+const CONVERSATION_HANDLERS = {
+  "get /conversations/{id}": (conversation) => conversation.getSnapshot(),
+  "delete /conversations/{id}": (conversation, { query }) =>
+    conversation.clearHistory(query.throughSequence),
+  "patch /conversations/{id}/settings": (conversation, { body }) =>
+    conversation.updateSettings(body),
+  "get /conversations/{id}/members": (conversation) => ({
+    items: conversation.getMembers(),
+    nextCursor: null,
+  }),
+  "get /conversations/{id}/messages": (conversation, { query }) =>
+    conversation.getHistoryPage(query.beforeSequence, query.limit),
+  "get /conversations/{id}/changes": (conversation, { query }) =>
+    conversation.getChangesPage(query.afterRevision),
+};
+
+const MESSAGE_HANDLERS = {
+  "patch /messages/{id}": (conversation, { sequence, body }) =>
+    conversation.changeMessage(sequence, {
+      ...body,
+      editedAt: new Date().toISOString(),
+    }),
+  "delete /messages/{id}": (conversation, { sequence, query }) =>
+    conversation.deleteMessage(sequence, query.scope),
+  "put /messages/{id}/reaction": (conversation, { sequence, body }) =>
+    conversation.setReaction(sequence, conversation.userId, body.emoji),
+  "delete /messages/{id}/reaction": (conversation, { sequence }) =>
+    conversation.setReaction(sequence, conversation.userId, null),
+};
+
+const EVENT_HANDLERS = {
+  "message:send": (conversation, request) =>
+    conversation.acceptMessage(request),
+  "message:delivered": (conversation, { sequence }) =>
+    conversation.addReceipt(conversation.userId, { delivered: sequence }),
+  "message:read": (conversation, { sequence }) =>
+    conversation.addReceipt(conversation.userId, { read: sequence }),
+};
+
 let stopSync: (() => void) | undefined;
 
-/** Makes `fakeServer` implement the messaging protocol. A test may change `conversations` later. */
-export function serveConversations(conversations: FakeConversation[]): void {
-  function getConversation(id: string): FakeConversation {
-    const conversation = conversations.find((item) => item.id === id);
-    if (!conversation) {
-      throw new ApiError("not_found", `No conversation has id=${id}`);
+/**
+ * Makes `fakeServer` implement the messaging protocol. A test may change `conversations` later.
+ * With `responseDelayMs`, a response is computed at once and is stale when it arrives.
+ */
+export function serveConversations(
+  conversations: FakeConversation[],
+  { responseDelayMs = 0 } = {},
+): void {
+  function findConversation(predicate): FakeConversation {
+    const conversation = conversations.find(predicate);
+    if (!conversation?.isMember) {
+      throw new ApiError("not_found", "No conversation matches");
     }
     return conversation;
   }
 
-  fakeServer.onRequest("get", "/sync", () => ({
-    accountRevision: 0,
-    items: conversations.map((conversation) => conversation.getState()),
-    nextCursor: null,
-  }));
+  async function delayResponse(response) {
+    if (responseDelayMs > 0) {
+      await new Promise((resolve) => setTimeout(resolve, responseDelayMs));
+    }
+    return response;
+  }
+
+  fakeServer.onRequest("get", "/sync", () =>
+    delayResponse({
+      accountRevision: 0,
+      items: conversations
+        .filter(({ isMember }) => isMember)
+        .map((conversation) => conversation.getState()),
+      nextCursor: null,
+    }),
+  );
   fakeServer.onRequest("get", "/conversations", ({ query }) => ({
-    items: query.ids.split(",").map((id) => getConversation(id).getSnapshot()),
+    items: conversations
+      .filter(({ id }) => query.ids.includes(id))
+      .map((conversation) => conversation.getSnapshot()),
     nextCursor: null,
   }));
-  fakeServer.onRequest("get", "/conversations/{id}", ({ path }) =>
-    getConversation(path.id).getSnapshot(),
-  );
-  fakeServer.onRequest(
-    "get",
-    "/conversations/{id}/messages",
-    ({ path, query }) =>
-      getConversation(path.id).getHistoryPage(
-        query.beforeSequence,
-        query.limit,
+  for (const [route, handler] of Object.entries(CONVERSATION_HANDLERS)) {
+    fakeServer.onRequest(...route.split(" "), (request) =>
+      delayResponse(
+        handler(
+          findConversation(({ id }) => id === request.path.id),
+          request,
+        ),
       ),
-  );
-  fakeServer.onRequest(
-    "get",
-    "/conversations/{id}/changes",
-    ({ path, query }) =>
-      getConversation(path.id).getChangesPage(query.afterRevision),
-  );
-  fakeServer.onEvent("message:send", (request) =>
-    getConversation(request.conversationId).acceptMessage(request),
-  );
-  fakeServer.onEvent("message:delivered", ({ conversationId, sequence }) => {
-    const conversation = getConversation(conversationId);
-    return conversation.addReceipt(conversation.userId, {
-      delivered: sequence,
+    );
+  }
+  for (const [route, handler] of Object.entries(MESSAGE_HANDLERS)) {
+    fakeServer.onRequest(...route.split(" "), (request) => {
+      const conversation = findConversation((item) =>
+        item.findMessage(request.path.id),
+      );
+      const { sequence } = conversation.findMessage(request.path.id);
+      return delayResponse(handler(conversation, { ...request, sequence }));
     });
-  });
-  fakeServer.onEvent("message:read", ({ conversationId, sequence }) => {
-    const conversation = getConversation(conversationId);
-    return conversation.addReceipt(conversation.userId, { read: sequence });
-  });
+  }
+  for (const [name, handler] of Object.entries(EVENT_HANDLERS)) {
+    fakeServer.onEvent(name, (payload) =>
+      delayResponse(
+        handler(
+          findConversation(({ id }) => id === payload.conversationId),
+          payload,
+        ),
+      ),
+    );
+  }
 }
 
 /** Signs the test user in and runs the real data layer. Resolves once the list has loaded or failed. */

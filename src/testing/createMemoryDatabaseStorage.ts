@@ -1,6 +1,7 @@
 import { DatabaseSync } from "node:sqlite";
 
 import type { DatabaseStorage } from "../services/DatabaseStorage";
+import { createNodeConnection } from "./createNodeConnection";
 
 /** Real SQLite in memory. Like a file, a database outlives its connection until it is deleted. */
 export function createMemoryDatabaseStorage(): DatabaseStorage & {
@@ -11,14 +12,7 @@ export function createMemoryDatabaseStorage(): DatabaseStorage & {
     async openDatabase(name) {
       const database = databases.get(name) ?? new DatabaseSync(":memory:");
       databases.set(name, database);
-      return {
-        execAsync: async (sql) => database.exec(sql),
-        runAsync: async (sql, parameters) =>
-          database.prepare(sql).run(...parameters),
-        getAllAsync: async (sql, parameters) =>
-          database.prepare(sql).all(...parameters) as never,
-        closeAsync: async () => undefined,
-      };
+      return createNodeConnection(database);
     },
     async deleteDatabase(name) {
       databases.get(name)?.close();

@@ -5,7 +5,7 @@ import type { PropsWithChildren } from "react";
 import { queryClient } from "../api/queryClient";
 import { useConversation } from "../conversations/data/useConversation";
 import { useConversations } from "../conversations/data/useConversations";
-import { useTotalUnreadCount } from "../conversations/data/useTotalUnreadCount";
+import { useUnreadConversationCount } from "../conversations/data/useUnreadConversationCount";
 import { useMessages } from "../messages/data/useMessages";
 
 function QueryProvider({ children }: PropsWithChildren) {
@@ -18,18 +18,21 @@ function QueryProvider({ children }: PropsWithChildren) {
 export async function renderConversationList() {
   const { result } = await renderHook(() => ({
     ...useConversations(),
-    totalUnreadCount: useTotalUnreadCount(),
+    unreadConversationCount: useUnreadConversationCount(),
   }));
   await advanceTime(0);
   return result;
 }
 
 /** Renders the data of the conversation screen. */
-export async function renderConversation(conversationId: string) {
+export async function renderConversation(
+  conversationId: string,
+  initialSequence?: number,
+) {
   const { result } = await renderHook(
     () => {
       const { conversation, loadState } = useConversation(conversationId);
-      const history = useMessages(conversationId);
+      const history = useMessages(conversationId, initialSequence);
       return {
         ...history,
         conversation,

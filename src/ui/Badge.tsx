@@ -8,17 +8,18 @@ import { radii } from "./theme/tokens";
 
 interface BadgeProps {
   count: number;
+  isMuted?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Shows `count`, capped at 99+. Renders nothing for zero. */
-export function Badge({ count, style }: BadgeProps) {
+export function Badge({ count, isMuted, style }: BadgeProps) {
   const styles = useStyles();
   if (count <= 0) {
     return null;
   }
   return (
-    <View style={[styles.badge, style]}>
+    <View style={[styles.badge, isMuted && styles.muted, style]}>
       <Text
         variant="badge"
         tone="onAccent"
@@ -40,4 +41,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.accent.fill,
   },
+  muted: { backgroundColor: colors.muted },
 }));

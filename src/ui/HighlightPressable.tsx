@@ -3,6 +3,7 @@ import {
   type AccessibilityProps,
   type StyleProp,
   View,
+  type ViewProps,
   type ViewStyle,
 } from "react-native";
 import { TouchableRipple } from "react-native-paper";
@@ -13,6 +14,7 @@ import { useTheme } from "./theme/useTheme";
 export type HighlightPressableProps = AccessibilityProps & {
   onPress?: () => void;
   onLongPress?: () => void;
+  onAccessibilityAction?: ViewProps["onAccessibilityAction"];
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;

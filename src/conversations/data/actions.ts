@@ -1,5 +1,7 @@
 import { requestApi } from "../../api/client";
 import { queryClient } from "../../api/queryClient";
+import { discardMessage } from "../../messages/data/actions";
+import { useOutboxStore } from "../../messages/data/outboxStore";
 import {
   addConversations,
   updateConversation,
@@ -7,6 +9,9 @@ import {
 import { logUnexpectedError } from "../../sync/logUnexpectedError";
 import { getSyncContext } from "../../sync/syncContext";
 import { getRecord, useConversationStore } from "./conversationStore";
+import { saveDraft } from "./drafts";
+import { mergeSnapshot, truncateRange } from "./recordMerging";
+import type { ConversationSettings, ServerConversation } from "./types";
 
 /** Works offline: the receipt is sent once the server is reachable. */
 export function markConversationRead(conversationId: string): void {
@@ -21,6 +26,55 @@ export function markConversationRead(conversationId: string): void {
       visibleRecord.newestSequence,
     ),
   })).catch(logUnexpectedError);
+}
+
+/** Works offline. */
+export function updateConversationSettings(
+  conversationId: string,
+  settings: Partial<ConversationSettings>,
+): Promise<void> {
+  return updateConversation(getSyncContext(), conversationId, (record) => ({
+    ...record,
+    pendingSettings: { ...record.pendingSettings, ...settings },
+  }));
+}
+
+/** Deletes the messages that this device has received, for this user only. Works offline. */
+export function deleteConversation(conversationId: string): Promise<void> {
+  saveDraft(conversationId, "");
+  useOutboxStore
+    .getState()
+    .entries.filter(({ request }) => request.conversationId === conversationId)
+    .forEach(({ request }) => discardMessage(request.id));
+  return updateConversation(getSyncContext(), conversationId, (record) => {
+    const lastSequence = Math.max(
+      record.newestSequence,
+      record.lastMessage?.sequence ?? 0,
+    );
+    return {
+      ...truncateRange(record, lastSequence + 1),
+      pendingSettings: {
+        ...record.pendingSettings,
+        pinnedAt: null,
+        archived: false,
+      },
+    };
+  });
+}
+
+/** Stores the response of a request that created or changed a conversation. */
+export function storeConversation(snapshot: ServerConversation): Promise<void> {
+  const context = getSyncContext();
+  return getRecord(snapshot.id)
+    ? updateConversation(context, snapshot.id, (record) =>
+        mergeSnapshot(record, snapshot),
+      )
+    : addConversations(context, [snapshot]);
+}
+
+/** Fetches a conversation's changes without waiting for their event. */
+export function syncConversation(conversationId: string): void {
+  getSyncContext().changesQueue.schedule(conversationId);
 }
 
 /** Resolves with the conversation's id. One that is already stored needs no request. */

@@ -53,6 +53,18 @@ describe("useConversations", () => {
     expect(result.current.conversations[1]).toBe(previousFirst);
   });
 
+  test("lists a pinned conversation first", async () => {
+    const [recent, pinned] = createConversations(2);
+    pinned.updateSettings({ pinned: true });
+
+    const result = await listConversations([recent, pinned]);
+
+    expect(getIds(result.current.conversations)).toEqual([
+      pinned.id,
+      recent.id,
+    ]);
+  });
+
   test("omits an empty private conversation until a message is queued", async () => {
     const conversation = new FakeConversation();
     const result = await listConversations([conversation]);

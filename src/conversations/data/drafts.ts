@@ -4,6 +4,8 @@ import type { Transaction } from "../../database/Database";
 import { getSyncContext, type SyncContext } from "../../sync/syncContext";
 import { getRecord } from "./conversationStore";
 
+const PREVIEW_LENGTH = 140;
+
 /** Unsent composer text by conversation id. */
 const useDraftStore = create<Record<string, string>>(() => ({}));
 
@@ -11,8 +13,14 @@ export function getDraft(conversationId: string): string {
   return useDraftStore.getState()[conversationId] ?? "";
 }
 
-export function useDraft(conversationId: string): string {
-  return useDraftStore((drafts) => drafts[conversationId] ?? "");
+/** The start of the draft, on one line. */
+export function useDraftPreview(conversationId: string): string {
+  return useDraftStore((drafts) =>
+    (drafts[conversationId] ?? "")
+      .slice(0, PREVIEW_LENGTH)
+      .replace(/\s+/g, " ")
+      .trim(),
+  );
 }
 
 /** May be called on every keystroke: the queue coalesces the writes. */

@@ -1,7 +1,7 @@
 import type { OutboxEntry } from "../../messages/data/outboxStore";
 import { toSentMessage, toUnsentMessage } from "../../messages/data/toMessage";
 import type { Message } from "../../messages/data/types";
-import type { ConversationRecord } from "./conversationRecord";
+import { type ConversationRecord, getSettings } from "./conversationRecord";
 import type { Conversation } from "./types";
 
 const conversationsByRecord = new WeakMap<ConversationRecord, Conversation>();
@@ -20,6 +20,7 @@ export function toConversation(
   const { snapshot } = record;
   const conversation: Conversation = {
     ...snapshot,
+    ...getSettings(record),
     peer: snapshot.type === "private" ? (snapshot.peers[0] ?? null) : null,
     lastMessage,
     lastActivityAt: lastMessage?.createdAt ?? snapshot.lastMessageAt,

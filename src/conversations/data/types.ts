@@ -3,11 +3,19 @@ import type { Message } from "../../messages/data/types";
 
 export type ServerConversation = Schemas["ConversationResponse"];
 
-/** A conversation as screens show it: the server's fields, with this device's state applied. */
-export interface Conversation extends Omit<
+export type ConversationSettings = Pick<
   ServerConversation,
-  keyof Schemas["ConversationState"] | "lastMessage" | "lastMessageAt"
-> {
+  "pinnedAt" | "muted" | "archived"
+>;
+
+/** A conversation as screens show it: the server's fields, with this device's state applied. */
+export interface Conversation
+  extends
+    ConversationSettings,
+    Omit<
+      ServerConversation,
+      keyof Schemas["ConversationState"] | "lastMessage" | "lastMessageAt"
+    > {
   id: string;
   /** The other member of a private conversation. */
   peer: ServerConversation["peers"][number] | null;

@@ -1,87 +1,109 @@
 import { router } from "expo-router";
+import { BellSlashIcon } from "phosphor-react-native/src/icons/BellSlash";
+import { PushPinIcon } from "phosphor-react-native/src/icons/PushPin";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { formatListTimestamp } from "../../i18n/formatting";
 import { useCurrentDay } from "../../i18n/useCurrentDay";
-import { DeliveryStatusIcon } from "../../messages/DeliveryStatusIcon";
 import { Badge } from "../../ui/Badge";
 import { HighlightPressable } from "../../ui/HighlightPressable";
+import { Icon } from "../../ui/Icon";
+import { showActionSheet } from "../../ui/overlays/actionSheetStore";
+import { SwipeableRow } from "../../ui/swipe/SwipeableRow";
 import { Text } from "../../ui/Text";
-import { spacing } from "../../ui/theme/tokens";
 import { UserText } from "../../ui/UserText";
 import { ConversationAvatar } from "../ConversationAvatar";
+import { useIsOnline } from "../data/presence";
 import type { Conversation } from "../data/types";
 import { getConversationTitle } from "../getConversationTitle";
-import { getMessagePreview } from "../../messages/getMessagePreview";
+import { getConversationActions } from "./conversationActions";
+import { ConversationPreview } from "./ConversationPreview";
+import { rowStyles } from "./rowStyles";
+import { usePreview } from "./usePreview";
 
 export const ConversationRow = memo(function ConversationRow({
   conversation,
 }: {
   conversation: Conversation;
 }) {
-  const { t } = useTranslation(["conversations", "messages"]);
+  const { t } = useTranslation(["chats", "messages"]);
   useCurrentDay();
-  const { id, lastMessage, unreadCount } = conversation;
+  const preview = usePreview(conversation);
+  const isOnline = useIsOnline(conversation.peer?.id);
+  const { id, unreadCount, pinnedAt, muted } = conversation;
   const title = getConversationTitle(conversation);
-  const preview = lastMessage ? getMessagePreview(lastMessage) : "";
   const timestamp = formatListTimestamp(conversation.lastActivityAt);
+  const { startActions, endActions } = getConversationActions(conversation);
+  const actions = [...startActions, ...endActions].map((action) => ({
+    ...action,
+    isDestructive: action.hue === "danger",
+  }));
   const labelParts = [
     title,
     unreadCount > 0 && t("messages:unreadCount", { count: unreadCount }),
-    preview,
-    lastMessage?.isOutgoing && t(`messages:status.${lastMessage.status}`),
+    [preview.prefix, preview.text].filter(Boolean).join(" "),
+    preview.status && t(`messages:status.${preview.status}`),
     timestamp,
+    isOnline && t("state.online"),
+    pinnedAt && t("state.pinned"),
+    muted && t("state.muted"),
   ];
 
   return (
-    <HighlightPressable
-      aria-label={labelParts.filter(Boolean).join(", ")}
-      onPress={() => router.navigate(`/conversations/${id}`)}
-      style={styles.row}
+    <SwipeableRow
+      itemId={id}
+      startActions={startActions}
+      endActions={endActions}
     >
-      <ConversationAvatar conversation={conversation} size={52} />
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <UserText
-            text={title}
-            variant="bodyStrong"
-            numberOfLines={1}
-            style={styles.text}
-          />
-          <Text variant="caption" tone={unreadCount > 0 ? "accent" : "muted"}>
-            {timestamp}
-          </Text>
+      <HighlightPressable
+        aria-label={labelParts.filter(Boolean).join(", ")}
+        accessibilityActions={actions.map(({ label }) => ({
+          name: label,
+          label,
+        }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          actions
+            .find(({ label }) => label === nativeEvent.actionName)
+            ?.onPress()
+        }
+        onPress={() => router.navigate(`/conversations/${id}`)}
+        onLongPress={() => showActionSheet({ title, actions })}
+        style={rowStyles.row}
+      >
+        <ConversationAvatar
+          conversation={conversation}
+          size={52}
+          isOnline={isOnline}
+        />
+        <View style={rowStyles.lines}>
+          <View style={rowStyles.line}>
+            <UserText
+              text={title}
+              variant="bodyStrong"
+              numberOfLines={1}
+              style={rowStyles.title}
+            />
+            <Text
+              variant="caption"
+              tone={unreadCount > 0 && !muted ? "accent" : "muted"}
+            >
+              {timestamp}
+            </Text>
+          </View>
+          <View style={rowStyles.line}>
+            <ConversationPreview preview={preview} />
+            {muted && (
+              <Icon icon={BellSlashIcon} size={16} weight="fill" tone="muted" />
+            )}
+            {pinnedAt !== null && (
+              <Icon icon={PushPinIcon} size={16} weight="fill" tone="muted" />
+            )}
+            <Badge count={unreadCount} isMuted={muted} />
+          </View>
         </View>
-        <View style={styles.line}>
-          {lastMessage?.isOutgoing && (
-            <DeliveryStatusIcon status={lastMessage.status} />
-          )}
-          <UserText
-            text={preview}
-            variant="secondary"
-            tone={unreadCount > 0 ? "default" : "muted"}
-            numberOfLines={1}
-            style={styles.text}
-          />
-          <Badge count={unreadCount} />
-        </View>
-      </View>
-    </HighlightPressable>
+      </HighlightPressable>
+    </SwipeableRow>
   );
-});
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    minHeight: 72,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.sm,
-  },
-  lines: { flex: 1, gap: spacing.xxs },
-  line: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
-  text: { flex: 1, marginEnd: spacing.xs },
 });

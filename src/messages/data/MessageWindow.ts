@@ -1,101 +1,224 @@
 import { createStore } from "zustand";
 
-import { fetchOlderPage, MESSAGE_PAGE_SIZE } from "../../sync/history";
+import { getRecord } from "../../conversations/data/conversationStore";
+import type { Transaction } from "../../database/Database";
+import {
+  fetchHistoryFrom,
+  fetchOlderPage,
+  fetchUnreadMessages,
+  MESSAGE_PAGE_SIZE,
+} from "../../sync/history";
 import type { LoadState } from "../../sync/LoadState";
 import { logUnexpectedError } from "../../sync/logUnexpectedError";
 import { getSyncContext, type SyncContext } from "../../sync/syncContext";
 import { subscribeToMessages } from "./messageEvents";
-import { selectMessages } from "./messageTable";
+import { selectMessages, selectUnreadSummary } from "./messageTable";
 import type { ServerMessage } from "./types";
 
 interface MessageWindowState {
-  /** Oldest first. */
+  /** Every stored message from `minSequence` to `maxSequence`, oldest first. */
   messages: ServerMessage[];
-  /** Whether the database has messages below the window. */
-  hasOlderStored: boolean;
+  /** 0 when the database has nothing older. */
+  minSequence: number;
+  /** `LATEST_SEQUENCE` when the database has nothing newer. */
+  maxSequence: number;
+  firstUnreadSequence: number | null;
+  windowKey: number;
   loadState: LoadState;
   olderLoadState: LoadState;
 }
 
-/** The newest stored messages of a conversation, held in memory for one screen. */
+export const LATEST_SEQUENCE = Number.MAX_SAFE_INTEGER;
+
+/** A contiguous part of a conversation's stored messages, held in memory for one screen. */
 export class MessageWindow {
   readonly store = createStore<MessageWindowState>(() => ({
     messages: [],
-    hasOlderStored: true,
+    minSequence: LATEST_SEQUENCE,
+    maxSequence: LATEST_SEQUENCE,
+    firstUnreadSequence: null,
+    windowKey: 0,
     loadState: "loading",
     olderLoadState: "ready",
   }));
 
-  constructor(private readonly conversationId: string) {}
+  constructor(
+    private readonly conversationId: string,
+    private readonly initialSequence?: number,
+  ) {}
 
-  /** Loads the latest page, and follows the database until the returned function is called. */
+  /** Loads the first messages, and follows the database until the returned function is called. */
   open(): () => void {
     // The response also refreshes the members' profiles and receipts, which have no revision.
     getSyncContext().changesQueue.schedule(this.conversationId);
-    this.store.setState(this.store.getInitialState());
-    this.loadOlder();
+    this.loadInitialMessages();
     return subscribeToMessages((messages) => this.applyChanges(messages));
   }
 
   readonly loadOlder = (): void => {
-    if (this.store.getState().olderLoadState === "loading") {
-      return;
+    const { loadState, olderLoadState } = this.store.getState();
+    if (loadState === "error") {
+      this.loadInitialMessages();
+    } else if (loadState === "ready" && olderLoadState !== "loading") {
+      this.store.setState({ olderLoadState: "loading" });
+      this.extendDownward(getSyncContext()).then(
+        () => this.store.setState({ olderLoadState: "ready" }),
+        (error: unknown) => {
+          logUnexpectedError(error);
+          this.store.setState({ olderLoadState: "error" });
+        },
+      );
     }
-    this.store.setState({ olderLoadState: "loading" });
-    this.loadPage().then(
-      () => this.store.setState({ olderLoadState: "ready" }),
-      (error: unknown) => {
-        logUnexpectedError(error);
-        this.store.setState(({ loadState }) => ({
-          loadState: loadState === "ready" ? "ready" : "error",
-          olderLoadState: "error",
-        }));
-      },
-    );
   };
 
-  private async loadPage(): Promise<void> {
-    const context = getSyncContext();
-    const storedCount = await this.readStoredPage(context);
-    if (storedCount < MESSAGE_PAGE_SIZE) {
-      await fetchOlderPage(context, this.conversationId);
-    }
-  }
+  readonly loadNewer = (): void => {
+    this.extendUpward(getSyncContext()).catch(logUnexpectedError);
+  };
 
-  private readStoredPage({ database }: SyncContext): Promise<number> {
-    return database.runTransaction(async (transaction) => {
-      // One extra row shows whether another page is stored.
-      const rows = await selectMessages(transaction, {
-        conversationId: this.conversationId,
-        beforeSequence: this.store.getState().messages[0]?.sequence,
-        limit: MESSAGE_PAGE_SIZE + 1,
-      });
-      const page = rows.slice(0, MESSAGE_PAGE_SIZE);
-      transaction.runAfterCommit(() =>
-        this.store.setState(({ messages }) => ({
-          messages: mergeMessages(messages, page),
-          hasOlderStored: rows.length > page.length,
-          loadState: "ready",
-        })),
+  readonly jumpToMessage = async (sequence: number): Promise<void> => {
+    const context = getSyncContext();
+    // Decided first: a window that reaches the oldest stored message absorbs fetched history.
+    const isInWindow =
+      this.includesSequence(sequence) &&
+      sequence >= (getRecord(this.conversationId)?.oldestSequence ?? 0);
+    if (!isInWindow) {
+      await fetchHistoryFrom(context, this.conversationId, sequence);
+      await context.database.runTransaction((transaction) =>
+        this.centerOnSequence(transaction, sequence),
       );
-      return page.length;
+    }
+  };
+
+  readonly jumpToLatest = (): Promise<void> =>
+    this.jumpToMessage(LATEST_SEQUENCE);
+
+  private loadInitialMessages(): void {
+    this.store.setState({ loadState: "loading" });
+    this.readInitialMessages(getSyncContext()).catch((error: unknown) => {
+      logUnexpectedError(error);
+      this.store.setState({ loadState: "error" });
     });
   }
 
-  private applyChanges(changedMessages: ServerMessage[]): void {
-    const { messages, hasOlderStored } = this.store.getState();
-    const minSequence = hasOlderStored
-      ? (messages[0]?.sequence ?? Infinity)
-      : 0;
-    const visibleChanges = changedMessages.filter(
-      ({ conversationId, sequence }) =>
-        conversationId === this.conversationId && sequence >= minSequence,
-    );
-    if (visibleChanges.length > 0) {
-      this.store.setState({
-        messages: mergeMessages(messages, visibleChanges),
+  private async readInitialMessages(context: SyncContext): Promise<void> {
+    const { conversationId, initialSequence } = this;
+    const lastReadSequence = getRecord(conversationId)?.lastReadSequence ?? 0;
+    // These make no request once the background download has run. Offline, the stored part opens.
+    await (
+      initialSequence === undefined
+        ? fetchUnreadMessages(context, conversationId)
+        : fetchHistoryFrom(context, conversationId, initialSequence)
+    ).catch(logUnexpectedError);
+
+    await context.database.runTransaction(async (transaction) => {
+      const { firstSequence } = await selectUnreadSummary(transaction, {
+        conversationId,
+        minSequence: lastReadSequence + 1,
       });
+      transaction.runAfterCommit(() =>
+        this.store.setState({ firstUnreadSequence: firstSequence }),
+      );
+      await this.centerOnSequence(
+        transaction,
+        initialSequence ?? firstSequence ?? LATEST_SEQUENCE,
+      );
+    });
+    if (this.store.getState().messages.length < MESSAGE_PAGE_SIZE) {
+      this.loadOlder();
     }
+  }
+
+  private async centerOnSequence(
+    transaction: Transaction,
+    sequence: number,
+  ): Promise<void> {
+    const olderPage = await this.selectOlderPage(transaction, sequence - 1);
+    const newerPage = await this.selectNewerPage(transaction, sequence);
+    transaction.runAfterCommit(() =>
+      this.store.setState(({ windowKey }) => ({
+        messages: mergeMessages(olderPage.messages, newerPage.messages),
+        minSequence: olderPage.minSequence,
+        maxSequence: newerPage.maxSequence,
+        windowKey: windowKey + 1,
+        loadState: "ready",
+      })),
+    );
+  }
+
+  private async extendDownward(context: SyncContext): Promise<void> {
+    if (this.store.getState().minSequence === 0) {
+      await fetchOlderPage(context, this.conversationId);
+      return;
+    }
+    await context.database.runTransaction(async (transaction) => {
+      const { minSequence } = this.store.getState();
+      const page = await this.selectOlderPage(transaction, minSequence - 1);
+      transaction.runAfterCommit(() => this.addPage(page));
+    });
+  }
+
+  private extendUpward({ database }: SyncContext): Promise<void> {
+    return database.runTransaction(async (transaction) => {
+      const { maxSequence } = this.store.getState();
+      if (maxSequence < LATEST_SEQUENCE) {
+        const page = await this.selectNewerPage(transaction, maxSequence + 1);
+        transaction.runAfterCommit(() => this.addPage(page));
+      }
+    });
+  }
+
+  // Each page selects one extra row, which marks the window's bound.
+  private async selectOlderPage(transaction: Transaction, maxSequence: number) {
+    const rows = await selectMessages(transaction, {
+      conversationId: this.conversationId,
+      maxSequence,
+      order: "DESC",
+      limit: MESSAGE_PAGE_SIZE + 1,
+    });
+    const extraRow = rows[MESSAGE_PAGE_SIZE];
+    return {
+      messages: rows.slice(0, MESSAGE_PAGE_SIZE),
+      minSequence: extraRow ? extraRow.sequence + 1 : 0,
+    };
+  }
+
+  private async selectNewerPage(transaction: Transaction, minSequence: number) {
+    const rows = await selectMessages(transaction, {
+      conversationId: this.conversationId,
+      minSequence,
+      order: "ASC",
+      limit: MESSAGE_PAGE_SIZE + 1,
+    });
+    const extraRow = rows[MESSAGE_PAGE_SIZE];
+    return {
+      messages: rows.slice(0, MESSAGE_PAGE_SIZE),
+      maxSequence: extraRow ? extraRow.sequence - 1 : LATEST_SEQUENCE,
+    };
+  }
+
+  private applyChanges(changedMessages: ServerMessage[]): void {
+    const messages = changedMessages.filter(
+      ({ conversationId, sequence }) =>
+        conversationId === this.conversationId &&
+        this.includesSequence(sequence),
+    );
+    if (messages.length > 0) {
+      this.addPage({ messages });
+    }
+  }
+
+  private addPage(
+    page: Partial<MessageWindowState> & { messages: ServerMessage[] },
+  ): void {
+    this.store.setState(({ messages }) => ({
+      ...page,
+      messages: mergeMessages(messages, page.messages),
+    }));
+  }
+
+  private includesSequence(sequence: number): boolean {
+    const { minSequence, maxSequence } = this.store.getState();
+    return sequence >= minSequence && sequence <= maxSequence;
   }
 }
 
@@ -106,6 +229,6 @@ function mergeMessages(
   const changedIds = new Set(changedMessages.map((message) => message.id));
   return messages
     .filter((message) => !changedIds.has(message.id))
-    .concat(changedMessages)
+    .concat(changedMessages.filter((message) => !message.deletedForMe))
     .sort((first, second) => first.sequence - second.sequence);
 }

@@ -71,3 +71,7 @@ export async function uploadAttachment(
 export function abortUpload(messageId: string): void {
   useUploadStore.getState()[messageId]?.abortController.abort();
 }
+
+export function abortAllUploads(): void {
+  Object.keys(useUploadStore.getState()).forEach(abortUpload);
+}

@@ -1,12 +1,14 @@
-import { ApiError, type ApiErrorCode } from "../../api/ApiError";
+import { ApiError, type ApiErrorCode, hasErrorCode } from "../../api/ApiError";
 import { emitEvent } from "../../api/socket";
 import type { Transaction } from "../../database/Database";
 import { applyMessage } from "../../sync/changes";
 import { logUnexpectedError } from "../../sync/logUnexpectedError";
 import type { SyncContext } from "../../sync/syncContext";
+import { type OutboxAttachment, uploadAttachment } from "./attachments";
 import {
   appendOutboxEntry,
   type OutboxEntry,
+  type OutgoingMessage,
   prependOutboxEntries,
   replaceOutboxEntry,
   useOutboxStore,
@@ -44,10 +46,12 @@ export async function restoreOutbox(
 
 export function enqueueMessage(
   { database, outboxQueue }: SyncContext,
-  request: OutboxEntry["request"],
+  { request, expectedFields, attachment }: OutgoingMessage,
 ): void {
   const entry: OutboxEntry = {
     request,
+    expectedFields,
+    attachment,
     queuedAtMs: Date.now(),
     status: "sending",
     errorCode: null,
@@ -67,7 +71,7 @@ export async function drainOutbox(
 ): Promise<void> {
   let entry = getNextEntry(conversationId);
   while (entry && !context.signal.aborted) {
-    await sendEntry(context, entry);
+    await advanceEntry(context, entry);
     entry = getNextEntry(conversationId);
   }
 }
@@ -81,14 +85,55 @@ function getNextEntry(conversationId: string): OutboxEntry | undefined {
     );
 }
 
+function advanceEntry(context: SyncContext, entry: OutboxEntry): Promise<void> {
+  if (Date.now() - entry.queuedAtMs >= MAX_OUTBOX_AGE_MS) {
+    return failEntry(context, entry, null);
+  }
+  if (entry.attachment && !entry.request.mediaKey) {
+    return uploadEntry(context, entry, entry.attachment);
+  }
+  return sendEntry(context, entry);
+}
+
+/** Only a lost connection repeats an upload by itself, because each attempt costs the user data. */
+async function uploadEntry(
+  context: SyncContext,
+  entry: OutboxEntry,
+  attachment: OutboxAttachment,
+): Promise<void> {
+  const { attachmentUploader } = context;
+  if (!attachmentUploader) {
+    throw new Error(
+      `Message id=${entry.request.id} needs an attachmentUploader`,
+    );
+  }
+  try {
+    const mediaKey = await uploadAttachment(
+      attachmentUploader,
+      attachment,
+      entry.request,
+    );
+    await saveEntry(context, {
+      ...entry,
+      request: { ...entry.request, mediaKey },
+    });
+  } catch (error) {
+    if (hasErrorCode(error, "offline")) {
+      throw error;
+    }
+    logUnexpectedError(error);
+    await failEntry(
+      context,
+      entry,
+      error instanceof ApiError ? error.code : "internal_error",
+    );
+  }
+}
+
 async function sendEntry(
   context: SyncContext,
   entry: OutboxEntry,
 ): Promise<void> {
-  if (Date.now() - entry.queuedAtMs >= MAX_OUTBOX_AGE_MS) {
-    await failEntry(context, entry, null);
-    return;
-  }
   try {
     await applyMessage(context, await emitEvent("message:send", entry.request));
   } catch (error) {
@@ -106,13 +151,20 @@ function isRejection(error: unknown): error is ApiError {
 }
 
 function failEntry(
-  { database }: SyncContext,
+  context: SyncContext,
   entry: OutboxEntry,
   errorCode: ApiErrorCode | null,
 ): Promise<void> {
-  const failedEntry: OutboxEntry = { ...entry, status: "failed", errorCode };
+  return saveEntry(context, { ...entry, status: "failed", errorCode });
+}
+
+/** Does nothing to an entry that has been discarded meanwhile. */
+function saveEntry(
+  { database }: SyncContext,
+  entry: OutboxEntry,
+): Promise<void> {
   return database.runTransaction(async (transaction) => {
-    await updateOutboxEntry(transaction, failedEntry);
-    transaction.runAfterCommit(() => replaceOutboxEntry(failedEntry));
+    await updateOutboxEntry(transaction, entry);
+    transaction.runAfterCommit(() => replaceOutboxEntry(entry));
   });
 }

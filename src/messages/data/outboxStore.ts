@@ -2,9 +2,18 @@ import { create } from "zustand";
 
 import type { ApiErrorCode } from "../../api/ApiError";
 import type { Schemas } from "../../api/types";
+import type { OutboxAttachment } from "./attachments";
+import type { ServerMessage } from "./types";
 
-export interface OutboxEntry {
+export interface OutgoingMessage {
   request: Schemas["SendMessageRequest"];
+  /** What the server will add to the request, for drawing the message until then. */
+  expectedFields: Partial<ServerMessage>;
+  /** Uploading it sets `request.mediaKey`. */
+  attachment?: OutboxAttachment;
+}
+
+export interface OutboxEntry extends OutgoingMessage {
   queuedAtMs: number;
   status: "sending" | "failed";
   errorCode: ApiErrorCode | null;

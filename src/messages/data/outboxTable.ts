@@ -30,12 +30,13 @@ export function updateOutboxEntry(
   ]);
 }
 
+/** Returns the deleted entries. */
 export function deleteOutboxEntries(
   transaction: Transaction,
   messageIds: string[],
-): Promise<void> {
-  return transaction.execute(
-    "DELETE FROM outbox WHERE id IN (SELECT value FROM json_each(?))",
+): Promise<OutboxEntry[]> {
+  return transaction.selectDocuments(
+    "DELETE FROM outbox WHERE id IN (SELECT value FROM json_each(?)) RETURNING data",
     [JSON.stringify(messageIds)],
   );
 }

@@ -1,8 +1,25 @@
-import { getSession } from "../../auth/sessionStore";
 import type { Receipts } from "../../conversations/data/conversationRecord";
 import { getSyncContext } from "../../sync/syncContext";
 import type { OutboxEntry } from "./outboxStore";
 import type { Message, MessageStatus, ServerMessage } from "./types";
+
+export const DEFAULT_MESSAGE_FIELDS = {
+  body: null,
+  mediaKey: null,
+  mediaSize: 0,
+  media: null,
+  effect: "none",
+  replyTo: null,
+  quote: null,
+  isForwarded: false,
+  editedAt: null,
+  deletedForAll: false,
+  deletedForMe: false,
+  countsAsUnread: true,
+  reactions: [],
+  systemEvent: null,
+  call: null,
+} satisfies Partial<ServerMessage>;
 
 // A message keeps its identity until it changes, so memoized rows skip rendering.
 const messagesBySource = new WeakMap<ServerMessage | OutboxEntry, Message>();
@@ -11,7 +28,7 @@ export function toSentMessage(
   serverMessage: ServerMessage,
   receipts: Receipts,
 ): Message {
-  const isOutgoing = serverMessage.senderId === getSyncContext().userId;
+  const isOutgoing = serverMessage.senderId === getSyncContext().user.id;
   const status = isOutgoing
     ? getDeliveryStatus(serverMessage.sequence, receipts)
     : "sent";
@@ -25,33 +42,26 @@ export function toSentMessage(
 }
 
 export function toUnsentMessage(entry: OutboxEntry): Message {
-  const message = messagesBySource.get(entry) ?? {
-    body: null,
-    mediaKey: null,
-    mediaSize: 0,
-    media: null,
-    effect: "none",
-    replyTo: null,
-    quote: null,
-    isForwarded: false,
-    editedAt: null,
-    deletedForAll: false,
-    deletedForMe: false,
-    countsAsUnread: true,
-    reactions: [],
-    systemEvent: null,
-    call: null,
+  const message = messagesBySource.get(entry) ?? createUnsentMessage(entry);
+  messagesBySource.set(entry, message);
+  return message;
+}
+
+function createUnsentMessage(entry: OutboxEntry): Message {
+  const { user } = getSyncContext();
+  return {
+    ...DEFAULT_MESSAGE_FIELDS,
     ...entry.request,
-    sender: getSession().user,
-    senderId: getSyncContext().userId,
+    ...entry.expectedFields,
+    senderId: user.id,
+    sender: user,
     createdAt: new Date(entry.queuedAtMs).toISOString(),
     sequence: null,
     isOutgoing: true,
     status: entry.status,
     errorCode: entry.errorCode,
+    attachment: entry.attachment,
   };
-  messagesBySource.set(entry, message);
-  return message;
 }
 
 function getDeliveryStatus(

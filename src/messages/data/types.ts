@@ -1,5 +1,6 @@
 import type { ApiErrorCode } from "../../api/ApiError";
 import type { Schemas } from "../../api/types";
+import type { OutboxAttachment } from "./attachments";
 
 export type ServerMessage = Schemas["MessageResponse"];
 
@@ -20,4 +21,6 @@ export interface Message extends Omit<ServerMessage, "sequence" | "revision"> {
   status: MessageStatus;
   /** The server's reason for a `failed` status. Null when the message expired unsent. */
   errorCode: ApiErrorCode | null;
+  /** The local file of an unsent message. */
+  attachment?: OutboxAttachment;
 }

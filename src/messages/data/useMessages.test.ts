@@ -1,3 +1,4 @@
+import { markConversationRead } from "../../conversations/data/actions";
 import { startTestSync } from "../../testing/chatFixtures";
 import { FakeConversation } from "../../testing/FakeConversation";
 import { fakeServer } from "../../testing/fakeServer";
@@ -11,12 +12,71 @@ jest.useFakeTimers();
 
 const HISTORY_PATH = "/conversations/{id}/messages";
 
-async function openConversation(messageCount) {
+async function openConversation(
+  messageCount,
+  { unreadCount = 0, initialSequence } = {},
+) {
   const conversation = new FakeConversation();
   conversation.addMessages(messageCount);
+  conversation.addReceipt(conversation.userId, {
+    read: messageCount - unreadCount,
+  });
   await runAndFlush(() => startTestSync([conversation]));
-  return { conversation, result: await renderConversation(conversation.id) };
+  return {
+    conversation,
+    result: await renderConversation(conversation.id, initialSequence),
+  };
 }
+
+function getBounds({ current: { messages } }) {
+  return [messages[0].sequence, messages.at(-1).sequence];
+}
+
+test("a conversation opens around its first unread message, which outlasts reading", async () => {
+  const { conversation, result } = await openConversation(500, {
+    unreadCount: 300,
+  });
+
+  await runAndFlush(() => markConversationRead(conversation.id));
+
+  expect(result.current).toMatchObject({
+    firstUnreadSequence: 201,
+    hasNewer: true,
+  });
+  expect(getBounds(result)).toEqual([151, 250]);
+});
+
+test("a window opened at a message leaves out arrivals until it is paged to the end", async () => {
+  const { conversation, result } = await openConversation(100, {
+    initialSequence: 10,
+  });
+  await runAndFlush(() => conversation.publishMessage());
+  expect(getBounds(result)).toEqual([1, 59]);
+
+  await runAndFlush(result.current.loadNewer);
+
+  expect(result.current.messages).toMatchObject(conversation.messages);
+  expect(result.current.hasNewer).toBe(false);
+});
+
+test("a jump fetches a message that is not stored, and another returns to the latest", async () => {
+  const { result } = await openConversation(500);
+  await runAndFlush(() => result.current.jumpToMessage(20));
+  expect(getBounds(result)).toEqual([1, 69]);
+
+  await runAndFlush(result.current.jumpToLatest);
+
+  expect(getBounds(result)).toEqual([451, 500]);
+});
+
+test("a jump inside the window keeps it", async () => {
+  const { result } = await openConversation(500);
+  const previousResult = result.current;
+
+  await runAndFlush(() => result.current.jumpToMessage(480));
+
+  expect(result.current).toBe(previousResult);
+});
 
 test("history loads a page at a time, down to the first message", async () => {
   const { conversation, result } = await openConversation(120);

@@ -5,47 +5,67 @@ import { useShallow } from "zustand/react/shallow";
 import { hasOlderHistory } from "../../conversations/data/conversationRecord";
 import { useConversationStore } from "../../conversations/data/conversationStore";
 import type { LoadState } from "../../sync/LoadState";
-import { MessageWindow } from "./MessageWindow";
+import { LATEST_SEQUENCE, MessageWindow } from "./MessageWindow";
 import { useOutboxStore } from "./outboxStore";
+import { applyPendingChanges, usePendingChangeStore } from "./pendingChanges";
 import { toSentMessage, toUnsentMessage } from "./toMessage";
 import type { Message } from "./types";
 
 export interface MessageHistory {
-  /** In the server's order, oldest first, followed by the outbox. */
+  /** In the server's order, oldest first. The outbox follows, unless `hasNewer`. */
   messages: Message[];
   loadState: LoadState;
+  /** As of the moment when the conversation was opened. */
+  firstUnreadSequence: number | null;
+  /** Changes when a jump replaces `messages` rather than extending them. */
+  windowKey: number;
   hasOlder: boolean;
   olderLoadState: LoadState;
   /** Reads the next page from the database, or else from the server. Also retries either error state. */
   loadOlder: () => void;
+  hasNewer: boolean;
+  loadNewer: () => void;
+  /** Resolves once the window covers `sequence`. Rejects if the history could not be fetched. */
+  jumpToMessage: (sequence: number) => Promise<void>;
+  jumpToLatest: () => Promise<void>;
 }
 
-export function useMessages(conversationId: string): MessageHistory {
+/** Opens around `initialSequence`, or else the first unread message, or else at the latest. */
+export function useMessages(
+  conversationId: string,
+  initialSequence?: number,
+): MessageHistory {
   const record = useConversationStore((state) =>
     state.records.get(conversationId),
   );
-  const outboxEntries = useOutboxStore(
-    useShallow(({ entries }) =>
-      entries.filter(
-        (entry) => entry.request.conversationId === conversationId,
-      ),
-    ),
-  );
   const messageWindow = useMemo(
-    () => new MessageWindow(conversationId),
-    [conversationId],
+    () => new MessageWindow(conversationId, initialSequence),
+    [conversationId, initialSequence],
   );
   const {
-    messages: sentMessages,
-    hasOlderStored,
-    loadState,
-    olderLoadState,
+    messages: storedMessages,
+    minSequence,
+    maxSequence,
+    ...windowState
   } = useStore(messageWindow.store);
+  const hasNewer = maxSequence < LATEST_SEQUENCE;
+  const pendingChanges = usePendingChangeStore((state) => state.changes);
+  const outboxEntries = useOutboxStore(
+    useShallow(({ entries }) =>
+      hasNewer
+        ? []
+        : entries.filter(
+            (entry) => entry.request.conversationId === conversationId,
+          ),
+    ),
+  );
 
-  const isStored = record !== undefined;
+  // Deleting the conversation or rejoining it drops stored messages, which reopens the window.
+  const firstVisibleSequence = record?.firstVisibleSequence;
   useEffect(
-    () => (isStored ? messageWindow.open() : undefined),
-    [isStored, messageWindow],
+    () =>
+      firstVisibleSequence === undefined ? undefined : messageWindow.open(),
+    [firstVisibleSequence, messageWindow],
   );
 
   const receipts = record?.receipts;
@@ -53,21 +73,26 @@ export function useMessages(conversationId: string): MessageHistory {
     () =>
       receipts
         ? [
-            ...sentMessages.map((message) => toSentMessage(message, receipts)),
+            ...applyPendingChanges(storedMessages, pendingChanges).map(
+              (message) => toSentMessage(message, receipts),
+            ),
             ...outboxEntries.map(toUnsentMessage),
           ]
         : [],
-    [sentMessages, outboxEntries, receipts],
+    [storedMessages, pendingChanges, outboxEntries, receipts],
   );
 
   return {
+    ...windowState,
     messages,
-    loadState,
     hasOlder:
-      isStored &&
-      loadState === "ready" &&
-      (hasOlderStored || hasOlderHistory(record)),
-    olderLoadState,
+      record !== undefined &&
+      windowState.loadState === "ready" &&
+      (minSequence > 0 || hasOlderHistory(record)),
+    hasNewer,
     loadOlder: messageWindow.loadOlder,
+    loadNewer: messageWindow.loadNewer,
+    jumpToMessage: messageWindow.jumpToMessage,
+    jumpToLatest: messageWindow.jumpToLatest,
   };
 }

@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useCurrentUser } from "../../auth/sessionStore";
-import { useTotalUnreadCount } from "../../conversations/data/useTotalUnreadCount";
+import { useUnreadConversationCount } from "../../conversations/data/useUnreadConversationCount";
 import { UserAvatar } from "../../ui/avatar/UserAvatar";
 import { Icon, type IconComponent } from "../../ui/Icon";
 import { TabBarInsetContext } from "../../ui/useBottomInset";
@@ -30,7 +30,7 @@ export function TabNavigator() {
   const { t } = useTranslation("shell");
   const insets = useSafeAreaInsets();
   const user = useCurrentUser();
-  const unreadCount = useTotalUnreadCount();
+  const unreadCount = useUnreadConversationCount();
 
   return (
     <TabBarInsetContext value={getTabBarInset(insets.bottom)}>

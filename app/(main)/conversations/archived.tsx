@@ -1,0 +1,1 @@
+export { ArchivedConversationsScreen as default } from "../../../src/conversations/list/ArchivedConversationsScreen";

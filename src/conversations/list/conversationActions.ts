@@ -1,0 +1,92 @@
+import { ArchiveIcon } from "phosphor-react-native/src/icons/Archive";
+import { BellIcon } from "phosphor-react-native/src/icons/Bell";
+import { BellSlashIcon } from "phosphor-react-native/src/icons/BellSlash";
+import { BoxArrowUpIcon } from "phosphor-react-native/src/icons/BoxArrowUp";
+import { ChecksIcon } from "phosphor-react-native/src/icons/Checks";
+import { PushPinIcon } from "phosphor-react-native/src/icons/PushPin";
+import { PushPinSlashIcon } from "phosphor-react-native/src/icons/PushPinSlash";
+import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
+
+import { showErrorToast } from "../../connection/showErrorToast";
+import { i18n } from "../../i18n/i18n";
+import { requestConfirmation } from "../../ui/overlays/dialogStore";
+import { showToast } from "../../ui/overlays/toastStore";
+import type { SwipeAction } from "../../ui/swipe/SwipeActions";
+import {
+  deleteConversation,
+  markConversationRead,
+  updateConversationSettings,
+} from "../data/actions";
+import type { Conversation, ConversationSettings } from "../data/types";
+
+const t = i18n.getFixedT(null, "chats");
+
+/** The actions behind each edge of a row. The long-press menu lists both sets. */
+export function getConversationActions(conversation: Conversation): {
+  startActions: SwipeAction[];
+  endActions: SwipeAction[];
+} {
+  const { id, pinnedAt, muted, archived, unreadCount } = conversation;
+  const saveSettings = (settings: Partial<ConversationSettings>) =>
+    void updateConversationSettings(id, settings).catch(showErrorToast);
+
+  const readAction: SwipeAction = {
+    label: t("actions.markRead"),
+    icon: ChecksIcon,
+    hue: "success",
+    onPress: () => markConversationRead(id),
+  };
+  const pinAction: SwipeAction = {
+    label: t(pinnedAt ? "actions.unpin" : "actions.pin"),
+    icon: pinnedAt ? PushPinSlashIcon : PushPinIcon,
+    hue: "accent",
+    onPress: () =>
+      saveSettings({ pinnedAt: pinnedAt ? null : new Date().toISOString() }),
+  };
+  const muteAction: SwipeAction = {
+    label: t(muted ? "actions.unmute" : "actions.mute"),
+    icon: muted ? BellIcon : BellSlashIcon,
+    hue: "warning",
+    onPress: () => saveSettings({ muted: !muted }),
+  };
+  const archiveAction: SwipeAction = {
+    label: t(archived ? "actions.unarchive" : "actions.archive"),
+    icon: archived ? BoxArrowUpIcon : ArchiveIcon,
+    hue: "accent",
+    onPress: () => saveSettings({ archived: !archived, pinnedAt: null }),
+  };
+  const deleteAction: SwipeAction = {
+    label: t("actions.delete"),
+    icon: TrashIcon,
+    hue: "danger",
+    onPress: () => void confirmDeletion(conversation).catch(showErrorToast),
+  };
+
+  return {
+    startActions: [
+      ...(archived ? [] : [pinAction]),
+      ...(unreadCount > 0 ? [readAction] : []),
+    ],
+    endActions: [muteAction, archiveAction, deleteAction],
+  };
+}
+
+async function confirmDeletion({
+  id,
+  type,
+  isReadOnly,
+}: Conversation): Promise<void> {
+  const isConfirmed = await requestConfirmation({
+    title: t("deletion.title"),
+    message: t(
+      type === "group" && !isReadOnly
+        ? "deletion.groupMessage"
+        : "deletion.message",
+    ),
+    confirmLabel: t("actions.delete"),
+    isDestructive: true,
+  });
+  if (isConfirmed) {
+    await deleteConversation(id);
+  }
+}

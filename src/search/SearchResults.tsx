@@ -1,0 +1,105 @@
+import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
+import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { useConversations } from "../conversations/data/useConversations";
+import { ConversationRow } from "../conversations/list/ConversationRow";
+import { useFriends } from "../friends/useFriends";
+import { UserRow } from "../friends/UserRow";
+import { SectionLabel } from "../ui/SectionLabel";
+import { EmptyState } from "../ui/states/EmptyState";
+import { ErrorState } from "../ui/states/ErrorState";
+import { ListSkeleton } from "../ui/states/ListSkeleton";
+import { spacing } from "../ui/theme/tokens";
+import { useBottomInset } from "../ui/useBottomInset";
+import { buildSearchItems, type SearchItem } from "./buildSearchItems";
+import { MessageResultRow } from "./MessageResultRow";
+import { getSearchTerms } from "./searchTerms";
+import { useMessageSearch } from "./useMessageSearch";
+
+/** Chats, friends and messages that match `searchText`, from the data on this device. */
+export function SearchResults({ searchText }: { searchText: string }) {
+  const { t } = useTranslation(["chats", "common"]);
+  const bottomInset = useBottomInset();
+  const { conversations } = useConversations();
+  const { data: friends } = useFriends();
+  const messageSearch = useMessageSearch(searchText);
+  const { messages, loadState } = messageSearch;
+  const [highlightedTerm = ""] = getSearchTerms(messageSearch.searchText);
+  const items = useMemo(
+    () =>
+      buildSearchItems(searchText, {
+        conversations,
+        friends: friends ?? [],
+        messages,
+      }),
+    [searchText, conversations, friends, messages],
+  );
+
+  function renderItem({ item }: ListRenderItemInfo<SearchItem>) {
+    switch (item.type) {
+      case "heading":
+        return (
+          <SectionLabel
+            title={t(`search.${item.section}`)}
+            style={styles.heading}
+          />
+        );
+      case "conversation":
+        return <ConversationRow conversation={item.conversation} />;
+      case "user":
+        return <UserRow user={item.user} />;
+      case "message":
+        return (
+          <MessageResultRow
+            message={item.message}
+            conversation={item.conversation}
+            highlightedTerm={highlightedTerm}
+          />
+        );
+    }
+  }
+
+  if (loadState === "error") {
+    return (
+      <ErrorState
+        message={t("search.error")}
+        onRetry={messageSearch.retrySearch}
+      />
+    );
+  }
+  if (items.length === 0) {
+    return loadState === "loading" ? (
+      <ListSkeleton rowCount={3} />
+    ) : (
+      <EmptyState
+        icon={MagnifyingGlassIcon}
+        title={t("common:noResults")}
+        message={t("search.noResults")}
+      />
+    );
+  }
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      onEndReached={messageSearch.loadMore}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: bottomInset }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+});
