@@ -61,6 +61,7 @@ const config: ExpoConfig = {
       {
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        motionUsagePermission: false,
       },
     ],
     [
@@ -68,7 +69,7 @@ const config: ExpoConfig = {
       { icon: "./assets/notification-icon.png", color: ACCENT_COLOR },
     ],
     "expo-router",
-    "expo-secure-store",
+    ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-splash-screen",
       {

@@ -4,6 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { useIsUiReady } from "../src/ui/useIsUiReady";
+import { FakePaymentSheet } from "./billing/FakePaymentSheet";
+import { usePaymentSheetStore } from "./billing/paymentSheetStore";
 import { DevMenu } from "./menu/DevMenu";
 import { useDevMenuStore } from "./menu/devMenuStore";
 import { DevToolbar } from "./toolbar/DevToolbar";
@@ -18,15 +20,20 @@ export function DevTools({
 }: PropsWithChildren<{ hasToolbar: boolean }>) {
   const isUiReady = useIsUiReady();
   const isMenuOpen = useDevMenuStore((state) => state.isOpen);
+  const payment = usePaymentSheetStore((state) => state.request);
 
   return (
     <SafeAreaProvider>
       <QueryClientProvider client={devQueryClient}>
-        <View aria-hidden={isMenuOpen} style={styles.content}>
+        <View
+          aria-hidden={isMenuOpen || payment !== null}
+          style={styles.content}
+        >
           {hasToolbar && isUiReady && <DevToolbar />}
           {children}
         </View>
         {isMenuOpen && <DevMenu />}
+        {payment && <FakePaymentSheet {...payment} />}
       </QueryClientProvider>
     </SafeAreaProvider>
   );

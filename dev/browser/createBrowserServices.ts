@@ -1,6 +1,7 @@
 import { createAppLifecycle } from "../../src/services/native/createAppLifecycle";
 import { sqliteDatabaseStorage } from "../../src/services/native/sqliteDatabaseStorage";
 import type { Services } from "../../src/services/Services";
+import { fakeBilling } from "../billing/fakeBilling";
 import { browserWebRtc } from "../calls/browserWebRtc";
 import { createBrowserCallAudio } from "../calls/createBrowserCallAudio";
 import { getDevServerUrl } from "../getDevServerUrl";
@@ -9,6 +10,7 @@ import { browserMediaPicker } from "../media/browserMediaPicker";
 import { browserNetwork } from "./browserNetwork";
 import { browserPermissions } from "./browserPermissions";
 import { browserTokenStorage } from "./browserTokenStorage";
+import { fakeAddressBook } from "./fakeAddressBook";
 
 export function createBrowserServices(): Services {
   return {
@@ -22,5 +24,7 @@ export function createBrowserServices(): Services {
     mediaPicker: browserMediaPicker,
     webRtc: browserWebRtc,
     callAudio: createBrowserCallAudio(),
+    billing: fakeBilling,
+    addressBook: fakeAddressBook,
   };
 }

@@ -2,6 +2,7 @@ import Constants from "expo-constants";
 
 import { createNativeServices } from "../../src/services/native/createNativeServices";
 import type { Services } from "../../src/services/Services";
+import { fakeBilling } from "../billing/fakeBilling";
 import { getDevServerUrl } from "../getDevServerUrl";
 
 export function createPhoneServices(): Services {
@@ -11,5 +12,8 @@ export function createPhoneServices(): Services {
       "expoConfig.hostUri is not set: load the dev entry from `npm run dev`",
     );
   }
-  return createNativeServices(getDevServerUrl(`http://${hostUri}`));
+  return {
+    ...createNativeServices(getDevServerUrl(`http://${hostUri}`)),
+    billing: fakeBilling,
+  };
 }

@@ -7,6 +7,8 @@ import { StyleSheet } from "react-native";
 
 import { useCurrentUser } from "../auth/sessionStore";
 import { ConnectionBanner } from "../connection/ConnectionBanner";
+import { CreditCard } from "../credit/CreditCard";
+import { CreditLinks } from "../credit/CreditLinks";
 import { AutoDownloadRow } from "../media/settings/AutoDownloadRow";
 import { LanguageRow } from "../settings/LanguageRow";
 import { Screen } from "../ui/Screen";
@@ -29,7 +31,9 @@ export function MeScreen() {
       style={styles.content}
     >
       <ProfileHeader />
+      <CreditCard />
       <PinCard />
+      <CreditLinks />
       <SettingsGroup>
         <SettingsRow
           icon={UserPlusIcon}

@@ -1,4 +1,6 @@
+import type { AddressBook } from "./AddressBook";
 import type { AppLifecycle } from "./AppLifecycle";
+import type { Billing } from "./Billing";
 import type { CallAudio } from "./CallAudio";
 import type { DatabaseStorage } from "./DatabaseStorage";
 import type { Files } from "./Files";
@@ -20,4 +22,6 @@ export interface Services {
   mediaPicker: MediaPicker;
   webRtc: WebRtc;
   callAudio: CallAudio;
+  billing: Billing;
+  addressBook: AddressBook;
 }

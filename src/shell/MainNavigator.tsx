@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { selectIsFullScreen, useCallStore } from "../calls/callStore";
 import { CallOverlay } from "../calls/overlay/CallOverlay";
+import { BuyCreditSheet } from "../credit/purchase/BuyCreditSheet";
 
 // A contained modal stays beneath the call overlay and toasts.
 const VIEWER_OPTIONS = {
@@ -21,6 +22,7 @@ export function MainNavigator() {
         </Stack>
       </View>
       <CallOverlay />
+      <BuyCreditSheet />
     </>
   );
 }

@@ -1,10 +1,14 @@
 import { startQueryRefetching } from "../api/queryClient";
 import { startConnection } from "../auth/startConnection";
 import { startCalls } from "../calls/startCalls";
+import { startContacts } from "../contacts/contactStore";
+import { startCredit } from "../credit/startCredit";
+import { startKeypad } from "../dialer/keypadStore";
 import { startMedia } from "../media/startMedia";
 import { startDrafts } from "../messages/composer/draftStore";
 import type { Services } from "../services/Services";
 import { startLanguageSync } from "../settings/startLanguageSync";
+import { startSmsDrafts } from "../sms/composer/smsDraftStore";
 import { startSync } from "../sync/startSync";
 
 /** Starts background work for the signed-in user. The returned function stops it and clears its state. */
@@ -18,6 +22,10 @@ const SESSION_TASKS: SessionTask[] = [
   startMedia,
   startLanguageSync,
   startCalls,
+  startContacts,
+  startCredit,
+  startKeypad,
+  startSmsDrafts,
   startConnection,
 ];
 

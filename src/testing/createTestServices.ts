@@ -4,6 +4,7 @@ import {
   createFakeCallAudio,
   createFakeWebRtc,
 } from "../calls/testing/fakeCallServices";
+import { createFakeBilling } from "../credit/testing/createFakeBilling";
 import type { NetworkType } from "../services/Network";
 import type { PermissionName, PermissionStatus } from "../services/Permissions";
 import type { Services } from "../services/Services";
@@ -24,6 +25,8 @@ export function createTestServices() {
     mediaPicker: createFakeMediaPicker(),
     webRtc: createFakeWebRtc(),
     callAudio: createFakeCallAudio(),
+    billing: createFakeBilling(),
+    addressBook: { listEntries: jest.fn(async () => []) },
   } satisfies Services;
 }
 

@@ -2,6 +2,8 @@ import type { Services } from "../Services";
 import { createAppLifecycle } from "./createAppLifecycle";
 import { createNativeFiles } from "./createNativeFiles";
 import { createNativeNetwork } from "./createNativeNetwork";
+import { nativeAddressBook } from "./nativeAddressBook";
+import { nativeBilling } from "./nativeBilling";
 import { nativeCallAudio } from "./nativeCallAudio";
 import { nativePermissions } from "./nativePermissions";
 import { nativeWebRtc } from "./nativeWebRtc";
@@ -28,5 +30,7 @@ export function createNativeServices(
     mediaPicker: systemMediaPicker,
     webRtc: nativeWebRtc,
     callAudio: nativeCallAudio,
+    billing: nativeBilling,
+    addressBook: nativeAddressBook,
   };
 }

@@ -1,0 +1,1 @@
+export { CreditActivityScreen as default } from "../../../src/credit/activity/CreditActivityScreen";

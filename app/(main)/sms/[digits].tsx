@@ -1,0 +1,1 @@
+export { SmsThreadScreen as default } from "../../../src/sms/thread/SmsThreadScreen";

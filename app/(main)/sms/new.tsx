@@ -1,0 +1,1 @@
+export { NewSmsScreen as default } from "../../../src/sms/NewSmsScreen";

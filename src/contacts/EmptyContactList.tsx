@@ -1,0 +1,58 @@
+import { AddressBookIcon } from "phosphor-react-native/src/icons/AddressBook";
+import { useTranslation } from "react-i18next";
+
+import { useServices } from "../services/useServices";
+import { EmptyState } from "../ui/states/EmptyState";
+import { ErrorState } from "../ui/states/ErrorState";
+import { ListSkeleton } from "../ui/states/ListSkeleton";
+import { PermissionDeniedState } from "../ui/states/PermissionDeniedState";
+import { loadContacts, requestContacts, useContactStore } from "./contactStore";
+
+/** Explains why there is no contact to list. */
+export function EmptyContactList() {
+  const { t } = useTranslation("contacts");
+  const services = useServices();
+  const status = useContactStore((state) => state.status);
+
+  switch (status) {
+    case "loading":
+      return <ListSkeleton avatarSize={48} />;
+    case "undetermined":
+      return (
+        <EmptyState
+          hasAvatars
+          icon={AddressBookIcon}
+          title={t("permission.title")}
+          message={t("permission.message")}
+          action={{
+            label: t("permission.allow"),
+            onPress: () => void requestContacts(services),
+          }}
+        />
+      );
+    case "denied":
+      return (
+        <PermissionDeniedState
+          icon={AddressBookIcon}
+          title={t("permission.deniedTitle")}
+          message={t("permission.deniedMessage")}
+          onOpenSettings={() => void services.permissions.openSettings()}
+        />
+      );
+    case "error":
+      return (
+        <ErrorState
+          message={t("loadError")}
+          onRetry={() => void loadContacts(services)}
+        />
+      );
+    case "loaded":
+      return (
+        <EmptyState
+          icon={AddressBookIcon}
+          title={t("emptyTitle")}
+          message={t("emptyMessage")}
+        />
+      );
+  }
+}

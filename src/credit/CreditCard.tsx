@@ -1,0 +1,82 @@
+import { useId } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
+
+import { formatCents } from "../i18n/formatting";
+import { Button } from "../ui/Button";
+import { Skeleton } from "../ui/states/Skeleton";
+import { Text } from "../ui/Text";
+import { ThemeScope } from "../ui/theme/ThemeScope";
+import { radii, spacing } from "../ui/theme/tokens";
+import { useTheme } from "../ui/theme/useTheme";
+import { openBuyCredit } from "./purchase/buyCreditStore";
+import { useCredit } from "./useCredit";
+import { useCreditEstimate } from "./useCreditEstimate";
+
+/** The balance, what it buys, and Buy credit. Its gradient is light in both themes. */
+export function CreditCard() {
+  const { t } = useTranslation("credit");
+  const { data: credit, isPending, isLoadingError } = useCredit();
+  const estimate = useCreditEstimate(credit?.balanceCents ?? 0);
+
+  return (
+    <ThemeScope scheme="light">
+      <View testID="credit-card" style={styles.card}>
+        <CardGradient />
+        <Text variant="label" tone="onAccent">
+          {t("title")}
+        </Text>
+        <View style={styles.balanceRow}>
+          {isPending ? (
+            <Skeleton width={104} height={32} />
+          ) : (
+            <Text variant="display" tone="onAccent">
+              {credit && formatCents(credit.balanceCents)}
+            </Text>
+          )}
+          <Button
+            label={t("buy.title")}
+            hue="neutral"
+            size="medium"
+            onPress={openBuyCredit}
+          />
+        </View>
+        <Text variant="secondary" tone="onAccent">
+          {estimate ?? t(isLoadingError ? "loadError" : "buy.description")}
+        </Text>
+      </View>
+    </ThemeScope>
+  );
+}
+
+function CardGradient() {
+  const gradientId = useId();
+  const { colors } = useTheme();
+
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id={gradientId} x1={0} y1={0} x2={1} y2={0.5}>
+            <Stop offset={0} stopColor={colors.accent.fill} />
+            <Stop offset={1} stopColor={colors.paid.fill} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 18, borderRadius: radii.card, overflow: "hidden" },
+  balanceRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.md,
+    marginBottom: spacing.xs,
+  },
+});

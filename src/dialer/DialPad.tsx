@@ -1,0 +1,103 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { triggerHaptic } from "../ui/haptics";
+import { LtrView } from "../ui/LtrView";
+import { ScalePressable } from "../ui/ScalePressable";
+import { Text } from "../ui/Text";
+import { createThemedStyles } from "../ui/theme/createThemedStyles";
+import { radii, spacing } from "../ui/theme/tokens";
+
+export const MAX_KEY_SIZE = 76;
+export const KEY_ROW_GAP = spacing.md;
+export const KEY_COLUMN_WIDTH = 100;
+const MIN_KEY_SIZE_FOR_LETTERS = 56;
+
+const KEYS = [..."123456789*0#"];
+const LETTERS: Record<string, string> = {
+  2: "ABC",
+  3: "DEF",
+  4: "GHI",
+  5: "JKL",
+  6: "MNO",
+  7: "PQRS",
+  8: "TUV",
+  9: "WXYZ",
+};
+
+interface DialPadProps {
+  keySize?: number;
+  /** Lets a long press of 0 enter "+". */
+  hasPlusKey?: boolean;
+  onKeyPress: (key: string) => void;
+}
+
+export function DialPad({
+  keySize = MAX_KEY_SIZE,
+  hasPlusKey = false,
+  onKeyPress,
+}: DialPadProps) {
+  const { t } = useTranslation("dialer");
+  const styles = useStyles();
+  const hasLetters = keySize >= MIN_KEY_SIZE_FOR_LETTERS;
+
+  function pressKey(key: string) {
+    triggerHaptic("key");
+    onKeyPress(key);
+  }
+
+  function renderKey(key: string) {
+    const isPlusKey = hasPlusKey && key === "0";
+    const caption = isPlusKey ? "+" : hasLetters && LETTERS[key];
+    return (
+      <View key={key} style={styles.column}>
+        <ScalePressable
+          aria-label={key}
+          accessibilityHint={isPlusKey ? t("plusHint") : undefined}
+          onPress={() => pressKey(key)}
+          onLongPress={isPlusKey ? () => pressKey("+") : undefined}
+          style={[styles.key, { width: keySize, height: keySize }]}
+        >
+          <Text
+            variant={hasLetters ? "title" : "heading"}
+            allowFontScaling={false}
+          >
+            {key}
+          </Text>
+          {caption ? (
+            <Text
+              variant="tabLabel"
+              tone="muted"
+              allowFontScaling={false}
+              style={styles.caption}
+            >
+              {caption}
+            </Text>
+          ) : null}
+        </ScalePressable>
+      </View>
+    );
+  }
+
+  return <LtrView style={styles.pad}>{KEYS.map(renderKey)}</LtrView>;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  pad: {
+    width: 3 * KEY_COLUMN_WIDTH,
+    alignSelf: "center",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    rowGap: KEY_ROW_GAP,
+  },
+  column: { width: KEY_COLUMN_WIDTH, alignItems: "center" },
+  key: {
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  caption: { marginTop: -3, letterSpacing: 1 },
+}));

@@ -1,0 +1,60 @@
+import { AsYouType, type CountryCode } from "libphonenumber-js/max";
+
+import { parsePhoneEntry } from "../phone/phoneEntry";
+import {
+  formatPhoneNumber,
+  normalizePhoneText,
+  parsePhoneNumber,
+} from "../phone/phoneNumbers";
+
+/** Room for the longest exit code before the 15 digits of an E.164 number. */
+const MAX_DIAL_STRING_LENGTH = 20;
+const SERVICE_KEY_PATTERN = /[*#]/;
+
+/** The keys that were pressed, and the region in which they are interpreted. */
+export interface DialEntry {
+  dialString: string;
+  region: CountryCode;
+}
+
+/** Keeps the characters of a phone's keys. A plus sign counts only at the start. */
+export function parseDialString(text: string): string {
+  return normalizePhoneText(text)
+    .replace(/[^\d+*#]/g, "")
+    .replace(/(?!^)\+/g, "")
+    .slice(0, MAX_DIAL_STRING_LENGTH);
+}
+
+/** Returns the E.164 number, once the entry is complete and valid. */
+export function resolvePhone({ dialString, region }: DialEntry) {
+  return SERVICE_KEY_PATTERN.test(dialString)
+    ? undefined
+    : parsePhoneNumber(dialString, region)?.phone;
+}
+
+/** The destination as far as the keys determine it. */
+export function resolveRegion({ dialString, region }: DialEntry): CountryCode {
+  return parsePhoneEntry(dialString, region).region;
+}
+
+/** A complete number appears in international form, so the user sees what will be dialed. */
+export function formatDialEntry(entry: DialEntry): string {
+  const phone = resolvePhone(entry);
+  if (phone) {
+    return formatPhoneNumber(phone);
+  }
+  return SERVICE_KEY_PATTERN.test(entry.dialString)
+    ? entry.dialString
+    : new AsYouType(entry.region).input(entry.dialString);
+}
+
+/** Reads the edited text of the number field. Deleting only a bracket or space deletes the last key. */
+export function parseEditedText(entry: DialEntry, editedText: string): string {
+  const displayedText = formatDialEntry(entry);
+  const dialString = parseDialString(editedText);
+  const isSeparatorDeleted =
+    editedText.length < displayedText.length &&
+    dialString === parseDialString(displayedText) &&
+    displayedText.startsWith(editedText);
+  return isSeparatorDeleted ? dialString.slice(0, -1) : dialString;
+}

@@ -1,0 +1,76 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { Schemas } from "../api/types";
+import { formatCents } from "../i18n/formatting";
+import type { Country } from "../phone/countries";
+import { Card } from "../ui/Card";
+import { LtrText } from "../ui/LtrText";
+import { Text } from "../ui/Text";
+import { spacing } from "../ui/theme/tokens";
+
+const COLUMNS = ["mobile", "landline", "sms"] as const;
+
+interface CountryRatesCardProps {
+  country: Country;
+  rates: Schemas["CountryRates"];
+}
+
+export function CountryRatesCard({ country, rates }: CountryRatesCardProps) {
+  const { t } = useTranslation("rates");
+
+  return (
+    <Card style={styles.card}>
+      <View accessible role="heading" style={styles.heading}>
+        <Text variant="header">{country.flag}</Text>
+        <Text variant="bodyStrong" style={styles.fill}>
+          {country.name}
+        </Text>
+        <LtrText variant="secondary" tone="muted">
+          {country.callingCode}
+        </LtrText>
+      </View>
+      <View style={styles.prices}>
+        {COLUMNS.map((column) => (
+          <View accessible key={column} style={styles.fill}>
+            <Text variant="caption" tone="muted">
+              {t(`columns.${column}`)}
+            </Text>
+            <Price range={rates[column]} />
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+function Price({ range }: { range: Schemas["PriceRange"] | null }) {
+  const { t } = useTranslation("rates");
+
+  if (!range) {
+    return (
+      <Text variant="secondary" tone="muted">
+        {t("unavailable")}
+      </Text>
+    );
+  }
+  const bounds = [...new Set([range.minCents, range.maxCents])];
+  return (
+    <Text variant="secondaryStrong" tone={range.maxCents ? "paid" : "accent"}>
+      {bounds
+        .map((cents) => (cents ? formatCents(cents) : t("free")))
+        .join("–")}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.sm,
+    marginBottom: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  heading: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  prices: { flexDirection: "row", gap: spacing.sm },
+  fill: { flex: 1 },
+});

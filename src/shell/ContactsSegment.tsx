@@ -1,0 +1,78 @@
+import { ChatCircleIcon } from "phosphor-react-native/src/icons/ChatCircle";
+import { ChatTextIcon } from "phosphor-react-native/src/icons/ChatText";
+import { DeviceMobileIcon } from "phosphor-react-native/src/icons/DeviceMobile";
+import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
+import { useTranslation } from "react-i18next";
+
+import { useStartCall } from "../calls/useStartCall";
+import { ContactList } from "../contacts/ContactList";
+import type { MatchedContact } from "../contacts/useContacts";
+import { useOpenConversation } from "../conversations/useOpenConversation";
+import { openKeypad } from "../dialer/openKeypad";
+import { openSmsThread } from "../sms/openSmsThread";
+import { IconButton } from "../ui/IconButton";
+import { showActionSheet } from "../ui/overlays/actionSheetStore";
+
+const ROW_ACTION_COUNT = 2;
+
+/** The Contacts segment of Calls. */
+export function ContactsSegment() {
+  const { t } = useTranslation("contacts");
+  const startCall = useStartCall();
+  const { openConversation } = useOpenConversation();
+
+  /** The free actions come first. */
+  function listActions({ phone, user }: MatchedContact) {
+    const paidActions = [
+      {
+        label: t("actions.sendSms"),
+        icon: ChatTextIcon,
+        onPress: () => openSmsThread(phone),
+      },
+      {
+        label: t("actions.callPhone"),
+        icon: user ? DeviceMobileIcon : PhoneIcon,
+        onPress: () => openKeypad(phone),
+      },
+    ];
+    if (!user) {
+      return paidActions;
+    }
+    return [
+      {
+        label: t("actions.freeMessage"),
+        icon: ChatCircleIcon,
+        onPress: () => openConversation(user.id),
+      },
+      {
+        label: t("actions.freeCall"),
+        icon: PhoneIcon,
+        onPress: () => startCall(user, "app_voice"),
+      },
+      ...paidActions,
+    ];
+  }
+
+  return (
+    <ContactList
+      onSelect={(contact) =>
+        showActionSheet({ title: contact.name, actions: listActions(contact) })
+      }
+      renderActions={(contact) =>
+        listActions(contact)
+          .slice(0, ROW_ACTION_COUNT)
+          .map(({ label, icon, onPress }) => (
+            <IconButton
+              key={label}
+              icon={icon}
+              label={t("actions.label", { action: label, name: contact.name })}
+              variant="soft"
+              hue={contact.user ? "accent" : "paid"}
+              weight="fill"
+              onPress={onPress}
+            />
+          ))
+      }
+    />
+  );
+}

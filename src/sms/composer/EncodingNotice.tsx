@@ -1,0 +1,57 @@
+import { MagicWandIcon } from "phosphor-react-native/src/icons/MagicWand";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Chip } from "../../ui/Chip";
+import { Text } from "../../ui/Text";
+import {
+  findExtensionCharacter,
+  findNonGsmCharacter,
+  normalizeSmsBody,
+} from "../segmentation";
+import { simplifyPunctuation } from "../simplifyPunctuation";
+
+const INVISIBLE_CHARACTER_PATTERN = /[\s\p{C}\p{M}]/u;
+
+interface EncodingNoticeProps {
+  text: string;
+  onChangeText: (text: string) => void;
+}
+
+/** Names the character that makes `text` use more room, and offers a replacement where one helps. */
+export function EncodingNotice({ text, onChangeText }: EncodingNoticeProps) {
+  const { t } = useTranslation("sms");
+  const body = normalizeSmsBody(text);
+  const irreplaceableCharacter = findNonGsmCharacter(simplifyPunctuation(body));
+  const character = irreplaceableCharacter ?? findNonGsmCharacter(body);
+
+  if (character === undefined) {
+    const extensionCharacter = findExtensionCharacter(body);
+    return (
+      extensionCharacter !== undefined && (
+        <Text variant="caption" tone="muted">
+          {t("encoding.extension", { character: extensionCharacter })}
+        </Text>
+      )
+    );
+  }
+  return (
+    <View style={styles.notice}>
+      <Text aria-live="polite" variant="caption" tone="warning">
+        {INVISIBLE_CHARACTER_PATTERN.test(character)
+          ? t("encoding.invisible")
+          : t("encoding.unicode", { character })}
+      </Text>
+      {irreplaceableCharacter === undefined && (
+        <Chip
+          label={t("encoding.simplify")}
+          icon={MagicWandIcon}
+          hue="warning"
+          onPress={() => onChangeText(simplifyPunctuation(text))}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { alignItems: "flex-start" } });

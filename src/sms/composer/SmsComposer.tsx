@@ -1,0 +1,125 @@
+import { ArrowUpIcon } from "phosphor-react-native/src/icons/ArrowUp";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useCredit } from "../../credit/useCredit";
+import { formatCents } from "../../i18n/formatting";
+import { ComposerCard } from "../../messages/composer/ComposerCard";
+import type { Quote } from "../../rates/useQuote";
+import { Chip } from "../../ui/Chip";
+import { IconButton } from "../../ui/IconButton";
+import { Spinner } from "../../ui/Spinner";
+import { Text } from "../../ui/Text";
+import { TextInput } from "../../ui/TextInput";
+import { TextSpan } from "../../ui/TextSpan";
+import { MIN_TOUCH_SIZE, spacing } from "../../ui/theme/tokens";
+import {
+  MAX_SEGMENT_COUNT,
+  measureSms,
+  normalizeSmsBody,
+} from "../segmentation";
+import { EncodingNotice } from "./EncodingNotice";
+import { setSmsDraft, useSmsDraft } from "./smsDraftStore";
+
+interface SmsComposerProps {
+  phone: string;
+  quote: Quote | undefined;
+  isSending: boolean;
+  /** Omitted while nothing can be sent. The user can still write. */
+  onSend?: (body: string) => void;
+}
+
+export function SmsComposer({
+  phone,
+  quote,
+  isSending,
+  onSend,
+}: SmsComposerProps) {
+  const { t } = useTranslation("sms");
+  const { data: credit } = useCredit();
+  const text = useSmsDraft(phone);
+  const body = normalizeSmsBody(text);
+  const { segmentCount, remainingUnitCount } = measureSms(body);
+  const costCents = segmentCount * (quote?.smsCents ?? 0);
+  const isTooLong = segmentCount > MAX_SEGMENT_COUNT;
+  const segments = t("composer.segments", { count: segmentCount });
+  const setText = (newText: string) => setSmsDraft(phone, newText);
+
+  return (
+    <ComposerCard>
+      <View style={styles.content}>
+        <TextInput
+          multiline
+          value={text}
+          onChangeText={setText}
+          aria-label={t("composer.placeholder")}
+          placeholder={t("composer.placeholder")}
+          style={styles.input}
+        />
+        <EncodingNotice text={text} onChangeText={setText} />
+        {isTooLong && (
+          <Text role="alert" variant="label" tone="danger">
+            {t("composer.tooLong", { limit: MAX_SEGMENT_COUNT })}
+          </Text>
+        )}
+      </View>
+      <View style={styles.footer}>
+        <View style={styles.summary}>
+          <Chip
+            label={quote ? `${segments} · ${formatCents(costCents)}` : segments}
+            hue={isTooLong ? "danger" : "paid"}
+          />
+          <Text variant="caption" tone="muted">
+            {t("composer.remaining", { total: remainingUnitCount })}
+            {credit && (
+              <TextSpan
+                tone={credit.balanceCents < costCents ? "danger" : "muted"}
+              >
+                {" · "}
+                {t("composer.balance", {
+                  balance: formatCents(credit.balanceCents),
+                })}
+              </TextSpan>
+            )}
+          </Text>
+        </View>
+        {isSending ? (
+          <Spinner style={styles.spinner} />
+        ) : (
+          <IconButton
+            icon={ArrowUpIcon}
+            label={t("send")}
+            variant="filled"
+            hue="paid"
+            weight="bold"
+            isDisabled={!onSend || body === "" || isTooLong}
+            onPress={() => onSend?.(body)}
+          />
+        )}
+      </View>
+    </ComposerCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingHorizontal: 18, paddingTop: 14 },
+  // Grows to five lines, then scrolls.
+  input: { maxHeight: 110 },
+  footer: {
+    flexDirection: "row",
+    alignItems: "flex-end",
+    padding: 6,
+    paddingStart: spacing.lg,
+  },
+  summary: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    alignItems: "center",
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  spinner: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,32 @@
+import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
+import { useTranslation } from "react-i18next";
+
+import { useContactName } from "../../contacts/useContactName";
+import { openKeypad } from "../../dialer/openKeypad";
+import { isolateLeftToRight } from "../../i18n/direction";
+import { formatPhoneNumber } from "../../phone/phoneNumbers";
+import { PhoneAvatar } from "../../ui/avatar/PhoneAvatar";
+import { IconButton } from "../../ui/IconButton";
+import { ScreenHeader } from "../../ui/ScreenHeader";
+
+export function SmsThreadHeader({ phone }: { phone: string }) {
+  const { t } = useTranslation(["sms", "contacts"]);
+  const contactName = useContactName(phone);
+  const number = isolateLeftToRight(formatPhoneNumber(phone));
+
+  return (
+    <ScreenHeader
+      hasDivider
+      leading={<PhoneAvatar size={40} />}
+      title={contactName ?? number}
+      subtitle={contactName ? `${number} · ${t("label")}` : t("label")}
+      actions={
+        <IconButton
+          icon={PhoneIcon}
+          label={t("contacts:actions.callPhone")}
+          onPress={() => openKeypad(phone)}
+        />
+      }
+    />
+  );
+}

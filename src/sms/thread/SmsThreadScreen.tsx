@@ -1,0 +1,77 @@
+import { useMutation } from "@tanstack/react-query";
+import { Redirect, useLocalSearchParams } from "expo-router";
+import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useIsOffline } from "../../api/connectionStore";
+import { getErrorMessage } from "../../api/getErrorMessage";
+import { ConnectionBanner } from "../../connection/ConnectionBanner";
+import { parsePhoneNumber } from "../../phone/phoneNumbers";
+import { useQuote } from "../../rates/useQuote";
+import { showToast } from "../../ui/overlays/toastStore";
+import { Screen } from "../../ui/Screen";
+import { sendSms, type SendSmsOptions } from "../composer/sendSms";
+import { SmsComposer } from "../composer/SmsComposer";
+import { confirmSmsRequest } from "../composer/smsDraftStore";
+import { useSmsRecords } from "../smsQueries";
+import { SmsThreadHeader } from "./SmsThreadHeader";
+import { SmsThreadNotice } from "./SmsThreadNotice";
+import { SmsTimeline } from "./SmsTimeline";
+
+export function SmsThreadScreen() {
+  const { digits } = useLocalSearchParams<{ digits: string }>();
+  const phone = parsePhoneNumber(`+${digits}`)?.phone;
+  return phone ? (
+    <SmsThread key={phone} phone={phone} />
+  ) : (
+    <Redirect href="/sms/new" />
+  );
+}
+
+function SmsThread({ phone }: { phone: string }) {
+  const isOffline = useIsOffline();
+  const quoteQuery = useQuote(phone);
+  const quote = quoteQuery.data;
+  const recordsQuery = useSmsRecords(phone);
+  const records = recordsQuery.data;
+  const { mutate, isPending } = useMutation({
+    mutationFn: sendSms,
+    onError: (error) =>
+      showToast({ message: getErrorMessage(error), kind: "error" }),
+  });
+
+  // An SMS whose response was lost appears here after the next synchronization.
+  useEffect(
+    () => records?.forEach(({ id }) => confirmSmsRequest(id)),
+    [records],
+  );
+
+  function createSendHandler(confirmation: SendSmsOptions["confirmation"]) {
+    return quote && !isOffline && !isPending
+      ? (body: string) => mutate({ quote, body, confirmation })
+      : undefined;
+  }
+
+  return (
+    <Screen hasCustomBottomInset header={<SmsThreadHeader phone={phone} />}>
+      <ConnectionBanner />
+      <SmsThreadNotice phone={phone} quoteQuery={quoteQuery} />
+      <View style={styles.timeline}>
+        <SmsTimeline
+          recordsQuery={recordsQuery}
+          onResend={createSendHandler("resend")}
+        />
+      </View>
+      <SmsComposer
+        phone={phone}
+        quote={quote}
+        isSending={isPending}
+        onSend={createSendHandler(
+          quote?.lineType === "landline" ? "landline" : undefined,
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ timeline: { flex: 1 } });

@@ -1,0 +1,71 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useMemo, useRef } from "react";
+
+import { getErrorMessage } from "../../api/getErrorMessage";
+import { isFirstOfDay } from "../../i18n/isFirstOfDay";
+import { ComposerScrollView } from "../../messages/composer/ComposerScrollView";
+import { DateSeparator } from "../../messages/timeline/DateSeparator";
+import { HistoryStatus } from "../../messages/timeline/HistoryStatus";
+import { TimelineSkeleton } from "../../messages/timeline/TimelineSkeleton";
+import { ErrorState } from "../../ui/states/ErrorState";
+import type { SmsRecord, useSmsRecords } from "../smsQueries";
+import { SmsBubble } from "./SmsBubble";
+
+const SCROLL_ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  animateAutoScrollToBottom: false,
+};
+
+interface SmsTimelineProps {
+  recordsQuery: ReturnType<typeof useSmsRecords>;
+  onResend?: (body: string) => void;
+}
+
+export function SmsTimeline({ recordsQuery, onResend }: SmsTimelineProps) {
+  const { data, error, refetch, loadNextPage } = recordsQuery;
+  const listRef = useRef<FlashListRef<SmsRecord>>(null);
+  const records = useMemo(() => data && [...data].reverse(), [data]);
+  const latestId = data?.[0]?.id;
+
+  useEffect(() => {
+    listRef.current?.scrollToEnd({ animated: false });
+  }, [latestId]);
+
+  if (!records) {
+    return error ? (
+      <ErrorState
+        message={getErrorMessage(error)}
+        onRetry={() => void refetch()}
+      />
+    ) : (
+      <TimelineSkeleton />
+    );
+  }
+  return (
+    <FlashList
+      ref={listRef}
+      data={records}
+      keyExtractor={(record) => record.id}
+      renderItem={({ item, index }) => (
+        <>
+          {isFirstOfDay(item, records[index - 1]) && (
+            <DateSeparator timestamp={item.createdAt} />
+          )}
+          <SmsBubble record={item} onResend={onResend} />
+        </>
+      )}
+      renderScrollComponent={ComposerScrollView}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      onStartReached={loadNextPage}
+      onStartReachedThreshold={1}
+      ListHeaderComponent={
+        <HistoryStatus
+          hasOlder={recordsQuery.hasNextPage}
+          hasError={recordsQuery.isFetchNextPageError}
+          onRetry={loadNextPage}
+        />
+      }
+    />
+  );
+}
