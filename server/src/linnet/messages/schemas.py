@@ -72,7 +72,7 @@ class ReactionResponse(Schema):
     user_ids: list[UUID]
 
 
-class Quote(Schema):
+class QuotedMessage(Schema):
     id: UUID
     sequence: int
     sender: PublicUser
@@ -135,7 +135,7 @@ class MessageResponse(Schema):
     media: MediaResponse | None = None
     effect: VoiceEffect = VoiceEffect.NONE
     reply_to: UUID | None = None
-    quote: Quote | None = Field(
+    quote: QuotedMessage | None = Field(
         default=None, description="Null if the reader may not read `replyTo`."
     )
     is_forwarded: bool = False

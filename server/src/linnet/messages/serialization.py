@@ -11,7 +11,7 @@ from linnet.messages.models import Message, Reaction
 from linnet.messages.schemas import (
     CallEntry,
     MessageResponse,
-    Quote,
+    QuotedMessage,
     ReactionResponse,
     SystemEvent,
 )
@@ -91,10 +91,10 @@ def _serialize_message(message: Message, users: UsersById) -> MessageResponse:
     )
 
 
-def _serialize_quote(message: Message | None, users: UsersById) -> Quote | None:
+def _serialize_quote(message: Message | None, users: UsersById) -> QuotedMessage | None:
     if message is None:
         return None
-    return Quote(
+    return QuotedMessage(
         id=message.id,
         sequence=message.sequence,
         sender=users[message.sender_id],
