@@ -2,13 +2,12 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { SignInIcon } from "phosphor-react-native/src/icons/SignIn";
 
 import { httpClient } from "../../src/api/client";
-import { getErrorMessage } from "../../src/api/getErrorMessage";
 import type { ApiResponse, Schemas } from "../../src/api/types";
 import { startSession } from "../../src/auth/session";
+import { showErrorToast } from "../../src/connection/showErrorToast";
 import type { Services } from "../../src/services/Services";
 import { useServices } from "../../src/services/useServices";
 import { Chip } from "../../src/ui/Chip";
-import { showToast } from "../../src/ui/overlays/toastStore";
 
 const RETRY_DELAY_MS = 2_000;
 
@@ -41,8 +40,7 @@ export function TestLogins({ onSignIn }: { onSignIn?: () => void }) {
   const { mutate: signInUser } = useMutation({
     mutationFn: (userId: string) => signInTestUser(services, userId),
     onSuccess: onSignIn,
-    onError: (error) =>
-      showToast({ message: getErrorMessage(error), kind: "error" }),
+    onError: showErrorToast,
   });
 
   return users.map((user) => (

@@ -11,6 +11,7 @@ import { FriendList } from "../friends/FriendList";
 import { useReceivedRequestCount } from "../friends/useFriendRequests";
 import { useFriends } from "../friends/useFriends";
 import { SearchResults } from "../search/SearchResults";
+import { useSmsThreadRows } from "../sms/useSmsThreadRows";
 import { Button } from "../ui/Button";
 import { Screen } from "../ui/Screen";
 import { SearchField } from "../ui/SearchField";
@@ -27,6 +28,7 @@ export function ChatsScreen() {
   const receivedRequestCount = useReceivedRequestCount();
   const { conversations } = useConversations();
   const { data: friends = [] } = useFriends();
+  const smsThreadRows = useSmsThreadRows();
   const isSearchVisible =
     conversations.length > 0 || friends.length > 0 || searchText !== "";
 
@@ -35,7 +37,7 @@ export function ChatsScreen() {
       return <FriendList searchText={searchText} />;
     }
     return searchText.trim() === "" ? (
-      <ConversationList />
+      <ConversationList extraRows={smsThreadRows} />
     ) : (
       <SearchResults searchText={searchText} />
     );

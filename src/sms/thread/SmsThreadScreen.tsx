@@ -4,11 +4,10 @@ import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useIsOffline } from "../../api/connectionStore";
-import { getErrorMessage } from "../../api/getErrorMessage";
 import { ConnectionBanner } from "../../connection/ConnectionBanner";
+import { showErrorToast } from "../../connection/showErrorToast";
 import { parsePhoneNumber } from "../../phone/phoneNumbers";
 import { useQuote } from "../../rates/useQuote";
-import { showToast } from "../../ui/overlays/toastStore";
 import { Screen } from "../../ui/Screen";
 import { sendSms, type SendSmsOptions } from "../composer/sendSms";
 import { SmsComposer } from "../composer/SmsComposer";
@@ -36,8 +35,7 @@ function SmsThread({ phone }: { phone: string }) {
   const records = recordsQuery.data;
   const { mutate, isPending } = useMutation({
     mutationFn: sendSms,
-    onError: (error) =>
-      showToast({ message: getErrorMessage(error), kind: "error" }),
+    onError: showErrorToast,
   });
 
   // An SMS whose response was lost appears here after the next synchronization.
