@@ -108,4 +108,4 @@ def test_set_refuses_a_region_with_another_calling_code():
         "set", "44", "mobile", "--per-minute-cents=1", "--sms-cents=1", "--region=FR"
     )
 
-    assert "region=FR does not use country_prefix=44" in result.output
+    assert "region='FR' does not use country_prefix=44" in result.output

@@ -36,7 +36,7 @@ class RateInput(BaseModel):
         self.region = self.region.upper() or infer_region(self.country_prefix)
         if self.region not in list_calling_code_regions(self.country_prefix):
             raise ValueError(
-                f"region={self.region} does not use country_prefix={self.country_prefix}"
+                f"region={self.region!r} does not use country_prefix={self.country_prefix}"
             )
         return self
 
