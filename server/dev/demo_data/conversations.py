@@ -1,52 +1,82 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 import time_machine
 
 from dev.demo_data.transcripts import PRIVATE_TRANSCRIPTS, Transcript
 from linnet.clock import get_current_time
+from linnet.conversations.member_settings import update_settings
+from linnet.conversations.schemas import UpdateSettingsRequest
 from linnet.conversations.service import get_or_create_private_conversation
 from linnet.messages.models import MessageKind
 from linnet.messages.receipts import record_receipt
 from linnet.messages.schemas import SendMessageRequest
 from linnet.messages.sending import send_message
+from linnet.messages.service import set_reaction
 from linnet.users.models import User
 
 MESSAGE_INTERVAL = timedelta(minutes=2)
 
 
 def create_demo_conversations(users: dict[str, User]) -> None:
-    for transcript in PRIVATE_TRANSCRIPTS:
+    conversation_ids = [
         _create_private_conversation(users, transcript)
-
-
-def _create_private_conversation(
-    users: dict[str, User], transcript: Transcript
-) -> None:
-    user_id, peer_id = dict.fromkeys(
-        users[handle].id for handle, _ in transcript.messages
+        for transcript in PRIVATE_TRANSCRIPTS
+    ]
+    update_settings(
+        conversation_id=conversation_ids[0],
+        user_id=users["sam"].id,
+        request=UpdateSettingsRequest(pinned=True),
     )
-    duration = MESSAGE_INTERVAL * len(transcript.messages)
-    start_time = get_current_time() - transcript.last_message_age - duration
-    with time_machine.travel(start_time, tick=False) as clock:
-        conversation_id = get_or_create_private_conversation(
-            user_id=user_id, peer_id=peer_id
-        )
-        for handle, body in transcript.messages:
-            clock.shift(MESSAGE_INTERVAL)
-            _send_text(conversation_id, users[handle].id, body)
 
-    for member_id in (user_id, peer_id):
+
+def get_start_time(transcript: Transcript) -> datetime:
+    duration = MESSAGE_INTERVAL * len(transcript.messages)
+    return get_current_time() - transcript.last_message_age - duration
+
+
+def store_transcript(
+    conversation_id: UUID, users: dict[str, User], transcript: Transcript
+) -> None:
+    message_ids = [uuid4() for _ in transcript.messages]
+    quoted_ids = {
+        index: message_ids[quoted_index]
+        for index, quoted_index in transcript.quoted_indexes.items()
+    }
+    with time_machine.travel(get_start_time(transcript), tick=False) as clock:
+        for index, (handle, body) in enumerate(transcript.messages):
+            clock.shift(MESSAGE_INTERVAL)
+            request = SendMessageRequest(
+                id=message_ids[index],
+                conversation_id=conversation_id,
+                kind=MessageKind.TEXT,
+                body=body,
+                reply_to=quoted_ids.get(index),
+            )
+            last_message = send_message(sender_id=users[handle].id, request=request)
+
+    for index, handle, emoji in transcript.reactions:
+        set_reaction(
+            message_id=message_ids[index], user_id=users[handle].id, emoji=emoji
+        )
+    for handle in {handle for handle, _ in transcript.messages}:
         record_receipt(
             conversation_id=conversation_id,
-            user_id=member_id,
-            sequence=len(transcript.messages) - transcript.unread_count,
+            user_id=users[handle].id,
+            sequence=last_message.sequence - transcript.unread_count,
             is_read=True,
         )
 
 
-def _send_text(conversation_id: UUID, sender_id: UUID, body: str) -> None:
-    request = SendMessageRequest(
-        id=uuid4(), conversation_id=conversation_id, kind=MessageKind.TEXT, body=body
+def _create_private_conversation(
+    users: dict[str, User], transcript: Transcript
+) -> UUID:
+    user_id, peer_id = dict.fromkeys(
+        users[handle].id for handle, _ in transcript.messages
     )
-    send_message(sender_id=sender_id, request=request)
+    with time_machine.travel(get_start_time(transcript)):
+        conversation_id = get_or_create_private_conversation(
+            user_id=user_id, peer_id=peer_id
+        )
+    store_transcript(conversation_id, users, transcript)
+    return conversation_id

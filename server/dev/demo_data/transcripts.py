@@ -1,6 +1,6 @@
 """The text of the demo conversations."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import timedelta
 
 
@@ -10,6 +10,10 @@ class Transcript:
     # Pairs of sender handle and body, oldest first.
     messages: list[tuple[str, str]]
     unread_count: int = 0
+    # The index of the quoted message, by the index of its reply.
+    quoted_indexes: dict[int, int] = field(default_factory=dict)
+    # Triples of message index, handle and emoji.
+    reactions: list[tuple[int, str, str]] = field(default_factory=list)
 
 
 def _build_running_log(run_count: int) -> list[tuple[str, str]]:
@@ -41,6 +45,8 @@ PRIVATE_TRANSCRIPTS = [
             ("ana", "Yes please. Seven or eight?"),
             ("sam", "Eight works for me"),
         ],
+        quoted_indexes={7: 6},
+        reactions=[(2, "sam", "😂"), (6, "sam", "😍")],
     ),
     Transcript(
         timedelta(minutes=25),

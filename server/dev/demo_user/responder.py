@@ -36,13 +36,13 @@ class Responder:
             self.client.send_request("PUT", f"/friends/{user['id']}")
 
     def answer_message(self, message: JsonObject) -> None:
-        if message["senderId"] == self.user_id:
+        if message["senderId"] == self.user_id or not message["countsAsUnread"]:
             return
         conversation_id = message["conversationId"]
         receipt = {"conversationId": conversation_id, "sequence": message["sequence"]}
-        for event_name in ("message:delivered", "message:read"):
-            self.client.emit_event(event_name, receipt)
-            time.sleep(self.delay_seconds)
+        self.client.emit_event("message:delivered", receipt)
+        time.sleep(self.delay_seconds)
+        self.client.emit_event("message:read", receipt)
 
         conversation = self.client.send_request(
             "GET", f"/conversations/{conversation_id}"
@@ -52,6 +52,10 @@ class Responder:
             self.send_reply(message)
 
     def send_reply(self, message: JsonObject) -> None:
+        self.client.emit_event(
+            "conversation:typing", {"conversationId": message["conversationId"]}
+        )
+        time.sleep(self.delay_seconds)
         self.client.emit_event(
             "message:send",
             {
