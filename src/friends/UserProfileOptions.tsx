@@ -2,9 +2,9 @@ import { ProhibitIcon } from "phosphor-react-native/src/icons/Prohibit";
 import { UserMinusIcon } from "phosphor-react-native/src/icons/UserMinus";
 import { useTranslation } from "react-i18next";
 
-import { requestConfirmation } from "../ui/overlays/dialogStore";
 import { SettingsGroup } from "../ui/settings/SettingsGroup";
 import { SettingsRow } from "../ui/settings/SettingsRow";
+import { confirmRelationshipChange } from "./confirmRelationshipChange";
 import type { UserProfile } from "./types";
 import { useRelationshipAction } from "./useRelationshipAction";
 
@@ -13,13 +13,7 @@ export function UserProfileOptions({ profile }: { profile: UserProfile }) {
   const { runAction } = useRelationshipAction(profile.id);
 
   async function confirmAction(action: "removeFriend" | "block") {
-    const isConfirmed = await requestConfirmation({
-      title: t(`${action}.title`, { name: profile.displayName }),
-      message: t(`${action}.message`),
-      confirmLabel: t(`${action}.confirm`),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    if (await confirmRelationshipChange(action, profile.displayName)) {
       runAction(action);
     }
   }

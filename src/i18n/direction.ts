@@ -27,6 +27,11 @@ export function isolateLeftToRight(text: string): string {
   return `\u2066${text}\u2069`;
 }
 
+/** Keeps a name or title of either direction from reordering the sentence around it. */
+export function isolateText(text: string): string {
+  return `\u2068${text}\u2069`;
+}
+
 /** React Native reads the layout direction only at start, so a change reloads the app. */
 export async function applyLayoutDirection(
   direction: Direction,

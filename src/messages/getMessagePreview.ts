@@ -1,10 +1,50 @@
+import { ProhibitIcon } from "phosphor-react-native/src/icons/Prohibit";
+
+import { i18n } from "../i18n/i18n";
+import type { IconComponent } from "../ui/Icon";
 import type { Message } from "./data/types";
+import { describeSystemEvent } from "./describeSystemEvent";
 
 /** More code points than fit on one line; it bounds text layout and the screen reader label. */
 const MAX_PREVIEW_LENGTH = 140;
 
+/** A message, or the quote of one. */
+export type PreviewSource = Pick<
+  Message,
+  "kind" | "body" | "sender" | "deletedForAll"
+> &
+  Partial<Message>;
+
+interface KindPreview {
+  icon?: IconComponent;
+  /** Shown when the message has no body. */
+  getLabel: (message: PreviewSource) => string;
+}
+
+const KIND_PREVIEWS: Partial<Record<Message["kind"], KindPreview>> = {
+  system: {
+    getLabel: ({ sender, systemEvent }) =>
+      systemEvent ? describeSystemEvent(systemEvent, sender) : "",
+  },
+};
+
 /** Returns a one-line summary of `message`. */
-export function getMessagePreview(message: Pick<Message, "body">): string {
-  const singleLineBody = (message.body ?? "").replace(/\s+/g, " ");
-  return Array.from(singleLineBody).slice(0, MAX_PREVIEW_LENGTH).join("");
+export function getMessagePreview(message: PreviewSource): string {
+  if (message.deletedForAll) {
+    return i18n.t("deleted", { ns: "messages" });
+  }
+  if (!message.body) {
+    return KIND_PREVIEWS[message.kind]?.getLabel(message) ?? "";
+  }
+  return Array.from(message.body.replace(/\s+/g, " "))
+    .slice(0, MAX_PREVIEW_LENGTH)
+    .join("");
+}
+
+export function getMessageIcon(
+  message: PreviewSource,
+): IconComponent | undefined {
+  return message.deletedForAll
+    ? ProhibitIcon
+    : KIND_PREVIEWS[message.kind]?.icon;
 }

@@ -5,7 +5,6 @@ import { startContacts } from "../contacts/contactStore";
 import { startCredit } from "../credit/startCredit";
 import { startKeypad } from "../dialer/keypadStore";
 import { startMedia } from "../media/startMedia";
-import { startDrafts } from "../messages/composer/draftStore";
 import type { Services } from "../services/Services";
 import { startLanguageSync } from "../settings/startLanguageSync";
 import { startSmsDrafts } from "../sms/composer/smsDraftStore";
@@ -18,7 +17,6 @@ type SessionTask = (services: Services) => () => void;
 const SESSION_TASKS: SessionTask[] = [
   startQueryRefetching,
   startSync,
-  startDrafts,
   startMedia,
   startLanguageSync,
   startCalls,

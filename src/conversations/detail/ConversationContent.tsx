@@ -1,64 +1,72 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 
+import { ConnectionBanner } from "../../connection/ConnectionBanner";
 import { ComposerNotice } from "../../messages/composer/ComposerNotice";
 import { MessageComposer } from "../../messages/composer/MessageComposer";
+import { ConversationContext } from "../../messages/ConversationContext";
 import { useMessages } from "../../messages/data/useMessages";
-import { Timeline } from "../../messages/timeline/Timeline";
-import { TimelineSkeleton } from "../../messages/timeline/TimelineSkeleton";
-import { ErrorState } from "../../ui/states/ErrorState";
+import { MessageOverlays } from "../../messages/menu/MessageOverlays";
+import { Screen } from "../../ui/Screen";
 import type { Conversation } from "../data/types";
-import { EmptyConversation } from "./EmptyConversation";
-import { useReadMarking } from "./useReadMarking";
+import { ConversationHeader } from "./ConversationHeader";
+import { ConversationHistory } from "./ConversationHistory";
+import { RelationshipBar } from "./RelationshipBar";
+import { useConversationContextValue } from "./useConversationContextValue";
+
+interface ConversationContentProps {
+  conversation: Conversation;
+  initialSequence?: number;
+}
 
 export function ConversationContent({
   conversation,
-}: {
-  conversation: Conversation;
-}) {
+  initialSequence,
+}: ConversationContentProps) {
   const { t } = useTranslation("conversations");
-  const { messages, loadState, hasOlder, olderLoadState, loadOlder } =
-    useMessages(conversation.id);
-  const [isAtEnd, setIsAtEnd] = useState(true);
-  useReadMarking(conversation, messages.length > 0 && isAtEnd);
-
-  function renderMessages() {
-    if (messages.length > 0) {
-      return (
-        <Timeline
-          messages={messages}
-          unreadCount={conversation.unreadCount}
-          hasOlder={hasOlder}
-          hasOlderError={olderLoadState === "error"}
-          onLoadOlder={loadOlder}
-          isAtEnd={isAtEnd}
-          onAtEndChange={setIsAtEnd}
-        />
-      );
-    }
-    if (loadState === "error") {
-      return <ErrorState message={t("detail.error")} onRetry={loadOlder} />;
-    }
-    return loadState === "loading" ? (
-      <TimelineSkeleton />
-    ) : (
-      <EmptyConversation conversation={conversation} />
-    );
-  }
+  const history = useMessages(conversation.id, initialSequence);
+  const contextValue = useConversationContextValue(
+    conversation,
+    history,
+    initialSequence,
+  );
+  const isMenuOpen = useStore(
+    contextValue.interactionStore,
+    ({ overlayType, selectedMessageId }) =>
+      overlayType === "menu" &&
+      history.messages.some(({ id }) => id === selectedMessageId),
+  );
 
   return (
-    <>
-      <View style={styles.messages}>{renderMessages()}</View>
-      {conversation.isReadOnly ? (
-        <ComposerNotice message={t("detail.readOnly")} />
-      ) : (
-        <MessageComposer conversationId={conversation.id} />
-      )}
-    </>
+    <ConversationContext value={contextValue}>
+      <View aria-hidden={isMenuOpen} style={styles.fill}>
+        <Screen
+          hasCustomBottomInset
+          header={<ConversationHeader conversation={conversation} />}
+        >
+          <ConnectionBanner />
+          {conversation.peer && (
+            <RelationshipBar userId={conversation.peer.id} />
+          )}
+          <View style={styles.fill}>
+            <ConversationHistory
+              conversation={conversation}
+              history={history}
+            />
+          </View>
+          {conversation.isReadOnly ? (
+            <ComposerNotice message={t("detail.readOnly")} />
+          ) : (
+            <MessageComposer />
+          )}
+        </Screen>
+      </View>
+      <MessageOverlays messages={history.messages} />
+    </ConversationContext>
   );
 }
 
 const styles = StyleSheet.create({
-  messages: { flex: 1 },
+  fill: { flex: 1 },
 });

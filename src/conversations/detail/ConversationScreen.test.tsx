@@ -3,7 +3,7 @@ import { router } from "expo-router";
 
 import { ApiError } from "../../api/ApiError";
 import { useCallStore } from "../../calls/callStore";
-import { MessageBubble } from "../../messages/timeline/MessageBubble";
+import { MessageBubble } from "../../messages/bubble/MessageBubble";
 import { startTestSync } from "../../testing/chatFixtures";
 import { createTestServices } from "../../testing/createTestServices";
 import { FakeConversation } from "../../testing/FakeConversation";
@@ -12,9 +12,9 @@ import { renderScreen } from "../../testing/renderScreen";
 import { ConversationScreen } from "./ConversationScreen";
 
 // Wraps the real component to count its renders.
-jest.mock("../../messages/timeline/MessageBubble", () => ({
+jest.mock("../../messages/bubble/MessageBubble", () => ({
   MessageBubble: jest.fn(
-    jest.requireActual("../../messages/timeline/MessageBubble").MessageBubble,
+    jest.requireActual("../../messages/bubble/MessageBubble").MessageBubble,
   ),
 }));
 

@@ -11,25 +11,26 @@ import { ErrorState } from "../../ui/states/ErrorState";
 import { refreshConversations } from "../data/actions";
 import { useConversation } from "../data/useConversation";
 import { ConversationContent } from "./ConversationContent";
-import { ConversationHeader } from "./ConversationHeader";
+
+interface ConversationScreenProps {
+  conversationId: string;
+  /** The message to open at, instead of the first unread one. */
+  initialSequence?: number;
+}
 
 export function ConversationScreen({
   conversationId,
-}: {
-  conversationId: string;
-}) {
+  initialSequence,
+}: ConversationScreenProps) {
   const { t } = useTranslation("conversations");
   const { conversation, loadState } = useConversation(conversationId);
 
   if (conversation) {
     return (
-      <Screen
-        hasCustomBottomInset
-        header={<ConversationHeader conversation={conversation} />}
-      >
-        <ConnectionBanner />
-        <ConversationContent conversation={conversation} />
-      </Screen>
+      <ConversationContent
+        conversation={conversation}
+        initialSequence={initialSequence}
+      />
     );
   }
   return (

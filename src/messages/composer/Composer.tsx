@@ -1,10 +1,11 @@
 import { PaperPlaneRightIcon } from "phosphor-react-native/src/icons/PaperPlaneRight";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "../../ui/IconButton";
 import { Text } from "../../ui/Text";
-import { TextInput } from "../../ui/TextInput";
+import { TextInput, type TextInputProps } from "../../ui/TextInput";
 import { spacing } from "../../ui/theme/tokens";
 import { ComposerCard } from "./ComposerCard";
 
@@ -13,6 +14,13 @@ interface ComposerProps {
   placeholder: string;
   error?: string;
   canSend: boolean;
+  /** Shown in the card above the input. */
+  header?: ReactNode;
+  /** A button before the input. */
+  leading?: ReactNode;
+  /** Replaces the send button. */
+  trailing?: ReactNode;
+  inputProps?: TextInputProps;
   onChangeText: (text: string) => void;
   onSend: () => void;
 }
@@ -23,18 +31,24 @@ export function Composer({
   placeholder,
   error,
   canSend,
+  header,
+  leading,
+  trailing,
+  inputProps,
   onChangeText,
   onSend,
 }: ComposerProps) {
   const { t } = useTranslation();
   return (
     <ComposerCard>
+      {header}
       {error !== undefined && (
         <Text role="alert" variant="label" tone="danger" style={styles.error}>
           {error}
         </Text>
       )}
       <View style={styles.row}>
+        {leading}
         <TextInput
           multiline
           align="content"
@@ -42,17 +56,20 @@ export function Composer({
           onChangeText={onChangeText}
           aria-label={placeholder}
           placeholder={placeholder}
-          style={styles.input}
+          style={[styles.input, !leading && styles.firstInput]}
+          {...inputProps}
         />
-        <IconButton
-          icon={PaperPlaneRightIcon}
-          label={t("send")}
-          variant={canSend ? "filled" : "soft"}
-          weight="fill"
-          isDirectional
-          isDisabled={!canSend}
-          onPress={onSend}
-        />
+        {trailing || (
+          <IconButton
+            icon={PaperPlaneRightIcon}
+            label={t("send")}
+            variant={canSend ? "filled" : "soft"}
+            weight="fill"
+            isDirectional
+            isDisabled={!canSend}
+            onPress={onSend}
+          />
+        )}
       </View>
     </ComposerCard>
   );
@@ -63,9 +80,8 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "flex-end",
-    gap: spacing.sm,
+    gap: spacing.xs,
     padding: 3,
-    paddingStart: 18,
   },
   // Grows to six lines, then scrolls.
   input: {
@@ -75,4 +91,5 @@ const styles = StyleSheet.create({
     paddingTop: 5,
     paddingBottom: 5,
   },
+  firstInput: { marginStart: 15 },
 });

@@ -1,28 +1,62 @@
+import { CheckIcon } from "phosphor-react-native/src/icons/Check";
+import { type ComponentRef, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
 
-import { sendMessage } from "../data/actions";
+import { IconButton } from "../../ui/IconButton";
+import { useConversationContext } from "../ConversationContext";
 import { Composer } from "./Composer";
-import { setDraft, useDraft } from "./draftStore";
-import { MAX_MESSAGE_LENGTH, validateMessageBody } from "./validateMessageBody";
+import { ComposerModeBar } from "./ComposerModeBar";
+import { completeMention, findMentionQuery } from "./mentions";
+import { MentionSuggestions } from "./MentionSuggestions";
+import { useMessageComposer } from "./useMessageComposer";
+import { MAX_MESSAGE_LENGTH } from "./validateMessageBody";
 
-/** The only subscriber to the draft, so a keystroke renders nothing outside it. */
-export function MessageComposer({
-  conversationId,
-}: {
-  conversationId: string;
-}) {
-  const { t } = useTranslation("messages");
-  const draft = useDraft(conversationId);
-  const { body, excessLength, isValid } = validateMessageBody(draft);
+/** The only component that holds the typed text, so a keystroke renders nothing outside it. */
+export function MessageComposer() {
+  const { t } = useTranslation(["messages", "common"]);
+  const { isGroup } = useConversationContext();
+  const {
+    mode,
+    text,
+    excessLength,
+    canSubmit,
+    changeText,
+    clearMode,
+    submitText,
+  } = useMessageComposer();
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  // Counted from the end, so that it stays correct while the selection event lags behind a keystroke.
+  const [lengthAfterCursor, setLengthAfterCursor] = useState(0);
+  const cursorOffset = text.length - lengthAfterCursor;
+  const mentionQuery = isGroup ? findMentionQuery(text, cursorOffset) : null;
 
-  function sendDraft(): void {
-    sendMessage(conversationId, { kind: "text", body });
-    setDraft(conversationId, "");
+  const modeKey = mode && `${mode.type}:${mode.message.id}`;
+  useEffect(() => {
+    if (modeKey) {
+      inputRef.current?.focus();
+    }
+  }, [modeKey]);
+
+  function renderTrailing() {
+    if (mode?.type === "edit") {
+      return (
+        <IconButton
+          icon={CheckIcon}
+          label={t("common:save")}
+          variant="filled"
+          weight="bold"
+          isDisabled={!canSubmit}
+          onPress={submitText}
+        />
+      );
+    }
+    return null;
   }
 
   return (
     <Composer
-      text={draft}
+      text={text}
       placeholder={t("composer.placeholder")}
       error={
         excessLength > 0
@@ -32,9 +66,30 @@ export function MessageComposer({
             })
           : undefined
       }
-      canSend={isValid}
-      onChangeText={(text) => setDraft(conversationId, text)}
-      onSend={sendDraft}
+      canSend={canSubmit}
+      header={
+        <>
+          {mentionQuery !== null && (
+            <MentionSuggestions
+              query={mentionQuery}
+              onSelect={(handle) =>
+                changeText(completeMention(text, cursorOffset, handle))
+              }
+            />
+          )}
+          {mode && <ComposerModeBar mode={mode} onCancel={clearMode} />}
+        </>
+      }
+      trailing={renderTrailing()}
+      inputProps={{
+        ref: inputRef,
+        onSelectionChange: ({ nativeEvent }) =>
+          setLengthAfterCursor(
+            Math.max(0, text.length - nativeEvent.selection.end),
+          ),
+      }}
+      onChangeText={changeText}
+      onSend={submitText}
     />
   );
 }

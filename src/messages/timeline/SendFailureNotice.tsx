@@ -5,29 +5,17 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "../../ui/Button";
 import { IconButton } from "../../ui/IconButton";
-import { requestConfirmation } from "../../ui/overlays/dialogStore";
 import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/theme/tokens";
-import { discardMessage, retryMessage } from "../data/actions";
+import { retryMessage } from "../data/actions";
 import type { Message } from "../data/types";
+import { requestDiscard } from "../menu/requestDeletion";
 
 export function SendFailureNotice({ message }: { message: Message }) {
   const { t } = useTranslation(["messages", "common", "errors"]);
   const reason = message.errorCode
     ? t(message.errorCode, { ns: "errors", defaultValue: t("status.failed") })
     : t("failure.expired");
-
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t("failure.deleteTitle"),
-      message: t("failure.deleteMessage"),
-      confirmLabel: t("common:delete"),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      discardMessage(message.id);
-    }
-  }
 
   return (
     <View style={styles.notice}>
@@ -45,7 +33,7 @@ export function SendFailureNotice({ message }: { message: Message }) {
         label={t("failure.delete")}
         variant="soft"
         size="small"
-        onPress={() => void confirmDiscard()}
+        onPress={() => void requestDiscard(message)}
       />
       <Button
         label={t("common:retry")}

@@ -1,53 +1,52 @@
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItemInfo,
-} from "@shopify/flash-list";
-import { useCallback, useEffect, useMemo, useRef, useState } from "react";
-import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
+import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
+import { useCallback, useEffect, useMemo, useState } from "react";
 
 import { ComposerScrollView } from "../composer/ComposerScrollView";
-import type { Message } from "../data/types";
+import type { MessageHistory } from "../data/useMessages";
+import { showErrorToast } from "../../connection/showErrorToast";
 import { buildTimeline, type TimelineItem } from "./buildTimeline";
 import { DateSeparator } from "./DateSeparator";
 import { HistoryStatus } from "./HistoryStatus";
 import { JumpToLatestButton } from "./JumpToLatestButton";
 import { MessageRow } from "./MessageRow";
-
-/** Within this fraction of the viewport from its end, the list follows new messages. */
-const END_THRESHOLD = 0.2;
-
-const SCROLL_ANCHORING = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: END_THRESHOLD,
-  // The intermediate offsets of an animated scroll would count as leaving the end.
-  animateAutoScrollToBottom: false,
-};
+import { SystemMessageRow } from "./SystemMessageRow";
+import { UnreadSeparator } from "./UnreadSeparator";
+import { END_THRESHOLD, useTimelineScroll } from "./useTimelineScroll";
 
 interface TimelineProps {
-  /** Ordered oldest first. */
-  messages: readonly Message[];
+  history: MessageHistory;
   unreadCount: number;
-  hasOlder: boolean;
-  hasOlderError: boolean;
-  isAtEnd: boolean;
-  onLoadOlder: () => void;
-  onAtEndChange: (isAtEnd: boolean) => void;
+  startsAtUnread: boolean;
+  onLatestVisibilityChange: (isVisible: boolean) => void;
 }
 
+/** Shows one window of history. Key it on `history.windowKey`. */
 export function Timeline({
-  messages,
+  history,
   unreadCount,
-  hasOlder,
-  hasOlderError,
-  isAtEnd,
-  onLoadOlder,
-  onAtEndChange,
+  startsAtUnread,
+  onLatestVisibilityChange,
 }: TimelineProps) {
-  const listRef = useRef<FlashListRef<TimelineItem>>(null);
+  const { messages, hasOlder, hasNewer, firstUnreadSequence } = history;
+
+  const [pageStartIds, setPageStartIds] = useState<string[]>([]);
+  if (messages[0] && !pageStartIds.includes(messages[0].id)) {
+    setPageStartIds([...pageStartIds, messages[0].id]);
+  }
   const items = useMemo(
-    () => buildTimeline(messages, hasOlder),
-    [messages, hasOlder],
+    () =>
+      buildTimeline(messages, { hasOlder, firstUnreadSequence, pageStartIds }),
+    [messages, hasOlder, firstUnreadSequence, pageStartIds],
+  );
+  const { listRef, isLoaded, isAtEnd, scrollProps } = useTimelineScroll(
+    items,
+    startsAtUnread,
+  );
+
+  const isLatestVisible = isLoaded && isAtEnd && !hasNewer;
+  useEffect(
+    () => onLatestVisibilityChange(isLatestVisible),
+    [isLatestVisible, onLatestVisibilityChange],
   );
 
   const lastMessage = messages.at(-1);
@@ -56,39 +55,41 @@ export function Timeline({
     lastMessage?.id === initialLastMessageId ? undefined : lastMessage?.id;
   const sendingMessageId =
     lastMessage?.status === "sending" ? newMessageId : undefined;
-
-  const scrollToLatest = useCallback(
-    () => listRef.current?.scrollToEnd({ animated: false }),
-    [],
-  );
-
   useEffect(() => {
     if (sendingMessageId) {
-      scrollToLatest();
+      listRef.current?.scrollToEnd({ animated: false });
     }
-  }, [scrollToLatest, sendingMessageId]);
+  }, [listRef, sendingMessageId]);
 
   const renderItem = useCallback(
-    ({ item }: ListRenderItemInfo<TimelineItem>) =>
-      item.type === "date" ? (
-        <DateSeparator timestamp={item.timestamp} />
-      ) : (
-        <MessageRow
-          message={item.message}
-          isLastInGroup={item.isLastInGroup}
-          isNew={item.message.id === newMessageId}
-        />
-      ),
+    ({ item }: ListRenderItemInfo<TimelineItem>) => {
+      switch (item.type) {
+        case "date":
+          return <DateSeparator timestamp={item.timestamp} />;
+        case "unread":
+          return <UnreadSeparator />;
+        case "system":
+          return <SystemMessageRow message={item.message} />;
+        case "message":
+          return (
+            <MessageRow
+              message={item.message}
+              isFirstInGroup={item.isFirstInGroup}
+              isLastInGroup={item.isLastInGroup}
+              isNew={item.message.id === newMessageId}
+            />
+          );
+      }
+    },
     [newMessageId],
   );
 
-  function handleScroll({
-    nativeEvent,
-  }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
-    const distanceFromEnd =
-      contentSize.height - contentOffset.y - layoutMeasurement.height;
-    onAtEndChange(distanceFromEnd <= layoutMeasurement.height * END_THRESHOLD);
+  function showLatest(): void {
+    if (hasNewer) {
+      history.jumpToLatest().catch(showErrorToast);
+    } else {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
   }
 
   return (
@@ -99,25 +100,32 @@ export function Timeline({
         data={items}
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
+        getItemType={(item) =>
+          "message" in item ? item.message.kind : item.type
+        }
         renderScrollComponent={ComposerScrollView}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        onScroll={handleScroll}
-        onStartReached={onLoadOlder}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          // An appended page of history must not be scrolled past.
+          autoscrollToBottomThreshold: hasNewer ? undefined : END_THRESHOLD,
+          // The intermediate offsets of an animated scroll would count as leaving the end.
+          animateAutoScrollToBottom: false,
+        }}
+        onStartReached={history.loadOlder}
         onStartReachedThreshold={1}
+        onEndReached={hasNewer ? history.loadNewer : undefined}
+        onEndReachedThreshold={1}
         ListHeaderComponent={
           <HistoryStatus
             hasOlder={hasOlder}
-            hasError={hasOlderError}
-            onRetry={onLoadOlder}
+            hasError={history.olderLoadState === "error"}
+            onRetry={history.loadOlder}
           />
         }
+        {...scrollProps}
       />
-      {!isAtEnd && (
-        <JumpToLatestButton
-          unreadCount={unreadCount}
-          onPress={scrollToLatest}
-        />
+      {isLoaded && !isLatestVisible && (
+        <JumpToLatestButton unreadCount={unreadCount} onPress={showLatest} />
       )}
     </>
   );

@@ -15,7 +15,7 @@ test("each local day starts with a date separator", () => {
     createMessage("3", "2027-01-09T00:00"),
   ];
 
-  const items = buildTimeline(messages, false);
+  const items = buildTimeline(messages);
 
   expect(items.map((item) => item.type)).toEqual([
     "date",
@@ -32,7 +32,7 @@ test("a sender's messages within five minutes form one group", () => {
     createMessage("2", "2027-01-09T09:05"),
   ];
 
-  expect(getGroupEndIds(buildTimeline(messages, false))).toEqual(["2"]);
+  expect(getGroupEndIds(buildTimeline(messages))).toEqual(["2"]);
 });
 
 test.each([
@@ -47,7 +47,7 @@ test.each([
       createMessage("2", secondCreatedAt, secondSenderId),
     ];
 
-    expect(getGroupEndIds(buildTimeline(messages, false))).toEqual(["1", "2"]);
+    expect(getGroupEndIds(buildTimeline(messages))).toEqual(["1", "2"]);
   },
 );
 
@@ -56,12 +56,38 @@ test("prepending a page leaves the existing items unchanged", () => {
     createMessage("2", "2027-01-09T09:01"),
     createMessage("3", "2027-01-09T09:02"),
   ];
-  const existingItems = buildTimeline(latestPage, true);
+  const existingItems = buildTimeline(latestPage, { hasOlder: true });
 
   const items = buildTimeline(
     [createMessage("1", "2027-01-09T09:00"), ...latestPage],
-    false,
+    { pageStartIds: ["2"] },
   );
 
   expect(items.slice(-existingItems.length)).toEqual(existingItems);
+});
+
+test("the unread separator precedes the first unread message and splits its group", () => {
+  const messages = [1, 2].map((sequence) => ({
+    ...createMessage(String(sequence), "2027-01-09T09:00"),
+    sequence,
+  }));
+
+  const items = buildTimeline(messages, { firstUnreadSequence: 2 });
+
+  expect(items.map((item) => item.key)).toEqual(["date:1", "1", "unread", "2"]);
+  expect(getGroupEndIds(items)).toEqual(["1", "2"]);
+});
+
+test("a message after its sender's system message starts a group", () => {
+  const systemMessage = {
+    ...createMessage("1", "2027-01-09T09:00"),
+    kind: "system",
+  };
+
+  const items = buildTimeline([
+    systemMessage,
+    createMessage("2", "2027-01-09T09:00"),
+  ]);
+
+  expect(items.at(-1).isFirstInGroup).toBe(true);
 });

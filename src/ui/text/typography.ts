@@ -21,6 +21,7 @@ export const typography = {
   tabLabel: { fontSize: 11, lineHeight: 14, fontWeight: "600" },
   badge: { fontSize: 11, lineHeight: 14, fontWeight: "700" },
   pin: { fontSize: 24, lineHeight: 32, fontWeight: "600" },
+  reaction: { fontSize: 26, lineHeight: 34, fontWeight: "400" },
   emoji: { fontSize: 48, lineHeight: 60, fontWeight: "400" },
 } as const satisfies Record<string, TypeStyle>;
 

@@ -1,0 +1,51 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { MessageHistory } from "../../messages/data/useMessages";
+import { Timeline } from "../../messages/timeline/Timeline";
+import { TimelineSkeleton } from "../../messages/timeline/TimelineSkeleton";
+import { ErrorState } from "../../ui/states/ErrorState";
+import type { Conversation } from "../data/types";
+import { EmptyConversation } from "./EmptyConversation";
+import { useReadMarking } from "./useReadMarking";
+
+interface ConversationHistoryProps {
+  conversation: Conversation;
+  history: MessageHistory;
+}
+
+export function ConversationHistory({
+  conversation,
+  history,
+}: ConversationHistoryProps) {
+  const { t } = useTranslation("conversations");
+
+  if (history.loadState === "loading") {
+    return <TimelineSkeleton />;
+  }
+  if (history.messages.length > 0) {
+    return <LoadedHistory conversation={conversation} history={history} />;
+  }
+  if (history.loadState === "error") {
+    return (
+      <ErrorState message={t("detail.error")} onRetry={history.loadOlder} />
+    );
+  }
+  return <EmptyConversation conversation={conversation} />;
+}
+
+function LoadedHistory({ conversation, history }: ConversationHistoryProps) {
+  const [initialWindowKey] = useState(history.windowKey);
+  const [isLatestVisible, setIsLatestVisible] = useState(false);
+  useReadMarking(conversation, isLatestVisible);
+
+  return (
+    <Timeline
+      key={history.windowKey}
+      history={history}
+      unreadCount={conversation.unreadCount}
+      startsAtUnread={history.windowKey === initialWindowKey}
+      onLatestVisibilityChange={setIsLatestVisible}
+    />
+  );
+}

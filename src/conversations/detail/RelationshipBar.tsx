@@ -1,0 +1,91 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { confirmRelationshipChange } from "../../friends/confirmRelationshipChange";
+import { useRelationshipAction } from "../../friends/useRelationshipAction";
+import { useUserProfile } from "../../friends/useUserProfile";
+import { Button } from "../../ui/Button";
+import { Text } from "../../ui/Text";
+import { createThemedStyles } from "../../ui/theme/createThemedStyles";
+import { spacing } from "../../ui/theme/tokens";
+
+/** Offers to add or block the other user of a private conversation. Renders nothing for a friend. */
+export function RelationshipBar({ userId }: { userId: string }) {
+  const { t } = useTranslation(["messages", "friends", "common"]);
+  const styles = useStyles();
+  const { data: profile } = useUserProfile(userId);
+  const { runAction, pendingAction } = useRelationshipAction(userId);
+
+  if (
+    !profile ||
+    profile.relationship === "friend" ||
+    profile.relationship === "self"
+  ) {
+    return null;
+  }
+  const { relationship, displayName } = profile;
+  const buttonProps = {
+    size: "small",
+    variant: "soft",
+    style: styles.button,
+  } as const;
+
+  async function confirmBlock(): Promise<void> {
+    if (await confirmRelationshipChange("block", displayName)) {
+      runAction("block");
+    }
+  }
+
+  return (
+    <View style={styles.bar}>
+      <Text variant="secondary" tone="muted" align="center">
+        {t(`relationship.${relationship}`)}
+      </Text>
+      <View style={styles.buttons}>
+        {(relationship === "none" || relationship === "request_received") && (
+          <Button
+            {...buttonProps}
+            label={
+              relationship === "none"
+                ? t("friends:addFriend")
+                : t("common:accept")
+            }
+            variant="filled"
+            isLoading={pendingAction === "addFriend"}
+            onPress={() => runAction("addFriend")}
+          />
+        )}
+        {relationship === "blocked" ? (
+          <Button
+            {...buttonProps}
+            label={t("friends:unblock")}
+            isLoading={pendingAction === "unblock"}
+            onPress={() => runAction("unblock")}
+          />
+        ) : (
+          <Button
+            {...buttonProps}
+            label={t("friends:block.confirm")}
+            hue="danger"
+            isLoading={pendingAction === "block"}
+            onPress={() => void confirmBlock()}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: {
+    gap: 6,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: 10,
+    paddingBottom: spacing.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  buttons: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+  button: { flexGrow: 1 },
+}));

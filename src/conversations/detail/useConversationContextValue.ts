@@ -1,0 +1,56 @@
+import { useEffect, useMemo, useState } from "react";
+
+import type { ConversationContextValue } from "../../messages/ConversationContext";
+import { sendMessage } from "../../messages/data/actions";
+import type { MessageHistory } from "../../messages/data/useMessages";
+import { createInteractionStore } from "../../messages/interactionStore";
+import { showErrorToast } from "../../connection/showErrorToast";
+import type { Conversation } from "../data/types";
+
+export function useConversationContextValue(
+  { id, type, role, isReadOnly }: Conversation,
+  { messages, jumpToMessage, jumpToLatest }: MessageHistory,
+  initialSequence: number | undefined,
+): ConversationContextValue {
+  const [interactionStore] = useState(() =>
+    createInteractionStore(initialSequence ?? null),
+  );
+
+  // The composer must not keep showing the text of a message that was deleted for everyone.
+  useEffect(() => {
+    const targetId = interactionStore.getState().composerMode?.message.id;
+    if (
+      messages.some(
+        (message) => message.id === targetId && message.deletedForAll,
+      )
+    ) {
+      interactionStore.setState({ composerMode: null });
+    }
+  }, [interactionStore, messages]);
+
+  return useMemo(
+    () => ({
+      conversationId: id,
+      isGroup: type === "group",
+      isAdmin: role === "admin",
+      isReadOnly,
+      interactionStore,
+      showMessage(sequence) {
+        interactionStore.setState({ highlightedSequence: sequence });
+        jumpToMessage(sequence).catch((error: unknown) => {
+          interactionStore.setState({ highlightedSequence: null });
+          showErrorToast(error);
+        });
+      },
+      sendContent(content, attachment) {
+        const { composerMode } = interactionStore.getState();
+        const quotedMessage =
+          composerMode?.type === "reply" ? composerMode.message : undefined;
+        sendMessage(id, content, { quotedMessage, attachment });
+        interactionStore.setState({ composerMode: null });
+        jumpToLatest().catch(showErrorToast);
+      },
+    }),
+    [id, type, role, isReadOnly, interactionStore, jumpToMessage, jumpToLatest],
+  );
+}

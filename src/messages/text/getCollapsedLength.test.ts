@@ -1,0 +1,9 @@
+import { getCollapsedLength } from "./getCollapsedLength";
+
+test.each([
+  ["text slightly over the limit is not collapsed", "a".repeat(600), 600],
+  ["long text is cut at 500 code points", "🎉".repeat(800), 1000],
+  ["many lines are cut after the twelfth", "a\n".repeat(30), 23],
+])("%s", (_behavior, text, expected) => {
+  expect(getCollapsedLength(text)).toBe(expected);
+});

@@ -1,0 +1,37 @@
+import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
+import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
+import { Linking } from "react-native";
+
+import { i18n } from "../../i18n/i18n";
+import { formatPhoneNumber } from "../../phone/phoneNumbers";
+import { showActionSheet } from "../../ui/overlays/actionSheetStore";
+import { showToast } from "../../ui/overlays/toastStore";
+import { copyText } from "./copyText";
+
+export function openLink(url: string): void {
+  Linking.openURL(url).catch(() =>
+    showToast({
+      message: i18n.t("links.cannotOpen", { ns: "messages" }),
+      kind: "error",
+    }),
+  );
+}
+
+export function showPhoneActions(phone: string): void {
+  const t = i18n.getFixedT(null, "messages");
+  showActionSheet({
+    title: formatPhoneNumber(phone),
+    actions: [
+      {
+        label: t("links.call"),
+        icon: PhoneIcon,
+        onPress: () => openLink(`tel:${phone}`),
+      },
+      {
+        label: t("links.copyNumber"),
+        icon: CopyIcon,
+        onPress: () => void copyText(phone),
+      },
+    ],
+  });
+}
