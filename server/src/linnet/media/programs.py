@@ -84,7 +84,8 @@ def _run_program(*arguments: str | Path) -> bytes:
     """Returns standard output. Raises SubprocessError on a failure or a timeout."""
     with _program_semaphore:
         return subprocess.run(
-            arguments,
+            # A low priority leaves the CPU to the web processes.
+            ("nice", *arguments),
             stdin=subprocess.DEVNULL,
             capture_output=True,
             check=True,

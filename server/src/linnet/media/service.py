@@ -8,6 +8,8 @@ from subprocess import SubprocessError
 from typing import IO
 from uuid import UUID
 
+import structlog
+
 from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
 from linnet.media.audio_conversion import convert_voice_note
@@ -17,6 +19,8 @@ from linnet.media.models import Media, MediaKind
 from linnet.media.programs import run_image_converter
 from linnet.media.storage import create_staging_directory, store_media_directory
 from linnet.media.video_conversion import convert_video
+
+logger = structlog.get_logger()
 
 MAX_FILE_SIZE_BYTES = 100 * 1024 * 1024
 COPY_CHUNK_SIZE_BYTES = 1024 * 1024
@@ -94,6 +98,7 @@ def _convert_file(
     try:
         return CONVERTERS[kind](source_path, output_directory)
     except SubprocessError as error:
+        logger.info("media_conversion_failed", kind=kind, error=str(error))
         raise ApiError(
             ErrorCode.INVALID_MEDIA, f"file cannot be decoded as kind={kind}"
         ) from error
