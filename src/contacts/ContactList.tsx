@@ -85,7 +85,11 @@ export function ContactList({
               <ListRow
                 leading={
                   item.user ? (
-                    <UserAvatar userId={item.user.id} size={48} />
+                    <UserAvatar
+                      userId={item.user.id}
+                      photoUrl={item.user.avatarUrl}
+                      size={48}
+                    />
                   ) : (
                     <PhoneAvatar size={48} />
                   )

@@ -34,7 +34,13 @@ export function PinOwnerCard({
   return (
     <Card style={styles.card}>
       <ListRow
-        leading={<UserAvatar userId={profile.id} size={56} />}
+        leading={
+          <UserAvatar
+            userId={profile.id}
+            photoUrl={profile.avatarUrl}
+            size={56}
+          />
+        }
         title={profile.displayName}
         subtitle={`@${profile.handle}`}
         trailing={

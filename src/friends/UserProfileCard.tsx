@@ -27,7 +27,11 @@ export function UserProfileCard({ profile }: { profile: UserProfile }) {
     <View style={styles.card}>
       <AvatarGradient userId={profile.id} />
       <View style={styles.avatarOutline}>
-        <UserAvatar userId={profile.id} size={112} />
+        <UserAvatar
+          userId={profile.id}
+          photoUrl={profile.avatarUrl}
+          size={112}
+        />
       </View>
       <UserText
         role="heading"

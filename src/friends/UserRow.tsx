@@ -14,7 +14,9 @@ interface UserRowProps {
 export function UserRow({ user, actions }: UserRowProps) {
   return (
     <ListRow
-      leading={<UserAvatar userId={user.id} size={48} />}
+      leading={
+        <UserAvatar userId={user.id} photoUrl={user.avatarUrl} size={48} />
+      }
       title={user.displayName}
       subtitle={`@${user.handle}`}
       actions={actions}

@@ -10,6 +10,7 @@ export interface ConversationContextValue {
   isGroup: boolean;
   isAdmin: boolean;
   isReadOnly: boolean;
+  allowsAutoDownload: boolean;
   interactionStore: InteractionStore;
   /** Scrolls to a message and highlights it, loading it first if necessary. */
   showMessage: (sequence: number) => void;

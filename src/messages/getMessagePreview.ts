@@ -1,4 +1,8 @@
+import { FileIcon } from "phosphor-react-native/src/icons/File";
+import { GifIcon } from "phosphor-react-native/src/icons/Gif";
+import { ImageIcon } from "phosphor-react-native/src/icons/Image";
 import { ProhibitIcon } from "phosphor-react-native/src/icons/Prohibit";
+import { VideoCameraIcon } from "phosphor-react-native/src/icons/VideoCamera";
 
 import { i18n } from "../i18n/i18n";
 import type { IconComponent } from "../ui/Icon";
@@ -22,6 +26,23 @@ interface KindPreview {
 }
 
 const KIND_PREVIEWS: Partial<Record<Message["kind"], KindPreview>> = {
+  image: {
+    icon: ImageIcon,
+    getLabel: () => i18n.t("kinds.image", { ns: "media" }),
+  },
+  animation: {
+    icon: GifIcon,
+    getLabel: () => i18n.t("kinds.animation", { ns: "media" }),
+  },
+  video: {
+    icon: VideoCameraIcon,
+    getLabel: () => i18n.t("kinds.video", { ns: "media" }),
+  },
+  file: {
+    icon: FileIcon,
+    getLabel: ({ media, attachment }) =>
+      (media ?? attachment)?.fileName ?? i18n.t("kinds.file", { ns: "media" }),
+  },
   system: {
     getLabel: ({ sender, systemEvent }) =>
       systemEvent ? describeSystemEvent(systemEvent, sender) : "",

@@ -161,11 +161,9 @@ async function removeFromOutbox(
   }
   const entries = await deleteOutboxEntries(transaction, messageIds);
   transaction.runAfterCommit(() => {
-    for (const { attachment, request } of entries) {
+    for (const { attachment } of entries) {
       if (attachment) {
-        attachmentUploader
-          ?.release(attachment, request.mediaKey ?? null)
-          .catch(logUnexpectedError);
+        attachmentUploader?.release(attachment).catch(logUnexpectedError);
       }
     }
     removeOutboxEntries(messageIds);

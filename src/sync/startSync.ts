@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { getSession, useSessionStore } from "../auth/sessionStore";
 import { Database } from "../database/Database";
 import { startQueryPersistence } from "../database/startQueryPersistence";
+import { createAttachmentUploader } from "../media/outboxUploads";
 import type { Services } from "../services/Services";
 import { logUnexpectedError } from "./logUnexpectedError";
 import { startSyncEngine } from "./startSyncEngine";
@@ -11,12 +12,18 @@ import { startSyncEngine } from "./startSyncEngine";
 export function startSync({
   databaseStorage,
   appLifecycle,
+  files,
 }: Services): () => void {
   const { user } = getSession();
   const database = new Database(databaseStorage, `account-${user.id}.db`);
   const stopQueryPersistence = startQueryPersistence(database);
   const stopSyncEngine = startSyncEngine(
-    { user, database, generateId: randomUUID },
+    {
+      user,
+      database,
+      generateId: randomUUID,
+      attachmentUploader: createAttachmentUploader(files),
+    },
     appLifecycle,
   );
 

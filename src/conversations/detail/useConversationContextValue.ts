@@ -6,12 +6,15 @@ import type { MessageHistory } from "../../messages/data/useMessages";
 import { createInteractionStore } from "../../messages/interactionStore";
 import { showErrorToast } from "../../connection/showErrorToast";
 import type { Conversation } from "../data/types";
+import { useAllowsAutoDownload } from "./useAllowsAutoDownload";
 
 export function useConversationContextValue(
-  { id, type, role, isReadOnly }: Conversation,
+  conversation: Conversation,
   { messages, jumpToMessage, jumpToLatest }: MessageHistory,
   initialSequence: number | undefined,
 ): ConversationContextValue {
+  const { id, type, role, isReadOnly } = conversation;
+  const allowsAutoDownload = useAllowsAutoDownload(conversation);
   const [interactionStore] = useState(() =>
     createInteractionStore(initialSequence ?? null),
   );
@@ -34,6 +37,7 @@ export function useConversationContextValue(
       isGroup: type === "group",
       isAdmin: role === "admin",
       isReadOnly,
+      allowsAutoDownload,
       interactionStore,
       showMessage(sequence) {
         interactionStore.setState({ highlightedSequence: sequence });
@@ -51,6 +55,15 @@ export function useConversationContextValue(
         jumpToLatest().catch(showErrorToast);
       },
     }),
-    [id, type, role, isReadOnly, interactionStore, jumpToMessage, jumpToLatest],
+    [
+      id,
+      type,
+      role,
+      isReadOnly,
+      allowsAutoDownload,
+      interactionStore,
+      jumpToMessage,
+      jumpToLatest,
+    ],
   );
 }

@@ -1,11 +1,27 @@
+import { StyleSheet } from "react-native";
+
+import { FileCard } from "../../media/FileCard";
+import { MediaPreview } from "../../media/MediaPreview";
 import { Text } from "../../ui/Text";
 import type { Message } from "../data/types";
+import { MEDIA_WIDTH } from "./bubbleLayout";
 import { FramelessMessage } from "./FramelessMessage";
 import { isEmojiOnly } from "./isEmojiOnly";
 import { MessageBubble } from "./MessageBubble";
+import { MessageMediaHost } from "./MessageMediaHost";
+
+export function MessageContent({ message }: { message: Message }) {
+  const content = <ContentByKind message={message} />;
+  return message.kind === "text" ? (
+    content
+  ) : (
+    <MessageMediaHost message={message}>{content}</MessageMediaHost>
+  );
+}
 
 /** Selects the presentation of each message kind. */
-export function MessageContent({ message }: { message: Message }) {
+function ContentByKind({ message }: { message: Message }) {
+  const media = message.media ?? message.attachment;
   if (message.deletedForAll) {
     return <MessageBubble message={message} />;
   }
@@ -18,7 +34,26 @@ export function MessageContent({ message }: { message: Message }) {
       ) : (
         <MessageBubble message={message} />
       );
+    case "image":
+    case "animation":
+    case "video":
+      return (
+        <MessageBubble
+          message={message}
+          media={media && <MediaPreview media={media} style={styles.preview} />}
+        />
+      );
+    case "file":
+      return (
+        <MessageBubble message={message}>
+          {media && <FileCard media={media} />}
+        </MessageBubble>
+      );
     default:
       return <MessageBubble message={message} />;
   }
 }
+
+const styles = StyleSheet.create({
+  preview: { width: MEDIA_WIDTH, maxWidth: "100%", borderRadius: 18 },
+});

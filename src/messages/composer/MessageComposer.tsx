@@ -3,6 +3,8 @@ import { type ComponentRef, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 
+import { AttachButton } from "../../media/attachments/AttachButton";
+import { StagedAttachmentList } from "../../media/attachments/StagedAttachmentList";
 import { IconButton } from "../../ui/IconButton";
 import { useConversationContext } from "../ConversationContext";
 import { Composer } from "./Composer";
@@ -14,12 +16,14 @@ import { MAX_MESSAGE_LENGTH } from "./validateMessageBody";
 
 /** The only component that holds the typed text, so a keystroke renders nothing outside it. */
 export function MessageComposer() {
-  const { t } = useTranslation(["messages", "common"]);
+  const { t } = useTranslation(["messages", "media", "common"]);
   const { isGroup } = useConversationContext();
   const {
     mode,
     text,
     excessLength,
+    attachments,
+    hasAttachments,
     canSubmit,
     changeText,
     clearMode,
@@ -31,6 +35,7 @@ export function MessageComposer() {
   const cursorOffset = text.length - lengthAfterCursor;
   const mentionQuery = isGroup ? findMentionQuery(text, cursorOffset) : null;
 
+  const isEditing = mode?.type === "edit";
   const modeKey = mode && `${mode.type}:${mode.message.id}`;
   useEffect(() => {
     if (modeKey) {
@@ -39,7 +44,7 @@ export function MessageComposer() {
   }, [modeKey]);
 
   function renderTrailing() {
-    if (mode?.type === "edit") {
+    if (isEditing) {
       return (
         <IconButton
           icon={CheckIcon}
@@ -57,7 +62,9 @@ export function MessageComposer() {
   return (
     <Composer
       text={text}
-      placeholder={t("composer.placeholder")}
+      placeholder={t(
+        hasAttachments ? "media:attachments.caption" : "composer.placeholder",
+      )}
       error={
         excessLength > 0
           ? t("composer.tooLong", {
@@ -78,8 +85,10 @@ export function MessageComposer() {
             />
           )}
           {mode && <ComposerModeBar mode={mode} onCancel={clearMode} />}
+          {!isEditing && <StagedAttachmentList attachments={attachments} />}
         </>
       }
+      leading={!isEditing && <AttachButton attachments={attachments} />}
       trailing={renderTrailing()}
       inputProps={{
         ref: inputRef,

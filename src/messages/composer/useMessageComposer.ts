@@ -7,6 +7,7 @@ import { useConversationContext } from "../ConversationContext";
 import { editMessage } from "../data/actions";
 import type { Message } from "../data/types";
 import { showErrorToast } from "../../connection/showErrorToast";
+import { useComposerAttachments } from "./useComposerAttachments";
 import { validateMessageBody } from "./validateMessageBody";
 
 /** Holds the composer's text: the draft, or the body being edited, which leaves the draft untouched. */
@@ -17,6 +18,8 @@ export function useMessageComposer() {
   const [draft, setDraft] = useState(() => getDraft(conversationId));
   const text = mode?.type === "edit" ? mode.text : draft;
   const { body, excessLength, isValid } = validateMessageBody(text);
+  const { attachments, sendAttachments } = useComposerAttachments(updateDraft);
+  const hasAttachments = mode?.type !== "edit" && attachments.files.length > 0;
 
   function updateDraft(newDraft: string): void {
     setDraft(newDraft);
@@ -51,7 +54,11 @@ export function useMessageComposer() {
   }
 
   function submitDraft(): void {
-    sendContent({ kind: "text", body });
+    if (hasAttachments) {
+      void sendAttachments(isValid ? body : null);
+    } else {
+      sendContent({ kind: "text", body });
+    }
     updateDraft("");
   }
 
@@ -59,7 +66,9 @@ export function useMessageComposer() {
     mode,
     text,
     excessLength,
-    canSubmit: isValid,
+    attachments,
+    hasAttachments,
+    canSubmit: isValid || (hasAttachments && excessLength === 0),
     changeText,
     clearMode,
     submitText: () =>

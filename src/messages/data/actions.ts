@@ -88,8 +88,7 @@ export function discardMessage(messageId: string): void {
       deleteOutboxEntries(transaction, [messageId]),
     )
     .then(
-      () =>
-        entry.attachment && attachmentUploader?.release(entry.attachment, null),
+      () => entry.attachment && attachmentUploader?.release(entry.attachment),
     )
     .catch(logUnexpectedError);
 }

@@ -16,7 +16,7 @@ import { useUploadProgress } from "./attachments";
 jest.useFakeTimers();
 
 const attachment = {
-  uri: "file:///outbox/photo.jpg",
+  fileId: "photo",
   mimeType: "image/jpeg",
   fileName: "photo.jpg",
   sizeBytes: 1_000,
@@ -52,7 +52,7 @@ test("a message is sent with its uploaded key, and its file is released", async 
   const { conversation, release } = await sendPhoto(async () => "key");
 
   expect(conversation.messages).toMatchObject([{ mediaKey: "key" }]);
-  expect(release).toHaveBeenCalledWith(attachment, "key");
+  expect(release).toHaveBeenCalledWith(attachment);
 });
 
 test("a slow upload reports progress and delays no other conversation", async () => {
@@ -82,7 +82,7 @@ test("canceling an upload releases its file and sends the next message", async (
   expect(result.current.messages).toMatchObject([
     { body: "hi", status: "sent" },
   ]);
-  expect(release).toHaveBeenCalledWith(attachment, null);
+  expect(release).toHaveBeenCalledWith(attachment);
 });
 
 test("a failed upload fails the message until it is retried", async () => {

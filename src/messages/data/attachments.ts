@@ -1,19 +1,10 @@
 import { create } from "zustand";
 
 import type { Schemas } from "../../api/types";
+import type { OutboxMedia } from "../../media/types";
 
 /** A local file that the outbox uploads before it sends the message. */
-export interface OutboxAttachment {
-  /** A copy that the app owns, so that it survives a restart. */
-  uri: string;
-  mimeType: string;
-  fileName: string;
-  sizeBytes: number;
-  width?: number;
-  height?: number;
-  durationMs?: number;
-  waveform?: number[];
-}
+export type OutboxAttachment = OutboxMedia;
 
 export interface UploadOptions {
   request: Schemas["SendMessageRequest"];
@@ -25,11 +16,8 @@ export interface UploadOptions {
 export interface AttachmentUploader {
   /** Resolves with the media key. */
   upload(attachment: OutboxAttachment, options: UploadOptions): Promise<string>;
-  /** The outbox no longer needs the file. `sentMediaKey` is null if the message was discarded. */
-  release(
-    attachment: OutboxAttachment,
-    sentMediaKey: string | null,
-  ): Promise<void>;
+  /** The outbox no longer needs the file. */
+  release(attachment: OutboxAttachment): Promise<void>;
 }
 
 interface Upload {

@@ -72,7 +72,11 @@ export function TabNavigator() {
           options={{
             title: t("tabs.me"),
             tabBarIcon: ({ size }) => (
-              <UserAvatar userId={user.id} size={size} />
+              <UserAvatar
+                userId={user.id}
+                photoUrl={user.avatarUrl}
+                size={size}
+              />
             ),
           }}
         />
