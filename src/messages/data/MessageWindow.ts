@@ -12,7 +12,12 @@ import type { LoadState } from "../../sync/LoadState";
 import { logUnexpectedError } from "../../sync/logUnexpectedError";
 import { getSyncContext, type SyncContext } from "../../sync/syncContext";
 import { subscribeToMessages } from "./messageEvents";
-import { selectMessages, selectUnreadSummary } from "./messageTable";
+import {
+  LATEST_SEQUENCE,
+  selectNewerPage,
+  selectOlderPage,
+} from "./messagePages";
+import { selectUnreadSummary } from "./messageTable";
 import type { ServerMessage } from "./types";
 
 interface MessageWindowState {
@@ -27,8 +32,6 @@ interface MessageWindowState {
   loadState: LoadState;
   olderLoadState: LoadState;
 }
-
-export const LATEST_SEQUENCE = Number.MAX_SAFE_INTEGER;
 
 /** A contiguous part of a conversation's stored messages, held in memory for one screen. */
 export class MessageWindow {
@@ -132,8 +135,16 @@ export class MessageWindow {
     transaction: Transaction,
     sequence: number,
   ): Promise<void> {
-    const olderPage = await this.selectOlderPage(transaction, sequence - 1);
-    const newerPage = await this.selectNewerPage(transaction, sequence);
+    const olderPage = await selectOlderPage(
+      transaction,
+      this.conversationId,
+      sequence - 1,
+    );
+    const newerPage = await selectNewerPage(
+      transaction,
+      this.conversationId,
+      sequence,
+    );
     transaction.runAfterCommit(() =>
       this.store.setState(({ windowKey }) => ({
         messages: mergeMessages(olderPage.messages, newerPage.messages),
@@ -146,54 +157,35 @@ export class MessageWindow {
   }
 
   private async extendDownward(context: SyncContext): Promise<void> {
-    if (this.store.getState().minSequence === 0) {
+    const storedCount = await context.database.runTransaction(
+      async (transaction) => {
+        const { minSequence } = this.store.getState();
+        const page = await selectOlderPage(
+          transaction,
+          this.conversationId,
+          minSequence - 1,
+        );
+        transaction.runAfterCommit(() => this.addPage(page));
+        return page.messages.length;
+      },
+    );
+    if (storedCount < MESSAGE_PAGE_SIZE) {
       await fetchOlderPage(context, this.conversationId);
-      return;
     }
-    await context.database.runTransaction(async (transaction) => {
-      const { minSequence } = this.store.getState();
-      const page = await this.selectOlderPage(transaction, minSequence - 1);
-      transaction.runAfterCommit(() => this.addPage(page));
-    });
   }
 
   private extendUpward({ database }: SyncContext): Promise<void> {
     return database.runTransaction(async (transaction) => {
       const { maxSequence } = this.store.getState();
       if (maxSequence < LATEST_SEQUENCE) {
-        const page = await this.selectNewerPage(transaction, maxSequence + 1);
+        const page = await selectNewerPage(
+          transaction,
+          this.conversationId,
+          maxSequence + 1,
+        );
         transaction.runAfterCommit(() => this.addPage(page));
       }
     });
-  }
-
-  // Each page selects one extra row, which marks the window's bound.
-  private async selectOlderPage(transaction: Transaction, maxSequence: number) {
-    const rows = await selectMessages(transaction, {
-      conversationId: this.conversationId,
-      maxSequence,
-      order: "DESC",
-      limit: MESSAGE_PAGE_SIZE + 1,
-    });
-    const extraRow = rows[MESSAGE_PAGE_SIZE];
-    return {
-      messages: rows.slice(0, MESSAGE_PAGE_SIZE),
-      minSequence: extraRow ? extraRow.sequence + 1 : 0,
-    };
-  }
-
-  private async selectNewerPage(transaction: Transaction, minSequence: number) {
-    const rows = await selectMessages(transaction, {
-      conversationId: this.conversationId,
-      minSequence,
-      order: "ASC",
-      limit: MESSAGE_PAGE_SIZE + 1,
-    });
-    const extraRow = rows[MESSAGE_PAGE_SIZE];
-    return {
-      messages: rows.slice(0, MESSAGE_PAGE_SIZE),
-      maxSequence: extraRow ? extraRow.sequence - 1 : LATEST_SEQUENCE,
-    };
   }
 
   private applyChanges(changedMessages: ServerMessage[]): void {
