@@ -12,6 +12,9 @@ interface ChipProps {
   icon?: IconComponent;
   hue?: ControlHue;
   onPress?: () => void;
+  /** Makes the chip a toggle, whose icon is filled while selected. */
+  isSelected?: boolean;
+  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -20,12 +23,13 @@ export function Chip({
   icon,
   hue = "neutral",
   onPress,
+ isSelected, accessibilityLabel,
   style,
 }: ChipProps) {
   const { soft: backgroundColor, text: color } = useTheme().colors[hue];
   const content = (
     <View style={[styles.container, { backgroundColor }]}>
-      {icon && <Icon icon={icon} size={16} color={color} />}
+      {icon && <Icon icon={icon} size={16} weight={isSelected ? "fill" : "regular"} color={color} />}
       <Text variant="label" numberOfLines={1} style={[styles.label, { color }]}>
         {label}
       </Text>
@@ -36,7 +40,7 @@ export function Chip({
     return <View style={style}>{content}</View>;
   }
   return (
-    <ScalePressable onPress={onPress} style={[styles.touchTarget, style]}>
+    <ScalePressable aria-label={accessibilityLabel} aria-selected={isSelected} onPress={onPress} style={[styles.touchTarget, style]}>
       {content}
     </ScalePressable>
   );

@@ -23,6 +23,8 @@ interface IconButtonProps {
   size?: keyof typeof SIZES;
   weight?: IconWeight;
   isDirectional?: boolean;
+  /** Draws a secondary action in the muted text color. */
+  isMuted?: boolean;
   /** Makes the button a toggle, which is filled while selected. */
   isSelected?: boolean;
   isDisabled?: boolean;
@@ -38,6 +40,7 @@ export function IconButton({
   size = "medium",
   weight,
   isDirectional,
+  isMuted = false,
   isSelected,
   isDisabled = false,
   style,
@@ -68,7 +71,7 @@ export function IconButton({
           icon={icon}
           size={variant === "plain" ? 24 : iconSize}
           weight={weight}
-          color={color}
+          color={isMuted ? colors.muted : color}
           isDirectional={isDirectional}
         />
       </View>

@@ -1,1 +1,1 @@
-export { ChannelsScreen as default } from "../../../src/channels/ChannelsScreen";
+export { ChannelsScreen as default } from "../../../src/channels/feed/ChannelsScreen";

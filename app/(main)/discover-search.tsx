@@ -1,0 +1,1 @@
+export { DiscoverSearchScreen as default } from "../../src/discovery/DiscoverSearchScreen";

@@ -1,0 +1,1 @@
+export { ChannelFormScreen as default } from "../../src/channels/forms/ChannelFormScreen";

@@ -1,0 +1,11 @@
+import { ChannelAvatar } from "../ui/avatar/ChannelAvatar";
+import type { ChannelSummary } from "./data/types";
+
+interface ChannelPhotoProps {
+  channel: ChannelSummary;
+  size: number;
+}
+
+export function ChannelPhoto({ channel, size }: ChannelPhotoProps) {
+  return <ChannelAvatar channelId={channel.id} size={size} />;
+}

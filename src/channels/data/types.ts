@@ -1,0 +1,9 @@
+import type { InfiniteData } from "@tanstack/react-query";
+
+import type { Schemas } from "../../api/types";
+
+export type Channel = Schemas["ChannelResponse"];
+export type ChannelSummary = Schemas["ChannelSummary"];
+export type Post = Schemas["PostResponse"];
+export type PostPage = Schemas["PostPage"];
+export type PostPages = InfiniteData<PostPage, string | null>;

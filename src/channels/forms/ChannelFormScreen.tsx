@@ -1,0 +1,68 @@
+import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { RequestErrorBanner } from "../../connection/RequestErrorBanner";
+import { showErrorToast } from "../../connection/showErrorToast";
+import { useDiscardConfirmation } from "../../profile/useDiscardConfirmation";
+import { Button } from "../../ui/Button";
+import { requestConfirmation } from "../../ui/overlays/dialogStore";
+import { Screen } from "../../ui/Screen";
+import { ScreenHeader } from "../../ui/ScreenHeader";
+import { SettingsGroup } from "../../ui/settings/SettingsGroup";
+import { SettingsRow } from "../../ui/settings/SettingsRow";
+import { spacing } from "../../ui/theme/tokens";
+import { deleteChannel } from "../data/actions";
+import type { Channel } from "../data/types";
+import { ChannelFields } from "./ChannelFields";
+import { useChannelForm } from "./useChannelForm";
+
+/** Edits `channel`, or creates one when it is absent. */
+export function ChannelFormScreen({ channel }: { channel?: Channel }) {
+  const { t } = useTranslation(["channels", "common"]);
+  const form = useChannelForm(channel, ({ slug }) => (channel ? router.back() : router.replace(`/c/${slug}`)));
+  const deletion = useMutation({
+    mutationFn: deleteChannel,
+    onSuccess: () => router.dismissTo("/channels"),
+    onError: showErrorToast,
+  });
+  useDiscardConfirmation(form.hasChanges && !form.isSaving && (deletion.isIdle || deletion.isError));
+
+  async function confirmDeletion({ id, name }: Channel) {
+    const isConfirmed = await requestConfirmation({
+      title: t("form.deleteTitle"),
+      message: t("form.deleteMessage", { name }),
+      confirmLabel: t("common:delete"),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      deletion.mutate(id);
+    }
+  }
+
+  return (
+    <Screen
+      isScrollable
+      isPadded
+      header={<ScreenHeader title={t(channel ? "form.editTitle" : "form.createTitle")} />}
+      footer={
+        <>
+          <RequestErrorBanner error={form.requestError} />
+          <Button label={t(channel ? "common:save" : "form.submit")} isLoading={form.isSaving} isDisabled={channel && !form.hasChanges} onPress={form.submitForm} />
+        </>
+      }
+      style={styles.content}
+    >
+      <ChannelFields form={form} />
+      {channel && (
+        <SettingsGroup>
+          <SettingsRow icon={TrashIcon} label={t("form.delete")} isDestructive isDisabled={deletion.isPending} onPress={() => void confirmDeletion(channel)} />
+        </SettingsGroup>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.xl, paddingTop: spacing.sm } });
