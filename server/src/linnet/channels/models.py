@@ -2,10 +2,11 @@ from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from linnet.clock import get_current_time
 from linnet.extensions import Base
+from linnet.media.models import Media, build_media_url
 
 
 class Channel(Base):
@@ -27,6 +28,8 @@ class Channel(Base):
     # The current one of this channel's ChannelSlug rows.
     slug: Mapped[str]
     description: Mapped[str]
+    avatar_key: Mapped[UUID | None] = mapped_column(ForeignKey(Media.key), index=True)
+    avatar_url: Mapped[str | None] = column_property(build_media_url(avatar_key))
     search_text: Mapped[str]
     follower_count: Mapped[int] = mapped_column(default=0)
     # No post is newer than this, and the next post will be strictly newer.
@@ -68,12 +71,15 @@ class Post(Base):
     channel_id: Mapped[UUID] = mapped_column(
         ForeignKey("channels.id", ondelete="CASCADE")
     )
+    # Empty only when the post has media.
     body: Mapped[str]
+    media_key: Mapped[UUID | None] = mapped_column(ForeignKey(Media.key), index=True)
     like_count: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[datetime]
     edited_at: Mapped[datetime | None]
 
     channel: Mapped[Channel] = relationship(lazy="joined", innerjoin=True)
+    media: Mapped[Media | None] = relationship(lazy="joined")
 
 
 class Like(Base):

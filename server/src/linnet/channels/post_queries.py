@@ -43,6 +43,11 @@ def get_post(*, viewer_id: UUID, post_id: UUID) -> PostResponse:
     return posts[0]
 
 
+def is_channel_media(channel: Channel, media_key: UUID) -> bool:
+    post_exists = exists().where(Post.channel_id == channel.id, Post.media_key == media_key)
+    return channel.avatar_key == media_key or db.session.scalars(select(post_exists)).one()
+
+
 def list_channel_posts(
     *, viewer_id: UUID | None, channel_id: UUID, cursor: str | None = None
 ) -> Page[PostResponse]:

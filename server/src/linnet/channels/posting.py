@@ -21,6 +21,10 @@ from linnet.channels.schemas import (
 from linnet.clock import get_current_time
 from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
+from linnet.media.access import attach_media
+from linnet.media.models import Media, MediaKind
+
+POST_MEDIA_KINDS = (MediaKind.IMAGE, MediaKind.VIDEO, MediaKind.ANIMATION)
 
 
 def create_post(
@@ -29,6 +33,7 @@ def create_post(
     """Writes the post and its channel, and no row per follower. A repeated id returns the post."""
     channel = lock_channel(channel_id)
     require_owner(channel, user_id)
+    _attach_post_media(request.media_key, user_id)
     # Read positions are times, so they must increase even if server clocks differ.
     created_at = max(
         get_current_time(), channel.last_activity_at + timedelta.resolution
@@ -38,7 +43,7 @@ def create_post(
         .values(
             id=request.id,
             channel_id=channel_id,
-            body=request.body,
+            body=request.body, media_key=request.media_key,
             created_at=created_at,
         )
         .on_conflict_do_nothing()
@@ -60,9 +65,11 @@ def update_post(
 ) -> PostResponse:
     post = lock_post(post_id)
     require_owner(post.channel, user_id)
-    post.body = request.body
-    if db.session.is_modified(post):
+    if (post.body, post.media_key) != (request.body, request.media_key):
+        post.media = _attach_post_media(request.media_key, user_id)
+        post.body = request.body
         post.edited_at = get_current_time()
+        db.session.flush()
         publish_channel_event(
             POST_EDITED, PostResponse.model_validate(post), post.channel_id
         )
@@ -76,3 +83,9 @@ def delete_post(*, user_id: UUID, post_id: UUID) -> None:
     publish_channel_event(
         POST_DELETED, PostDeletion.model_validate(post), post.channel_id
     )
+
+
+def _attach_post_media(media_key: UUID | None, user_id: UUID) -> Media | None:
+    if media_key is None:
+        return None
+    return attach_media(media_key, user_id=user_id, kinds=POST_MEDIA_KINDS)

@@ -1,10 +1,11 @@
 from datetime import datetime
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import AwareDatetime, BeforeValidator, Field
+from pydantic import AwareDatetime, BeforeValidator, Field, model_validator
 
 from linnet.channels.cursors import PostCursor
+from linnet.media.schemas import MediaResponse
 from linnet.schemas import Schema
 from linnet.slugs import Slug
 from linnet.text import VisibleText
@@ -21,7 +22,7 @@ Description = Annotated[
     Annotated[str, VisibleText(max_length=500)] | Literal[""],
     BeforeValidator(_strip_text),
 ]
-PostBody = Annotated[str, VisibleText(max_length=8000)]
+PostBody = Annotated[Annotated[str, VisibleText(max_length=8000)] | Literal[""], BeforeValidator(_strip_text),]
 
 
 class ChannelSummary(Schema):
@@ -29,6 +30,7 @@ class ChannelSummary(Schema):
     owner_id: UUID
     name: str
     slug: str
+    avatar_url: str | None
 
 
 class ChannelResponse(ChannelSummary):
@@ -46,12 +48,15 @@ class CreateChannelRequest(Schema):
     name: ChannelName
     slug: Slug
     description: Description = ""
+    avatar_key: UUID | None = None
 
 
 class UpdateChannelRequest(Schema):
     name: ChannelName | None = None
     slug: Slug | None = None
     description: Description | None = None
+    # An explicit null removes the photo.
+    avatar_key: UUID | None = None
 
 
 class UpdateFollowRequest(Schema):
@@ -83,6 +88,8 @@ class PostResponse(Schema):
     channel_id: UUID
     channel: ChannelSummary
     body: str
+    media_key: UUID | None
+    media: MediaResponse | None
     like_count: int
     created_at: datetime
     edited_at: datetime | None
@@ -91,7 +98,14 @@ class PostResponse(Schema):
 
 
 class UpdatePostRequest(Schema):
-    body: PostBody
+    body: PostBody = ""
+    media_key: UUID | None = None
+
+    @model_validator(mode="after")
+    def require_content(self) -> Self:
+        if not self.body and self.media_key is None:
+            raise ValueError("body is empty and mediaKey is null")
+        return self
 
 
 class CreatePostRequest(UpdatePostRequest):

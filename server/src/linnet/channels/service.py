@@ -23,6 +23,7 @@ from linnet.channels.schemas import (
 from linnet.channels.search import normalize_search_text
 from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
+from linnet.media.access import attach_avatar
 from linnet.rate_limits import SLUG_CLAIMS_PER_USER, enforce_rate_limit
 from linnet.realtime.publishing import publish_event
 
@@ -33,6 +34,7 @@ def create_channel(owner_id: UUID, request: CreateChannelRequest) -> ChannelResp
         name=request.name,
         slug=request.slug,
         description=request.description,
+        avatar_key=attach_avatar(request.avatar_key, user_id=owner_id),
     )
     _update_search_text(channel)
     db.session.add(channel)
@@ -52,6 +54,8 @@ def update_channel(
         channel.name = request.name
     if request.description is not None:
         channel.description = request.description
+    if "avatar_key" in request.model_fields_set:
+        channel.avatar_key = attach_avatar(request.avatar_key, user_id=user_id)
     _update_search_text(channel)
     return publish_channel_change(user_id=user_id, channel_id=channel_id)
 

@@ -2,6 +2,7 @@
 
 from http import HTTPStatus
 from pathlib import Path
+from uuid import UUID
 
 from flask import (
     Blueprint,
@@ -14,10 +15,12 @@ from flask import (
 )
 from flask.typing import ResponseReturnValue
 
-from linnet.channels.post_queries import list_channel_posts
+from linnet.channels.post_queries import is_channel_media, list_channel_posts
 from linnet.channels.queries import find_channel_by_slug
 from linnet.config import get_settings
 from linnet.http import allow_anonymous
+from linnet.media.conversion_output import THUMBNAIL_FILE_NAME
+from linnet.media.storage import get_media_directory
 from linnet.rate_limits import PUBLIC_PAGES_PER_ADDRESS, enforce_rate_limit
 from linnet.website.security_headers import add_security_headers
 
@@ -44,6 +47,16 @@ def show_channel(slug: str) -> ResponseReturnValue:
         app_store_url=settings.app_store_url,
         play_store_url=settings.play_store_url,
     )
+
+
+@blueprint.get("/c/<slug>/media/<uuid:media_key>")
+@allow_anonymous
+def send_thumbnail(slug: str, media_key: UUID) -> Response:
+    enforce_rate_limit(PUBLIC_PAGES_PER_ADDRESS, request.remote_addr)
+    channel = find_channel_by_slug(slug)
+    if channel is None or not is_channel_media(channel, media_key):
+        abort(HTTPStatus.NOT_FOUND)
+    return send_from_directory(get_media_directory(media_key), THUMBNAIL_FILE_NAME, mimetype="image/webp")
 
 
 @blueprint.get("/static/<path:filename>")

@@ -3,7 +3,11 @@
 {% set follower_text %}{{ "{:,}".format(channel.follower_count) }} follower{{ "" if channel.follower_count == 1 else "s" }}{% endset %}
 {% set summary = channel.description or "Follow this channel on Linnet." %}
 {% set page_url = url_for("website.show_channel", slug=channel.slug, _external=True) %}
-{% set image_url = url_for("website.send_asset", filename="icon.png", _external=True) %}
+{% if channel.avatar_key %}
+  {% set image_url = url_for("website.send_thumbnail", slug=channel.slug, media_key=channel.avatar_key, _external=True) %}
+{% else %}
+  {% set image_url = url_for("website.send_asset", filename="icon.png", _external=True) %}
+{% endif %}
 
 {% block title %}{{ channel.name }}{% endblock %}
 
@@ -45,6 +49,19 @@
     <article class="card stack">
       {% if post.body %}
         <p class="user-text" dir="auto">{{ post.body }}</p>
+      {% endif %}
+      {% if post.media %}
+        <img
+          class="post-image"
+          src="{{ url_for('website.send_thumbnail', slug=channel.slug, media_key=post.media_key) }}"
+          alt="{{ 'Video' if post.media.kind == 'video' else 'Photo' }}"
+          width="{{ post.media.width }}"
+          height="{{ post.media.height }}"
+          loading="lazy"
+        />
+        {% if post.media.kind == "video" %}
+          <a href="linnet://c/{{ channel.slug }}">Watch in Linnet</a>
+        {% endif %}
       {% endif %}
       <p class="caption">
         <time datetime="{{ post.created_at.isoformat(timespec='seconds') }}">{{ post.created_at.day }} {{ post.created_at.strftime("%B %Y") }}</time>
