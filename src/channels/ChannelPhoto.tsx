@@ -7,5 +7,5 @@ interface ChannelPhotoProps {
 }
 
 export function ChannelPhoto({ channel, size }: ChannelPhotoProps) {
-  return <ChannelAvatar channelId={channel.id} size={size} />;
+  return <ChannelAvatar channelId={channel.id} photoUrl={channel.avatarUrl} size={size} />;
 }

@@ -6,7 +6,9 @@ import { StyleSheet } from "react-native";
 
 import { RequestErrorBanner } from "../../connection/RequestErrorBanner";
 import { showErrorToast } from "../../connection/showErrorToast";
+import { AvatarEditor } from "../../media/avatars/AvatarEditor";
 import { useDiscardConfirmation } from "../../profile/useDiscardConfirmation";
+import { ChannelAvatar } from "../../ui/avatar/ChannelAvatar";
 import { Button } from "../../ui/Button";
 import { requestConfirmation } from "../../ui/overlays/dialogStore";
 import { Screen } from "../../ui/Screen";
@@ -18,6 +20,8 @@ import { deleteChannel } from "../data/actions";
 import type { Channel } from "../data/types";
 import { ChannelFields } from "./ChannelFields";
 import { useChannelForm } from "./useChannelForm";
+
+const PLACEHOLDER_SEED = "new-channel";
 
 /** Edits `channel`, or creates one when it is absent. */
 export function ChannelFormScreen({ channel }: { channel?: Channel }) {
@@ -55,6 +59,7 @@ export function ChannelFormScreen({ channel }: { channel?: Channel }) {
       }
       style={styles.content}
     >
+<AvatarEditor hasPhoto={Boolean(form.photoUrl)} onChange={form.setAvatarKey}><ChannelAvatar channelId={channel?.id ?? PLACEHOLDER_SEED} photoUrl={form.photoUrl} size={96} /></AvatarEditor>
       <ChannelFields form={form} />
       {channel && (
         <SettingsGroup>

@@ -3,7 +3,9 @@ import { useState } from "react";
 import { useDebounce } from "use-debounce";
 
 import { hasErrorCode } from "../../api/ApiError";
+import type { Schemas } from "../../api/types";
 import { countCodePoints, hasVisibleCharacter, normalizeText } from "../../i18n/userInput";
+import { getMediaUrl } from "../../media/downloads/fileSources";
 import { normalizeHandle } from "../../profile/profileValidation";
 import { saveChannel } from "../data/actions";
 import { useSlugAvailability } from "../data/channelQueries";
@@ -19,6 +21,8 @@ export function useChannelForm(channel: Channel | undefined, onSaved: (channel: 
   const [nameText, setNameText] = useState(channel?.name ?? "");
   const [customSlugText, setCustomSlugText] = useState(channel?.slug);
   const [descriptionText, setDescriptionText] = useState(channel?.description ?? "");
+  // Undefined keeps the current photo, and null removes it.
+  const [avatarKey, setAvatarKey] = useState<string | null>();
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   const slugText = customSlugText ?? suggestSlug(nameText);
@@ -33,7 +37,7 @@ export function useChannelForm(channel: Channel | undefined, onSaved: (channel: 
   const isSlugAvailable = useSlugAvailability(!slugFormatError && slug !== channel?.slug ? slug : null, channel?.id);
 
   const save = useMutation({
-    mutationFn: (values: { name: string; slug: string; description: string }) => saveChannel(channel?.id, values),
+    mutationFn: (values: Schemas["CreateChannelRequest"]) => saveChannel(channel?.id, values),
   });
   const isSlugConflict = hasErrorCode(save.error, "slug_taken");
 
@@ -50,6 +54,8 @@ export function useChannelForm(channel: Channel | undefined, onSaved: (channel: 
     nameText,
     slugText,
     descriptionText,
+    photoUrl: avatarKey === undefined ? channel?.avatarUrl : avatarKey && getMediaUrl(avatarKey),
+ setAvatarKey,
     setNameText,
     setSlugText: setCustomSlugText,
     setDescriptionText,
@@ -58,12 +64,12 @@ export function useChannelForm(channel: Channel | undefined, onSaved: (channel: 
     isSlugAvailable: isSlugAvailable === true && !slugError,
     isDescriptionTooLong,
     requestError: isSlugConflict ? null : save.error,
-    hasChanges: name !== (channel?.name ?? "") || slug !== (channel?.slug ?? "") || description !== (channel?.description ?? ""),
+    hasChanges: avatarKey !== undefined || name !== (channel?.name ?? "") || slug !== (channel?.slug ?? "") || description !== (channel?.description ?? ""),
     isSaving: save.isPending || save.isSuccess,
     submitForm: () => {
       setIsSubmitted(true);
       if (!nameError && !slugFormatError && !isDescriptionTooLong) {
-        save.mutate({ name, slug, description }, { onSuccess: onSaved });
+        save.mutate({ name, slug, description, avatarKey }, { onSuccess: onSaved });
       }
     },
   };

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { shareText } from "../../links/shareText";
 import { Button } from "../../ui/Button";
-import { copyText } from "../../ui/copyText";
+import { copyText } from "../../messages/text/copyText";
 import { LtrText } from "../../ui/LtrText";
 import { Sheet } from "../../ui/overlays/Sheet";
 import { QrCode } from "../../ui/QrCode";
@@ -29,7 +29,7 @@ export function ChannelLinkSheet({ name, link, ...sheetProps }: ChannelLinkSheet
         </LtrText>
       </View>
       <Button icon={ExportIcon} label={t("link.share")} onPress={() => shareText(t("link.invitation", { name, link }))} />
-      <Button icon={CopyIcon} label={t("link.copy")} variant="text" onPress={() => copyText(link)} />
+      <Button icon={CopyIcon} label={t("link.copy")} variant="text" onPress={() => void copyText(link)} />
     </Sheet>
   );
 }

@@ -6,8 +6,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useCurrentUser } from "../../auth/sessionStore";
+import { LinkedText } from "../../messages/text/LinkedText";
 import { Button } from "../../ui/Button";
-import { copyText } from "../../ui/copyText";
+import { copyText } from "../../messages/text/copyText";
 import { Icon } from "../../ui/Icon";
 import { LtrText } from "../../ui/LtrText";
 import { ScalePressable } from "../../ui/ScalePressable";
@@ -52,8 +53,8 @@ export function ChannelProfile({ channel, link }: { channel: Channel; link: stri
           </Text>
         </View>
       </View>
-      {channel.description !== "" && <UserText text={channel.description} align="content" style={styles.description} />}
-      <ScalePressable accessibilityHint={t("link.copy")} onPress={() => copyText(link)} style={styles.link}>
+      {channel.description !== "" && <LinkedText text={channel.description} style={styles.description} />}
+      <ScalePressable accessibilityHint={t("link.copy")} onPress={() => void copyText(link)} style={styles.link}>
         <Icon icon={LinkIcon} size={16} tone="accent" weight="bold" />
         <LtrText variant="secondaryStrong" tone="accent" numberOfLines={1} ellipsizeMode="head" style={styles.linkText}>
           {link.replace(/^https?:\/\//, "")}

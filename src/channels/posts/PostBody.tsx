@@ -2,10 +2,10 @@ import { useRecyclingState } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { LinkedText } from "../../messages/text/LinkedText";
 import { ScalePressable } from "../../ui/ScalePressable";
 import { Text } from "../../ui/Text";
 import { MIN_TOUCH_SIZE, spacing } from "../../ui/theme/tokens";
-import { UserText } from "../../ui/UserText";
 import type { Post } from "../data/types";
 
 const COLLAPSED_LINE_COUNT = 8;
@@ -20,7 +20,7 @@ export function PostBody({ post: { id, body } }: { post: Post }) {
 
   return (
     <View>
-      <UserText text={body} align="content" numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined} />
+      <LinkedText text={body} numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined} />
       {isCollapsed && (
         <ScalePressable onPress={() => setIsExpanded(true)} style={styles.expandButton}>
           <Text variant="secondaryStrong" tone="accent">

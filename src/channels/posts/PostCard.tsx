@@ -8,12 +8,13 @@ import { formatDayLabel, formatTime } from "../../i18n/formatting";
 import { useCurrentDay } from "../../i18n/useCurrentDay";
 import { createChannelLink } from "../../links/appLinks";
 import { shareText } from "../../links/shareText";
+import { MediaPreview } from "../../media/MediaPreview";
 import { useServices } from "../../services/useServices";
 import { Card } from "../../ui/Card";
 import { IconButton } from "../../ui/IconButton";
 import { ScalePressable } from "../../ui/ScalePressable";
 import { Text } from "../../ui/Text";
-import { MIN_TOUCH_SIZE, spacing } from "../../ui/theme/tokens";
+import { MIN_TOUCH_SIZE, radii, spacing } from "../../ui/theme/tokens";
 import { UserText } from "../../ui/UserText";
 import { ChannelPhoto } from "../ChannelPhoto";
 import type { Post } from "../data/types";
@@ -45,6 +46,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }) {
         <IconButton icon={DotsThreeIcon} label={t("post.options")} weight="bold" isMuted onPress={() => showPostMenu(post, channelLink)} />
       </View>
       {post.body !== "" && <PostBody post={post} />}
+{post.media && <MediaPreview media={post.media} style={styles.media} />}
       <View style={[styles.row, styles.footer]}>
         <LikeButton post={post} />
         <IconButton icon={ShareFatIcon} label={t("post.share")} isMuted isDirectional onPress={() => shareText(`${post.body || channel.name}\n\n${channelLink}`)} />
@@ -66,5 +68,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", marginEnd: -10 },
   footer: { justifyContent: "space-between", marginTop: -spacing.xs },
   author: { flex: 1, minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: spacing.md },
+  media: { borderRadius: radii.field },
   titles: { flex: 1 },
 });

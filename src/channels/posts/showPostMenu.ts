@@ -7,7 +7,7 @@ import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { getSession } from "../../auth/sessionStore";
 import { showErrorToast } from "../../connection/showErrorToast";
 import { i18n } from "../../i18n/i18n";
-import { copyText } from "../../ui/copyText";
+import { copyText } from "../../messages/text/copyText";
 import { type SheetAction, showActionSheet } from "../../ui/overlays/actionSheetStore";
 import { requestConfirmation } from "../../ui/overlays/dialogStore";
 import { deletePost } from "../data/actions";
@@ -30,9 +30,9 @@ async function confirmPostDeletion(post: Post) {
 export function showPostMenu(post: Post, channelLink: string): void {
   const actions: SheetAction[] = [];
   if (post.body !== "") {
-    actions.push({ label: t("post.copyText"), icon: CopyIcon, onPress: () => copyText(post.body) });
+    actions.push({ label: t("post.copyText"), icon: CopyIcon, onPress: () => void copyText(post.body) });
   }
-  actions.push({ label: t("link.copyChannelLink"), icon: LinkIcon, onPress: () => copyText(channelLink) });
+  actions.push({ label: t("link.copyChannelLink"), icon: LinkIcon, onPress: () => void copyText(channelLink) });
   if (post.channel.ownerId === getSession().user.id) {
     actions.push(
       { label: t("post.edit"), icon: PencilSimpleIcon, onPress: () => router.navigate(`/c/${post.channel.slug}/post?postId=${post.id}`) },
