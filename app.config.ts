@@ -3,6 +3,10 @@ import type { ExpoConfig } from "expo/config";
 const APPLICATION_ID = "app.linnet.messenger";
 const ACCENT_COLOR = "#968ff8";
 
+// Only links to an https server can open the app directly.
+const serverUrl = URL.parse(process.env.EXPO_PUBLIC_SERVER_URL ?? "");
+const linkHosts = serverUrl?.protocol === "https:" ? [serverUrl.hostname] : [];
+
 const config: ExpoConfig = {
   name: "Linnet",
   slug: "linnet",
@@ -14,6 +18,7 @@ const config: ExpoConfig = {
   icon: "./assets/icon.png",
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
     // Several plugins need these descriptions, and each keeps the one that is set here.
     infoPlist: {
@@ -34,6 +39,12 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    intentFilters: linkHosts.map((host) => ({
+      action: "VIEW",
+      autoVerify: true,
+      category: ["BROWSABLE", "DEFAULT"],
+      data: { scheme: "https", host, pathPrefix: "/c/" },
+    })),
     adaptiveIcon: {
       backgroundColor: ACCENT_COLOR,
       foregroundImage: "./assets/adaptive-icon.png",

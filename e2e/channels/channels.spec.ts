@@ -4,13 +4,20 @@ import { createUser, generatePhone, waitForSignInCode } from "../harness/api";
 import { test } from "../harness/fixtures";
 import { createChannel, createPost } from "./channelApi";
 
-test("the slug _news is rejected and my_news is accepted", async ({ openApp }) => {
-  const page = await openApp({ session: await createUser("Ada"), path: "/channels" });
+test("the slug _news is rejected and my_news is accepted", async ({
+  openApp,
+}) => {
+  const page = await openApp({
+    session: await createUser("Ada"),
+    path: "/channels",
+  });
   await page.getByRole("button", { name: "Create", exact: true }).click();
   await page.getByRole("textbox", { name: "Name" }).fill("Daily News");
 
   await page.getByRole("textbox", { name: "Link" }).fill("_news");
-  await expect(page.getByText("A link can’t start or end with an underscore.")).toBeVisible();
+  await expect(
+    page.getByText("A link can’t start or end with an underscore."),
+  ).toBeVisible();
 
   await page.getByRole("textbox", { name: "Link" }).fill("my_news");
   await expect(page.getByText("This link is available.")).toBeVisible();
@@ -19,11 +26,19 @@ test("the slug _news is rejected and my_news is accepted", async ({ openApp }) =
   await expect(page).toHaveURL("/c/my_news");
 });
 
-test("a follow raises the count, and a new post reaches the follower's Channels tab", async ({ openApp }) => {
+test("a follow raises the count, and a new post reaches the follower's Channels tab", async ({
+  openApp,
+}) => {
   const owner = await createUser("Ada");
   const channel = await createChannel(owner, "Harbour Times");
-  const ownerPage = await openApp({ session: owner, path: `/c/${channel.slug}` });
-  const page = await openApp({ session: await createUser("Ben"), path: "/discover" });
+  const ownerPage = await openApp({
+    session: owner,
+    path: `/c/${channel.slug}`,
+  });
+  const page = await openApp({
+    session: await createUser("Ben"),
+    path: "/discover",
+  });
   await page.getByRole("button", { name: "Search" }).click();
   await page.getByRole("searchbox").fill("harbour");
   await expect(page.getByText("0 followers", { exact: true })).toBeVisible();
@@ -35,19 +50,26 @@ test("a follow raises the count, and a new post reaches the follower's Channels 
   await expect(page.getByText("No posts yet")).toBeVisible();
 
   await ownerPage.getByRole("button", { name: "New post" }).click();
-  await ownerPage.getByRole("textbox", { name: "Post text" }).fill("The ferry is on time");
+  await ownerPage
+    .getByRole("textbox", { name: "Post text" })
+    .fill("The ferry is on time");
   await ownerPage.getByRole("button", { name: "Post", exact: true }).click();
   await expect(page.getByText("The ferry is on time")).toBeVisible();
   await expect(ownerPage).toHaveURL(`/c/${channel.slug}`);
 });
 
-test("a new post does not move a reader who has scrolled", async ({ openApp }) => {
+test("a new post does not move a reader who has scrolled", async ({
+  openApp,
+}) => {
   const owner = await createUser("Ada");
   const channel = await createChannel(owner, "Long Read");
   for (let index = 0; index < 25; index += 1) {
     await createPost(owner, channel.id, `Chapter ${index}`);
   }
-  const page = await openApp({ session: await createUser("Ben"), path: `/c/${channel.slug}` });
+  const page = await openApp({
+    session: await createUser("Ben"),
+    path: `/c/${channel.slug}`,
+  });
   await page.getByText("Chapter 24").hover();
   await page.mouse.wheel(0, 600);
   await expect(page.getByText("Chapter 24")).not.toBeInViewport();
@@ -81,17 +103,23 @@ test("the owner edits a post and deletes the channel", async ({ openApp }) => {
   await expect(page.getByText("No channels yet")).toBeVisible();
 });
 
-test("a link that is opened before sign-in leads to its channel afterward", async ({ openApp }) => {
+test("a link that is opened before sign-in leads to its channel afterward", async ({
+  openApp,
+}) => {
   const channel = await createChannel(await createUser("Ada"), "Invited Here");
   const phone = await generatePhone();
   const page = await openApp({ path: `/c/${channel.slug}` });
 
   await page.getByRole("textbox", { name: "Phone number" }).fill(phone);
   await page.getByRole("button", { name: "Send me a code" }).click();
-  await page.getByRole("textbox", { name: /code/i }).fill(await waitForSignInCode(phone));
+  await page
+    .getByRole("textbox", { name: /code/i })
+    .fill(await waitForSignInCode(phone));
   await page.getByRole("button", { name: "Continue" }).click();
   await page.getByRole("textbox", { name: "Name" }).fill("Ben");
   await page.getByRole("button", { name: "Start chatting" }).click();
 
-  await expect(page.getByRole("heading", { name: "Invited Here" })).toBeVisible();
+  await expect(
+    page.getByRole("heading", { name: "Invited Here" }),
+  ).toBeVisible();
 });

@@ -3,8 +3,14 @@ import { createUser, signInDemoUser } from "../harness/api";
 import { test } from "../harness/fixtures";
 
 test("channels", async ({ openApp, captureScreen, t }) => {
-  const page = await openApp({ session: await signInDemoUser("sam"), path: "/channels" });
-  const pressButton = (key: string) => page.getByRole("button", { name: t(key), exact: true }).click({ position: { x: 20, y: 20 } });
+  const page = await openApp({
+    session: await signInDemoUser("sam"),
+    path: "/channels",
+  });
+  const pressButton = (key: string) =>
+    page
+      .getByRole("button", { name: t(key), exact: true })
+      .click({ position: { x: 20, y: 20 } });
   await page.getByText("The ridge path").waitFor();
   await captureScreen(page, "channels");
 
@@ -20,7 +26,9 @@ test("channels", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "channels-trending");
   await pressButton("common:search");
   await page.getByRole("searchbox").fill("or");
-  await page.getByRole("heading", { name: t("channels:title"), exact: true }).waitFor();
+  await page
+    .getByRole("heading", { name: t("channels:title"), exact: true })
+    .waitFor();
   await captureScreen(page, "channels-search");
 
   await page.goto(`${process.env.E2E_SERVER_URL}/c/trail_notes`);
@@ -30,18 +38,25 @@ test("channels", async ({ openApp, captureScreen, t }) => {
 test("channel-owner", async ({ openApp, captureScreen, t }) => {
   const owner = await createUser("Maria Fernanda");
   const page = await openApp({ session: owner, path: "/channels" });
-  const pressButton = (key: string) => page.getByRole("button", { name: t(key), exact: true }).click();
+  const pressButton = (key: string) =>
+    page.getByRole("button", { name: t(key), exact: true }).click();
   await page.getByText(t("channels:empty.title")).waitFor();
   await captureScreen(page, "channels-empty");
 
   await pressButton("channels:create");
-  await page.getByRole("textbox", { name: t("channels:form.name") }).fill("Trail Notes");
+  await page
+    .getByRole("textbox", { name: t("channels:form.name") })
+    .fill("Trail Notes");
   await page.getByText(t("channels:form.errors.slugTaken")).waitFor();
   await captureScreen(page, "channel-new");
   await pressButton("common:back");
   await pressButton("profile:discard.confirm");
 
-  const channel = await createChannel(owner, "The Lower Harbour Allotment and Beekeeping Society", "Seeds, swarms and shed rotas.");
+  const channel = await createChannel(
+    owner,
+    "The Lower Harbour Allotment and Beekeeping Society",
+    "Seeds, swarms and shed rotas.",
+  );
   await page.getByRole("button", { name: channel.name }).click();
   await page.getByText(t("channels:noPosts.ownerMessage")).waitFor();
   await captureScreen(page, "channel-empty");
@@ -49,13 +64,19 @@ test("channel-owner", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "channel-edit");
   await pressButton("common:back");
 
-  await createPost(owner, channel.id, `Minutes: https://example.com/minutes_may\n\n${"The bees are well and the shed is not. ".repeat(20)}`);
+  await createPost(
+    owner,
+    channel.id,
+    `Minutes: https://example.com/minutes_may\n\n${"The bees are well and the shed is not. ".repeat(20)}`,
+  );
   await page.getByText(t("channels:post.readMore")).last().waitFor();
   await page.context().setOffline(true);
   await pressButton("channels:post.options");
   await captureScreen(page, "channel-post-menu");
   await pressButton("channels:post.edit");
-  await page.getByRole("textbox", { name: t("channels:editor.label") }).fill("Honey is ready. Bring your own jar on Saturday.");
+  await page
+    .getByRole("textbox", { name: t("channels:editor.label") })
+    .fill("Honey is ready. Bring your own jar on Saturday.");
   await captureScreen(page, "channel-post-editor");
   await pressButton("common:save");
   await page.getByText(t("errors:offline")).waitFor();
@@ -67,7 +88,10 @@ test("channel-states", async ({ openApp, captureScreen, t }) => {
   const page = await openApp({
     session: await signInDemoUser("sam"),
     path: "/c/no_such_channel",
-    preparePage: (newPage) => newPage.route("**/feed", (route) => failure.promise.then(() => route.abort())),
+    preparePage: (newPage) =>
+      newPage.route("**/feed", (route) =>
+        failure.promise.then(() => route.abort()),
+      ),
   });
   await page.getByText(t("channels:notFound.title")).waitFor();
   await captureScreen(page, "channel-not-found");

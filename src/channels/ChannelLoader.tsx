@@ -20,7 +20,10 @@ interface ChannelLoaderProps {
 }
 
 /** Renders `screen` once the channel of the route's `slug` is available. */
-export function ChannelLoader({ screen: LoadedScreen, requiresOwner = false }: ChannelLoaderProps) {
+export function ChannelLoader({
+  screen: LoadedScreen,
+  requiresOwner = false,
+}: ChannelLoaderProps) {
   const { t } = useTranslation("channels");
   const { slug } = useLocalSearchParams<{ slug: string }>();
   const user = useCurrentUser();
@@ -33,7 +36,10 @@ export function ChannelLoader({ screen: LoadedScreen, requiresOwner = false }: C
           icon={BroadcastIcon}
           title={t("notFound.title")}
           message={t("notFound.message")}
-          action={{ label: t("find"), onPress: () => router.dismissTo("/discover") }}
+          action={{
+            label: t("find"),
+            onPress: () => router.dismissTo("/discover"),
+          }}
         />
       </Screen>
     );
@@ -41,7 +47,14 @@ export function ChannelLoader({ screen: LoadedScreen, requiresOwner = false }: C
   if (!channel) {
     return (
       <Screen header={<ScreenHeader />}>
-        {error ? <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} /> : <PostListSkeleton />}
+        {error ? (
+          <ErrorState
+            message={getErrorMessage(error)}
+            onRetry={() => void refetch()}
+          />
+        ) : (
+          <PostListSkeleton />
+        )}
       </Screen>
     );
   }

@@ -7,5 +7,11 @@ interface ChannelPhotoProps {
 }
 
 export function ChannelPhoto({ channel, size }: ChannelPhotoProps) {
-  return <ChannelAvatar channelId={channel.id} photoUrl={channel.avatarUrl} size={size} />;
+  return (
+    <ChannelAvatar
+      channelId={channel.id}
+      photoUrl={channel.avatarUrl}
+      size={size}
+    />
+  );
 }

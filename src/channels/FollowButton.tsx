@@ -15,14 +15,23 @@ interface FollowButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function FollowButton({ channel: { id, name, isFollowing }, isPrimary = false, style }: FollowButtonProps) {
+export function FollowButton({
+  channel: { id, name, isFollowing },
+  isPrimary = false,
+  style,
+}: FollowButtonProps) {
   const { t } = useTranslation("channels");
-  const { mutate, isPending } = useMutation({ mutationFn: () => setFollowing(id, !isFollowing), onError: showErrorToast });
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => setFollowing(id, !isFollowing),
+    onError: showErrorToast,
+  });
 
   return (
     <Button
       label={t(isFollowing ? "following" : "follow")}
-      accessibilityLabel={t(isFollowing ? "followingLabel" : "followLabel", { name })}
+      accessibilityLabel={t(isFollowing ? "followingLabel" : "followLabel", {
+        name,
+      })}
       icon={isPrimary && isFollowing ? CheckIcon : undefined}
       variant={isPrimary && !isFollowing ? "filled" : "soft"}
       hue={isFollowing ? "neutral" : "accent"}

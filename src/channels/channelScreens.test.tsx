@@ -15,7 +15,11 @@ import { ChannelsScreen } from "./feed/ChannelsScreen";
 import { ChannelFormScreen } from "./forms/ChannelFormScreen";
 import { PostEditorScreen } from "./forms/PostEditorScreen";
 import { ChannelScreen } from "./page/ChannelScreen";
-import { createChannel, createPost, serveChannel } from "./testing/channelFixtures";
+import {
+  createChannel,
+  createPost,
+  serveChannel,
+} from "./testing/channelFixtures";
 
 const channel = createChannel();
 const post = createPost(channel, "The ridge is open");
@@ -33,7 +37,9 @@ async function renderFeed(posts = [post]) {
 }
 
 function renderChannelPage() {
-  return renderScreen(<ChannelLoader screen={ChannelScreen} />, { params: { slug: channel.slug } });
+  return renderScreen(<ChannelLoader screen={ChannelScreen} />, {
+    params: { slug: channel.slug },
+  });
 }
 
 beforeEach(async () => {
@@ -82,7 +88,11 @@ describe("the Channels tab", () => {
 
   test("a post that arrives while the list is scrolled waits for a tap", async () => {
     await fireEvent.scroll(await renderFeed(), {
-      nativeEvent: { contentOffset: { x: 0, y: 100 }, contentSize: { width: 400, height: 2000 }, layoutMeasurement: { width: 400, height: 900 } },
+      nativeEvent: {
+        contentOffset: { x: 0, y: 100 },
+        contentSize: { width: 400, height: 2000 },
+        layoutMeasurement: { width: 400, height: 900 },
+      },
     });
 
     await publishEvent("post:new", createPost(channel, "Goats ahead"));
@@ -106,20 +116,26 @@ describe("the Channels tab", () => {
   test("an edit keeps the user's like", async () => {
     await renderFeed([{ ...post, isLiked: true, likeCount: 1 }]);
 
-    await publishEvent("post:edited", { ...post, body: "Closed", likeCount: 1 });
+    await publishEvent("post:edited", {
+      ...post,
+      body: "Closed",
+      likeCount: 1,
+    });
 
     await screen.findByText("Closed");
     expect(screen.getByRole("button", { name: "Like, 1 like" })).toBeSelected();
   });
 
   test("a failed like is reverted and explained", async () => {
-    fakeServer.onRequest("put", "/posts/{postId}/like", offlineError);
+    fakeServer.onRequest("put", "/posts/{post_id}/like", offlineError);
     await renderFeed();
 
     await pressButton("Like, 0 likes");
 
     await screen.findByText(/Check your connection/);
-    expect(await screen.findByRole("button", { name: "Like, 0 likes" })).not.toBeSelected();
+    expect(
+      await screen.findByRole("button", { name: "Like, 0 likes" }),
+    ).not.toBeSelected();
   });
 
   test("reconnecting subscribes again and fetches missed posts", async () => {
@@ -138,16 +154,27 @@ describe("the channel page", () => {
   test("it marks the newest post as read", async () => {
     const handleRequest = jest.fn(() => channel);
     serveChannel({ ...channel, unreadCount: 1 }, [post]);
-    fakeServer.onRequest("patch", "/channels/{channelId}/follow", handleRequest);
+    fakeServer.onRequest(
+      "patch",
+      "/channels/{channel_id}/follow",
+      handleRequest,
+    );
 
     await renderChannelPage();
 
-    await waitFor(() => expect(handleRequest).toHaveBeenCalledWith(expect.objectContaining({ body: { lastReadAt: post.createdAt } })));
+    await waitFor(() =>
+      expect(handleRequest).toHaveBeenCalledWith(
+        expect.objectContaining({ body: { lastReadAt: post.createdAt } }),
+      ),
+    );
   });
 
   test("offline, it shows the posts of the cached feed", async () => {
     queryClient.setQueryData(channelKeys.followedAndOwned, [channel]);
-    queryClient.setQueryData(postKeys.feed, { pages: [{ items: [post] }], pageParams: [null] });
+    queryClient.setQueryData(postKeys.feed, {
+      pages: [{ items: [post] }],
+      pageParams: [null],
+    });
     fakeServer.setReachable(false);
 
     await renderChannelPage();
@@ -160,17 +187,23 @@ describe("the channel page", () => {
     serveChannel(channel, [post]);
     await renderChannelPage();
     await screen.findByText(post.body);
-    fakeServer.onRequest("get", "/channels/by-slug/{slug}", new ApiError("not_found", "Deleted"));
+    fakeServer.onRequest(
+      "get",
+      "/channels/by-slug/{slug}",
+      new ApiError("not_found", "Deleted"),
+    );
 
     await publishEvent("channel:deleted", { id: channel.id });
 
-    expect(await screen.findByText("This channel doesn’t exist")).toBeOnTheScreen();
+    expect(
+      await screen.findByText("This channel doesn’t exist"),
+    ).toBeOnTheScreen();
   });
 
   test("the owner deletes a post after confirmation", async () => {
     const ownChannel = { ...channel, ownerId: getSession().user.id };
     serveChannel(ownChannel, [createPost(ownChannel, "Typo")]);
-    fakeServer.onRequest("delete", "/posts/{postId}", {});
+    fakeServer.onRequest("delete", "/posts/{post_id}", {});
     await renderChannelPage();
 
     await pressButton("Post options");
@@ -183,29 +216,44 @@ describe("the channel page", () => {
 
 describe("the forms", () => {
   test("a taken slug is reported as it is typed", async () => {
-    fakeServer.onRequest("get", "/channels/slug-availability", { isAvailable: false });
+    fakeServer.onRequest("get", "/channels/slug-availability", {
+      isAvailable: false,
+    });
     await renderScreen(<ChannelFormScreen />);
 
     await enterText("Link", "news");
 
-    expect(await screen.findByText("Another channel already has this link.")).toBeOnTheScreen();
+    expect(
+      await screen.findByText("Another channel already has this link."),
+    ).toBeOnTheScreen();
   });
 
   test("a slug that is claimed during submission is reported beside its field", async () => {
-    fakeServer.onRequest("get", "/channels/slug-availability", { isAvailable: true });
-    fakeServer.onRequest("post", "/channels", new ApiError("slug_taken", "Taken"));
+    fakeServer.onRequest("get", "/channels/slug-availability", {
+      isAvailable: true,
+    });
+    fakeServer.onRequest(
+      "post",
+      "/channels",
+      new ApiError("slug_taken", "Taken"),
+    );
     await renderScreen(<ChannelFormScreen />);
     await enterText("Name", "My News");
 
     await pressButton("Create channel");
 
-    expect(await screen.findByText("Another channel already has this link.")).toBeOnTheScreen();
+    expect(
+      await screen.findByText("Another channel already has this link."),
+    ).toBeOnTheScreen();
     expect(screen.getByLabelText("Link")).toHaveDisplayValue("my_news");
   });
 
   test("a retried post keeps its id and text", async () => {
-    fakeServer.onRequest("post", "/channels/{channelId}/posts", offlineError);
-    const listBodies = () => fakeServer.getRequests("post", "/channels/{channelId}/posts").map(({ body }) => body);
+    fakeServer.onRequest("post", "/channels/{channel_id}/posts", offlineError);
+    const listBodies = () =>
+      fakeServer
+        .getRequests("post", "/channels/{channel_id}/posts")
+        .map(({ body }) => body);
     await renderScreen(<PostEditorScreen channel={channel} />);
     await enterText("Post text", "Hello");
     await pressButton("Post");
@@ -222,7 +270,9 @@ describe("the forms", () => {
 
     await enterText("Post text", "x".repeat(8002));
 
-    expect(screen.getByText(/up to 8,000 characters. Remove 2/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/up to 8,000 characters. Remove 2/),
+    ).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Post" })).toBeDisabled();
   });
 });

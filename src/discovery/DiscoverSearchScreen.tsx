@@ -20,12 +20,21 @@ import { useBottomInset } from "../ui/useBottomInset";
 function SearchResults({ searchText }: { searchText: string }) {
   const { t } = useTranslation(["channels", "common"]);
   const bottomInset = useBottomInset();
-  const { channels, isSearching, error, refetch } = useChannelSearch(searchText);
+  const { channels, isSearching, error, refetch } =
+    useChannelSearch(searchText);
 
   if (channels.length > 0) {
     return (
-      <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag" contentContainerStyle={{ paddingBottom: bottomInset }}>
-        <ChannelSection title={t("title")} channels={channels} initialRowCount={Infinity} />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingBottom: bottomInset }}
+      >
+        <ChannelSection
+          title={t("title")}
+          channels={channels}
+          initialRowCount={Infinity}
+        />
       </ScrollView>
     );
   }
@@ -33,9 +42,20 @@ function SearchResults({ searchText }: { searchText: string }) {
     return <ListSkeleton rowCount={4} avatarSize={48} />;
   }
   if (error) {
-    return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
+    return (
+      <ErrorState
+        message={getErrorMessage(error)}
+        onRetry={() => void refetch()}
+      />
+    );
   }
-  return <EmptyState icon={MagnifyingGlassIcon} title={t("common:noResults")} message={t("search.noResults")} />;
+  return (
+    <EmptyState
+      icon={MagnifyingGlassIcon}
+      title={t("common:noResults")}
+      message={t("search.noResults")}
+    />
+  );
 }
 
 export function DiscoverSearchScreen() {
@@ -44,11 +64,22 @@ export function DiscoverSearchScreen() {
 
   return (
     <Screen header={<ScreenHeader title={t("common:search")} />}>
-      <SearchField autoFocus maxLength={MAX_NAME_LENGTH} placeholder={t("search.placeholder")} value={searchText} onChangeText={setSearchText} style={styles.field} />
+      <SearchField
+        autoFocus
+        maxLength={MAX_NAME_LENGTH}
+        placeholder={t("search.placeholder")}
+        value={searchText}
+        onChangeText={setSearchText}
+        style={styles.field}
+      />
       {hasVisibleCharacter(searchText) ? (
         <SearchResults searchText={searchText.trim()} />
       ) : (
-        <EmptyState icon={MagnifyingGlassIcon} title={t("find")} message={t("search.hint")} />
+        <EmptyState
+          icon={MagnifyingGlassIcon}
+          title={t("find")}
+          message={t("search.hint")}
+        />
       )}
     </Screen>
   );

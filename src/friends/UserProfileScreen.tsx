@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { hasErrorCode } from "../api/ApiError";
 import { getErrorMessage } from "../api/getErrorMessage";
+import { OwnedChannelsSection } from "../channels/discovery/OwnedChannelsSection";
 import { ConnectionBanner } from "../connection/ConnectionBanner";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
@@ -62,6 +63,9 @@ function UserProfileContent({ userId }: { userId: string }) {
       <UserProfileCard profile={profile} />
       <RelationshipControls profile={profile} />
       {canContact && <ContactActions user={profile} />}
+      {profile.relationship !== "blocked" && (
+        <OwnedChannelsSection userId={userId} style={styles.channels} />
+      )}
       {canContact && <UserProfileOptions profile={profile} />}
     </ScrollView>
   );
@@ -88,6 +92,7 @@ function UserProfileSkeleton() {
 }
 
 const styles = StyleSheet.create({
+  channels: { marginTop: spacing.sm, marginHorizontal: -spacing.gutter },
   content: {
     gap: spacing.md,
     paddingTop: spacing.sm,

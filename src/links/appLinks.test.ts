@@ -16,5 +16,7 @@ test.each([
 });
 
 test("a channel link ignores a trailing slash of the server URL", () => {
-  expect(createChannelLink("my_news", `${SERVER_URL}/`)).toBe("https://linnet.example/c/my_news");
+  expect(createChannelLink("my_news", `${SERVER_URL}/`)).toBe(
+    "https://linnet.example/c/my_news",
+  );
 });

@@ -18,9 +18,16 @@ async function deferLink(url: string | null): Promise<void> {
 }
 
 /** `sessionRestoration` resolves once it is known whether the user is signed in. */
-export function startLinkDeferral(sessionRestoration: Promise<void>): () => void {
-  void sessionRestoration.then(async () => deferLink((await Linking.getInitialURL()) ?? null));
-  const subscription = Linking.addEventListener("url", ({ url }) => void deferLink(url));
+export function startLinkDeferral(
+  sessionRestoration: Promise<void>,
+): () => void {
+  void sessionRestoration.then(async () =>
+    deferLink((await Linking.getInitialURL()) ?? null),
+  );
+  const subscription = Linking.addEventListener(
+    "url",
+    ({ url }) => void deferLink(url),
+  );
   return () => subscription.remove();
 }
 

@@ -13,12 +13,12 @@ import { Chip } from "../ui/Chip";
 import { LtrText } from "../ui/LtrText";
 import { requestConfirmation } from "../ui/overlays/dialogStore";
 import { showToast } from "../ui/overlays/toastStore";
+import { QrCode } from "../ui/QrCode";
 import { ScalePressable } from "../ui/ScalePressable";
 import { Spinner } from "../ui/Spinner";
 import { Text } from "../ui/Text";
 import { spacing } from "../ui/theme/tokens";
-import { formatPin } from "./pin";
-import { PinQrCode } from "./PinQrCode";
+import { createPinLink, formatPin } from "./pin";
 import { PinSheet } from "./PinSheet";
 import { regeneratePin } from "./requests";
 
@@ -75,7 +75,7 @@ export function PinCard() {
         aria-label={t("pin.showQrCode")}
         onPress={() => setIsSheetOpen(true)}
       >
-        <PinQrCode pin={pin} size={92} />
+        <QrCode value={createPinLink(pin)} size={92} />
       </ScalePressable>
       <PinSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </Card>

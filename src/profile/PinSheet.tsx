@@ -6,9 +6,9 @@ import { useCurrentUser } from "../auth/sessionStore";
 import { Button } from "../ui/Button";
 import { LtrText } from "../ui/LtrText";
 import { Sheet } from "../ui/overlays/Sheet";
+import { QrCode } from "../ui/QrCode";
 import { spacing } from "../ui/theme/tokens";
-import { formatPin } from "./pin";
-import { PinQrCode } from "./PinQrCode";
+import { createPinLink, formatPin } from "./pin";
 import { sharePin } from "./sharePin";
 
 interface PinSheetProps {
@@ -29,7 +29,7 @@ export function PinSheet({ isOpen, onClose }: PinSheetProps) {
       description={t("pin.description")}
     >
       <View style={styles.code}>
-        <PinQrCode pin={pin} size={240} />
+        <QrCode value={createPinLink(pin)} size={240} />
         <LtrText variant="pin">{formatPin(pin)}</LtrText>
       </View>
       <Button

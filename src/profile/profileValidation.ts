@@ -1,11 +1,10 @@
+import { countCodePoints, hasVisibleCharacter } from "../i18n/userInput";
 import { normalizeDigits } from "../phone/normalizeDigits";
 
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 export const MIN_HANDLE_LENGTH = 3;
 export const MAX_HANDLE_LENGTH = 32;
 
-const INVISIBLE_TEXT_PATTERN =
-  /^[\s\p{Cc}\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800]*$/u;
 const HANDLE_CHARACTERS_PATTERN = /^[a-z0-9_]*$/;
 
 export type DisplayNameError = "nameMissing" | "nameTooLong";
@@ -24,10 +23,10 @@ export function normalizeHandle(text: string): string {
 export function validateDisplayName(
   displayName: string,
 ): DisplayNameError | null {
-  if (INVISIBLE_TEXT_PATTERN.test(displayName)) {
+  if (!hasVisibleCharacter(displayName)) {
     return "nameMissing";
   }
-  return Array.from(displayName).length > MAX_DISPLAY_NAME_LENGTH
+  return countCodePoints(displayName) > MAX_DISPLAY_NAME_LENGTH
     ? "nameTooLong"
     : null;
 }

@@ -1,7 +1,5 @@
-import { Share } from "react-native";
-
-import { showErrorToast } from "../connection/showErrorToast";
 import { i18n } from "../i18n/i18n";
+import { shareText } from "../links/shareText";
 import { createPinLink } from "./pin";
 
 /** Opens the system share sheet with an invitation that contains `pin`. */
@@ -11,5 +9,5 @@ export function sharePin(pin: string): void {
     pin,
     link: createPinLink(pin),
   });
-  Share.share({ message }).catch(showErrorToast);
+  shareText(message);
 }

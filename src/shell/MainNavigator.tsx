@@ -1,9 +1,11 @@
 import { Stack } from "expo-router";
+import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { selectIsFullScreen, useCallStore } from "../calls/callStore";
 import { CallOverlay } from "../calls/overlay/CallOverlay";
 import { BuyCreditSheet } from "../credit/purchase/BuyCreditSheet";
+import { openDeferredLink } from "../links/deferredLink";
 
 // A contained modal stays beneath the call overlay and toasts.
 const VIEWER_OPTIONS = {
@@ -13,6 +15,11 @@ const VIEWER_OPTIONS = {
 
 export function MainNavigator() {
   const isCovered = useCallStore(selectIsFullScreen);
+
+  useEffect(() => {
+    void openDeferredLink();
+  }, []);
+
   return (
     <>
       <View aria-hidden={isCovered} style={styles.fill}>

@@ -1,6 +1,7 @@
 import { startQueryRefetching } from "../api/queryClient";
 import { startConnection } from "../auth/startConnection";
 import { startCalls } from "../calls/startCalls";
+import { startChannelEvents } from "../channels/data/startChannelEvents";
 import { startContacts } from "../contacts/contactStore";
 import { startCredit } from "../credit/startCredit";
 import { startKeypad } from "../dialer/keypadStore";
@@ -24,6 +25,7 @@ const SESSION_TASKS: SessionTask[] = [
   startCredit,
   startKeypad,
   startSmsDrafts,
+  startChannelEvents,
   startConnection,
 ];
 

@@ -1,5 +1,6 @@
 import { restoreSession } from "../auth/session";
 import { useSessionStore } from "../auth/sessionStore";
+import { startLinkDeferral } from "../links/deferredLink";
 import type { Services } from "../services/Services";
 import { startSessionTasks } from "./sessionTasks";
 
@@ -18,10 +19,11 @@ export function startApp(services: Services): () => void {
       }
     },
   );
-  void restoreSession(services);
+  const stopLinkDeferral = startLinkDeferral(restoreSession(services));
 
   return () => {
     unsubscribe();
+    stopLinkDeferral();
     stopSessionTasks?.();
   };
 }

@@ -23,13 +23,21 @@ export function Chip({
   icon,
   hue = "neutral",
   onPress,
- isSelected, accessibilityLabel,
+  isSelected,
+  accessibilityLabel,
   style,
 }: ChipProps) {
   const { soft: backgroundColor, text: color } = useTheme().colors[hue];
   const content = (
     <View style={[styles.container, { backgroundColor }]}>
-      {icon && <Icon icon={icon} size={16} weight={isSelected ? "fill" : "regular"} color={color} />}
+      {icon && (
+        <Icon
+          icon={icon}
+          size={16}
+          weight={isSelected ? "fill" : "regular"}
+          color={color}
+        />
+      )}
       <Text variant="label" numberOfLines={1} style={[styles.label, { color }]}>
         {label}
       </Text>
@@ -40,7 +48,12 @@ export function Chip({
     return <View style={style}>{content}</View>;
   }
   return (
-    <ScalePressable aria-label={accessibilityLabel} aria-selected={isSelected} onPress={onPress} style={[styles.touchTarget, style]}>
+    <ScalePressable
+      aria-label={accessibilityLabel}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.touchTarget, style]}
+    >
       {content}
     </ScalePressable>
   );

@@ -3,6 +3,7 @@
 from sqlalchemy import select
 
 from dev.demo_data.calls import create_demo_calls
+from dev.demo_data.channels import create_demo_channels
 from dev.demo_data.conversations import create_demo_conversations
 from dev.demo_data.credit import create_demo_credit
 from dev.demo_data.friends import create_demo_friendships
@@ -25,4 +26,5 @@ def load_demo_data() -> None:
     create_demo_rates()
     create_demo_credit(users)
     create_demo_calls(users)
+    create_demo_channels(users)
     commit_transaction()

@@ -10,13 +10,19 @@ import type { Channel } from "./types";
 const DEBOUNCE_DELAY_MS = 300;
 
 function sortByActivity(channels: Channel[]): Channel[] {
-  return [...channels].sort((first, second) => Date.parse(second.lastActivityAt) - Date.parse(first.lastActivityAt));
+  return [...channels].sort(
+    (first, second) =>
+      Date.parse(second.lastActivityAt) - Date.parse(first.lastActivityAt),
+  );
 }
 
 export function useFollowedAndOwnedChannels() {
   return useQuery({
     queryKey: channelKeys.followedAndOwned,
-    queryFn: () => fetchAllPages((cursor) => requestApi("get", "/channels", { query: { cursor } })),
+    queryFn: () =>
+      fetchAllPages((cursor) =>
+        requestApi("get", "/channels", { query: { cursor } }),
+      ),
     select: sortByActivity,
   });
 }
@@ -25,7 +31,12 @@ export function useOwnedChannels(userId: string) {
   return useQuery({
     queryKey: channelKeys.owner(userId),
     queryFn: () =>
-      fetchAllPages((cursor) => requestApi("get", "/users/{userId}/channels", { path: { userId }, query: { cursor } })),
+      fetchAllPages((cursor) =>
+        requestApi("get", "/users/{user_id}/channels", {
+          path: { user_id: userId },
+          query: { cursor },
+        }),
+      ),
     select: sortByActivity,
   });
 }
@@ -40,7 +51,8 @@ export function useTrendingChannels() {
 export function useChannel(slug: string) {
   return useQuery({
     queryKey: channelKeys.detail(slug),
-    queryFn: () => requestApi("get", "/channels/by-slug/{slug}", { path: { slug } }),
+    queryFn: () =>
+      requestApi("get", "/channels/by-slug/{slug}", { path: { slug } }),
     initialData: () => findCachedChannel(slug),
     initialDataUpdatedAt: 0,
   });
@@ -48,22 +60,42 @@ export function useChannel(slug: string) {
 
 export function useChannelSearch(searchText: string) {
   const [text] = useDebounce(searchText, DEBOUNCE_DELAY_MS);
-  const { data = [], isFetching, error, refetch } = useQuery({
+  const {
+    data = [],
+    isFetching,
+    error,
+    refetch,
+  } = useQuery({
     queryKey: channelKeys.search(text),
-    queryFn: async () => (text ? (await requestApi("get", "/channels/search", { query: { text } })).items : []),
+    queryFn: async () =>
+      text
+        ? (await requestApi("get", "/channels/search", { query: { text } }))
+            .items
+        : [],
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
-  return { channels: data, isSearching: isFetching || text !== searchText, error, refetch };
+  return {
+    channels: data,
+    isSearching: isFetching || text !== searchText,
+    error,
+    refetch,
+  };
 }
 
 /** Returns `undefined` until the server has answered for this exact `slug`. */
-export function useSlugAvailability(slug: string | null, channelId: string | undefined): boolean | undefined {
+export function useSlugAvailability(
+  slug: string | null,
+  channelId: string | undefined,
+): boolean | undefined {
   const [debouncedSlug] = useDebounce(slug, DEBOUNCE_DELAY_MS);
   const { data } = useQuery({
     queryKey: ["slugAvailability", debouncedSlug, channelId],
     queryFn: debouncedSlug
-      ? () => requestApi("get", "/channels/slug-availability", { query: { slug: debouncedSlug, channelId } })
+      ? () =>
+          requestApi("get", "/channels/slug-availability", {
+            query: { slug: debouncedSlug, channelId },
+          })
       : skipToken,
     gcTime: 0,
   });

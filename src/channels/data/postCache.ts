@@ -5,10 +5,16 @@ import { postKeys } from "./queryKeys";
 import type { Post, PostPages } from "./types";
 import { updateCachedQueries } from "./updateCachedQueries";
 
-function updatePages(queryKey: QueryKey, updateItems: (posts: Post[], pageIndex: number) => Post[]) {
+function updatePages(
+  queryKey: QueryKey,
+  updateItems: (posts: Post[], pageIndex: number) => Post[],
+) {
   updateCachedQueries<PostPages>(queryKey, (data) => ({
     ...data,
-    pages: data.pages.map((page, pageIndex) => ({ ...page, items: updateItems(page.items, pageIndex) })),
+    pages: data.pages.map((page, pageIndex) => ({
+      ...page,
+      items: updateItems(page.items, pageIndex),
+    })),
   }));
 }
 
@@ -17,7 +23,9 @@ export function flattenPosts(data: PostPages | undefined): Post[] {
 }
 
 export function listCachedPosts(queryKey: QueryKey): Post[] {
-  return queryClient.getQueriesData<PostPages>({ queryKey }).flatMap(([, data]) => flattenPosts(data));
+  return queryClient
+    .getQueriesData<PostPages>({ queryKey })
+    .flatMap(([, data]) => flattenPosts(data));
 }
 
 /** Ignores a post that the list already has, because events can repeat. */
@@ -27,21 +35,34 @@ export function insertCachedPost(queryKey: QueryKey, post: Post): void {
   }
   updatePages(queryKey, (posts, pageIndex) =>
     pageIndex === 0
-      ? [post, ...posts].sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt))
+      ? [post, ...posts].sort(
+          (first, second) =>
+            Date.parse(second.createdAt) - Date.parse(first.createdAt),
+        )
       : posts,
   );
 }
 
-export function updateCachedPosts(isAffected: (post: Post) => boolean, updatePost: (post: Post) => Post): void {
-  updatePages(postKeys.all, (posts) => posts.map((post) => (isAffected(post) ? updatePost(post) : post)));
+export function updateCachedPosts(
+  isAffected: (post: Post) => boolean,
+  updatePost: (post: Post) => Post,
+): void {
+  updatePages(postKeys.all, (posts) =>
+    posts.map((post) => (isAffected(post) ? updatePost(post) : post)),
+  );
 }
 
 export function replaceCachedPost(post: Post): void {
-  updateCachedPosts(({ id }) => id === post.id, () => post);
+  updateCachedPosts(
+    ({ id }) => id === post.id,
+    () => post,
+  );
 }
 
 export function removeCachedPosts(isAffected: (post: Post) => boolean): void {
-  updatePages(postKeys.all, (posts) => posts.filter((post) => !isAffected(post)));
+  updatePages(postKeys.all, (posts) =>
+    posts.filter((post) => !isAffected(post)),
+  );
 }
 
 /** A refetch requests every cached page in turn, so older pages are dropped before one. */

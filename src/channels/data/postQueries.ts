@@ -30,21 +30,33 @@ function usePosts(
 }
 
 export function useFeedPosts(): PostQuery {
-  return usePosts(postKeys.feed, (cursor) => requestApi("get", "/feed", { query: { cursor } }));
+  return usePosts(postKeys.feed, (cursor) =>
+    requestApi("get", "/feed", { query: { cursor } }),
+  );
 }
 
 export function useTrendingPosts(): PostQuery {
-  return usePosts(postKeys.trending, () => requestApi("get", "/posts/trending"));
+  return usePosts(postKeys.trending, () =>
+    requestApi("get", "/posts/trending"),
+  );
 }
 
 /** Starts from the channel's posts in the cached feed, so that it opens offline too. */
 export function useChannelPosts(channelId: string): PostQuery {
   return usePosts(
     useMemo(() => postKeys.channel(channelId), [channelId]),
-    (cursor) => requestApi("get", "/channels/{channelId}/posts", { path: { channelId }, query: { cursor } }),
+    (cursor) =>
+      requestApi("get", "/channels/{channel_id}/posts", {
+        path: { channel_id: channelId },
+        query: { cursor },
+      }),
     () => {
-      const items = listCachedPosts(postKeys.feed).filter((post) => post.channelId === channelId);
-      return items.length > 0 ? { pages: [{ items, nextCursor: null }], pageParams: [null] } : undefined;
+      const items = listCachedPosts(postKeys.feed).filter(
+        (post) => post.channelId === channelId,
+      );
+      return items.length > 0
+        ? { pages: [{ items, nextCursor: null }], pageParams: [null] }
+        : undefined;
     },
   );
 }

@@ -1,7 +1,13 @@
 import { subscribeToConnect } from "../../api/connectionStore";
 import { queryClient } from "../../api/queryClient";
 import { subscribeToEvent } from "../../api/socket";
-import { applyChannelChange, applyChannelDeletion, applyNewPost, applyPostDeletion, applyPostEdit } from "./channelCache";
+import {
+  applyChannelChange,
+  applyChannelDeletion,
+  applyNewPost,
+  applyPostDeletion,
+  applyPostEdit,
+} from "./channelCache";
 import { channelKeys, postKeys } from "./queryKeys";
 import { hasSubscriptions, sendSubscriptions } from "./subscriptions";
 

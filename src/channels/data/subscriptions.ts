@@ -8,7 +8,10 @@ const MAX_SUBSCRIPTION_COUNT = 1000;
 let subscriptions: string[][] = [];
 
 export async function sendSubscriptions(): Promise<void> {
-  const channelIds = [...new Set(subscriptions.flat())].slice(0, MAX_SUBSCRIPTION_COUNT);
+  const channelIds = [...new Set(subscriptions.flat())].slice(
+    0,
+    MAX_SUBSCRIPTION_COUNT,
+  );
   // After a failure the lists still refresh on focus, and the next connection subscribes again.
   await emitEvent("channel:subscribe", { channelIds }).catch(() => undefined);
 }

@@ -18,7 +18,12 @@ interface ChannelSectionProps {
 }
 
 /** A titled list that reveals more rows on request. Renders nothing without channels. */
-export function ChannelSection({ title, channels = [], initialRowCount = 4, style }: ChannelSectionProps) {
+export function ChannelSection({
+  title,
+  channels = [],
+  initialRowCount = 4,
+  style,
+}: ChannelSectionProps) {
   const { t } = useTranslation("channels");
   const [rowCount, setRowCount] = useState(initialRowCount);
 
@@ -31,7 +36,14 @@ export function ChannelSection({ title, channels = [], initialRowCount = 4, styl
       {channels.slice(0, rowCount).map((channel) => (
         <ChannelRow key={channel.id} channel={channel} />
       ))}
-      {channels.length > rowCount && <Button label={t("showMore")} variant="text" size="small" onPress={() => setRowCount(rowCount + ROW_COUNT_INCREMENT)} />}
+      {channels.length > rowCount && (
+        <Button
+          label={t("showMore")}
+          variant="text"
+          size="small"
+          onPress={() => setRowCount(rowCount + ROW_COUNT_INCREMENT)}
+        />
+      )}
     </View>
   );
 }

@@ -9,8 +9,13 @@ interface OwnedChannelsSectionProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function OwnedChannelsSection({ userId, style }: OwnedChannelsSectionProps) {
+export function OwnedChannelsSection({
+  userId,
+  style,
+}: OwnedChannelsSectionProps) {
   const { t } = useTranslation("channels");
   const { data: channels } = useOwnedChannels(userId);
-  return <ChannelSection title={t("title")} channels={channels} style={style} />;
+  return (
+    <ChannelSection title={t("title")} channels={channels} style={style} />
+  );
 }

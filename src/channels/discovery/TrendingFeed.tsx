@@ -32,8 +32,17 @@ export function TrendingFeed({ header, onRefresh }: TrendingFeedProps) {
       header={
         <View style={styles.header}>
           {header}
-          <ChannelSection title={t("trending.channels")} channels={channelQuery.data} initialRowCount={3} />
-          {postQuery.data?.length !== 0 && <SectionLabel title={t("trending.posts")} style={styles.postsTitle} />}
+          <ChannelSection
+            title={t("trending.channels")}
+            channels={channelQuery.data}
+            initialRowCount={3}
+          />
+          {postQuery.data?.length !== 0 && (
+            <SectionLabel
+              title={t("trending.posts")}
+              style={styles.postsTitle}
+            />
+          )}
         </View>
       }
       emptyState={
@@ -42,7 +51,10 @@ export function TrendingFeed({ header, onRefresh }: TrendingFeedProps) {
             icon={TrendUpIcon}
             title={t("trending.emptyTitle")}
             message={t("trending.emptyMessage")}
-            secondaryAction={{ label: t("empty.create"), onPress: () => router.navigate("/new-channel") }}
+            secondaryAction={{
+              label: t("empty.create"),
+              onPress: () => router.navigate("/new-channel"),
+            }}
           />
         ) : null
       }

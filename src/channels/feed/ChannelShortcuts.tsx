@@ -17,9 +17,19 @@ function ChannelShortcut({ channel }: { channel: Channel }) {
   const hasBadge = unreadCount > 0 && !isMuted;
 
   return (
-    <ScalePressable aria-label={hasBadge ? t("unreadLabel", { name, unreadCount }) : name} onPress={() => openChannel(channel)} style={styles.shortcut}>
+    <ScalePressable
+      aria-label={hasBadge ? t("unreadLabel", { name, unreadCount }) : name}
+      onPress={() => openChannel(channel)}
+      style={styles.shortcut}
+    >
       <ChannelPhoto channel={channel} size={60} />
-      <UserText text={name} variant="caption" tone={hasBadge ? "default" : "muted"} align="center" numberOfLines={1} />
+      <UserText
+        text={name}
+        variant="caption"
+        tone={hasBadge ? "default" : "muted"}
+        align="center"
+        numberOfLines={1}
+      />
       <View style={styles.badge}>
         {hasBadge && <Badge count={unreadCount} />}
         {isMuted && <IconCircle icon={BellSlashIcon} hue="neutral" size={24} />}
@@ -42,6 +52,12 @@ export function ChannelShortcuts({ channels }: { channels: Channel[] }) {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: 6, paddingBottom: spacing.lg },
-  shortcut: { width: 80, alignItems: "center", gap: 6, paddingTop: 6, paddingHorizontal: spacing.xxs },
+  shortcut: {
+    width: 80,
+    alignItems: "center",
+    gap: 6,
+    paddingTop: 6,
+    paddingHorizontal: spacing.xxs,
+  },
   badge: { position: "absolute", top: 0, end: spacing.xs },
 });

@@ -26,10 +26,27 @@ export function ChannelsScreen() {
   const channels = channelQuery.data;
   useRefetchOnFocus(channelQuery);
   useChannelSubscription(channels?.map(({ id }) => id) ?? []);
-  const findAction = { label: t("find"), onPress: () => router.navigate("/discover") };
+  const findAction = {
+    label: t("find"),
+    onPress: () => router.navigate("/discover"),
+  };
 
   return (
-    <Screen header={<TabHeader title={t("title")} action={<Button icon={PlusIcon} label={t("create")} size="small" onPress={openChannelForm} />} />}>
+    <Screen
+      header={
+        <TabHeader
+          title={t("title")}
+          action={
+            <Button
+              icon={PlusIcon}
+              label={t("create")}
+              size="small"
+              onPress={openChannelForm}
+            />
+          }
+        />
+      }
+    >
       <ConnectionBanner />
       {channels?.length === 0 ? (
         <EmptyState
@@ -37,13 +54,23 @@ export function ChannelsScreen() {
           title={t("empty.title")}
           message={t("empty.message")}
           action={findAction}
-          secondaryAction={{ label: t("empty.create"), onPress: openChannelForm }}
+          secondaryAction={{
+            label: t("empty.create"),
+            onPress: openChannelForm,
+          }}
         />
       ) : (
         <PostList
           query={postQuery}
           header={channels ? <ChannelShortcuts channels={channels} /> : null}
-          emptyState={<EmptyState icon={BroadcastIcon} title={t("noPosts.title")} message={t("noPosts.feedMessage")} secondaryAction={findAction} />}
+          emptyState={
+            <EmptyState
+              icon={BroadcastIcon}
+              title={t("noPosts.title")}
+              message={t("noPosts.feedMessage")}
+              secondaryAction={findAction}
+            />
+          }
           onRefresh={channelQuery.refetch}
         />
       )}

@@ -1,7 +1,10 @@
 import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { useTranslation } from "react-i18next";
 
-import { MAX_HANDLE_LENGTH, MIN_HANDLE_LENGTH } from "../../profile/profileValidation";
+import {
+  MAX_HANDLE_LENGTH,
+  MIN_HANDLE_LENGTH,
+} from "../../profile/profileValidation";
 import { Icon } from "../../ui/Icon";
 import { TextField } from "../../ui/TextField";
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from "./channelValidation";
@@ -16,7 +19,10 @@ export function ChannelFields({ form }: { form: ChannelForm }) {
       <TextField
         label={t("form.name")}
         placeholder={t("form.namePlaceholder")}
-        error={form.nameError && t(`form.errors.${form.nameError}`, { max: MAX_NAME_LENGTH })}
+        error={
+          form.nameError &&
+          t(`form.errors.${form.nameError}`, { max: MAX_NAME_LENGTH })
+        }
         value={form.nameText}
         onChangeText={form.setNameText}
         autoCapitalize="words"
@@ -25,8 +31,23 @@ export function ChannelFields({ form }: { form: ChannelForm }) {
         label={t("form.slug")}
         prefix={LINK_PREFIX}
         hint={t(form.isSlugAvailable ? "form.slugAvailable" : "form.slugHint")}
-        error={form.slugError && t(`form.errors.${form.slugError}`, { min: MIN_HANDLE_LENGTH, max: MAX_HANDLE_LENGTH })}
-        trailing={form.isSlugAvailable && <Icon icon={CheckCircleIcon} size={20} tone="success" weight="fill" />}
+        error={
+          form.slugError &&
+          t(`form.errors.${form.slugError}`, {
+            min: MIN_HANDLE_LENGTH,
+            max: MAX_HANDLE_LENGTH,
+          })
+        }
+        trailing={
+          form.isSlugAvailable && (
+            <Icon
+              icon={CheckCircleIcon}
+              size={20}
+              tone="success"
+              weight="fill"
+            />
+          )
+        }
         value={form.slugText}
         onChangeText={form.setSlugText}
         autoCapitalize="none"
@@ -39,7 +60,11 @@ export function ChannelFields({ form }: { form: ChannelForm }) {
         label={t("form.description")}
         placeholder={t("form.descriptionPlaceholder")}
         hint={t("form.publicNotice")}
-        error={form.isDescriptionTooLong ? t("form.errors.tooLong", { max: MAX_DESCRIPTION_LENGTH }) : null}
+        error={
+          form.isDescriptionTooLong
+            ? t("form.errors.tooLong", { max: MAX_DESCRIPTION_LENGTH })
+            : null
+        }
         value={form.descriptionText}
         onChangeText={form.setDescriptionText}
       />

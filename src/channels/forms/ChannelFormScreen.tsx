@@ -26,13 +26,17 @@ const PLACEHOLDER_SEED = "new-channel";
 /** Edits `channel`, or creates one when it is absent. */
 export function ChannelFormScreen({ channel }: { channel?: Channel }) {
   const { t } = useTranslation(["channels", "common"]);
-  const form = useChannelForm(channel, ({ slug }) => (channel ? router.back() : router.replace(`/c/${slug}`)));
+  const form = useChannelForm(channel, ({ slug }) =>
+    channel ? router.back() : router.replace(`/c/${slug}`),
+  );
   const deletion = useMutation({
     mutationFn: deleteChannel,
     onSuccess: () => router.dismissTo("/channels"),
     onError: showErrorToast,
   });
-  useDiscardConfirmation(form.hasChanges && !form.isSaving && (deletion.isIdle || deletion.isError));
+  useDiscardConfirmation(
+    form.hasChanges && !form.isSaving && (deletion.isIdle || deletion.isError),
+  );
 
   async function confirmDeletion({ id, name }: Channel) {
     const isConfirmed = await requestConfirmation({
@@ -50,24 +54,50 @@ export function ChannelFormScreen({ channel }: { channel?: Channel }) {
     <Screen
       isScrollable
       isPadded
-      header={<ScreenHeader title={t(channel ? "form.editTitle" : "form.createTitle")} />}
+      header={
+        <ScreenHeader
+          title={t(channel ? "form.editTitle" : "form.createTitle")}
+        />
+      }
       footer={
         <>
           <RequestErrorBanner error={form.requestError} />
-          <Button label={t(channel ? "common:save" : "form.submit")} isLoading={form.isSaving} isDisabled={channel && !form.hasChanges} onPress={form.submitForm} />
+          <Button
+            label={t(channel ? "common:save" : "form.submit")}
+            isLoading={form.isSaving}
+            isDisabled={channel && !form.hasChanges}
+            onPress={form.submitForm}
+          />
         </>
       }
       style={styles.content}
     >
-<AvatarEditor hasPhoto={Boolean(form.photoUrl)} onChange={form.setAvatarKey}><ChannelAvatar channelId={channel?.id ?? PLACEHOLDER_SEED} photoUrl={form.photoUrl} size={96} /></AvatarEditor>
+      <AvatarEditor
+        hasPhoto={Boolean(form.photoUrl)}
+        onChange={form.setAvatarKey}
+      >
+        <ChannelAvatar
+          channelId={channel?.id ?? PLACEHOLDER_SEED}
+          photoUrl={form.photoUrl}
+          size={96}
+        />
+      </AvatarEditor>
       <ChannelFields form={form} />
       {channel && (
         <SettingsGroup>
-          <SettingsRow icon={TrashIcon} label={t("form.delete")} isDestructive isDisabled={deletion.isPending} onPress={() => void confirmDeletion(channel)} />
+          <SettingsRow
+            icon={TrashIcon}
+            label={t("form.delete")}
+            isDestructive
+            isDisabled={deletion.isPending}
+            onPress={() => void confirmDeletion(channel)}
+          />
         </SettingsGroup>
       )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.xl, paddingTop: spacing.sm } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.xl, paddingTop: spacing.sm },
+});

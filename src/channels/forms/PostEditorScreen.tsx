@@ -22,29 +22,64 @@ import { MAX_POST_LENGTH, usePostEditor } from "./usePostEditor";
 export function PostEditorScreen({ channel }: { channel: Channel }) {
   const { t } = useTranslation(["channels", "common"]);
   const { postId } = useLocalSearchParams<{ postId?: string }>();
-  const [post] = useState(() => listCachedPosts(postKeys.all).find(({ id }) => id === postId));
+  const [post] = useState(() =>
+    listCachedPosts(postKeys.all).find(({ id }) => id === postId),
+  );
   const editor = usePostEditor(channel.id, post, () => router.back());
   const { excessLength, isSaving, media } = editor;
-  useDiscardConfirmation(editor.hasChanges && (!isSaving || media.uploadProgress !== null));
+  useDiscardConfirmation(
+    editor.hasChanges && (!isSaving || media.uploadProgress !== null),
+  );
 
   return (
     <Screen
       isPadded
-      header={<ScreenHeader hasDivider leading={<ChannelPhoto channel={channel} size={40} />} title={t(post ? "post.edit" : "post.new")} subtitle={channel.name} />}
+      header={
+        <ScreenHeader
+          hasDivider
+          leading={<ChannelPhoto channel={channel} size={40} />}
+          title={t(post ? "post.edit" : "post.new")}
+          subtitle={channel.name}
+        />
+      }
       footer={
         <>
-          {excessLength > 0 && <Banner hue="danger" message={t("editor.tooLong", { max: MAX_POST_LENGTH, excessLength })} />}
+          {excessLength > 0 && (
+            <Banner
+              hue="danger"
+              message={t("editor.tooLong", {
+                max: MAX_POST_LENGTH,
+                excessLength,
+              })}
+            />
+          )}
           <RequestErrorBanner error={editor.requestError} />
           <View style={styles.toolbar}>
             <View style={styles.media}>
               <PostMediaField media={media} />
             </View>
-            <Button label={t(post ? "common:save" : "editor.submit")} size="medium" isLoading={isSaving} isDisabled={!editor.canSubmit} onPress={editor.submitPost} style={styles.submitButton} />
+            <Button
+              label={t(post ? "common:save" : "editor.submit")}
+              size="medium"
+              isLoading={isSaving}
+              isDisabled={!editor.canSubmit}
+              onPress={editor.submitPost}
+              style={styles.submitButton}
+            />
           </View>
         </>
       }
     >
-      <TextInput multiline autoFocus aria-label={t("editor.label")} placeholder={t("editor.placeholder")} readOnly={isSaving} value={editor.text} onChangeText={editor.setText} style={styles.input} />
+      <TextInput
+        multiline
+        autoFocus
+        aria-label={t("editor.label")}
+        placeholder={t("editor.placeholder")}
+        readOnly={isSaving}
+        value={editor.text}
+        onChangeText={editor.setText}
+        style={styles.input}
+      />
     </Screen>
   );
 }

@@ -16,14 +16,27 @@ export function PostMediaField({ media }: { media: PostMedia }) {
   const { t } = useTranslation(["channels", "common"]);
 
   if (media.uploadProgress !== null) {
-    const progress = getNumberFormat({ style: "percent" }).format(media.uploadProgress);
-    return <Banner hue="neutral" message={t("editor.uploading", { progress })} action={{ label: t("common:cancel"), onPress: media.cancelUpload }} />;
+    const progress = getNumberFormat({ style: "percent" }).format(
+      media.uploadProgress,
+    );
+    return (
+      <Banner
+        hue="neutral"
+        message={t("editor.uploading", { progress })}
+        action={{ label: t("common:cancel"), onPress: media.cancelUpload }}
+      />
+    );
   }
   if (media.uploadedMedia) {
     return (
       <View style={styles.row}>
         <MediaPreview media={media.uploadedMedia} style={styles.preview} />
-        <IconButton icon={TrashIcon} label={t("editor.removeMedia")} variant="soft" onPress={media.removeUploadedMedia} />
+        <IconButton
+          icon={TrashIcon}
+          label={t("editor.removeMedia")}
+          variant="soft"
+          onPress={media.removeUploadedMedia}
+        />
       </View>
     );
   }

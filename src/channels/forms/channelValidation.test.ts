@@ -1,4 +1,9 @@
-import { isSlugPrefix, suggestSlug, validateName, validateSlug } from "./channelValidation";
+import {
+  isSlugPrefix,
+  suggestSlug,
+  validateName,
+  validateSlug,
+} from "./channelValidation";
 
 test.each([
   ["my_news", null],

@@ -1,6 +1,11 @@
 import { normalizeSearchText } from "../../i18n/search";
 import { countCodePoints, hasVisibleCharacter } from "../../i18n/userInput";
-import { type HandleError, MAX_HANDLE_LENGTH, MIN_HANDLE_LENGTH, validateHandle } from "../../profile/profileValidation";
+import {
+  type HandleError,
+  MAX_HANDLE_LENGTH,
+  MIN_HANDLE_LENGTH,
+  validateHandle,
+} from "../../profile/profileValidation";
 
 export const MAX_NAME_LENGTH = 80;
 export const MAX_DESCRIPTION_LENGTH = 500;
@@ -34,6 +39,9 @@ export function isSlugPrefix(slug: string): boolean {
 
 /** Returns "" for a name without Latin letters or digits. */
 export function suggestSlug(name: string): string {
-  const words = normalizeSearchText(name).replace(/['’]/g, "").match(/[a-z0-9]+/g) ?? [];
+  const words =
+    normalizeSearchText(name)
+      .replace(/['’]/g, "")
+      .match(/[a-z0-9]+/g) ?? [];
   return words.join("_").slice(0, MAX_HANDLE_LENGTH).replace(/_$/, "");
 }

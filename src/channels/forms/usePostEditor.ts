@@ -3,7 +3,11 @@ import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 
 import { hasErrorCode } from "../../api/ApiError";
-import { countCodePoints, hasVisibleCharacter, normalizeText } from "../../i18n/userInput";
+import {
+  countCodePoints,
+  hasVisibleCharacter,
+  normalizeText,
+} from "../../i18n/userInput";
 import { createPost, updatePost } from "../data/actions";
 import type { Post } from "../data/types";
 import { usePostMedia } from "./usePostMedia";
@@ -11,7 +15,11 @@ import { usePostMedia } from "./usePostMedia";
 export const MAX_POST_LENGTH = 8000;
 
 /** Edits `post`, or writes a new one. A failure keeps the draft. */
-export function usePostEditor(channelId: string, post: Post | undefined, onSaved: () => void) {
+export function usePostEditor(
+  channelId: string,
+  post: Post | undefined,
+  onSaved: () => void,
+) {
   // Kept across attempts, so that a retry after a lost response cannot post twice.
   const [newPostId] = useState(() => randomUUID());
   const [text, setText] = useState(post?.body ?? "");
@@ -25,7 +33,8 @@ export function usePostEditor(channelId: string, post: Post | undefined, onSaved
   const save = useMutation({
     mutationFn: async () => {
       const content = { body, mediaKey: await media.resolveMediaKey() };
-      const savedPost = post ?? (await createPost(channelId, { id: newPostId, ...content }));
+      const savedPost =
+        post ?? (await createPost(channelId, { id: newPostId, ...content }));
       // A new post differs when an earlier attempt reached the server and the draft changed since.
       if (savedPost.body !== body || savedPost.mediaKey !== content.mediaKey) {
         await updatePost(savedPost.id, content);
@@ -39,7 +48,11 @@ export function usePostEditor(channelId: string, post: Post | undefined, onSaved
     media,
     excessLength,
     hasChanges,
-    canSubmit: hasChanges && hasContent && excessLength <= 0 && !media.attachments.isPicking,
+    canSubmit:
+      hasChanges &&
+      hasContent &&
+      excessLength <= 0 &&
+      !media.attachments.isPicking,
     isSaving: save.isPending || save.isSuccess,
     requestError: hasErrorCode(save.error, "canceled") ? null : save.error,
     submitPost: () => save.mutate(undefined, { onSuccess: onSaved }),

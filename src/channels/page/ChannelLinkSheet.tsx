@@ -18,7 +18,11 @@ interface ChannelLinkSheetProps {
   onClose: () => void;
 }
 
-export function ChannelLinkSheet({ name, link, ...sheetProps }: ChannelLinkSheetProps) {
+export function ChannelLinkSheet({
+  name,
+  link,
+  ...sheetProps
+}: ChannelLinkSheetProps) {
   const { t } = useTranslation("channels");
   return (
     <Sheet title={name} description={t("link.description")} {...sheetProps}>
@@ -28,12 +32,26 @@ export function ChannelLinkSheet({ name, link, ...sheetProps }: ChannelLinkSheet
           {link}
         </LtrText>
       </View>
-      <Button icon={ExportIcon} label={t("link.share")} onPress={() => shareText(t("link.invitation", { name, link }))} />
-      <Button icon={CopyIcon} label={t("link.copy")} variant="text" onPress={() => void copyText(link)} />
+      <Button
+        icon={ExportIcon}
+        label={t("link.share")}
+        onPress={() => shareText(t("link.invitation", { name, link }))}
+      />
+      <Button
+        icon={CopyIcon}
+        label={t("link.copy")}
+        variant="text"
+        onPress={() => void copyText(link)}
+      />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  code: { alignItems: "center", gap: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xxl },
+  code: {
+    alignItems: "center",
+    gap: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xxl,
+  },
 });

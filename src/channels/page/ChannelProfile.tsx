@@ -28,19 +28,41 @@ function ChannelActions({ channel }: { channel: Channel }) {
     return (
       <View style={styles.actions}>
         <FollowButton channel={channel} isPrimary style={styles.action} />
-        {channel.isFollowing && <MuteButton channel={channel} style={styles.action} />}
+        {channel.isFollowing && (
+          <MuteButton channel={channel} style={styles.action} />
+        )}
       </View>
     );
   }
   return (
     <View style={styles.actions}>
-      <Button icon={PlusIcon} label={t("post.new")} size="medium" onPress={() => router.navigate(`/c/${channel.slug}/post`)} style={styles.action} />
-      <Button icon={PencilSimpleIcon} label={t("form.editTitle")} variant="soft" hue="neutral" size="medium" onPress={() => router.navigate(`/c/${channel.slug}/edit`)} style={styles.action} />
+      <Button
+        icon={PlusIcon}
+        label={t("post.new")}
+        size="medium"
+        onPress={() => router.navigate(`/c/${channel.slug}/post`)}
+        style={styles.action}
+      />
+      <Button
+        icon={PencilSimpleIcon}
+        label={t("form.editTitle")}
+        variant="soft"
+        hue="neutral"
+        size="medium"
+        onPress={() => router.navigate(`/c/${channel.slug}/edit`)}
+        style={styles.action}
+      />
     </View>
   );
 }
 
-export function ChannelProfile({ channel, link }: { channel: Channel; link: string }) {
+export function ChannelProfile({
+  channel,
+  link,
+}: {
+  channel: Channel;
+  link: string;
+}) {
   const { t } = useTranslation("channels");
   return (
     <View style={styles.profile}>
@@ -53,10 +75,22 @@ export function ChannelProfile({ channel, link }: { channel: Channel; link: stri
           </Text>
         </View>
       </View>
-      {channel.description !== "" && <LinkedText text={channel.description} style={styles.description} />}
-      <ScalePressable accessibilityHint={t("link.copy")} onPress={() => void copyText(link)} style={styles.link}>
+      {channel.description !== "" && (
+        <LinkedText text={channel.description} style={styles.description} />
+      )}
+      <ScalePressable
+        accessibilityHint={t("link.copy")}
+        onPress={() => void copyText(link)}
+        style={styles.link}
+      >
         <Icon icon={LinkIcon} size={16} tone="accent" weight="bold" />
-        <LtrText variant="secondaryStrong" tone="accent" numberOfLines={1} ellipsizeMode="head" style={styles.linkText}>
+        <LtrText
+          variant="secondaryStrong"
+          tone="accent"
+          numberOfLines={1}
+          ellipsizeMode="head"
+          style={styles.linkText}
+        >
           {link.replace(/^https?:\/\//, "")}
         </LtrText>
       </ScalePressable>
@@ -66,12 +100,26 @@ export function ChannelProfile({ channel, link }: { channel: Channel; link: stri
 }
 
 const styles = StyleSheet.create({
-  profile: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.xl },
+  profile: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xl,
+  },
   identity: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
   titles: { flex: 1, gap: spacing.xxs },
   description: { marginTop: spacing.lg },
-  link: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: 6 },
+  link: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+  },
   linkText: { flexShrink: 1 },
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, marginTop: spacing.xs },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+  },
   action: { flexGrow: 1, flexBasis: 132 },
 });

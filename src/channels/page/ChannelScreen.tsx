@@ -35,7 +35,14 @@ export function ChannelScreen({ channel }: { channel: Channel }) {
       header={
         <ScreenHeader
           title={t("pageTitle")}
-          actions={<IconButton icon={ExportIcon} label={t("link.open")} variant="soft" onPress={() => setIsLinkSheetOpen(true)} />}
+          actions={
+            <IconButton
+              icon={ExportIcon}
+              label={t("link.open")}
+              variant="soft"
+              onPress={() => setIsLinkSheetOpen(true)}
+            />
+          }
         />
       }
     >
@@ -43,10 +50,25 @@ export function ChannelScreen({ channel }: { channel: Channel }) {
       <PostList
         query={postQuery}
         header={<ChannelProfile channel={channel} link={link} />}
-        emptyState={<EmptyState icon={BroadcastIcon} title={t("noPosts.title")} message={t(isOwner ? "noPosts.ownerMessage" : "noPosts.channelMessage")} />}
-        onRefresh={() => queryClient.invalidateQueries({ queryKey: channelKeys.details })}
+        emptyState={
+          <EmptyState
+            icon={BroadcastIcon}
+            title={t("noPosts.title")}
+            message={t(
+              isOwner ? "noPosts.ownerMessage" : "noPosts.channelMessage",
+            )}
+          />
+        }
+        onRefresh={() =>
+          queryClient.invalidateQueries({ queryKey: channelKeys.details })
+        }
       />
-      <ChannelLinkSheet name={channel.name} link={link} isOpen={isLinkSheetOpen} onClose={() => setIsLinkSheetOpen(false)} />
+      <ChannelLinkSheet
+        name={channel.name}
+        link={link}
+        isOpen={isLinkSheetOpen}
+        onClose={() => setIsLinkSheetOpen(false)}
+      />
     </Screen>
   );
 }

@@ -7,9 +7,15 @@ import { updateFollow } from "../data/actions";
 import type { Channel, Post } from "../data/types";
 
 /** Marks the channel as read up to `newestPost` while its page is visible. */
-export function useChannelReadMarking({ id, unreadCount }: Channel, newestPost: Post | undefined): void {
+export function useChannelReadMarking(
+  { id, unreadCount }: Channel,
+  newestPost: Post | undefined,
+): void {
   const { appLifecycle } = useServices();
-  const isForeground = useSyncExternalStore(appLifecycle.subscribe, appLifecycle.isForeground);
+  const isForeground = useSyncExternalStore(
+    appLifecycle.subscribe,
+    appLifecycle.isForeground,
+  );
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
   const shouldMark = unreadCount > 0 && isFocused && isForeground && !isOffline;

@@ -13,13 +13,17 @@ import type { Post } from "../data/types";
 export function LikeButton({ post }: { post: Post }) {
   const { t } = useTranslation("channels");
   const like = useMutation({
-    mutationFn: ({ postId, isLiked }: { postId: string; isLiked: boolean }) => setPostLiked(postId, isLiked),
+    mutationFn: ({ postId, isLiked }: { postId: string; isLiked: boolean }) =>
+      setPostLiked(postId, isLiked),
     // Sends rapid taps in order.
     scope: { id: `like:${post.id}` },
     onError: showErrorToast,
   });
   // The list recycles this component for other posts.
-  const isLiked = like.isPending && like.variables.postId === post.id ? like.variables.isLiked : post.isLiked;
+  const isLiked =
+    like.isPending && like.variables.postId === post.id
+      ? like.variables.isLiked
+      : post.isLiked;
   const likeCount = post.likeCount + Number(isLiked) - Number(post.isLiked);
 
   function toggleLike() {

@@ -15,14 +15,22 @@ const MAX_UNCOLLAPSED_LENGTH = 480;
 export function PostBody({ post: { id, body } }: { post: Post }) {
   const { t } = useTranslation("channels");
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [id]);
-  const isLong = body.length > MAX_UNCOLLAPSED_LENGTH || body.split("\n").length > COLLAPSED_LINE_COUNT;
+  const isLong =
+    body.length > MAX_UNCOLLAPSED_LENGTH ||
+    body.split("\n").length > COLLAPSED_LINE_COUNT;
   const isCollapsed = isLong && !isExpanded;
 
   return (
     <View>
-      <LinkedText text={body} numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined} />
+      <LinkedText
+        text={body}
+        numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}
+      />
       {isCollapsed && (
-        <ScalePressable onPress={() => setIsExpanded(true)} style={styles.expandButton}>
+        <ScalePressable
+          onPress={() => setIsExpanded(true)}
+          style={styles.expandButton}
+        >
           <Text variant="secondaryStrong" tone="accent">
             {t("post.readMore")}
           </Text>
@@ -33,5 +41,10 @@ export function PostBody({ post: { id, body } }: { post: Post }) {
 }
 
 const styles = StyleSheet.create({
-  expandButton: { minHeight: MIN_TOUCH_SIZE, alignSelf: "flex-start", justifyContent: "center", marginVertical: -spacing.sm },
+  expandButton: {
+    minHeight: MIN_TOUCH_SIZE,
+    alignSelf: "flex-start",
+    justifyContent: "center",
+    marginVertical: -spacing.sm,
+  },
 });

@@ -34,22 +34,47 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }) {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <ScalePressable accessibilityRole="link" onPress={() => openChannel(channel)} style={styles.author}>
+        <ScalePressable
+          accessibilityRole="link"
+          onPress={() => openChannel(channel)}
+          style={styles.author}
+        >
           <ChannelPhoto channel={channel} size={40} />
           <View style={styles.titles}>
-            <UserText text={channel.name} variant="bodyStrong" numberOfLines={1} />
+            <UserText
+              text={channel.name}
+              variant="bodyStrong"
+              numberOfLines={1}
+            />
             <Text variant="caption" tone="muted">
-              {t(post.editedAt ? "post.editedTimestamp" : "post.timestamp", { day: formatDayLabel(createdAt), time: formatTime(createdAt) })}
+              {t(post.editedAt ? "post.editedTimestamp" : "post.timestamp", {
+                day: formatDayLabel(createdAt),
+                time: formatTime(createdAt),
+              })}
             </Text>
           </View>
         </ScalePressable>
-        <IconButton icon={DotsThreeIcon} label={t("post.options")} weight="bold" isMuted onPress={() => showPostMenu(post, channelLink)} />
+        <IconButton
+          icon={DotsThreeIcon}
+          label={t("post.options")}
+          weight="bold"
+          isMuted
+          onPress={() => showPostMenu(post, channelLink)}
+        />
       </View>
       {post.body !== "" && <PostBody post={post} />}
-{post.media && <MediaPreview media={post.media} style={styles.media} />}
+      {post.media && <MediaPreview media={post.media} style={styles.media} />}
       <View style={[styles.row, styles.footer]}>
         <LikeButton post={post} />
-        <IconButton icon={ShareFatIcon} label={t("post.share")} isMuted isDirectional onPress={() => shareText(`${post.body || channel.name}\n\n${channelLink}`)} />
+        <IconButton
+          icon={ShareFatIcon}
+          label={t("post.share")}
+          isMuted
+          isDirectional
+          onPress={() =>
+            shareText(`${post.body || channel.name}\n\n${channelLink}`)
+          }
+        />
       </View>
     </Card>
   );
@@ -67,7 +92,13 @@ const styles = StyleSheet.create({
   // The negative margin aligns the icons, rather than their touch targets, with the content.
   row: { flexDirection: "row", alignItems: "center", marginEnd: -10 },
   footer: { justifyContent: "space-between", marginTop: -spacing.xs },
-  author: { flex: 1, minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: spacing.md },
+  author: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+  },
   media: { borderRadius: radii.field },
   titles: { flex: 1 },
 });

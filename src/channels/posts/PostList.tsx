@@ -33,12 +33,24 @@ function renderPost({ item }: { item: Post }) {
   return <PostCard post={item} />;
 }
 
-export function PostList({ query, header, emptyState, isRanked = false, onRefresh }: PostListProps) {
+export function PostList({
+  query,
+  header,
+  emptyState,
+  isRanked = false,
+  onRefresh,
+}: PostListProps) {
   const { t } = useTranslation("channels");
   const bottomInset = useBottomInset();
   const listRef = useRef<FlashListRef<Post>>(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const { visiblePosts, deferredCount, isDeferring, handleScrollOffset, showDeferredPosts } = useDeferredPosts(query.data ?? NO_POSTS);
+  const {
+    visiblePosts,
+    deferredCount,
+    isDeferring,
+    handleScrollOffset,
+    showDeferredPosts,
+  } = useDeferredPosts(query.data ?? NO_POSTS);
 
   async function refreshList() {
     setIsRefreshing(true);
@@ -62,7 +74,14 @@ export function PostList({ query, header, emptyState, isRanked = false, onRefres
     if (query.data) {
       return emptyState;
     }
-    return query.error ? <ErrorState message={getErrorMessage(query.error)} onRetry={() => void refreshList()} /> : <PostListSkeleton />;
+    return query.error ? (
+      <ErrorState
+        message={getErrorMessage(query.error)}
+        onRetry={() => void refreshList()}
+      />
+    ) : (
+      <PostListSkeleton />
+    );
   }
 
   return (
@@ -77,19 +96,34 @@ export function PostList({ query, header, emptyState, isRanked = false, onRefres
         ListFooterComponent={
           <View style={styles.footer}>
             {query.isFetchingNextPage && <Spinner />}
-            {query.isFetchNextPageError && !query.isFetchingNextPage && <RequestErrorBanner error={query.error} onRetry={loadOlderPosts} />}
+            {query.isFetchNextPageError && !query.isFetchingNextPage && (
+              <RequestErrorBanner
+                error={query.error}
+                onRetry={loadOlderPosts}
+              />
+            )}
           </View>
         }
         contentContainerStyle={{ paddingBottom: bottomInset }}
         maintainVisibleContentPosition={{ disabled: !isDeferring }}
         onEndReached={loadOlderPosts}
         onEndReachedThreshold={2}
-        onScroll={isRanked ? undefined : (event) => handleScrollOffset(event.nativeEvent.contentOffset.y)}
+        onScroll={
+          isRanked
+            ? undefined
+            : (event) => handleScrollOffset(event.nativeEvent.contentOffset.y)
+        }
         onRefresh={() => void refreshList()}
         refreshing={isRefreshing}
       />
       {deferredCount > 0 && (
-        <Button icon={ArrowUpIcon} label={t("post.newCount", { count: deferredCount })} size="small" onPress={scrollToNewPosts} style={styles.newPostsButton} />
+        <Button
+          icon={ArrowUpIcon}
+          label={t("post.newCount", { count: deferredCount })}
+          size="small"
+          onPress={scrollToNewPosts}
+          style={styles.newPostsButton}
+        />
       )}
     </View>
   );
@@ -98,5 +132,9 @@ export function PostList({ query, header, emptyState, isRanked = false, onRefres
 const styles = StyleSheet.create({
   container: { flex: 1 },
   footer: { paddingHorizontal: spacing.gutter },
-  newPostsButton: { position: "absolute", top: spacing.xs, alignSelf: "center" },
+  newPostsButton: {
+    position: "absolute",
+    top: spacing.xs,
+    alignSelf: "center",
+  },
 });

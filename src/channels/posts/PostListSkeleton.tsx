@@ -10,7 +10,12 @@ const CARD_COUNT = 2;
 export function PostListSkeleton() {
   const { t } = useTranslation("common");
   return (
-    <View accessible role="progressbar" aria-label={t("loading")} style={styles.list}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t("loading")}
+      style={styles.list}
+    >
       {Array.from({ length: CARD_COUNT }, (_, index) => (
         <Card key={index} style={styles.card}>
           <View style={styles.header}>

@@ -8,7 +8,10 @@ import { getSession } from "../../auth/sessionStore";
 import { showErrorToast } from "../../connection/showErrorToast";
 import { i18n } from "../../i18n/i18n";
 import { copyText } from "../../messages/text/copyText";
-import { type SheetAction, showActionSheet } from "../../ui/overlays/actionSheetStore";
+import {
+  type SheetAction,
+  showActionSheet,
+} from "../../ui/overlays/actionSheetStore";
 import { requestConfirmation } from "../../ui/overlays/dialogStore";
 import { deletePost } from "../data/actions";
 import type { Post } from "../data/types";
@@ -30,13 +33,31 @@ async function confirmPostDeletion(post: Post) {
 export function showPostMenu(post: Post, channelLink: string): void {
   const actions: SheetAction[] = [];
   if (post.body !== "") {
-    actions.push({ label: t("post.copyText"), icon: CopyIcon, onPress: () => void copyText(post.body) });
+    actions.push({
+      label: t("post.copyText"),
+      icon: CopyIcon,
+      onPress: () => void copyText(post.body),
+    });
   }
-  actions.push({ label: t("link.copyChannelLink"), icon: LinkIcon, onPress: () => void copyText(channelLink) });
+  actions.push({
+    label: t("link.copyChannelLink"),
+    icon: LinkIcon,
+    onPress: () => void copyText(channelLink),
+  });
   if (post.channel.ownerId === getSession().user.id) {
     actions.push(
-      { label: t("post.edit"), icon: PencilSimpleIcon, onPress: () => router.navigate(`/c/${post.channel.slug}/post?postId=${post.id}`) },
-      { label: t("post.delete"), icon: TrashIcon, isDestructive: true, onPress: () => void confirmPostDeletion(post) },
+      {
+        label: t("post.edit"),
+        icon: PencilSimpleIcon,
+        onPress: () =>
+          router.navigate(`/c/${post.channel.slug}/post?postId=${post.id}`),
+      },
+      {
+        label: t("post.delete"),
+        icon: TrashIcon,
+        isDestructive: true,
+        onPress: () => void confirmPostDeletion(post),
+      },
     );
   }
   showActionSheet({ actions });

@@ -26,7 +26,11 @@ export function createChannel(overrides: Partial<Channel> = {}): Channel {
 }
 
 /** Each post is one second newer than the previous one. */
-export function createPost(channel: Channel, body: string, overrides: Partial<Post> = {}): Post {
+export function createPost(
+  channel: Channel,
+  body: string,
+  overrides: Partial<Post> = {},
+): Post {
   postCount += 1;
   return {
     id: randomUUID(),
@@ -37,7 +41,9 @@ export function createPost(channel: Channel, body: string, overrides: Partial<Po
     media: null,
     likeCount: 0,
     isLiked: false,
-    createdAt: new Date(Date.parse(START_TIME) + 1000 * postCount).toISOString(),
+    createdAt: new Date(
+      Date.parse(START_TIME) + 1000 * postCount,
+    ).toISOString(),
     editedAt: null,
     ...overrides,
   };
@@ -45,8 +51,11 @@ export function createPost(channel: Channel, body: string, overrides: Partial<Po
 
 export function serveChannel(channel: Channel, posts: Post[] = []): void {
   const postPage = { items: posts, nextCursor: null };
-  fakeServer.onRequest("get", "/channels", { items: [channel], nextCursor: null });
+  fakeServer.onRequest("get", "/channels", {
+    items: [channel],
+    nextCursor: null,
+  });
   fakeServer.onRequest("get", "/channels/by-slug/{slug}", channel);
-  fakeServer.onRequest("get", "/channels/{channelId}/posts", postPage);
+  fakeServer.onRequest("get", "/channels/{channel_id}/posts", postPage);
   fakeServer.onRequest("get", "/feed", postPage);
 }

@@ -3,9 +3,10 @@ import { StyleSheet } from "react-native";
 
 import { isolateLeftToRight } from "../../i18n/direction";
 import { getDeviceRegion } from "../../phone/countries";
+import { useServices } from "../../services/useServices";
 import { TextSpan } from "../../ui/TextSpan";
 import { UserText } from "../../ui/UserText";
-import { openLink, showPhoneActions } from "./linkActions";
+import { openWebLink, showPhoneActions } from "./linkActions";
 import { parseTextSegments, type TextSegment } from "./parseTextSegments";
 
 type LinkedTextProps = ComponentProps<typeof UserText> & {
@@ -23,6 +24,7 @@ export function LinkedText({
   children,
   ...textProps
 }: LinkedTextProps) {
+  const { serverUrl } = useServices();
   const segments = useMemo(
     () => parseTextSegments(text, getDeviceRegion()),
     [text],
@@ -62,7 +64,7 @@ export function LinkedText({
             role="link"
             tone="accent"
             style={styles.link}
-            onPress={() => openLink(target)}
+            onPress={() => openWebLink(target, serverUrl)}
             onLongPress={onLinkLongPress}
           >
             {isolateLeftToRight(content)}

@@ -1,8 +1,10 @@
+import { router } from "expo-router";
 import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
 import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
 import { Linking } from "react-native";
 
 import { i18n } from "../../i18n/i18n";
+import { getAppLinkPath } from "../../links/appLinks";
 import { formatPhoneNumber } from "../../phone/phoneNumbers";
 import { showActionSheet } from "../../ui/overlays/actionSheetStore";
 import { showToast } from "../../ui/overlays/toastStore";
@@ -15,6 +17,16 @@ export function openLink(url: string): void {
       kind: "error",
     }),
   );
+}
+
+/** Opens Linnet's own links in the app, and any other link outside it. */
+export function openWebLink(url: string, serverUrl: string): void {
+  const path = getAppLinkPath(url, serverUrl);
+  if (path) {
+    router.navigate(path);
+  } else {
+    openLink(url);
+  }
 }
 
 export function showPhoneActions(phone: string): void {

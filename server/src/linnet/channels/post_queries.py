@@ -44,8 +44,12 @@ def get_post(*, viewer_id: UUID, post_id: UUID) -> PostResponse:
 
 
 def is_channel_media(channel: Channel, media_key: UUID) -> bool:
-    post_exists = exists().where(Post.channel_id == channel.id, Post.media_key == media_key)
-    return channel.avatar_key == media_key or db.session.scalars(select(post_exists)).one()
+    post_exists = exists().where(
+        Post.channel_id == channel.id, Post.media_key == media_key
+    )
+    return (
+        channel.avatar_key == media_key or db.session.scalars(select(post_exists)).one()
+    )
 
 
 def list_channel_posts(

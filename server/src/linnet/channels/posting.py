@@ -43,7 +43,8 @@ def create_post(
         .values(
             id=request.id,
             channel_id=channel_id,
-            body=request.body, media_key=request.media_key,
+            body=request.body,
+            media_key=request.media_key,
             created_at=created_at,
         )
         .on_conflict_do_nothing()

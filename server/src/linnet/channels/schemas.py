@@ -22,7 +22,10 @@ Description = Annotated[
     Annotated[str, VisibleText(max_length=500)] | Literal[""],
     BeforeValidator(_strip_text),
 ]
-PostBody = Annotated[Annotated[str, VisibleText(max_length=8000)] | Literal[""], BeforeValidator(_strip_text),]
+PostBody = Annotated[
+    Annotated[str, VisibleText(max_length=8000)] | Literal[""],
+    BeforeValidator(_strip_text),
+]
 
 
 class ChannelSummary(Schema):

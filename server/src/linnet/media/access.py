@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, exists, or_, select
 
+from linnet.channels.models import Channel, Post
 from linnet.conversations.models import Conversation, Member
 from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
@@ -36,11 +37,19 @@ def _build_group_photo_condition(user_id: UUID) -> ColumnElement[bool]:
     )
 
 
+def _build_channel_condition(_user_id: UUID) -> ColumnElement[bool]:
+    return or_(
+        exists().where(Channel.avatar_key == Media.key),
+        exists().where(Post.media_key == Media.key),
+    )
+
+
 READ_CONDITIONS = (
     _build_ownership_condition,
     _build_user_photo_condition,
     _build_message_condition,
     _build_group_photo_condition,
+    _build_channel_condition,
 )
 
 

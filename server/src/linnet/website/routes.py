@@ -56,7 +56,9 @@ def send_thumbnail(slug: str, media_key: UUID) -> Response:
     channel = find_channel_by_slug(slug)
     if channel is None or not is_channel_media(channel, media_key):
         abort(HTTPStatus.NOT_FOUND)
-    return send_from_directory(get_media_directory(media_key), THUMBNAIL_FILE_NAME, mimetype="image/webp")
+    return send_from_directory(
+        get_media_directory(media_key), THUMBNAIL_FILE_NAME, mimetype="image/webp"
+    )
 
 
 @blueprint.get("/static/<path:filename>")
