@@ -58,6 +58,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    "./plugins/withPictureInPicture",
     "@config-plugins/react-native-webrtc",
     "expo-asset",
     ["expo-audio", { enableBackgroundPlayback: false }],

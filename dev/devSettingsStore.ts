@@ -15,7 +15,7 @@ export type Override<Value> = Value | "device";
 export interface DevSettings {
   isToolbarHidden: boolean;
   networkType: Override<NetworkType>;
-  callMedia: Override<"fake">;
+  callMedia: "automatic" | "real" | "fake";
   permissions: Partial<Record<PermissionName, Override<PermissionStatus>>>;
 }
 
@@ -24,7 +24,7 @@ export const useDevSettingsStore = create<DevSettings>()(
     (): DevSettings => ({
       isToolbarHidden: false,
       networkType: "device",
-      callMedia: "device",
+      callMedia: "automatic",
       permissions: {},
     }),
     { name: "devSettings", storage: createJSONStorage(() => AsyncStorage) },

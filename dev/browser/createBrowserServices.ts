@@ -2,6 +2,7 @@ import { createAppLifecycle } from "../../src/services/native/createAppLifecycle
 import { sqliteDatabaseStorage } from "../../src/services/native/sqliteDatabaseStorage";
 import type { Services } from "../../src/services/Services";
 import { fakeBilling } from "../billing/fakeBilling";
+import { browserBackgroundCall } from "../calls/browserBackgroundCall";
 import { browserWebRtc } from "../calls/browserWebRtc";
 import { createBrowserCallAudio } from "../calls/createBrowserCallAudio";
 import { getDevServerUrl } from "../getDevServerUrl";
@@ -24,6 +25,7 @@ export function createBrowserServices(): Services {
     mediaPicker: browserMediaPicker,
     webRtc: browserWebRtc,
     callAudio: createBrowserCallAudio(),
+    backgroundCall: browserBackgroundCall,
     billing: fakeBilling,
     addressBook: fakeAddressBook,
   };

@@ -3,7 +3,8 @@ import { type DevSettings, useDevSettingsStore } from "../devSettingsStore";
 import { SegmentedSetting } from "../menu/SegmentedSetting";
 
 const SEGMENTS: Segment<DevSettings["callMedia"]>[] = [
-  { value: "device", label: "Device" },
+  { value: "automatic", label: "Automatic" },
+  { value: "real", label: "Real" },
   { value: "fake", label: "Fake" },
 ];
 

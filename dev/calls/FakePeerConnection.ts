@@ -4,6 +4,7 @@ import type {
   PeerConnectionOptions,
   RtpTransceiver,
   SessionDescription,
+  StatsReport,
 } from "../../src/services/WebRtc";
 
 const SDP = "v=0\r\no=- 1 1 IN IP4 0.0.0.0\r\n";
@@ -54,6 +55,10 @@ export class FakePeerConnection implements PeerConnection {
   async setRemoteDescription({ type }: SessionDescription): Promise<void> {
     this.signalingState = type === "offer" ? "have-remote-offer" : "stable";
     if (this.transceivers.length === 0) this.addTransceiver("audio");
+  }
+
+  async getStats(): Promise<StatsReport> {
+    return [];
   }
 
   setConfiguration(): void {}

@@ -1,4 +1,5 @@
-import type { WebRtc } from "../../src/services/WebRtc";
+import { CAPTURE_CONSTRAINTS, type WebRtc } from "../../src/services/WebRtc";
+import { BrowserVideoView } from "./BrowserVideoView";
 
 /** A browser plays a remote track only through a media element. */
 class AudiblePeerConnection extends RTCPeerConnection {
@@ -20,8 +21,12 @@ class AudiblePeerConnection extends RTCPeerConnection {
 }
 
 export const browserWebRtc: WebRtc = {
-  async openMicrophone() {
-    const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
+  VideoView: BrowserVideoView,
+
+  async openDevice(source) {
+    const stream = await navigator.mediaDevices.getUserMedia(
+      CAPTURE_CONSTRAINTS[source],
+    );
     const [track] = stream.getTracks();
     if (!track) throw new Error("getUserMedia returned no track");
     return { track, close: () => track.stop() };

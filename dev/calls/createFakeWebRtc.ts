@@ -1,3 +1,4 @@
+import type { Participant } from "../../src/calls/call";
 import { useCallStore } from "../../src/calls/callStore";
 import type { WebRtc } from "../../src/services/WebRtc";
 import { useDevSettingsStore } from "../devSettingsStore";
@@ -6,31 +7,29 @@ import { FakePeerConnection } from "./FakePeerConnection";
 /** The user that server/dev/demo_user operates. It answers calls but has no media. */
 const AUTOMATED_USER_HANDLE = "robin";
 
-function isMediaFaked(): boolean {
-  return useDevSettingsStore.getState().callMedia === "fake";
+/** The demo user and the fake carrier have no media, unless the dev menu says otherwise. */
+function hasRealMedia(peer: Participant | undefined): boolean {
+  const { callMedia } = useDevSettingsStore.getState();
+  if (callMedia !== "automatic") return callMedia === "real";
+  return Boolean(peer?.user && peer.user.handle !== AUTOMATED_USER_HANDLE);
 }
 
-function listPeers() {
+function listPeers(): Participant[] {
   return useCallStore.getState().calls.flatMap((call) => call.peers);
 }
 
-function hasRealMedia({ user }: { user: { handle: string } }): boolean {
-  return !isMediaFaked() && user.handle !== AUTOMATED_USER_HANDLE;
-}
-
-/** Fakes the connection to the demo user, and all media when the dev menu says so. */
 export function createFakeWebRtc(deviceWebRtc: WebRtc): WebRtc {
   return {
-    // A call to the demo user also works on a computer without a microphone.
-    openMicrophone: () =>
-      deviceWebRtc.openMicrophone().catch((error: unknown) => {
-        if (listPeers().some(hasRealMedia)) throw error;
+    VideoView: deviceWebRtc.VideoView,
+    // A call without real media also works on a computer without a microphone.
+    openDevice: (source) =>
+      deviceWebRtc.openDevice(source).catch((error: unknown) => {
+        if (source !== "microphone" || listPeers().some(hasRealMedia))
+          throw error;
         return { track: { kind: "audio", enabled: true }, close() {} };
       }),
     createPeerConnection: (options) =>
-      listPeers().some(
-        (peer) => peer.id === options.peerId && hasRealMedia(peer),
-      )
+      hasRealMedia(listPeers().find(({ id }) => id === options.endpointId))
         ? deviceWebRtc.createPeerConnection(options)
         : new FakePeerConnection(options),
   };

@@ -1,8 +1,9 @@
 import { execFileSync } from "node:child_process";
+import { randomUUID } from "node:crypto";
 
 import { type Browser, expect, type Page } from "@playwright/test";
 
-import { createUser, type Session } from "../harness/api";
+import { createUser, emitEvent, type Session } from "../harness/api";
 import { test as baseTest } from "../harness/fixtures";
 import { launchOptions } from "../harness/launchOptions";
 
@@ -13,14 +14,32 @@ const FAKE_MEDIA_ARGUMENTS = [
   "--allow-loopback-in-peer-connection",
   "--disable-features=WebRtcHideLocalIpsWithMdns",
 ];
+export const SAMPLE_RATE_HZ = 8_000;
 const PRESENT_LEVEL_DB = -45;
 const ABSENT_LEVEL_DB = -60;
 
-/** A signed-in app whose microphone plays a constant tone. */
-export interface CallDevice {
+/** Something in a call that sends a constant tone. */
+interface AudioDevice {
+  frequencyHz: number;
+  measureLevelDb(frequencyHz: number): Promise<number>;
+}
+
+export interface CallDevice extends AudioDevice {
   page: Page;
   session: Session;
-  frequencyHz: number;
+}
+
+export function createToneFile(filePath: string, frequencyHz: number): void {
+  const source = `aevalsrc=0.3*sin(2*PI*${frequencyHz}*t):s=${SAMPLE_RATE_HZ}:d=180`;
+  execFileSync("ffmpeg", [
+    "-v",
+    "error",
+    "-f",
+    "lavfi",
+    "-i",
+    source,
+    filePath,
+  ]);
 }
 
 /** Noise suppression would treat a constant tone as noise. */
@@ -50,16 +69,7 @@ export const test = baseTest.extend<{
     const browsers: Browser[] = [];
     await provideFixture(async (displayName, frequencyHz) => {
       const tonePath = testInfo.outputPath(`${frequencyHz}.wav`);
-      const source = `aevalsrc=0.5*sin(2*PI*${frequencyHz}*t):s=48000:d=5`;
-      execFileSync("ffmpeg", [
-        "-v",
-        "error",
-        "-f",
-        "lavfi",
-        "-i",
-        source,
-        tonePath,
-      ]);
+      createToneFile(tonePath, frequencyHz);
       const browser = await playwright.chromium.launch({
         ...launchOptions,
         args: [
@@ -74,9 +84,15 @@ export const test = baseTest.extend<{
         browser,
         session,
         path: "/calls",
+        devSettings: { callMedia: "real" },
         preparePage: (newPage) => newPage.addInitScript(disableAudioProcessing),
       });
-      return { page, session, frequencyHz };
+      return {
+        page,
+        session,
+        frequencyHz,
+        measureLevelDb: (toneHz) => measureLevelDb(page, toneHz),
+      };
     });
     await Promise.all(browsers.map((browser) => browser.close()));
   },
@@ -106,18 +122,48 @@ function measureLevelDb(page: Page, frequencyHz: number): Promise<number> {
   }, frequencyHz);
 }
 
-export function expectAudible(speaker: CallDevice, listener: CallDevice) {
+export function expectAudible(speaker: AudioDevice, listener: AudioDevice) {
   return expect
-    .poll(() => measureLevelDb(listener.page, speaker.frequencyHz))
+    .poll(() => listener.measureLevelDb(speaker.frequencyHz))
     .toBeGreaterThan(PRESENT_LEVEL_DB);
 }
 
-export function expectInaudible(speaker: CallDevice, listener: CallDevice) {
+export function expectInaudible(speaker: AudioDevice, listener: AudioDevice) {
   return expect
-    .poll(() => measureLevelDb(listener.page, speaker.frequencyHz))
+    .poll(() => listener.measureLevelDb(speaker.frequencyHz))
     .toBeLessThan(ABSENT_LEVEL_DB);
 }
 
 export function pressButton({ page }: CallDevice, name: string | RegExp) {
   return page.getByRole("button", { name, exact: true }).click();
+}
+
+export async function expectMutuallyAudible(...devices: AudioDevice[]) {
+  for (const speaker of devices) {
+    const listeners = devices.filter((device) => device !== speaker);
+    await Promise.all(
+      listeners.map((listener) => expectAudible(speaker, listener)),
+    );
+  }
+}
+
+/** The app of the caller's session takes the call over, as if it had dialed. Returns the call's id. */
+export async function inviteUser(
+  caller: Session,
+  callee: Session,
+  { callId = randomUUID(), kind = "app_voice" } = {},
+) {
+  await emitEvent(caller, "call:invite", {
+    callId,
+    kind,
+    calleeId: callee.user.id,
+  });
+  return callId;
+}
+
+export async function connectCall(caller: CallDevice, callee: CallDevice) {
+  const callId = await inviteUser(caller.session, callee.session);
+  await pressButton(callee, "Answer");
+  await expectMutuallyAudible(caller, callee);
+  return callId;
 }

@@ -49,6 +49,7 @@ async function createTestSettings(): Promise<StackSettings> {
 async function startServer(
   settings: StackSettings,
   resources: AsyncDisposableStack,
+  omittedProcessNames: string[],
 ) {
   await runProgram(PYTHON_PATH, ["-m", "dev.prepare", "--reset"], {
     cwd: SERVER_DIRECTORY,
@@ -56,7 +57,10 @@ async function startServer(
   });
 
   mkdirSync(path.dirname(SERVER_LOG_PATH), { recursive: true });
-  const { commands, result } = concurrently(createServerCommands(settings), {
+  const serverCommands = createServerCommands(settings).filter(
+    ({ name }) => !omittedProcessNames.includes(name),
+  );
+  const { commands, result } = concurrently(serverCommands, {
     outputStream: createWriteStream(SERVER_LOG_PATH),
   });
   const exit = Promise.allSettled([result]);
@@ -72,6 +76,8 @@ async function startServer(
     timeout: STARTUP_TIMEOUT_MS,
   });
   process.env.E2E_SERVER_URL = serverUrl;
+  process.env.E2E_DATABASE_URL = settings.DATABASE_URL;
+  process.env.E2E_REDIS_URL = settings.REDIS_URL;
 }
 
 /** Serves a static export of the dev entry, which costs far less memory than a running Metro. */
@@ -96,14 +102,14 @@ async function startPreview(
   process.env.E2E_PREVIEW_URL = `http://${HOST}:${fileServer.address().port}`;
 }
 
-/** Playwright's global setup. The returned function is its teardown. */
-export default async function startStack() {
+/** The returned function stops the stack. */
+export async function startStackWithout(omittedProcessNames: string[]) {
   requirePrerequisites();
   const settings = await createTestSettings();
   const resources = new AsyncDisposableStack();
 
   const results = await Promise.allSettled([
-    startServer(settings, resources),
+    startServer(settings, resources, omittedProcessNames),
     startPreview(settings, resources),
   ]);
   const failure = results.find((result) => result.status === "rejected");
@@ -112,4 +118,9 @@ export default async function startStack() {
     throw failure.reason;
   }
   return () => resources.disposeAsync();
+}
+
+/** Playwright's global setup. */
+export default function startStack() {
+  return startStackWithout([]);
 }

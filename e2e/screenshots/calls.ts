@@ -2,6 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import { expect } from "@playwright/test";
 
+import { inviteUser } from "../calls/fixtures";
+import { addCredit, backdateCall } from "../calls/phoneCallSetup";
 import {
   createFriendship,
   createUser,
@@ -13,19 +15,6 @@ import {
 import { test } from "../harness/fixtures";
 
 const devSettings = { callMedia: "fake" };
-
-async function inviteUser(
-  caller: Session,
-  callee: Session,
-  callId = randomUUID(),
-) {
-  await emitEvent(caller, "call:invite", {
-    callId,
-    kind: "app_voice",
-    calleeId: callee.user.id,
-  });
-  return callId;
-}
 
 test("calls-history", async ({ openApp, captureScreen, t }) => {
   const page = await openApp({
@@ -62,14 +51,24 @@ test("calls-incoming", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "calls-incoming");
 
   await pressButton("answer");
-  await page.getByText(t("calls:status.connected")).waitFor();
+  await page.getByText(t("calls:cost.free")).waitFor();
   await captureScreen(page, "calls-active");
 
   await pressButton("minimize");
   await captureScreen(page, "calls-minimized");
 
   await pressButton("returnToCall");
-  await inviteUser(ana, kenji, callId);
+  await pressButton("addPerson");
+  await page
+    .getByPlaceholder(t("calls:picker.searchWithNumbers"))
+    .fill("+61491570156");
+  await page
+    .getByRole("button", { name: /491 570 156/, disabled: false })
+    .waitFor();
+  await captureScreen(page, "calls-add-number");
+
+  await page.reload();
+  await inviteUser(ana, kenji, { callId });
   await emitEvent(kenji, "call:answer", { callId });
   await emitEvent(kenji, "call:media", { callId, isMuted: true });
   await inviteUser(leila, sam);
@@ -101,4 +100,47 @@ test("calls-outgoing", async ({ openApp, captureScreen, t }) => {
   }).toPass();
   await page.getByText(t("calls:actions.callAgain")).waitFor();
   await captureScreen(page, "calls-declined");
+});
+
+test("calls-phone", async ({ openApp, captureScreen, t }) => {
+  const session = await createUser("Sam Okafor");
+  addCredit(session, 60);
+  const page = await openApp({ session, path: "/calls" });
+  const pressButton = (name: string) =>
+    page.getByRole("button", { name, exact: true }).click();
+  await page.getByText(t("calls:history.emptyTitle")).waitFor();
+
+  const callId = randomUUID();
+  await emitEvent(session, "call:invite", {
+    callId,
+    kind: "pstn",
+    phone: "+61491570157",
+  });
+  await page.getByText(t("calls:status.calling")).waitFor();
+  await captureScreen(page, "calls-phone-outgoing");
+
+  await page.getByRole("timer").waitFor();
+  await captureScreen(page, "calls-phone-active");
+
+  backdateCall(callId, 550);
+  await pressButton(t("calls:actions.keypad"));
+  await pressButton("4");
+  await pressButton("2");
+  await page.getByRole("button", { name: t("calls:actions.topUp") }).waitFor();
+  await captureScreen(page, "calls-phone-last-minute");
+
+  backdateCall(callId, 60);
+  await page.getByText(t("calls:outcomes.outOfCredit")).waitFor();
+  await captureScreen(page, "calls-phone-summary");
+});
+
+test("calls-unanswered", async ({ openApp, captureScreen, t }) => {
+  const [priya, ana] = await Promise.all(["priya", "ana"].map(signInDemoUser));
+  const callId = await inviteUser(priya, ana);
+  const page = await openApp({ session: priya, path: "/calls", devSettings });
+  await page.getByText(t("calls:status.calling")).waitFor();
+
+  backdateCall(callId, 45);
+  await page.getByText(t("calls:fallback.sms")).waitFor();
+  await captureScreen(page, "calls-unanswered");
 });

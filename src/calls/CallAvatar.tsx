@@ -1,17 +1,20 @@
 import { GroupAvatar } from "../ui/avatar/GroupAvatar";
+import { PhoneAvatar } from "../ui/avatar/PhoneAvatar";
 import { UserAvatar } from "../ui/avatar/UserAvatar";
-import type { CallUser } from "./call";
+import type { Party } from "./call";
 
 export function CallAvatar({
-  users,
+  parties,
   size,
 }: {
-  users: CallUser[];
+  parties: Party[];
   size: number;
 }) {
+  const users = parties.flatMap((party) => party.user ?? []);
   const [user] = users;
-  return user && users.length === 1 ? (
-    <UserAvatar userId={user.id} size={size} />
+  if (!user) return <PhoneAvatar size={size} />;
+  return users.length === 1 ? (
+    <UserAvatar userId={user.id} photoUrl={user.avatarUrl} size={size} />
   ) : (
     <GroupAvatar memberIds={users.map(({ id }) => id)} size={size} />
   );

@@ -16,9 +16,15 @@ import { ErrorState } from "../ui/states/ErrorState";
 import { ListSkeleton } from "../ui/states/ListSkeleton";
 import { spacing } from "../ui/theme/tokens";
 import { useBottomInset } from "../ui/useBottomInset";
+import type { RatedNumber } from "./call";
 import { CallAvatar } from "./CallAvatar";
+import { NumberRow } from "./phone/NumberRow";
+import { useMatchingNumbers } from "./phone/useMatchingNumbers";
 
 interface CalleeListProps {
+  excludedUserIds?: string[];
+  /** Also offers the contacts and the number that match the search. */
+  onSelectNumber?: (number: RatedNumber) => void;
   onSelect: (user: PublicUser) => void;
 }
 
@@ -29,12 +35,22 @@ interface CalleePickerSheetProps extends CalleeListProps {
 }
 
 export function CalleePickerSheet({
+  excludedUserIds,
   onSelect,
+  onSelectNumber,
   ...sheetProps
 }: CalleePickerSheetProps) {
   return (
     <Sheet isFullHeight {...sheetProps}>
       <CalleeList
+        excludedUserIds={excludedUserIds}
+        onSelectNumber={
+          onSelectNumber &&
+          ((number) => {
+            sheetProps.onClose();
+            onSelectNumber(number);
+          })
+        }
         onSelect={(user) => {
           sheetProps.onClose();
           onSelect(user);
@@ -44,11 +60,16 @@ export function CalleePickerSheet({
   );
 }
 
-function CalleeList({ onSelect }: CalleeListProps) {
+function CalleeList({
+  excludedUserIds = [],
+  onSelect,
+  onSelectNumber,
+}: CalleeListProps) {
   const { t } = useTranslation(["calls", "common"]);
   const friends = useFriends();
   const bottomInset = useBottomInset();
   const [searchText, setSearchText] = useState("");
+  const numbers = useMatchingNumbers(onSelectNumber ? searchText : "");
 
   if (!friends.data) {
     return friends.error ? (
@@ -65,15 +86,21 @@ function CalleeList({ onSelect }: CalleeListProps) {
       <SearchField
         value={searchText}
         onChangeText={setSearchText}
-        placeholder={t("common:search")}
+        placeholder={t(
+          onSelectNumber ? "picker.searchWithNumbers" : "common:search",
+        )}
         style={styles.search}
       />
       <BottomSheetFlatList
-        data={filterUsers(friends.data, searchText)}
+        data={filterUsers(friends.data, searchText).filter(
+          ({ id }) => !excludedUserIds.includes(id),
+        )}
         keyExtractor={(user: PublicUser) => user.id}
         renderItem={({ item: user }: { item: PublicUser }) => (
           <ListRow
-            leading={<CallAvatar users={[user]} size={48} />}
+            leading={
+              <CallAvatar parties={[{ user, phoneLeg: null }]} size={48} />
+            }
             title={user.displayName}
             subtitle={`@${user.handle}`}
             onPress={() => onSelect(user)}
@@ -81,12 +108,28 @@ function CalleeList({ onSelect }: CalleeListProps) {
         )}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.list, { paddingBottom: bottomInset }]}
+        ListFooterComponent={
+          onSelectNumber && (
+            <>
+              {numbers.map(({ name, phone }) => (
+                <NumberRow
+                  key={phone}
+                  name={name}
+                  phone={phone}
+                  onSelect={onSelectNumber}
+                />
+              ))}
+            </>
+          )
+        }
         ListEmptyComponent={
-          <EmptyState
-            icon={UsersIcon}
-            title={t(searchText ? "common:noResults" : "picker.emptyTitle")}
-            message={t("picker.emptyMessage")}
-          />
+          numbers.length > 0 ? undefined : (
+            <EmptyState
+              icon={UsersIcon}
+              title={t(searchText ? "common:noResults" : "picker.emptyTitle")}
+              message={t("picker.emptyMessage")}
+            />
+          )
         }
       />
     </>

@@ -1,22 +1,14 @@
 import { randomUUID } from "expo-crypto";
 
-import { getErrorMessage } from "../api/getErrorMessage";
 import { emitEvent } from "../api/socket";
-import { showToast } from "../ui/overlays/toastStore";
-import type { Call, CallUser, CallKind } from "./call";
+import { showErrorToast } from "../connection/showErrorToast";
+import type { Call, CallKind, Party } from "./call";
 import {
   applyCall,
+  cancelPendingCall,
   endCallLocally,
-  selectBoundCalls,
   useCallStore,
 } from "./callStore";
-
-function showError(error: unknown): void {
-  showToast({ message: getErrorMessage(error), kind: "error" });
-}
-
-/** For events that the next synchronization repeats if the server missed them. */
-function ignoreError(): void {}
 
 /** The acknowledgement of dialing or answering names this device's session. */
 function applyBoundCall(call: Call): void {
@@ -24,46 +16,58 @@ function applyBoundCall(call: Call): void {
   applyCall(call);
 }
 
-export async function dialUser(
-  callee: CallUser,
+function sendInvitation(
+  callId: string,
   kind: CallKind,
-): Promise<void> {
-  const pendingCall = { id: randomUUID(), kind, callee };
+  { user, phoneLeg }: Party,
+) {
+  return emitEvent("call:invite", {
+    callId,
+    kind,
+    calleeId: user?.id,
+    phone: phoneLeg?.phone,
+    expectedPerMinuteCents: phoneLeg?.perMinuteCents,
+  });
+}
+
+export async function dialParty(callee: Party, kind: CallKind): Promise<void> {
+  const pendingCall = { id: randomUUID(), callee };
   const isPending = () => useCallStore.getState().pendingCall === pendingCall;
   useCallStore.setState({ pendingCall, endedCall: null, isMinimized: false });
+  setCameraOn(pendingCall.id, kind === "app_video");
   try {
     // When two users call each other at once, this is the other user's call.
-    const call = await emitEvent("call:invite", {
-      callId: pendingCall.id,
-      kind,
-      calleeId: callee.id,
-    });
+    const call = await sendInvitation(pendingCall.id, kind, callee);
+    setCameraOn(call.id, kind === "app_video");
     applyBoundCall(call);
     if (!isPending()) {
       endCall(call.id);
     } else if (call.ownParticipant.state === "busy") {
       useCallStore.setState({ endedCall: call });
     }
-  } catch (error) {
-    showError(error);
+  } finally {
+    if (isPending()) cancelPendingCall();
   }
-  if (isPending()) cancelPendingCall();
-}
-
-export function cancelPendingCall(): void {
-  useCallStore.setState({ pendingCall: null });
 }
 
 /** The server holds the user's other call, if there is one. */
-export async function answerCall(callId: string): Promise<void> {
-  await emitEvent("call:answer", { callId }).then(applyBoundCall, showError);
-  publishMediaState();
+export async function answerCall(
+  callId: string,
+  { isVideo }: { isVideo: boolean },
+): Promise<void> {
+  setCameraOn(callId, isVideo);
+  applyBoundCall(await emitEvent("call:answer", { callId }));
+}
+
+export function addParty(call: Call, party: Party): void {
+  sendInvitation(call.id, call.kind, party).then(applyCall, showErrorToast);
 }
 
 /** Hangs up, cancels or declines. The microphone closes at once, also offline. */
 export function endCall(callId: string, { hasFailed = false } = {}): void {
   endCallLocally(callId, { hasFailed });
-  emitEvent("call:end", { callId, hasFailed }).catch(ignoreError);
+  // The next synchronization repeats the event if the server missed it.
+  emitEvent("call:end", { callId, hasFailed }).catch(() => undefined);
 }
 
 export function dismissEndedCall(): void {
@@ -71,28 +75,36 @@ export function dismissEndedCall(): void {
 }
 
 export function setCallHeld(callId: string, isHeld: boolean): void {
-  emitEvent("call:hold", { callId, isHeld }).then(applyCall, showError);
+  emitEvent("call:hold", { callId, isHeld }).then(applyCall, showErrorToast);
+}
+
+export function sendTone(callId: string, digit: string): void {
+  emitEvent("call:tone", { callId, digit }).catch(showErrorToast);
 }
 
 export function setMuted(isMuted: boolean): void {
   useCallStore.setState({ isMuted });
-  publishMediaState();
 }
 
 export function setSpeakerOn(isSpeakerOn: boolean): void {
   useCallStore.setState({ isSpeakerOn });
 }
 
-export function setMinimized(isMinimized: boolean): void {
-  useCallStore.setState({ isMinimized });
+/** The choice is per call, so that swapping never shows the user to someone unexpectedly. */
+export function setCameraOn(callId: string, isCameraOn: boolean): void {
+  useCallStore.setState(({ cameraCallIds }) =>
+    isCameraOn
+      ? { cameraCallIds: [...cameraCallIds, callId], isSpeakerOn: true }
+      : { cameraCallIds: cameraCallIds.filter((id) => id !== callId) },
+  );
 }
 
-/** Tells the peers of every bound call whether the user is muted. */
-export function publishMediaState(): void {
-  const state = useCallStore.getState();
-  for (const call of selectBoundCalls(state)) {
-    emitEvent("call:media", { callId: call.id, isMuted: state.isMuted }).catch(
-      ignoreError,
-    );
-  }
+export function flipCamera(): void {
+  useCallStore.setState(({ camera }) => ({
+    camera: camera === "frontCamera" ? "backCamera" : "frontCamera",
+  }));
+}
+
+export function setMinimized(isMinimized: boolean): void {
+  useCallStore.setState({ isMinimized });
 }

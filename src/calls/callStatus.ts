@@ -18,12 +18,15 @@ const STATUS_PRIORITY: CallStatus[] = [
 ];
 
 export function getPeerStatus(
+  call: Call,
   peer: Participant,
   connectionStatuses: ConnectionStatuses,
 ): CallStatus {
   if (peer.state !== "joined") return "calling";
   if (peer.isReconnecting) return "reconnecting";
-  return peer.isHeld ? "held" : (connectionStatuses[peer.id] ?? "connecting");
+  return peer.isHeld
+    ? "held"
+    : (connectionStatuses[call.bridgeId ?? peer.id] ?? "connecting");
 }
 
 export function getCallStatus(
@@ -33,7 +36,7 @@ export function getCallStatus(
   if (call.ownParticipant.isHeld) return "held";
   const peerStatuses = call.peers
     .filter(isLive)
-    .map((peer) => getPeerStatus(peer, connectionStatuses));
+    .map((peer) => getPeerStatus(call, peer, connectionStatuses));
   return (
     STATUS_PRIORITY.find((status) => peerStatuses.includes(status)) ?? "calling"
   );

@@ -1,50 +1,49 @@
 import { create } from "zustand";
 
+import type { CameraSource } from "../services/WebRtc";
 import {
   type Call,
-  type CallUser,
-  type CallKind,
-  type ConnectionStatus,
   isIncoming,
   isLive,
+  isSendingVideo,
+  type Party,
 } from "./call";
+import { getCallUsage } from "./callUsage";
 
+/** Times are on the device's clock, which may differ from the server's. */
 export interface LiveCall extends Call {
-  /** When the user joined, on the device's clock, which may differ from the server's. */
   joinedAtMs: number | null;
-}
-
-/** An outgoing call that the server has not acknowledged yet. */
-export interface PendingCall {
-  id: string;
-  kind: CallKind;
-  callee: CallUser;
+  receivedAtMs: number;
 }
 
 export interface CallStoreState {
   deviceSessionId: string | null;
-  pendingCall: PendingCall | null;
+  /** An outgoing call that the server has not acknowledged yet. */
+  pendingCall: { id: string; callee: Party } | null;
   /** The calls that ring on this device or are bound to it, oldest first. */
   calls: LiveCall[];
   /** The call whose end state is on screen. */
   endedCall: Call | null;
   /** The user's participants that have ended, which a late event must not revive. */
   endedParticipantIds: string[];
-  /** By peer id. */
-  connectionStatuses: Record<string, ConnectionStatus>;
+  /** The calls in which the user has turned the camera on. */
+  cameraCallIds: string[];
+  camera: CameraSource;
   isMuted: boolean;
   isSpeakerOn: boolean;
   isMinimized: boolean;
+  isInPictureInPicture: boolean;
 }
 
 const MAX_ENDED_PARTICIPANT_COUNT = 50;
 
 const INITIAL_CONTROLS = {
-  connectionStatuses: {},
+  cameraCallIds: [],
+  camera: "frontCamera",
   isMuted: false,
   isSpeakerOn: false,
   isMinimized: false,
-};
+} satisfies Partial<CallStoreState>;
 
 export const useCallStore = create<CallStoreState>(() => ({
   deviceSessionId: null,
@@ -52,6 +51,7 @@ export const useCallStore = create<CallStoreState>(() => ({
   calls: [],
   endedCall: null,
   endedParticipantIds: [],
+  isInPictureInPicture: false,
   ...INITIAL_CONTROLS,
 }));
 
@@ -77,9 +77,31 @@ export function selectHasCall({ calls, pendingCall }: CallStoreState): boolean {
 }
 
 export function selectIsFullScreen(state: CallStoreState): boolean {
+  const isShown = !state.isMinimized || state.isInPictureInPicture;
+  return isShown && (selectHasCall(state) || state.endedCall !== null);
+}
+
+/** A bridge carries only audio. */
+export function selectIsCameraActive(state: CallStoreState): boolean {
+  const call = selectCurrentCall(state);
   return (
-    !state.isMinimized && (selectHasCall(state) || state.endedCall !== null)
+    call !== undefined &&
+    state.cameraCallIds.includes(call.id) &&
+    !call.ownParticipant.isHeld &&
+    call.bridgeId === null
   );
+}
+
+export function selectHasVideo(state: CallStoreState): boolean {
+  const call = selectCurrentCall(state);
+  return (
+    selectIsCameraActive(state) ||
+    Boolean(call?.peers.some((peer) => isSendingVideo(peer, call)))
+  );
+}
+
+export function getAgeSeconds({ receivedAtMs }: LiveCall): number {
+  return (Date.now() - receivedAtMs) / 1000;
 }
 
 export function hasEndedOnDevice(call: Call): boolean {
@@ -90,7 +112,14 @@ export function hasEndedOnDevice(call: Call): boolean {
 
 /** Applies a call from any source. Events can be repeated and reordered. */
 export function applyCall(call: Call): void {
-  const { calls, deviceSessionId } = useCallStore.getState();
+  const { calls, deviceSessionId, endedCall } = useCallStore.getState();
+  if (
+    endedCall?.ownParticipant.id === call.ownParticipant.id &&
+    !isLive(call.ownParticipant)
+  ) {
+    // The server's duration and cost replace the estimate made when hanging up.
+    useCallStore.setState({ endedCall: call });
+  }
   const storedCall = calls.find(({ id }) => id === call.id);
   if (
     hasEndedOnDevice(call) ||
@@ -116,16 +145,25 @@ export function endCallLocally(
 ): void {
   const call = useCallStore.getState().calls.find(({ id }) => id === callId);
   if (!call) return;
+  const hangUpState = call.joinedAtMs === null ? "canceled" : "left";
   removeCall({
     ...call,
     state: hasFailed ? "failed" : "ended",
     durationSeconds:
       call.joinedAtMs === null ? null : (Date.now() - call.joinedAtMs) / 1000,
+    costCents: getCallUsage(call, getAgeSeconds(call)).costCents,
     ownParticipant: {
       ...call.ownParticipant,
-      state: hasFailed ? "failed" : "left",
+      state: hasFailed ? "failed" : hangUpState,
     },
   });
+}
+
+export function cancelPendingCall(): void {
+  useCallStore.setState(({ calls }) => ({
+    pendingCall: null,
+    ...(calls.every(isIncoming) && INITIAL_CONTROLS),
+  }));
 }
 
 function storeCall(call: Call, storedCall: LiveCall | undefined): void {
@@ -136,6 +174,7 @@ function storeCall(call: Call, storedCall: LiveCall | undefined): void {
   const liveCall = {
     ...call,
     joinedAtMs: storedCall?.joinedAtMs ?? joinedAtMs,
+    receivedAtMs: Date.now(),
   };
   useCallStore.setState(({ calls }) =>
     storedCall
@@ -149,8 +188,9 @@ function removeCall(call: Call): void {
     const calls = state.calls.filter(
       ({ ownParticipant }) => ownParticipant.id !== call.ownParticipant.id,
     );
-    const wasOnScreen =
-      !state.isMinimized && selectCurrentCall(state)?.id === call.id;
+    const needsSummary =
+      selectCurrentCall(state)?.id === call.id &&
+      (!state.isMinimized || call.costCents > 0);
     return {
       calls,
       endedParticipantIds: [
@@ -158,7 +198,7 @@ function removeCall(call: Call): void {
         call.ownParticipant.id,
       ].slice(-MAX_ENDED_PARTICIPANT_COUNT),
       ...(calls.every(isIncoming) && INITIAL_CONTROLS),
-      ...(wasOnScreen && calls.length === 0 && { endedCall: call }),
+      ...(needsSummary && calls.length === 0 && { endedCall: call }),
     };
   });
 }

@@ -3,11 +3,10 @@ import { subscribeToConnect, useConnectionStore } from "../api/connectionStore";
 import { subscribeToEvent } from "../api/socket";
 import type { Services } from "../services/Services";
 import { RECONNECT_TIMEOUT_MS } from "./call";
-import { endCall, publishMediaState } from "./callActions";
+import { endCall } from "./callActions";
 import {
   applyCall,
   hasEndedOnDevice,
-  selectBoundCalls,
   selectHasCall,
   useCallStore,
 } from "./callStore";
@@ -23,15 +22,7 @@ async function syncCalls(): Promise<void> {
     else applyCall(call);
   }
 
-  const state = useCallStore.getState();
-  if (
-    selectBoundCalls(state).some(
-      (call) => call.ownParticipant.isMuted !== state.isMuted,
-    )
-  ) {
-    publishMediaState();
-  }
-  for (const { id: callId } of state.calls) {
+  for (const { id: callId } of useCallStore.getState().calls) {
     if (items.every(({ id }) => id !== callId)) {
       applyCall(
         await requestApi("get", "/calls/{call_id}", {
@@ -66,12 +57,15 @@ function startDisconnectTimeout(): () => void {
 export function startCallSync({ appLifecycle }: Services): () => void {
   // A failed attempt is repeated on the next connect or interval.
   const requestSync = () => void syncCalls().catch(() => undefined);
-  const interval = setInterval(() => {
+  const requestSyncDuringCall = () => {
     if (selectHasCall(useCallStore.getState())) requestSync();
-  }, CALL_SYNC_INTERVAL_MS);
+  };
+  const interval = setInterval(requestSyncDuringCall, CALL_SYNC_INTERVAL_MS);
   const stopFunctions = [
     subscribeToEvent("call:incoming", applyCall),
     subscribeToEvent("call:state", applyCall),
+    // A top-up changes how long a phone call can last.
+    subscribeToEvent("balance:update", requestSyncDuringCall),
     subscribeToConnect(requestSync),
     appLifecycle.subscribe((isForeground) => {
       if (isForeground) requestSync();

@@ -34,7 +34,7 @@ describe("ringing", () => {
     ]);
 
     expect(callAudio.startRingtone).toHaveBeenCalledTimes(1);
-    expect(webRtc.openMicrophone).not.toHaveBeenCalled();
+    expect(webRtc.openDevice).not.toHaveBeenCalled();
   });
 
   test("an invitation that arrives after its cancellation does not ring", async () => {
@@ -134,7 +134,7 @@ describe("media", () => {
 
   test("the call fails when the microphone cannot open", async () => {
     const { webRtc } = await startTestCalls();
-    webRtc.openMicrophone.mockRejectedValue(new Error("NotReadableError"));
+    webRtc.openDevice.mockRejectedValue(new Error("NotReadableError"));
 
     await publishCall(createActiveCall("Ana"));
 

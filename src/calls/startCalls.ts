@@ -1,15 +1,21 @@
 import type { Services } from "../services/Services";
 import { useCallStore } from "./callStore";
 import { startCallEngine } from "./engine/startCallEngine";
-import { startCallAudio } from "./startCallAudio";
+import { startMediaStatePublishing } from "./engine/startMediaStatePublishing";
+import { startSystemIntegration } from "./engine/startSystemIntegration";
+import { startCallNotices } from "./startCallNotices";
 import { startCallSync } from "./startCallSync";
 
 export function startCalls(services: Services): () => void {
-  const stopFunctions = [startCallAudio, startCallEngine, startCallSync].map(
-    (start) => start(services),
-  );
+  const stopFunctions = [
+    startSystemIntegration(services),
+    startCallEngine(services),
+    startMediaStatePublishing(),
+    startCallNotices(services),
+    startCallSync(services),
+  ];
   return () => {
-    // The subscribers release the microphone and the audio session when they see no calls.
+    // The subscribers release their devices and timers when they see no calls.
     useCallStore.setState(useCallStore.getInitialState());
     stopFunctions.forEach((stop) => stop());
   };

@@ -1,32 +1,36 @@
 import { useCallback } from "react";
 
-import type { Permissions } from "../services/Permissions";
+import { showErrorToast } from "../connection/showErrorToast";
+import type { Services } from "../services/Services";
 import { useServices } from "../services/useServices";
-import { type CallUser, type CallKind, isLive } from "./call";
-import { dialUser, setMinimized } from "./callActions";
+import { type CallKind, type CallUser, isLive } from "./call";
+import { dialParty, setMinimized } from "./callActions";
 import { checkCallPreconditions } from "./callPreconditions";
 import { useCallStore } from "./callStore";
 
-async function startCall(
-  permissions: Permissions,
-  callee: CallUser,
-  kind: CallKind,
-) {
-  if (!(await checkCallPreconditions(permissions))) return;
+async function startCall(services: Services, user: CallUser, isVideo: boolean) {
+  if (!(await checkCallPreconditions(services, { isVideo }))) return;
 
   const { calls, pendingCall } = useCallStore.getState();
-  const isInCallWithCallee = calls.some(({ peers }) =>
-    peers.some((peer) => peer.user.id === callee.id && isLive(peer)),
+  const isInCallWithUser = calls.some(({ peers }) =>
+    peers.some((peer) => peer.user?.id === user.id && isLive(peer)),
   );
-  if (pendingCall || isInCallWithCallee) setMinimized(false);
-  else await dialUser(callee, kind);
+  if (pendingCall || isInCallWithUser) setMinimized(false);
+  else
+    await dialParty(
+      { user, phoneLeg: null },
+      isVideo ? "app_video" : "app_voice",
+    );
 }
 
 /** Returns a function that calls a user. It shows every failure itself. */
-export function useStartCall(): (callee: CallUser, kind: CallKind) => void {
-  const { permissions } = useServices();
+export function useStartCall(): (user: CallUser, kind: CallKind) => void {
+  const services = useServices();
   return useCallback(
-    (callee, kind) => void startCall(permissions, callee, kind),
-    [permissions],
+    (user, kind) =>
+      void startCall(services, user, kind === "app_video").catch(
+        showErrorToast,
+      ),
+    [services],
   );
 }

@@ -1,9 +1,11 @@
 import { FileIcon } from "phosphor-react-native/src/icons/File";
 import { GifIcon } from "phosphor-react-native/src/icons/Gif";
 import { ImageIcon } from "phosphor-react-native/src/icons/Image";
+import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
 import { ProhibitIcon } from "phosphor-react-native/src/icons/Prohibit";
 import { VideoCameraIcon } from "phosphor-react-native/src/icons/VideoCamera";
 
+import { describeCallMessage } from "../calls/timeline/describeCallMessage";
 import { i18n } from "../i18n/i18n";
 import type { IconComponent } from "../ui/Icon";
 import type { Message } from "./data/types";
@@ -43,6 +45,7 @@ const KIND_PREVIEWS: Partial<Record<Message["kind"], KindPreview>> = {
     getLabel: ({ media, attachment }) =>
       (media ?? attachment)?.fileName ?? i18n.t("kinds.file", { ns: "media" }),
   },
+  call: { icon: PhoneIcon, getLabel: describeCallMessage },
   system: {
     getLabel: ({ sender, systemEvent }) =>
       systemEvent ? describeSystemEvent(systemEvent, sender) : "",

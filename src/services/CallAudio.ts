@@ -1,6 +1,11 @@
 export interface CallAudio {
-  /** Takes audio focus, routes sound to the earpiece and enables the proximity sensor. */
-  startSession(): void;
+  /** Asks for access to Bluetooth headsets where that needs a permission. Calls work without it. */
+  requestHeadsetAccess(): Promise<void>;
+  /**
+   * Takes audio focus and keeps the screen awake. Sound goes to a headset if there is one;
+   * otherwise to the speaker for video, or to the earpiece with the proximity sensor on.
+   */
+  startSession(options: { isVideo: boolean }): void;
   stopSession(): void;
   setSpeakerOn(isSpeakerOn: boolean): void;
   /** Rings and vibrates until `stopRingtone`. */
@@ -8,4 +13,6 @@ export interface CallAudio {
   stopRingtone(): void;
   startRingback(): void;
   stopRingback(): void;
+  /** Beeps and vibrates once, for a user who has the phone at their ear. */
+  playAlert(): void;
 }

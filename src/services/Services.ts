@@ -1,5 +1,6 @@
 import type { AddressBook } from "./AddressBook";
 import type { AppLifecycle } from "./AppLifecycle";
+import type { BackgroundCall } from "./BackgroundCall";
 import type { Billing } from "./Billing";
 import type { CallAudio } from "./CallAudio";
 import type { DatabaseStorage } from "./DatabaseStorage";
@@ -22,6 +23,7 @@ export interface Services {
   mediaPicker: MediaPicker;
   webRtc: WebRtc;
   callAudio: CallAudio;
+  backgroundCall: BackgroundCall;
   billing: Billing;
   addressBook: AddressBook;
 }

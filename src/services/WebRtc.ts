@@ -1,5 +1,7 @@
 /** The subset of the W3C WebRTC API that the call engine uses. */
 
+import type { ComponentType } from "react";
+
 export interface MediaTrack {
   readonly kind: string;
   enabled: boolean;
@@ -33,6 +35,18 @@ export interface IceConfiguration {
 export type PeerConnectionState =
   "new" | "connecting" | "connected" | "disconnected" | "failed" | "closed";
 
+interface StatsEntry {
+  type: string;
+  kind?: string;
+  audioLevel?: number;
+  fractionLost?: number;
+  roundTripTime?: number;
+}
+
+export interface StatsReport {
+  forEach(callback: (entry: StatsEntry) => void): void;
+}
+
 export interface PeerConnection {
   readonly signalingState: string;
   setConfiguration(configuration: IceConfiguration): void;
@@ -46,12 +60,13 @@ export interface PeerConnection {
   setLocalDescription(description: SessionDescription): Promise<void>;
   setRemoteDescription(description: SessionDescription): Promise<void>;
   addIceCandidate(candidate: IceCandidate): Promise<void>;
+  getStats(): Promise<StatsReport>;
   close(): void;
 }
 
 export interface PeerConnectionOptions {
-  /** The participant at the other end. */
-  peerId: string;
+  /** The participant or bridge at the other end. */
+  endpointId: string;
   configuration: IceConfiguration;
   onIceCandidate: (candidate: IceCandidate) => void;
   onStateChange: (state: PeerConnectionState) => void;
@@ -62,8 +77,31 @@ export interface CaptureDevice {
   close(): void;
 }
 
+export type CameraSource = "frontCamera" | "backCamera";
+export type CaptureSource = CameraSource | "microphone";
+
+// A mesh encodes the camera once for each peer, which 720p would make too costly.
+const VIDEO_FORMAT = { width: 960, height: 540, frameRate: 24 };
+
+export const CAPTURE_CONSTRAINTS = {
+  microphone: { audio: true },
+  frontCamera: { video: { ...VIDEO_FORMAT, facingMode: "user" } },
+  backCamera: { video: { ...VIDEO_FORMAT, facingMode: "environment" } },
+} satisfies Record<CaptureSource, object>;
+
+export interface VideoViewProps {
+  track: MediaTrack;
+  isMirrored?: boolean;
+  /** The view lies above another video. */
+  isOverlay?: boolean;
+  /** On iOS, the view continues in the system's window when the user leaves the app. */
+  allowsPictureInPicture?: boolean;
+}
+
 export interface WebRtc {
-  openMicrophone(): Promise<CaptureDevice>;
+  /** Fills its parent. */
+  VideoView: ComponentType<VideoViewProps>;
+  openDevice(source: CaptureSource): Promise<CaptureDevice>;
   /** The connection plays the audio that it receives. */
   createPeerConnection(options: PeerConnectionOptions): PeerConnection;
 }

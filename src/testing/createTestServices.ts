@@ -1,6 +1,7 @@
 import { createStore } from "zustand";
 
 import {
+  createFakeBackgroundCall,
   createFakeCallAudio,
   createFakeWebRtc,
 } from "../calls/testing/fakeCallServices";
@@ -25,6 +26,7 @@ export function createTestServices() {
     mediaPicker: createFakeMediaPicker(),
     webRtc: createFakeWebRtc(),
     callAudio: createFakeCallAudio(),
+    backgroundCall: createFakeBackgroundCall(),
     billing: createFakeBilling(),
     addressBook: { listEntries: jest.fn(async () => []) },
   } satisfies Services;

@@ -25,6 +25,6 @@ def load_demo_data() -> None:
     create_demo_groups(users)
     create_demo_rates()
     create_demo_credit(users)
-    create_demo_calls(users)
     create_demo_channels(users)
+    create_demo_calls(users)
     commit_transaction()

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from flask import current_app
 
+from linnet.calls.pstn.gateway import CarrierGateway
 from linnet.calls.relay_gateway import RelayGateway
 from linnet.purchases.gateway import AppStoreGateway, GooglePlayGateway
 from linnet.sms.gateway import SmsGateway
@@ -16,6 +17,7 @@ class Gateways:
     app_store: AppStoreGateway | None
     google_play: GooglePlayGateway | None
     relay: RelayGateway
+    carrier: CarrierGateway
 
 
 def get_gateways() -> Gateways:

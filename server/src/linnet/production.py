@@ -7,6 +7,7 @@ from pydantic import ValidationError
 
 from linnet.app import create_app
 from linnet.calls.coturn_gateway import CoturnGateway, CoturnSettings
+from linnet.calls.pstn.janus_gateway import JanusGateway, JanusSettings
 from linnet.config import Settings
 from linnet.gateways import Gateways
 from linnet.purchases.app_store_gateway import AppStoreSettings, StoreKitGateway
@@ -25,6 +26,7 @@ def create_production_app() -> Flask:
             app_store=_create_app_store_gateway(),
             google_play=_create_google_play_gateway(),
             relay=CoturnGateway(CoturnSettings()),
+            carrier=JanusGateway(JanusSettings()),
         )
     except ValidationError as error:
         raise SystemExit(_format_settings_error(error)) from None

@@ -1,25 +1,9 @@
 import pytest
 
-from linnet.calls.controller import acquire_controller_lock, reconcile_calls
-from linnet.calls.deadlines import record_heartbeat
-from linnet.clock import get_current_time
+from linnet.calls.controller import acquire_controller_lock
 from linnet.extensions import db
 from tests.factories.calls import create_active_call
 from tests.factories.users import connect_socket
-
-
-@pytest.fixture
-def advance_time(time_machine):
-    """Moves the clock, then runs the web process's heartbeat and the controller."""
-    time_machine.move_to(get_current_time(), tick=False)
-
-    def advance_time(seconds):
-        time_machine.shift(seconds)
-        record_heartbeat()
-        reconcile_calls()
-        db.session.commit()
-
-    return advance_time
 
 
 @pytest.mark.parametrize(("seconds", "expected"), [(44, "ringing"), (45, "missed")])

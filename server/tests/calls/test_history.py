@@ -57,3 +57,45 @@ def test_non_participant_cannot_read_a_call(caller, callee, third_party):
     call_id = create_active_call(caller, callee)
 
     assert third_party.http.get(f"/calls/{call_id}").status_code == 404
+
+
+def test_only_missed_calls_are_unseen(caller, callee):
+    caller.end(caller.invite(callee)["id"])
+    callee.end(caller.invite(callee)["id"])
+
+    assert callee.http.get("/calls/unseen").json == {"count": 1}
+    assert caller.http.get("/calls/unseen").json == {"count": 0}
+
+
+def test_unseen_count_can_be_cleared(callee):
+    create_missed_call(callee)
+
+    callee.http.delete("/calls/unseen")
+
+    assert callee.http.get("/calls/unseen").json == {"count": 0}
+
+
+def list_call_entries(client, peer):
+    request = {"type": "private", "memberIds": [peer.user_id]}
+    conversation_id = client.http.post("/conversations", json=request).json["id"]
+    messages = client.http.get(f"/conversations/{conversation_id}/messages").json[
+        "items"
+    ]
+    return [message["call"]["outcome"] for message in messages]
+
+
+def test_missed_call_appears_in_the_conversation(caller, callee):
+    caller.end(caller.invite(callee)["id"])
+
+    assert list_call_entries(callee, caller) == ["missed"]
+
+
+def test_conference_appears_once_between_its_first_two_users(
+    caller, callee, third_party
+):
+    call_id = create_active_call(caller, callee, third_party)
+
+    caller.end(call_id)
+    callee.end(call_id)
+
+    assert list_call_entries(callee, caller) == ["answered"]

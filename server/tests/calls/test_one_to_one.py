@@ -116,6 +116,16 @@ def test_peer_sees_the_mute_state(caller, callee):
     assert callee.get_call(call_id)["peers"][0]["isMuted"]
 
 
+def test_turning_a_camera_on_makes_it_a_video_call(caller, callee):
+    call_id = create_active_call(caller, callee)
+
+    caller.socket.emit(
+        "call:media", {"callId": call_id, "isMuted": False, "isCameraOn": True}
+    )
+
+    assert callee.get_call(call_id)["kind"] == "app_video"
+
+
 def test_blocked_user_cannot_call_the_blocker(caller, callee):
     create_block(callee.user, caller.user)
 

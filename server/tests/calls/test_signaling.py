@@ -1,4 +1,4 @@
-from linnet.calls.schemas import MAX_SDP_LENGTH
+from linnet.calls.signals import MAX_SDP_LENGTH
 from tests.factories.calls import CallClient, create_active_call
 
 OFFER = {"type": "offer", "sdp": "v=0"}

@@ -1,5 +1,6 @@
 from uuid import uuid4
 
+from tests.factories.rates import MOBILE_PHONE
 from tests.factories.users import (
     connect_socket,
     create_client,
@@ -30,6 +31,10 @@ class CallClient:
                 "calleeId": callee.user_id,
             },
         )
+
+    def dial(self, phone=MOBILE_PHONE, call_id=None, **fields):
+        payload = {"callId": call_id or str(uuid4()), "kind": "pstn", "phone": phone}
+        return self.socket.emit("call:invite", payload | fields)
 
     def answer(self, call_id):
         return self.socket.emit("call:answer", {"callId": call_id})

@@ -15,6 +15,9 @@ REQUIRED_ENVIRONMENT = {
     "KANNEL_USERNAME": "linnet",
     "KANNEL_PASSWORD": "kannel-secret",
     "KANNEL_REPORT_SERVER_URL": "http://web.invalid",
+    "JANUS_URL": "ws://janus.invalid",
+    "JANUS_API_SECRET": "janus-secret",
+    "SIP_TRUNK_HOST": "trunk.invalid",
     "TURN_URLS": "turn:turn.invalid:3478",
     "TURN_SECRET": "turn-secret",
 }

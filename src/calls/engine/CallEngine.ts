@@ -1,36 +1,53 @@
 import { emitEvent } from "../../api/socket";
 import type { ServerEvents } from "../../api/types";
-import type { IceConfiguration, WebRtc } from "../../services/WebRtc";
-import {
-  type Call,
-  getJoinedPeers,
-  type Participant,
-  RECONNECT_TIMEOUT_MS,
-} from "../call";
+import { i18n } from "../../i18n/i18n";
+import type { Services } from "../../services/Services";
+import type { IceConfiguration } from "../../services/WebRtc";
+import { showToast } from "../../ui/overlays/toastStore";
+import { type Call, RECONNECT_TIMEOUT_MS } from "../call";
 import { endCall } from "../callActions";
-import { selectBoundCalls, useCallStore } from "../callStore";
+import {
+  selectBoundCalls,
+  selectIsCameraActive,
+  useCallStore,
+} from "../callStore";
+import { useMediaStore } from "../mediaStore";
 import { CaptureController } from "./CaptureController";
+import { type Endpoint, listEndpoints } from "./listEndpoints";
 import { PeerSession } from "./PeerSession";
+import { startStatsMonitor } from "./startStatsMonitor";
 
-/** Makes the microphone and a mesh of peer sessions match the calls in the store. */
+/** Makes the capture devices and peer sessions match the store, while the device has a call. */
 export class CallEngine {
-  /** By peer id. */
+  /** By endpoint id. */
   private readonly sessions = new Map<string, PeerSession>();
   /** By call id. */
   private readonly failureTimers = new Map<
     string,
     ReturnType<typeof setTimeout>
   >();
+  private readonly stopStatsMonitor = startStatsMonitor(this.sessions);
   private readonly microphone: CaptureController;
+  private readonly camera: CaptureController;
 
-  constructor(private readonly webRtc: WebRtc) {
-    this.microphone = new CaptureController({
-      openDevice: () => webRtc.openMicrophone(),
-      onOpen: () => this.applyState(),
+  constructor(private readonly services: Services) {
+    this.microphone = new CaptureController(services.webRtc, {
+      onTrackChange: () => this.applyState(),
       onError: () => {
         for (const { id } of selectBoundCalls(useCallStore.getState())) {
           endCall(id, { hasFailed: true });
         }
+      },
+    });
+    this.camera = new CaptureController(services.webRtc, {
+      onTrackChange: (localVideoTrack) =>
+        useMediaStore.setState({ localVideoTrack }),
+      onError: () => {
+        useCallStore.setState({ cameraCallIds: [] });
+        showToast({
+          message: i18n.t("notices.cameraFailed", { ns: "calls" }),
+          kind: "error",
+        });
       },
     });
   }
@@ -38,10 +55,12 @@ export class CallEngine {
   applyState(): void {
     const state = useCallStore.getState();
     const calls = selectBoundCalls(state);
-    this.closeUnusedSessions(calls);
-    this.microphone.setNeeded(calls.length > 0);
+    this.microphone.setSource("microphone");
+    this.camera.setSource(
+      selectIsCameraActive(state) && this.canSendVideo() ? state.camera : null,
+    );
     if (this.microphone.track) this.microphone.track.enabled = !state.isMuted;
-    calls.forEach((call) => this.updateSessions(call));
+    this.updateSessions(calls);
     this.updateFailureTimers(calls);
   }
 
@@ -53,68 +72,83 @@ export class CallEngine {
     this.sessions.forEach((session) => session.restartIce());
   }
 
-  private closeUnusedSessions(calls: Call[]): void {
-    const peerIds = calls.flatMap(getJoinedPeers).map(({ id }) => id);
-    for (const [peerId, session] of this.sessions) {
-      if (!peerIds.includes(peerId)) {
+  close(): void {
+    this.stopStatsMonitor();
+    this.updateSessions([]);
+    this.updateFailureTimers([]);
+    this.microphone.close();
+    this.camera.close();
+  }
+
+  private canSendVideo(): boolean {
+    const { appLifecycle, backgroundCall } = this.services;
+    return (
+      !useMediaStore.getState().isVideoSuspended &&
+      (appLifecycle.isForeground() || backgroundCall.canUseCamera)
+    );
+  }
+
+  private updateSessions(calls: Call[]): void {
+    const endpointIds = calls.flatMap(listEndpoints).map(({ id }) => id);
+    for (const [endpointId, session] of this.sessions) {
+      if (!endpointIds.includes(endpointId)) {
         session.close();
-        this.sessions.delete(peerId);
+        this.sessions.delete(endpointId);
+      }
+    }
+    for (const call of calls) {
+      const { iceConfiguration } = call;
+      if (!iceConfiguration) continue;
+      for (const endpoint of listEndpoints(call)) {
+        const session =
+          this.sessions.get(endpoint.id) ??
+          this.createSession(call.id, endpoint, iceConfiguration);
+        this.sessions.set(endpoint.id, session);
+        session.setConfiguration(iceConfiguration);
+        session.setMedia({
+          audioTrack: this.microphone.track,
+          videoTrack: this.camera.track,
+          isHeld: endpoint.isHeld,
+        });
       }
     }
   }
 
-  private updateSessions(call: Call): void {
-    const { iceConfiguration, ownParticipant } = call;
-    if (!iceConfiguration) return;
-    for (const peer of getJoinedPeers(call)) {
-      const session =
-        this.sessions.get(peer.id) ??
-        this.createSession(call, peer, iceConfiguration);
-      this.sessions.set(peer.id, session);
-      session.setConfiguration(iceConfiguration);
-      session.setMedia({
-        audioTrack: this.microphone.track,
-        isHeld: ownParticipant.isHeld || peer.isHeld,
-      });
-    }
-  }
-
   private createSession(
-    call: Call,
-    peer: Participant,
+    callId: string,
+    endpoint: Endpoint,
     configuration: IceConfiguration,
   ): PeerSession {
     return new PeerSession({
-      webRtc: this.webRtc,
-      peerId: peer.id,
-      // The server notifies participants in position order, so the peer is ready for the offer.
-      isOfferer: call.ownParticipant.position > peer.position,
+      webRtc: this.services.webRtc,
+      endpoint,
       configuration,
       sendSignal: (signal) => {
         // A lost signal is replaced by the session's next negotiation.
-        emitEvent("call:signal", {
-          callId: call.id,
-          peerId: peer.id,
-          signal,
-        }).catch(() => undefined);
+        emitEvent("call:signal", { callId, peerId: endpoint.id, signal }).catch(
+          () => undefined,
+        );
       },
       onStatusChange: (status) =>
-        useCallStore.setState(({ connectionStatuses }) => ({
-          connectionStatuses: { ...connectionStatuses, [peer.id]: status },
+        useMediaStore.setState(({ connectionStatuses }) => ({
+          connectionStatuses: { ...connectionStatuses, [endpoint.id]: status },
+        })),
+      onVideoTrack: (track) =>
+        useMediaStore.setState(({ remoteVideoTracks }) => ({
+          remoteVideoTracks: { ...remoteVideoTracks, [endpoint.id]: track },
         })),
     });
   }
 
-  /** A call fails when no peer has been reachable for `RECONNECT_TIMEOUT_MS`. */
+  /** A call fails when none of its endpoints has been reachable for `RECONNECT_TIMEOUT_MS`. */
   private updateFailureTimers(calls: Call[]): void {
-    const { connectionStatuses } = useCallStore.getState();
+    const { connectionStatuses } = useMediaStore.getState();
     const unconnectedCallIds = calls
       .filter((call) => {
-        const peers = getJoinedPeers(call);
-        return (
-          peers.length > 0 &&
-          peers.every(({ id }) => connectionStatuses[id] !== "connected")
+        const statuses = listEndpoints(call).map(
+          ({ id }) => connectionStatuses[id],
         );
+        return statuses.length > 0 && !statuses.includes("connected");
       })
       .map(({ id }) => id);
 

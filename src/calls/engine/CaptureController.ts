@@ -1,46 +1,58 @@
-import type { CaptureDevice, MediaTrack } from "../../services/WebRtc";
+import { Mutex } from "async-mutex";
 
-interface CaptureControllerOptions {
-  openDevice: () => Promise<CaptureDevice>;
-  onOpen: () => void;
-  onError: (error: unknown) => void;
+import type {
+  CaptureDevice,
+  CaptureSource,
+  MediaTrack,
+  WebRtc,
+} from "../../services/WebRtc";
+
+interface CaptureListeners {
+  onTrackChange: (track: MediaTrack | null) => void;
+  onError: () => void;
 }
 
-/** Keeps a capture device open only while it is needed, also when that changes during opening. */
+/** Keeps one capture source open, also when the choice changes while a device is opening. */
 export class CaptureController {
+  // A phone cannot open one camera until the other is closed.
+  private readonly mutex = new Mutex();
+  private source: CaptureSource | null = null;
   private device: CaptureDevice | null = null;
-  private isNeeded = false;
-  private isOpening = false;
 
-  constructor(private readonly options: CaptureControllerOptions) {}
+  constructor(
+    private readonly webRtc: WebRtc,
+    private readonly listeners: CaptureListeners,
+  ) {}
 
   get track(): MediaTrack | null {
     return this.device?.track ?? null;
   }
 
-  setNeeded(isNeeded: boolean): void {
-    if (isNeeded === this.isNeeded) return;
-    this.isNeeded = isNeeded;
-    if (!isNeeded) this.closeDevice();
-    else if (!this.isOpening) void this.openDevice();
+  setSource(source: CaptureSource | null): void {
+    if (source === this.source) return;
+    this.close();
+    this.source = source;
+    void this.mutex.runExclusive(() => this.openDevice(source));
   }
 
-  private async openDevice(): Promise<void> {
-    this.isOpening = true;
-    try {
-      this.device = await this.options.openDevice();
-    } catch (error) {
-      if (this.isNeeded) this.options.onError(error);
-      return;
-    } finally {
-      this.isOpening = false;
-    }
-    if (this.isNeeded) this.options.onOpen();
-    else this.closeDevice();
-  }
-
-  private closeDevice(): void {
+  close(): void {
     this.device?.close();
     this.device = null;
+    this.source = null;
+  }
+
+  private async openDevice(source: CaptureSource | null): Promise<void> {
+    if (source !== this.source || this.device) return;
+    try {
+      const device = source && (await this.webRtc.openDevice(source));
+      if (source === this.source) {
+        this.device = device;
+        this.listeners.onTrackChange(this.track);
+      } else {
+        device?.close();
+      }
+    } catch {
+      if (source === this.source) this.listeners.onError();
+    }
   }
 }

@@ -23,8 +23,7 @@ async function createSession({ isOfferer }: { isOfferer: boolean }) {
   const sentSignalTypes: string[] = [];
   const session = new PeerSession({
     webRtc,
-    peerId: "peer",
-    isOfferer,
+    endpoint: { id: "peer", isOfferer },
     configuration: { iceServers: [], iceTransportPolicy: "all" },
     sendSignal: ({ type }) => sentSignalTypes.push(type),
     onStatusChange: jest.fn(),

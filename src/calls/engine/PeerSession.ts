@@ -1,4 +1,5 @@
 import { Mutex } from "async-mutex";
+import { shallow } from "zustand/shallow";
 
 import type {
   IceCandidate,
@@ -7,9 +8,11 @@ import type {
   PeerConnection,
   PeerConnectionState,
   SessionDescription,
+  StatsReport,
   WebRtc,
 } from "../../services/WebRtc";
 import type { ConnectionStatus, Signal } from "../call";
+import type { Endpoint } from "./listEndpoints";
 
 /** ICE often recovers from `disconnected` by itself within this time. */
 export const ICE_RESTART_DELAY_MS = 2_000;
@@ -17,16 +20,16 @@ export const NEGOTIATION_TIMEOUT_MS = 8_000;
 
 interface PeerSessionOptions {
   webRtc: WebRtc;
-  peerId: string;
-  /** Only one side of a pair creates offers, so that two offers never collide. */
-  isOfferer: boolean;
+  endpoint: Endpoint;
   configuration: IceConfiguration;
   sendSignal: (signal: Signal) => void;
   onStatusChange: (status: ConnectionStatus) => void;
+  onVideoTrack: (track: MediaTrack) => void;
 }
 
-export interface PeerMediaSettings {
+interface PeerMediaSettings {
   audioTrack: MediaTrack | null;
+  videoTrack: MediaTrack | null;
   isHeld: boolean;
 }
 
@@ -40,7 +43,11 @@ export class PeerSession {
   private readonly mutex = new Mutex();
   private connection: PeerConnection;
   private configuration: IceConfiguration;
-  private media: PeerMediaSettings = { audioTrack: null, isHeld: false };
+  private media: PeerMediaSettings = {
+    audioTrack: null,
+    videoTrack: null,
+    isHeld: false,
+  };
   private remoteSessionId: string | undefined;
   private pendingCandidates: IceCandidate[] = [];
   private negotiationTimer: ReturnType<typeof setTimeout> | undefined;
@@ -51,7 +58,7 @@ export class PeerSession {
     this.configuration = options.configuration;
     this.connection = this.createConnection();
     this.scheduleNegotiation(NEGOTIATION_TIMEOUT_MS);
-    if (options.isOfferer) this.enqueue(() => this.sendOffer());
+    if (options.endpoint.isOfferer) this.enqueue(() => this.sendOffer());
   }
 
   /** Relay credentials expire, so the next ICE restart uses `configuration`. */
@@ -60,6 +67,7 @@ export class PeerSession {
   }
 
   setMedia(media: PeerMediaSettings): void {
+    if (shallow(media, this.media)) return;
     this.media = media;
     this.enqueue(() => this.applyMedia());
   }
@@ -74,14 +82,18 @@ export class PeerSession {
         case "candidate":
           return this.handleCandidate(signal);
         case "restart":
-          return this.options.isOfferer ? this.sendOffer() : undefined;
+          return this.options.endpoint.isOfferer ? this.sendOffer() : undefined;
       }
     });
   }
 
   restartIce(): void {
-    if (this.options.isOfferer) this.enqueue(() => this.sendOffer());
+    if (this.options.endpoint.isOfferer) this.enqueue(() => this.sendOffer());
     else this.options.sendSignal({ type: "restart" });
+  }
+
+  getStats(): Promise<StatsReport> {
+    return this.connection.getStats();
   }
 
   close(): void {
@@ -91,16 +103,20 @@ export class PeerSession {
   }
 
   private createConnection(): PeerConnection {
-    const { webRtc, peerId, isOfferer, sendSignal } = this.options;
+    const { webRtc, endpoint, sendSignal } = this.options;
     const connection = webRtc.createPeerConnection({
-      peerId,
+      endpointId: endpoint.id,
       configuration: this.configuration,
       onIceCandidate: ({ candidate, sdpMid = null, sdpMLineIndex = null }) =>
         sendSignal({ type: "candidate", candidate, sdpMid, sdpMLineIndex }),
       onStateChange: (state) => this.handleStateChange(state),
     });
-    if (isOfferer)
+    if (endpoint.isOfferer) {
       connection.addTransceiver("audio", { direction: "sendrecv" });
+      // Negotiated from the start, so that turning a camera on needs no new offer.
+      if (endpoint.hasVideo)
+        connection.addTransceiver("video", { direction: "sendrecv" });
+    }
     return connection;
   }
 
@@ -168,15 +184,21 @@ export class PeerSession {
   ): Promise<void> {
     await this.connection.setRemoteDescription(description);
     this.remoteSessionId = parseSessionId(description.sdp);
+    for (const { receiver } of this.connection.getTransceivers()) {
+      if (receiver.track?.kind === "video")
+        this.options.onVideoTrack(receiver.track);
+    }
     for (const candidate of this.pendingCandidates.splice(0)) {
       this.enqueue(() => this.connection.addIceCandidate(candidate));
     }
   }
 
   private async applyMedia(): Promise<void> {
-    const { audioTrack, isHeld } = this.media;
     for (const { sender, receiver } of this.connection.getTransceivers()) {
-      const track = isHeld ? null : audioTrack;
+      const { audioTrack, videoTrack, isHeld } = this.media;
+      const localTrack =
+        receiver.track?.kind === "video" ? videoTrack : audioTrack;
+      const track = isHeld ? null : localTrack;
       if (receiver.track) receiver.track.enabled = !isHeld;
       if (sender.track !== track) await sender.replaceTrack(track);
     }
@@ -214,7 +236,7 @@ export class PeerSession {
       .catch((error: unknown) => {
         if (this.isClosed) return;
         console.warn(
-          `WebRTC operation failed for peerId=${this.options.peerId}`,
+          `WebRTC operation failed for endpointId=${this.options.endpoint.id}`,
           error,
         );
       });

@@ -1,6 +1,7 @@
 import { ArrowDownLeftIcon } from "phosphor-react-native/src/icons/ArrowDownLeft";
 import { ArrowUpRightIcon } from "phosphor-react-native/src/icons/ArrowUpRight";
 import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
+import { VideoCameraIcon } from "phosphor-react-native/src/icons/VideoCamera";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -11,12 +12,12 @@ import { IconButton } from "../../ui/IconButton";
 import { ListRow } from "../../ui/ListRow";
 import { Text } from "../../ui/Text";
 import { radii, spacing } from "../../ui/theme/tokens";
-import { getPeerUsers, isStartedByViewer } from "../call";
+import { getParties, isStartedByViewer } from "../call";
 import { CallAvatar } from "../CallAvatar";
 import { getCallOutcome } from "../callOutcome";
-import { formatNames } from "../formatNames";
-import { useStartCall } from "../useStartCall";
-import { describeCall, summarizeCall } from "./callDescriptions";
+import { usePartyNames } from "../partyNames";
+import { useRedial } from "../useRedial";
+import { describeCall, summarizeCalls } from "./callDescriptions";
 import type { CallGroup } from "./groupCalls";
 
 const AVATAR_SIZE = 48;
@@ -33,12 +34,13 @@ export function CallGroupRow({
   onPress,
 }: CallGroupRowProps) {
   const { t } = useTranslation("calls");
-  const startCall = useStartCall();
+  const redial = useRedial();
   const [newestCall] = calls;
-  const users = getPeerUsers(newestCall);
-  const [callee] = users;
+  const parties = getParties(newestCall);
+  const [callee] = parties;
   const isMissed = getCallOutcome(newestCall) === "missed";
-  const names = formatNames(users);
+  const names = usePartyNames(parties);
+  const calleeName = usePartyNames(parties.slice(0, 1));
   const title =
     calls.length > 1
       ? t("history.repeated", { names, value: calls.length })
@@ -48,7 +50,7 @@ export function CallGroupRow({
     <>
       <ListRow
         aria-expanded={isExpanded}
-        leading={<CallAvatar users={users} size={AVATAR_SIZE} />}
+        leading={<CallAvatar parties={parties} size={AVATAR_SIZE} />}
         title={isMissed ? t("history.missed", { title }) : title}
         titleTone={isMissed ? "danger" : "default"}
         subtitle={
@@ -68,7 +70,7 @@ export function CallGroupRow({
               numberOfLines={1}
               style={styles.fill}
             >
-              {summarizeCall(newestCall, t)}
+              {summarizeCalls(calls, t)}
             </Text>
           </View>
         }
@@ -80,12 +82,14 @@ export function CallGroupRow({
         actions={
           callee && (
             <IconButton
-              icon={PhoneIcon}
-              label={t("history.call", { name: callee.displayName })}
+              icon={
+                newestCall.kind === "app_video" ? VideoCameraIcon : PhoneIcon
+              }
+              label={t("history.call", { name: calleeName })}
               variant="soft"
-              hue="accent"
+              hue={callee.phoneLeg?.perMinuteCents ? "paid" : "accent"}
               weight="fill"
-              onPress={() => startCall(callee, newestCall.kind)}
+              onPress={() => redial(callee, newestCall.kind)}
             />
           )
         }

@@ -15,6 +15,7 @@ import { useBottomInset } from "../../ui/useBottomInset";
 import { CallGroupRow } from "./CallGroupRow";
 import { type CallGroup, groupCalls } from "./groupCalls";
 import { useCallHistory } from "./useCallHistory";
+import { useSeenCallMarking } from "./useUnseenCalls";
 
 function getGroupId({ calls }: CallGroup): string {
   return calls[0].ownParticipant.id;
@@ -25,6 +26,7 @@ export function CallHistoryList({ onNewCall }: { onNewCall: () => void }) {
   const history = useCallHistory();
   const bottomInset = useBottomInset();
   const [expandedId, setExpandedId] = useState<string | null>(null);
+  useSeenCallMarking();
 
   if (!history.data) {
     return history.error ? (

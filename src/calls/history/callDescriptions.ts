@@ -1,7 +1,10 @@
 import type { TFunction } from "i18next";
 
+import { formatCents } from "../../i18n/formatting";
 import { type Call, isStartedByViewer } from "../call";
 import { getCallOutcome } from "../callOutcome";
+import { joinDetails } from "../joinDetails";
+import type { CallGroup } from "./groupCalls";
 
 type Translate = TFunction<"calls">;
 
@@ -17,18 +20,39 @@ function describeResult(call: Call, t: Translate): string | null {
     : t("history.minutes", { value: Math.round(durationSeconds / 60) });
 }
 
-function joinParts(parts: (string | null)[]): string {
-  return parts.filter(Boolean).join(" · ");
+function formatCost(costCents: number): string | null {
+  return costCents > 0 ? formatCents(costCents) : null;
 }
 
-/** For example "Voice · 6 min". */
-export function summarizeCall(call: Call, t: Translate): string {
-  return joinParts([t(`kinds.${call.kind}`), describeResult(call, t)]);
+/** The totals of a group, for example "Landline · 12 min · $0.24". */
+export function summarizeCalls(
+  calls: CallGroup["calls"],
+  t: Translate,
+): string {
+  const total = calls.reduce((sum, call) => ({
+    ...sum,
+    costCents: sum.costCents + call.costCents,
+    durationSeconds:
+      sum.durationSeconds === null
+        ? null
+        : sum.durationSeconds + (call.durationSeconds ?? 0),
+  }));
+  const leg = total.peers[0]?.phoneLeg;
+  return joinDetails([
+    t(`kinds.${leg?.lineType ?? total.kind}`),
+    describeResult(total, t),
+    formatCost(total.costCents) ??
+      (leg?.perMinuteCents === 0 && t("history.free")),
+  ]);
 }
 
 /** For example "Incoming voice call · 6 min". */
 export function describeCall(call: Call, t: Translate): string {
   const direction = isStartedByViewer(call) ? "outgoing" : "incoming";
   const prefix = getCallOutcome(call) === "missed" ? "missed" : direction;
-  return joinParts([t(`${prefix}.${call.kind}`), describeResult(call, t)]);
+  return joinDetails([
+    t(`${prefix}.${call.kind}`),
+    describeResult(call, t),
+    formatCost(call.costCents),
+  ]);
 }

@@ -10,8 +10,10 @@ export interface CallGroup {
 }
 
 function getGroupKey(call: Call): string {
-  const userIds = call.peers.map(({ user }) => user.id).sort();
-  return [...userIds, isStartedByViewer(call), getCallOutcome(call)].join();
+  const partyIds = call.peers
+    .map(({ user, phoneLeg }) => user?.id ?? phoneLeg?.phone)
+    .sort();
+  return [...partyIds, isStartedByViewer(call), getCallOutcome(call)].join();
 }
 
 /** Merges adjacent calls with the same peers, direction and outcome on one local day. */

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { useAndroidBack } from "../../ui/overlays/useAndroidBack";
@@ -5,12 +6,16 @@ import { Screen } from "../../ui/Screen";
 import { spacing } from "../../ui/theme/tokens";
 import { setMinimized } from "../callActions";
 import type { LiveCall } from "../callStore";
+import { CallCostBanner } from "../phone/CallCostBanner";
+import { ToneKeypad } from "../phone/ToneKeypad";
 import { CallControls } from "./CallControls";
 import { CallHeader } from "./CallHeader";
 import { OtherCallBanner } from "./OtherCallBanner";
 import { ParticipantGrid } from "./ParticipantGrid";
 
 export function ActiveCallScreen({ call }: { call: LiveCall }) {
+  const [isKeypadOpen, setIsKeypadOpen] = useState(false);
+  const hasPhoneNumber = call.bridgeId !== null;
   useAndroidBack(true, () => setMinimized(true));
 
   return (
@@ -21,8 +26,17 @@ export function ActiveCallScreen({ call }: { call: LiveCall }) {
       style={styles.content}
     >
       <OtherCallBanner />
-      <ParticipantGrid call={call} />
-      <CallControls call={call} />
+      {hasPhoneNumber && <CallCostBanner call={call} />}
+      {hasPhoneNumber && isKeypadOpen ? (
+        <ToneKeypad callId={call.id} />
+      ) : (
+        <ParticipantGrid call={call} />
+      )}
+      <CallControls
+        call={call}
+        isKeypadOpen={isKeypadOpen}
+        onToggleKeypad={() => setIsKeypadOpen(!isKeypadOpen)}
+      />
     </Screen>
   );
 }

@@ -1,57 +1,88 @@
-import { MicrophoneIcon } from "phosphor-react-native/src/icons/Microphone";
-import { MicrophoneSlashIcon } from "phosphor-react-native/src/icons/MicrophoneSlash";
+import { DotsNineIcon } from "phosphor-react-native/src/icons/DotsNine";
 import { PauseIcon } from "phosphor-react-native/src/icons/Pause";
 import { PhoneDisconnectIcon } from "phosphor-react-native/src/icons/PhoneDisconnect";
 import { PlayIcon } from "phosphor-react-native/src/icons/Play";
-import { SpeakerHighIcon } from "phosphor-react-native/src/icons/SpeakerHigh";
+import { WalletIcon } from "phosphor-react-native/src/icons/Wallet";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { openBuyCredit } from "../../credit/purchase/buyCreditStore";
+import { Button } from "../../ui/Button";
 import { spacing } from "../../ui/theme/tokens";
 import { useBottomInset } from "../../ui/useBottomInset";
 import type { Call } from "../call";
-import { endCall, setCallHeld, setMuted, setSpeakerOn } from "../callActions";
-import { useCallStore } from "../callStore";
+import { endCall, setCallHeld } from "../callActions";
+import { AddPersonButton } from "./AddPersonButton";
+import { MuteButton, SpeakerButton } from "./AudioButtons";
 import { CallButton } from "./CallButton";
+import { CameraButtons } from "./CameraButtons";
 
-export function CallControls({ call }: { call: Call }) {
+interface CallControlsProps {
+  call: Call;
+  isKeypadOpen: boolean;
+  onToggleKeypad: () => void;
+}
+
+export function CallControls({
+  call,
+  isKeypadOpen,
+  onToggleKeypad,
+}: CallControlsProps) {
   const { t } = useTranslation("calls");
   const bottomInset = useBottomInset();
-  const isMuted = useCallStore((state) => state.isMuted);
-  const isSpeakerOn = useCallStore((state) => state.isSpeakerOn);
   const { isHeld } = call.ownParticipant;
 
   return (
-    <View style={[styles.row, { paddingBottom: bottomInset }]}>
-      <CallButton
-        icon={isMuted ? MicrophoneSlashIcon : MicrophoneIcon}
-        label={t("actions.mute")}
-        isSelected={isMuted}
-        onPress={() => setMuted(!isMuted)}
-      />
-      <CallButton
-        icon={SpeakerHighIcon}
-        label={t("actions.speaker")}
-        isSelected={isSpeakerOn}
-        onPress={() => setSpeakerOn(!isSpeakerOn)}
-      />
-      <CallButton
-        icon={isHeld ? PlayIcon : PauseIcon}
-        label={t(isHeld ? "actions.resume" : "actions.hold")}
-        isSelected={isHeld}
-        onPress={() => setCallHeld(call.id, !isHeld)}
-      />
-      <CallButton
-        icon={PhoneDisconnectIcon}
-        label={t("actions.end")}
-        variant="filled"
-        hue="danger"
-        onPress={() => endCall(call.id)}
-      />
+    <View style={[styles.controls, { paddingBottom: bottomInset }]}>
+      <View style={styles.row}>
+        <MuteButton />
+        <SpeakerButton />
+        {call.bridgeId ? (
+          <>
+            <CallButton
+              icon={DotsNineIcon}
+              weight="bold"
+              label={t("actions.keypad")}
+              isSelected={isKeypadOpen}
+              onPress={onToggleKeypad}
+            />
+            <CallButton
+              icon={WalletIcon}
+              hue="paid"
+              label={t("actions.buyCredit")}
+              onPress={() => void openBuyCredit()}
+            />
+          </>
+        ) : (
+          <CameraButtons callId={call.id} />
+        )}
+      </View>
+      <View style={styles.row}>
+        <AddPersonButton call={call} />
+        <CallButton
+          icon={isHeld ? PlayIcon : PauseIcon}
+          label={t(isHeld ? "actions.resume" : "actions.hold")}
+          isSelected={isHeld}
+          onPress={() => setCallHeld(call.id, !isHeld)}
+        />
+        <View style={styles.endColumn}>
+          <Button
+            icon={PhoneDisconnectIcon}
+            iconWeight="fill"
+            label={t("actions.end")}
+            hue="danger"
+            onPress={() => endCall(call.id)}
+            style={styles.endButton}
+          />
+        </View>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", paddingTop: spacing.sm },
+  controls: { gap: spacing.md, paddingTop: 6 },
+  row: { flexDirection: "row" },
+  endColumn: { flex: 2 },
+  endButton: { minHeight: 56, marginHorizontal: spacing.lg },
 });

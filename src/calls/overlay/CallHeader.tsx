@@ -7,17 +7,23 @@ import { IconButton } from "../../ui/IconButton";
 import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/theme/tokens";
 import { UserText } from "../../ui/UserText";
-import { getPeerUsers } from "../call";
+import { getParties } from "../call";
 import { setMinimized } from "../callActions";
 import { getCallStatus } from "../callStatus";
-import { type LiveCall, useCallStore } from "../callStore";
-import { formatNames } from "../formatNames";
+import type { LiveCall } from "../callStore";
+import { getCallUsage } from "../callUsage";
+import { useMediaStore } from "../mediaStore";
+import { usePartyNames } from "../partyNames";
+import { formatRate } from "../phone/formatRate";
 import { CallTimer } from "./CallTimer";
+import { QualityIndicator } from "./QualityIndicator";
 
 export function CallHeader({ call }: { call: LiveCall }) {
   const { t } = useTranslation("calls");
+  const names = usePartyNames(getParties(call));
+  const { perMinuteCents } = getCallUsage(call, 0);
   const isOffline = useIsOffline();
-  const status = useCallStore((state) =>
+  const status = useMediaStore((state) =>
     isOffline ? "reconnecting" : getCallStatus(call, state.connectionStatuses),
   );
 
@@ -33,7 +39,7 @@ export function CallHeader({ call }: { call: LiveCall }) {
       <View style={styles.titles}>
         <UserText
           role="heading"
-          text={formatNames(getPeerUsers(call))}
+          text={names}
           variant="header"
           numberOfLines={1}
         />
@@ -53,10 +59,13 @@ export function CallHeader({ call }: { call: LiveCall }) {
                 : "muted"
             }
           >
-            {t(`status.${status}`)}
+            {status === "connected"
+              ? formatRate(perMinuteCents)
+              : t(`status.${status}`)}
           </Text>
         </View>
       </View>
+      {status === "connected" && <QualityIndicator />}
     </View>
   );
 }

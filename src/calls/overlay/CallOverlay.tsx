@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from "@gorhom/bottom-sheet";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { Keyboard, StyleSheet } from "react-native";
@@ -5,9 +6,10 @@ import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
 
 import { ThemeScope } from "../../ui/theme/ThemeScope";
 import { durations } from "../../ui/theme/tokens";
-import { getPeerUsers } from "../call";
-import { cancelPendingCall, endCall } from "../callActions";
+import { getParties } from "../call";
+import { endCall } from "../callActions";
 import {
+  cancelPendingCall,
   selectCurrentCall,
   selectIncomingCall,
   selectIsFullScreen,
@@ -16,20 +18,26 @@ import {
 import { ActiveCallScreen } from "./ActiveCallScreen";
 import { EndedCallScreen } from "./EndedCallScreen";
 import { IncomingCallScreen } from "./IncomingCallScreen";
-import { MinimizedCallButton } from "./MinimizedCallButton";
+import { MinimizedCall } from "./MinimizedCall";
 import { OutgoingCallScreen } from "./OutgoingCallScreen";
+import { PictureInPictureScreen } from "./PictureInPictureScreen";
 
 /** Draws the user's call above the navigator. */
 export function CallOverlay() {
   const isFullScreen = useCallStore(selectIsFullScreen);
   const currentCall = useCallStore(selectCurrentCall);
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
 
   useEffect(() => {
-    if (isFullScreen) Keyboard.dismiss();
-  }, [isFullScreen]);
+    // Both would cover the call's buttons.
+    if (isFullScreen) {
+      Keyboard.dismiss();
+      dismissSheets();
+    }
+  }, [dismissSheets, isFullScreen]);
 
   if (!isFullScreen) {
-    return currentCall ? <MinimizedCallButton call={currentCall} /> : null;
+    return currentCall ? <MinimizedCall call={currentCall} /> : null;
   }
   return (
     <Animated.View
@@ -51,11 +59,17 @@ function CallScreen() {
   const currentCall = useCallStore(selectCurrentCall);
   const incomingCall = useCallStore(selectIncomingCall);
   const endedCall = useCallStore((state) => state.endedCall);
+  const isInPictureInPicture = useCallStore(
+    (state) => state.isInPictureInPicture,
+  );
 
+  if (currentCall && isInPictureInPicture) {
+    return <PictureInPictureScreen call={currentCall} />;
+  }
   if (pendingCall) {
     return (
       <OutgoingCallScreen
-        users={[pendingCall.callee]}
+        parties={[pendingCall.callee]}
         onCancel={cancelPendingCall}
       />
     );
@@ -63,7 +77,7 @@ function CallScreen() {
   if (currentCall?.ownParticipant.state === "dialing") {
     return (
       <OutgoingCallScreen
-        users={getPeerUsers(currentCall)}
+        parties={getParties(currentCall)}
         onCancel={() => endCall(currentCall.id)}
       />
     );

@@ -2,23 +2,28 @@ import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { AvatarGradient } from "../../ui/avatar/AvatarGradient";
+import { useServices } from "../../services/useServices";
+import type { VideoViewProps } from "../../services/WebRtc";
 import { Text } from "../../ui/Text";
 import { createThemedStyles } from "../../ui/theme/createThemedStyles";
 import { radii, spacing } from "../../ui/theme/tokens";
 import { useBottomInset } from "../../ui/useBottomInset";
 import { UserText } from "../../ui/UserText";
-import type { CallUser } from "../call";
+import type { Party } from "../call";
 import { CallAvatar } from "../CallAvatar";
-import { formatNames } from "../formatNames";
+import { usePartyNames } from "../partyNames";
+import { PartyGradient } from "./PartyGradient";
 import { RingingIndicator } from "./RingingIndicator";
 
 const AVATAR_SIZE = 132;
 
 interface CallPortraitLayoutProps {
-  users: CallUser[];
+  parties: Party[];
   status: string;
+  detail?: string | null;
   isRinging?: boolean;
+  /** Drawn behind the avatar. */
+  video?: VideoViewProps | null;
   banner?: ReactNode;
   /** The row of buttons under the portrait. */
   children: ReactNode;
@@ -26,13 +31,17 @@ interface CallPortraitLayoutProps {
 
 /** The layout of a call before and after it has media: who, what is happening, and the actions. */
 export function CallPortraitLayout({
-  users,
+  parties,
   status,
+  detail,
   isRinging = false,
+  video,
   banner,
   children,
 }: CallPortraitLayoutProps) {
   const styles = useStyles();
+  const names = usePartyNames(parties);
+  const { VideoView } = useServices().webRtc;
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
 
@@ -43,12 +52,17 @@ export function CallPortraitLayout({
         { paddingTop: top + spacing.sm, paddingBottom: bottomInset },
       ]}
     >
-      {banner}
       <View style={styles.portrait}>
-        {users[0] && (
-          <View style={[styles.gradient, !isRinging && styles.dimmed]}>
-            <AvatarGradient userId={users[0].id} />
+        {parties[0] && (
+          <View style={[styles.backdrop, !isRinging && styles.dimmed]}>
+            <PartyGradient party={parties[0]} />
           </View>
+        )}
+        {video && (
+          <>
+            <VideoView {...video} />
+            <View style={[styles.backdrop, styles.scrim]} />
+          </>
         )}
         <ScrollView
           alwaysBounceVertical={false}
@@ -56,11 +70,11 @@ export function CallPortraitLayout({
         >
           <View style={styles.avatar}>
             {isRinging && <RingingIndicator />}
-            <CallAvatar users={users.slice(0, 1)} size={AVATAR_SIZE} />
+            <CallAvatar parties={parties.slice(0, 1)} size={AVATAR_SIZE} />
           </View>
           <UserText
             role="heading"
-            text={formatNames(users)}
+            text={names}
             variant="title"
             tone="onMedia"
             align="center"
@@ -68,8 +82,14 @@ export function CallPortraitLayout({
           <Text aria-live="polite" tone="onMedia" align="center">
             {status}
           </Text>
+          {detail ? (
+            <Text variant="bodyStrong" tone="onMedia" align="center">
+              {detail}
+            </Text>
+          ) : null}
         </ScrollView>
       </View>
+      {banner}
       <View style={styles.actions}>{children}</View>
     </View>
   );
@@ -88,7 +108,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: "hidden",
     backgroundColor: colors.surface,
   },
-  gradient: { position: "absolute", inset: 0 },
+  backdrop: { position: "absolute", inset: 0 },
+  scrim: { backgroundColor: colors.scrim },
   dimmed: { opacity: 0.3 },
   content: {
     flexGrow: 1,
@@ -99,7 +120,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   avatar: { alignSelf: "center", marginVertical: 48 },
   actions: {
     flexDirection: "row",
-    justifyContent: "space-evenly",
+    alignItems: "flex-end",
     paddingVertical: spacing.lg,
   },
 }));

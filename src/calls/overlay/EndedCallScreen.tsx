@@ -3,41 +3,54 @@ import { XIcon } from "phosphor-react-native/src/icons/X";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import { formatDuration } from "../../i18n/formatting";
+import { formatCents, formatDuration } from "../../i18n/formatting";
 import { useAndroidBack } from "../../ui/overlays/useAndroidBack";
-import { type Call, getPeerUsers } from "../call";
+import { type Call, getParties } from "../call";
 import { dismissEndedCall } from "../callActions";
 import { getCallOutcome } from "../callOutcome";
-import { useStartCall } from "../useStartCall";
+import { joinDetails } from "../joinDetails";
+import { PhoneFallbackCard } from "../phone/PhoneFallbackCard";
+import { useRedial } from "../useRedial";
 import { CallButton } from "./CallButton";
 import { CallPortraitLayout } from "./CallPortraitLayout";
 
 const DISMISS_DELAY_MS = 1_500;
 
-/** Says why a call ended. An unsuccessful call stays on screen and offers another attempt. */
+function getEndReason(call: Call) {
+  const cutoffCode =
+    call.peers.length === 1 && call.peers[0]?.phoneLeg?.cutoffCode;
+  if (!cutoffCode) return getCallOutcome(call);
+  return cutoffCode === "insufficient_credit" ? "outOfCredit" : "dailyLimit";
+}
+
+/** Says why a call ended. It stays on screen after a call that was unsuccessful or cost credit. */
 export function EndedCallScreen({ call }: { call: Call }) {
   const { t } = useTranslation(["calls", "common"]);
-  const startCall = useStartCall();
-  const users = getPeerUsers(call);
-  const [user] = users;
-  const outcome = getCallOutcome(call);
-  const isUnsuccessful = outcome !== "completed" && outcome !== "canceled";
-  const reason = t(`outcomes.${outcome}`);
+  const redial = useRedial();
+  const parties = getParties(call);
+  const [party] = parties;
+  const reason = getEndReason(call);
+  const isUnsuccessful = reason !== "completed" && reason !== "canceled";
+  const isPersistent = isUnsuccessful || call.costCents > 0;
   useAndroidBack(true, dismissEndedCall);
 
   useEffect(() => {
-    if (isUnsuccessful) return;
+    if (isPersistent) return;
     const timer = setTimeout(dismissEndedCall, DISMISS_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isUnsuccessful]);
+  }, [isPersistent]);
 
   return (
     <CallPortraitLayout
-      users={users}
-      status={
-        call.durationSeconds === null
-          ? reason
-          : `${reason} · ${formatDuration(call.durationSeconds)}`
+      parties={parties}
+      status={t(`outcomes.${reason}`)}
+      detail={joinDetails([
+        call.durationSeconds !== null && formatDuration(call.durationSeconds),
+        call.costCents > 0 && formatCents(call.costCents),
+      ])}
+      banner={
+        reason === "unanswered" &&
+        party?.user && <PhoneFallbackCard userId={party.user.id} />
       }
     >
       <CallButton
@@ -47,14 +60,17 @@ export function EndedCallScreen({ call }: { call: Call }) {
         weight="bold"
         onPress={dismissEndedCall}
       />
-      {isUnsuccessful && user && (
+      {isUnsuccessful && party && (
         <CallButton
           icon={PhoneIcon}
           label={t("actions.callAgain")}
           variant="filled"
           hue="success"
           size="xlarge"
-          onPress={() => startCall(user, call.kind)}
+          onPress={() => {
+            dismissEndedCall();
+            redial(party, call.kind);
+          }}
         />
       )}
     </CallPortraitLayout>

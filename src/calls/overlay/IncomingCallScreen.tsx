@@ -1,9 +1,11 @@
 import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
 import { PhoneDisconnectIcon } from "phosphor-react-native/src/icons/PhoneDisconnect";
+import { VideoCameraIcon } from "phosphor-react-native/src/icons/VideoCamera";
+import { VideoCameraSlashIcon } from "phosphor-react-native/src/icons/VideoCameraSlash";
 import { useTranslation } from "react-i18next";
 
 import { useAndroidBack } from "../../ui/overlays/useAndroidBack";
-import { type Call, getPeerUsers } from "../call";
+import { type Call, getParties } from "../call";
 import { endCall } from "../callActions";
 import { useAnswerCall } from "../useAnswerCall";
 import { CallButton } from "./CallButton";
@@ -12,13 +14,14 @@ import { CallPortraitLayout } from "./CallPortraitLayout";
 export function IncomingCallScreen({ call }: { call: Call }) {
   const { t } = useTranslation(["calls", "common"]);
   const answer = useAnswerCall(call);
+  const isVideo = call.kind === "app_video";
   // Back must neither decline the call nor navigate the hidden screen.
   useAndroidBack(true, () => undefined);
 
   return (
     <CallPortraitLayout
       isRinging
-      users={getPeerUsers(call)}
+      parties={getParties(call)}
       status={t(`incoming.${call.kind}`)}
     >
       <CallButton
@@ -29,8 +32,16 @@ export function IncomingCallScreen({ call }: { call: Call }) {
         size="xlarge"
         onPress={() => endCall(call.id)}
       />
+      {isVideo && (
+        <CallButton
+          icon={VideoCameraSlashIcon}
+          label={t("actions.answerWithoutVideo")}
+          isDisabled={answer.isPending}
+          onPress={() => answer.mutate({ isVideo: false })}
+        />
+      )}
       <CallButton
-        icon={PhoneIcon}
+        icon={isVideo ? VideoCameraIcon : PhoneIcon}
         label={t("actions.answer")}
         variant="filled"
         hue="success"

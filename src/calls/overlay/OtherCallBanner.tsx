@@ -9,11 +9,11 @@ import { IconButton } from "../../ui/IconButton";
 import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/theme/tokens";
 import { UserText } from "../../ui/UserText";
-import { type Call, getPeerUsers, isIncoming } from "../call";
+import { type Call, getParties, isIncoming } from "../call";
 import { endCall, setCallHeld } from "../callActions";
 import { CallAvatar } from "../CallAvatar";
 import { selectCurrentCall, useCallStore } from "../callStore";
-import { formatNames } from "../formatNames";
+import { usePartyNames } from "../partyNames";
 import { useAnswerCall } from "../useAnswerCall";
 
 /** The call that is waiting or held behind the current one, if there is any. */
@@ -97,16 +97,13 @@ function HeldCall({ call }: { call: Call }) {
 }
 
 function CallSummary({ call, status }: { call: Call; status: string }) {
-  const users = getPeerUsers(call);
+  const parties = getParties(call);
+  const names = usePartyNames(parties);
   return (
     <>
-      <CallAvatar users={users} size={40} />
+      <CallAvatar parties={parties} size={40} />
       <View style={styles.texts}>
-        <UserText
-          text={formatNames(users)}
-          variant="bodyStrong"
-          numberOfLines={1}
-        />
+        <UserText text={names} variant="bodyStrong" numberOfLines={1} />
         <Text variant="caption" tone="muted">
           {status}
         </Text>

@@ -2,31 +2,37 @@ import { PhoneDisconnectIcon } from "phosphor-react-native/src/icons/PhoneDiscon
 import { useTranslation } from "react-i18next";
 
 import { useAndroidBack } from "../../ui/overlays/useAndroidBack";
-import type { CallUser } from "../call";
+import type { Party } from "../call";
 import { setMinimized } from "../callActions";
+import { formatRate } from "../phone/formatRate";
+import { MuteButton, SpeakerButton } from "./AudioButtons";
 import { CallButton } from "./CallButton";
 import { CallPortraitLayout } from "./CallPortraitLayout";
 import { OtherCallBanner } from "./OtherCallBanner";
-
-interface OutgoingCallScreenProps {
-  users: CallUser[];
-  onCancel: () => void;
-}
+import { useLocalVideo } from "./useLocalVideo";
 
 export function OutgoingCallScreen({
-  users,
+  parties,
   onCancel,
-}: OutgoingCallScreenProps) {
+}: {
+  parties: Party[];
+  onCancel: () => void;
+}) {
   const { t } = useTranslation("calls");
+  const video = useLocalVideo();
+  const phoneLeg = parties[0]?.phoneLeg;
   useAndroidBack(true, () => setMinimized(true));
 
   return (
     <CallPortraitLayout
       isRinging
-      users={users}
+      parties={parties}
       status={t("status.calling")}
+      detail={phoneLeg && formatRate(phoneLeg.perMinuteCents)}
+      video={video}
       banner={<OtherCallBanner />}
     >
+      <MuteButton />
       <CallButton
         icon={PhoneDisconnectIcon}
         label={t("actions.end")}
@@ -35,6 +41,7 @@ export function OutgoingCallScreen({
         size="xlarge"
         onPress={onCancel}
       />
+      <SpeakerButton />
     </CallPortraitLayout>
   );
 }

@@ -1,47 +1,40 @@
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { spacing } from "../../ui/theme/tokens";
-import { type Call, isLive } from "../call";
-import { getPeerStatus } from "../callStatus";
-import { useCallStore } from "../callStore";
-import { ParticipantTile } from "./ParticipantTile";
+import { createThemedStyles } from "../../ui/theme/createThemedStyles";
+import { radii, spacing } from "../../ui/theme/tokens";
+import { type Call, getParties } from "../call";
+import { PeerTile } from "./PeerTile";
+import { SelfTile } from "./SelfTile";
+
+const SELF_VIEW_BORDER_WIDTH = 2;
 
 /** One peer fills the grid under a small self view; two peers share a row above the user. */
 export function ParticipantGrid({ call }: { call: Call }) {
-  const { t } = useTranslation("calls");
-  const connectionStatuses = useCallStore((state) => state.connectionStatuses);
-  const isMuted = useCallStore((state) => state.isMuted);
-  const peers = call.peers.filter(isLive);
+  const styles = useStyles();
+  const peers = getParties(call);
   const isConference = peers.length > 1;
 
   return (
     <View style={styles.grid}>
       <View style={styles.peers}>
         {peers.map((peer) => (
-          <ParticipantTile
+          <PeerTile
             key={peer.id}
-            participant={peer}
-            name={peer.user.displayName}
-            status={getPeerStatus(peer, connectionStatuses)}
+            call={call}
+            peer={peer}
             size={isConference ? "medium" : "large"}
           />
         ))}
       </View>
       <View style={isConference ? styles.ownRow : styles.selfView}>
-        <ParticipantTile
-          participant={{ ...call.ownParticipant, isMuted }}
-          name={t("you")}
-          status={call.ownParticipant.isHeld ? "held" : "connected"}
-          size={isConference ? "medium" : "small"}
-        />
+        <SelfTile call={call} size={isConference ? "medium" : "small"} />
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  grid: { flex: 1, gap: spacing.md },
+const useStyles = createThemedStyles(({ colors }) => ({
+  grid: { flex: 1, gap: spacing.md, overflow: "hidden" },
   peers: { flex: 5, flexDirection: "row", gap: spacing.md },
   ownRow: { flex: 4 },
   selfView: {
@@ -50,5 +43,8 @@ const styles = StyleSheet.create({
     end: spacing.md,
     width: 116,
     height: 156,
+    borderWidth: SELF_VIEW_BORDER_WIDTH,
+    borderRadius: radii.card + SELF_VIEW_BORDER_WIDTH,
+    borderColor: colors.background,
   },
-});
+}));

@@ -2,69 +2,90 @@ import { MicrophoneSlashIcon } from "phosphor-react-native/src/icons/MicrophoneS
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { AvatarGradient } from "../../ui/avatar/AvatarGradient";
+import { useServices } from "../../services/useServices";
+import type { VideoViewProps } from "../../services/WebRtc";
 import { Icon } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
 import { createThemedStyles } from "../../ui/theme/createThemedStyles";
 import { radii, spacing } from "../../ui/theme/tokens";
-import { applyOpacity } from "../../ui/theme/tones";
 import { UserText } from "../../ui/UserText";
-import type { Participant } from "../call";
+import type { Party } from "../call";
 import { CallAvatar } from "../CallAvatar";
-import type { CallStatus } from "../callStatus";
+import { PartyGradient } from "./PartyGradient";
+import { SpeakingRing } from "./SpeakingRing";
 
 const AVATAR_SIZES = { small: 52, medium: 76, large: 120 };
 
+export type TileSize = keyof typeof AVATAR_SIZES;
+
 interface ParticipantTileProps {
-  participant: Participant;
+  party: Party;
   name: string;
-  status: CallStatus;
-  size: keyof typeof AVATAR_SIZES;
+  status: string | null;
+  isMuted: boolean;
+  isSpeaking: boolean;
+  /** Replaces the avatar. */
+  video: VideoViewProps | null;
+  size: TileSize;
 }
 
 export function ParticipantTile({
-  participant,
+  party,
   name,
   status,
+  isMuted,
+  isSpeaking,
+  video,
   size,
 }: ParticipantTileProps) {
   const { t } = useTranslation("calls");
+  const { VideoView } = useServices().webRtc;
   const styles = useStyles();
-  const { user, isMuted } = participant;
-  const statusText = status === "connected" ? null : t(`status.${status}`);
-  const label = [name, statusText, isMuted && t("muted")]
+  const label = [name, status, isMuted && t("muted")]
     .filter(Boolean)
     .join(t("nameSeparator"));
+  const isAudible = isSpeaking && !isMuted;
 
   return (
     <View accessible role="img" aria-label={label} style={styles.tile}>
-      <AvatarGradient userId={user.id} />
-      <View style={styles.avatar}>
-        <CallAvatar users={[user]} size={AVATAR_SIZES[size]} />
-      </View>
-      {statusText && (
-        <View style={styles.status}>
+      <PartyGradient party={party} />
+      {video ? (
+        <>
+          <VideoView {...video} />
+          {isAudible && size === "medium" && (
+            <View style={styles.speakingBorder} />
+          )}
+        </>
+      ) : (
+        <SpeakingRing isSpeaking={isAudible}>
+          <CallAvatar parties={[party]} size={AVATAR_SIZES[size]} />
+        </SpeakingRing>
+      )}
+      {status && (
+        <View style={[styles.label, styles.scrim]}>
           <Text variant="label" tone="onMedia" align="center">
-            {statusText}
+            {status}
           </Text>
         </View>
       )}
       <View style={styles.caption}>
-        <UserText
-          text={name}
-          variant="secondaryStrong"
-          tone="onMedia"
-          numberOfLines={1}
-          style={styles.name}
-        />
-        {isMuted && (
-          <Icon
-            icon={MicrophoneSlashIcon}
-            size={16}
+        <View style={[styles.label, video && styles.scrim]}>
+          <UserText
+            text={name}
+            variant="secondaryStrong"
             tone="onMedia"
-            weight="fill"
+            numberOfLines={1}
+            style={styles.name}
           />
-        )}
+          {isMuted && (
+            <Icon
+              icon={MicrophoneSlashIcon}
+              size={16}
+              tone="onMedia"
+              weight="fill"
+            />
+          )}
+        </View>
       </View>
     </View>
   );
@@ -79,25 +100,29 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
     overflow: "hidden",
   },
-  avatar: {
-    borderWidth: 2,
-    borderRadius: radii.pill,
-    borderColor: applyOpacity(colors.onMedia, 0.18),
-  },
-  status: {
-    paddingHorizontal: 10,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundColor: colors.scrim,
-  },
-  caption: {
+  speakingBorder: {
     position: "absolute",
-    start: 14,
-    end: 14,
-    bottom: spacing.md,
+    inset: 0,
+    borderWidth: 3,
+    borderRadius: radii.card,
+    borderColor: colors.onMedia,
+  },
+  label: {
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
+    borderRadius: radii.pill,
+  },
+  scrim: { backgroundColor: colors.scrim },
+  caption: {
+    position: "absolute",
+    start: spacing.sm,
+    end: spacing.sm,
+    bottom: spacing.sm,
+    alignItems: "flex-start",
   },
   name: { flexShrink: 1 },
 }));

@@ -1,4 +1,4 @@
-import type { Call, Participant } from "../call";
+import type { Call, Participant, PhoneLeg } from "../call";
 
 export const DEVICE_SESSION_ID = "this-device";
 
@@ -14,7 +14,9 @@ export function createParticipant(
     state: "joined",
     isHeld: false,
     isMuted: false,
+    isCameraOn: false,
     isReconnecting: false,
+    phoneLeg: null,
     ...overrides,
   };
 }
@@ -41,6 +43,8 @@ export function createActiveCall(
     answeredAt: "2026-03-10T09:00:05",
     endedAt: null,
     durationSeconds: 0,
+    costCents: 0,
+    bridgeId: null,
     revision: 2,
     ownParticipant: createParticipant("Sam", {
       id: `own-${id}`,
@@ -111,6 +115,32 @@ export function createCompletedCall(
     durationSeconds: 372,
     own: { state: "left" },
     peer: { state: "left" },
+    ...overrides,
+  });
+}
+
+/** An answered call at 10 cents a minute, with credit for two minutes. */
+export function createPhoneCall(
+  leg: Partial<PhoneLeg> = {},
+  overrides: CallOverrides = {},
+): Call {
+  const phoneLeg = {
+    phone: "+61491570156",
+    lineType: "mobile",
+    perMinuteCents: 10,
+    costCents: 10,
+    durationSeconds: 1,
+    maxDurationSeconds: 120,
+    cutoffCode: null,
+    ...leg,
+  };
+  return createActiveCall("Phone", {
+    kind: "pstn",
+    bridgeId: "bridge",
+    costCents: phoneLeg.costCents,
+    durationSeconds: phoneLeg.durationSeconds,
+    own: { position: 0 },
+    peer: { position: 1, user: null, phoneLeg },
     ...overrides,
   });
 }

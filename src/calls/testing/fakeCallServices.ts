@@ -1,17 +1,28 @@
+import { createStore } from "zustand";
+
 import { FakePeerConnection } from "../../../dev/calls/FakePeerConnection";
-import type { PeerConnectionOptions } from "../../services/WebRtc";
+import type {
+  CaptureSource,
+  PeerConnectionOptions,
+} from "../../services/WebRtc";
+
+function createFakeDevice(kind: string) {
+  return { track: { kind, enabled: true }, close: jest.fn() };
+}
 
 /** Records the devices and connections that the app opens. */
 export function createFakeWebRtc() {
-  const microphone = {
-    track: { kind: "audio", enabled: true },
-    close: jest.fn(),
+  const devices = {
+    microphone: createFakeDevice("audio"),
+    frontCamera: createFakeDevice("video"),
+    backCamera: createFakeDevice("video"),
   };
   const connections: FakePeerConnection[] = [];
   return {
-    microphone,
+    ...devices,
     connections,
-    openMicrophone: jest.fn(async () => microphone),
+    VideoView: () => null,
+    openDevice: jest.fn(async (source: CaptureSource) => devices[source]),
     createPeerConnection(options: PeerConnectionOptions) {
       const connection = new FakePeerConnection(options);
       connections.push(connection);
@@ -22,6 +33,8 @@ export function createFakeWebRtc() {
 
 export function createFakeCallAudio() {
   return {
+    requestHeadsetAccess: jest.fn(),
+    playAlert: jest.fn(),
     startSession: jest.fn(),
     stopSession: jest.fn(),
     setSpeakerOn: jest.fn(),
@@ -29,5 +42,17 @@ export function createFakeCallAudio() {
     stopRingtone: jest.fn(),
     startRingback: jest.fn(),
     stopRingback: jest.fn(),
+  };
+}
+
+export function createFakeBackgroundCall() {
+  const { setState, subscribe } = createStore<boolean>(() => false);
+  return {
+    canUseCamera: false,
+    startService: jest.fn(),
+    stopService: jest.fn(),
+    setPictureInPictureEnabled: jest.fn(),
+    subscribeToPictureInPicture: subscribe,
+    setPictureInPictureActive: setState,
   };
 }

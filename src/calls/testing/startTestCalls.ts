@@ -3,6 +3,7 @@ import { setImmediate } from "node:timers/promises";
 import { createTestServices } from "../../testing/createTestServices";
 import { fakeServer } from "../../testing/fakeServer";
 import type { Call } from "../call";
+import { useCallStore } from "../callStore";
 import { startCalls } from "../startCalls";
 import { DEVICE_SESSION_ID } from "./callFactories";
 
@@ -25,6 +26,11 @@ export function publishCall(call: Call): Promise<void> {
   return flushPromises();
 }
 
+function acknowledgeMediaState({ callId, ...mediaState }): Call {
+  const call = useCallStore.getState().calls.find(({ id }) => id === callId);
+  return { ...call, ownParticipant: { ...call.ownParticipant, ...mediaState } };
+}
+
 export function stopTestCalls(): void {
   stopCalls?.();
   stopCalls = undefined;
@@ -36,6 +42,7 @@ export async function startTestCalls(
   services = createTestServices(),
 ) {
   setServerCalls(calls);
+  fakeServer.onEvent("call:media", acknowledgeMediaState);
   stopCalls = startCalls(services);
   fakeServer.connectClient();
   await flushPromises();

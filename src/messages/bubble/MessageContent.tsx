@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 
+import { CallMessageCard } from "../../calls/timeline/CallMessageCard";
 import { FileCard } from "../../media/FileCard";
 import { MediaPreview } from "../../media/MediaPreview";
 import { Text } from "../../ui/Text";
@@ -47,6 +48,12 @@ function ContentByKind({ message }: { message: Message }) {
       return (
         <MessageBubble message={message}>
           {media && <FileCard media={media} />}
+        </MessageBubble>
+      );
+    case "call":
+      return (
+        <MessageBubble message={message}>
+          <CallMessageCard message={message} />
         </MessageBubble>
       );
     default:

@@ -1,10 +1,11 @@
 import type { Services } from "../Services";
 import { createAppLifecycle } from "./createAppLifecycle";
+import { createNativeBackgroundCall } from "./createNativeBackgroundCall";
+import { createNativeCallAudio } from "./createNativeCallAudio";
 import { createNativeFiles } from "./createNativeFiles";
 import { createNativeNetwork } from "./createNativeNetwork";
 import { nativeAddressBook } from "./nativeAddressBook";
 import { nativeBilling } from "./nativeBilling";
-import { nativeCallAudio } from "./nativeCallAudio";
 import { nativePermissions } from "./nativePermissions";
 import { nativeWebRtc } from "./nativeWebRtc";
 import { secureTokenStorage } from "./secureTokenStorage";
@@ -29,7 +30,8 @@ export function createNativeServices(
     files: createNativeFiles(),
     mediaPicker: systemMediaPicker,
     webRtc: nativeWebRtc,
-    callAudio: nativeCallAudio,
+    callAudio: createNativeCallAudio(),
+    backgroundCall: createNativeBackgroundCall(),
     billing: nativeBilling,
     addressBook: nativeAddressBook,
   };

@@ -1,10 +1,13 @@
 import { mediaDevices, RTCPeerConnection } from "react-native-webrtc";
 
-import type { WebRtc } from "../WebRtc";
+import { CAPTURE_CONSTRAINTS, type WebRtc } from "../WebRtc";
+import { NativeVideoView } from "./NativeVideoView";
 
 export const nativeWebRtc: WebRtc = {
-  async openMicrophone() {
-    const stream = await mediaDevices.getUserMedia({ audio: true });
+  VideoView: NativeVideoView,
+
+  async openDevice(source) {
+    const stream = await mediaDevices.getUserMedia(CAPTURE_CONSTRAINTS[source]);
     const [track] = stream.getTracks();
     if (!track) throw new Error("getUserMedia returned no track");
     return { track, close: () => stream.release() };

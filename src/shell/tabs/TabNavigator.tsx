@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useCurrentUser } from "../../auth/sessionStore";
+import { useUnseenCallCount } from "../../calls/history/useUnseenCalls";
 import { useUnreadConversationCount } from "../../conversations/data/useUnreadConversationCount";
 import { UserAvatar } from "../../ui/avatar/UserAvatar";
 import { Icon, type IconComponent } from "../../ui/Icon";
@@ -30,6 +31,7 @@ export function TabNavigator() {
   const { t } = useTranslation("shell");
   const insets = useSafeAreaInsets();
   const user = useCurrentUser();
+  const unseenCallCount = useUnseenCallCount();
   const unreadCount = useUnreadConversationCount();
 
   return (
@@ -51,6 +53,7 @@ export function TabNavigator() {
           options={{
             title: t("tabs.calls"),
             tabBarIcon: createIconRenderer(PhoneIcon),
+            tabBarBadge: unseenCallCount,
           }}
         />
         <Tabs.Screen

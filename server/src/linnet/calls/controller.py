@@ -1,13 +1,20 @@
 """The call controller's loop. An advisory lock keeps further instances on standby."""
 
+import select
 import signal
 import time
+from typing import Any
+from uuid import UUID
 
+import psycopg2
 import sqlalchemy as sa
 import structlog
 from flask import Flask
 
 from linnet.calls.deadlines import enforce_deadlines, list_due_call_ids
+from linnet.calls.pstn.bridge_queue import NOTIFICATION_CHANNEL
+from linnet.calls.pstn.bridge_workers import BridgeWorkers
+from linnet.calls.queries import list_bridge_ids
 from linnet.extensions import db
 from linnet.transactions import commit_transaction
 
@@ -22,19 +29,19 @@ def run_controller(app: Flask) -> None:
     signal.signal(signal.SIGINT, signal.SIG_DFL)
     with app.app_context():
         engine = db.engine.execution_options(isolation_level="AUTOCOMMIT")
+    workers = BridgeWorkers(app)
     while True:
         try:
             with engine.connect() as lock_connection:
                 # Closing a detached connection ends its session and releases the lock.
                 lock_connection.detach()
-                _poll_calls(app, lock_connection)
-        except sa.exc.DBAPIError:
+                _control_calls(app, lock_connection, workers)
+        except (sa.exc.SQLAlchemyError, psycopg2.Error):
             logger.exception("call_controller_database_unavailable")
             time.sleep(POLL_INTERVAL_SECONDS)
 
 
 def acquire_controller_lock(connection: sa.Connection) -> bool:
-    """Returns whether `connection` holds the lock. Raises if the connection is lost."""
     return bool(
         connection.scalar(sa.select(sa.func.pg_try_advisory_lock(ADVISORY_LOCK_KEY)))
     )
@@ -51,9 +58,34 @@ def reconcile_calls() -> None:
             db.session.rollback()
 
 
-def _poll_calls(app: Flask, lock_connection: sa.Connection) -> None:
-    while True:
-        if acquire_controller_lock(lock_connection):
-            with app.app_context():
-                reconcile_calls()
+def _control_calls(
+    app: Flask, connection: sa.Connection, workers: BridgeWorkers
+) -> None:
+    while not acquire_controller_lock(connection):
         time.sleep(POLL_INTERVAL_SECONDS)
+    connection.execute(sa.text(f"LISTEN {NOTIFICATION_CHANNEL}"))
+    while True:
+        next_poll_time = time.monotonic() + POLL_INTERVAL_SECONDS
+        # Raises if the connection, and the lock with it, has been lost.
+        connection.execute(sa.select(1))
+        with app.app_context():
+            reconcile_calls()
+            for bridge_id in list_bridge_ids():
+                workers.wake_worker(bridge_id)
+        while (timeout_seconds := next_poll_time - time.monotonic()) > 0:
+            for bridge_id in _wait_for_notifications(connection, timeout_seconds):
+                workers.wake_worker(bridge_id)
+
+
+def _wait_for_notifications(
+    connection: sa.Connection, timeout_seconds: float
+) -> set[UUID]:
+    driver_connection: Any = connection.connection.dbapi_connection
+    if not driver_connection.notifies:
+        select.select([driver_connection], [], [], timeout_seconds)
+        driver_connection.poll()
+    bridge_ids = {
+        UUID(notification.payload) for notification in driver_connection.notifies
+    }
+    driver_connection.notifies.clear()
+    return bridge_ids

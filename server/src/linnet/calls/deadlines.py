@@ -73,7 +73,7 @@ def enforce_deadlines(call_id: UUID) -> None:
     mismatched_participants = live_participants.where(_build_reconnecting_mismatch())
     for participant in db.session.scalars(mismatched_participants).all():
         participant.is_reconnecting = not participant.is_reconnecting
-        publish_call_change(participant.call, participant.call.live_participants)
+        publish_call_change(participant.call)
 
 
 def _build_due_conditions() -> dict[ParticipantEvent, sa.ColumnElement[bool]]:

@@ -7,13 +7,17 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from linnet.auth.models import DeviceSession
 from linnet.calls.state_machine import LIVE_STATES, ParticipantState
+from linnet.clock import get_current_time
+from linnet.errors import ErrorCode
 from linnet.extensions import Base
+from linnet.rates.schemas import QuotedLineType
 from linnet.users.models import User
 
 
 class CallKind(StrEnum):
     APP_VOICE = auto()
     APP_VIDEO = auto()
+    PSTN = auto()
 
 
 class Call(Base):
@@ -35,6 +39,15 @@ class Call(Base):
     def live_participants(self) -> list["Participant"]:
         return [participant for participant in self.participants if participant.is_live]
 
+    @property
+    def live_phone_legs(self) -> list["PhoneLeg"]:
+        return [item.phone_leg for item in self.live_participants if item.phone_leg]
+
+    @property
+    def bridge_id(self) -> UUID | None:
+        """The bridge that carries the call's audio while it includes a phone number."""
+        return next((leg.bridge_id for leg in self.live_phone_legs), None)
+
     def find_participant(self, user_id: UUID) -> "Participant | None":
         """Returns the user's newest participant: each invitation creates one."""
         return next(
@@ -53,13 +66,17 @@ class Participant(Base):
             "user_id",
             postgresql_where=sa.text("ended_at IS NULL"),
         ),
+        sa.Index(
+            "ix_participants_unseen", "user_id", postgresql_where=sa.text("is_unseen")
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     call_id: Mapped[UUID] = mapped_column(sa.ForeignKey("calls.id"))
     # The order of invitation; the caller is 0.
     position: Mapped[int]
-    user_id: Mapped[UUID] = mapped_column(sa.ForeignKey("users.id"))
+    # None for a phone number.
+    user_id: Mapped[UUID | None] = mapped_column(sa.ForeignKey("users.id"))
     # The device session that dialed or answered.
     device_session_id: Mapped[UUID | None] = mapped_column(
         sa.ForeignKey("device_sessions.id", ondelete="SET NULL"), index=True
@@ -67,7 +84,10 @@ class Participant(Base):
     state: Mapped[ParticipantState]
     is_held: Mapped[bool] = mapped_column(default=False)
     is_muted: Mapped[bool] = mapped_column(default=False)
+    is_camera_on: Mapped[bool] = mapped_column(default=False)
     is_reconnecting: Mapped[bool] = mapped_column(default=False)
+    # A missed call that the user has not seen in the history yet.
+    is_unseen: Mapped[bool] = mapped_column(default=False)
     started_at: Mapped[datetime]
     answered_at: Mapped[datetime | None]
     ended_at: Mapped[datetime | None]
@@ -75,7 +95,10 @@ class Participant(Base):
     last_seen_at: Mapped[datetime | None]
 
     call: Mapped[Call] = relationship(back_populates="participants")
-    user: Mapped[User] = relationship()
+    user: Mapped[User | None] = relationship()
+    phone_leg: Mapped["PhoneLeg | None"] = relationship(
+        back_populates="participant", lazy="joined"
+    )
     device_session: Mapped[DeviceSession | None] = relationship()
 
     @property
@@ -87,9 +110,66 @@ class Participant(Base):
         return self.state is ParticipantState.JOINED
 
     @property
+    def duration_seconds(self) -> int | None:
+        if self.answered_at is None:
+            return None
+        ended_at = self.ended_at or get_current_time()
+        return int((ended_at - self.answered_at).total_seconds())
+
+    @property
     def joined_peers(self) -> list["Participant"]:
         return [
             peer
             for peer in self.call.participants
             if peer.is_joined and peer is not self
         ]
+
+
+class PhoneLeg(Base):
+    """The number and the metering state of a participant that is not a user."""
+
+    __tablename__ = "phone_legs"
+
+    participant_id: Mapped[UUID] = mapped_column(
+        sa.ForeignKey("participants.id"), primary_key=True
+    )
+    phone: Mapped[str]
+    line_type: Mapped[QuotedLineType]
+    payer_id: Mapped[UUID] = mapped_column(sa.ForeignKey("users.id"), index=True)
+    rate_cents: Mapped[int]
+    reserved_minute_count: Mapped[int] = mapped_column(default=1)
+    bridge_id: Mapped[UUID | None] = mapped_column(
+        sa.ForeignKey("bridges.id", ondelete="SET NULL"), index=True
+    )
+    is_dialed: Mapped[bool] = mapped_column(default=False)
+    # When the leg was last known to be connected. Later time is not charged.
+    confirmed_at: Mapped[datetime | None]
+    # Why the next minute could not be reserved, if that ended the leg.
+    cutoff_code: Mapped[ErrorCode | None]
+
+    participant: Mapped[Participant] = relationship(back_populates="phone_leg")
+    payer: Mapped[User] = relationship()
+
+
+class Bridge(Base):
+    """A room of the carrier gateway. The controller deletes it after its last leg ends."""
+
+    __tablename__ = "bridges"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    call_id: Mapped[UUID] = mapped_column(sa.ForeignKey("calls.id"))
+    # Lets a restarted controller resume the gateway's session.
+    gateway_state: Mapped[str | None]
+
+
+class BridgeCommand(Base):
+    """A signal that waits for the controller to forward it to the gateway."""
+
+    __tablename__ = "bridge_commands"
+
+    id: Mapped[int] = mapped_column(sa.BigInteger(), sa.Identity(), primary_key=True)
+    bridge_id: Mapped[UUID] = mapped_column(
+        sa.ForeignKey("bridges.id", ondelete="CASCADE"), index=True
+    )
+    participant_id: Mapped[UUID]
+    signal: Mapped[str]

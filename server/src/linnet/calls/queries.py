@@ -4,8 +4,7 @@ from uuid import UUID
 import sqlalchemy as sa
 from sqlalchemy.orm import aliased, joinedload, selectinload
 
-from linnet.calls.models import Call, Participant
-from linnet.errors import ApiError, ErrorCode
+from linnet.calls.models import Bridge, Call, Participant
 from linnet.extensions import db
 from linnet.users.queries import lock_users
 
@@ -29,7 +28,7 @@ def lock_call(call_id: UUID, user_ids: Iterable[UUID] = ()) -> Call | None:
     participant_user_ids = db.session.scalars(
         sa.select(Participant.user_id).where(Participant.call_id == call_id, IS_LIVE)
     )
-    locked_user_ids = {*participant_user_ids, *user_ids}
+    locked_user_ids = {*filter(None, participant_user_ids), *user_ids}
     lock_users(locked_user_ids)
     live_call_ids = db.session.scalars(
         sa.select(Participant.call_id).where(
@@ -45,18 +44,22 @@ def lock_call(call_id: UUID, user_ids: Iterable[UUID] = ()) -> Call | None:
     return find_call(call_id)
 
 
-def get_participant(call: Call | None, user_id: UUID) -> Participant:
-    """Raises not_found both for an unknown call and for someone else's."""
-    participant = call.find_participant(user_id) if call else None
-    if participant is None:
-        raise ApiError(ErrorCode.NOT_FOUND, f"user_id={user_id} has no such call")
-    return participant
-
-
 def list_live_participants(user_id: UUID) -> Sequence[Participant]:
     return db.session.scalars(
         _select_participants(user_id).where(IS_LIVE).order_by(Participant.started_at)
     ).all()
+
+
+def count_unseen_calls(user_id: UUID) -> int:
+    return db.session.execute(
+        sa.select(sa.func.count()).where(
+            Participant.user_id == user_id, Participant.is_unseen
+        )
+    ).scalar_one()
+
+
+def list_bridge_ids() -> Sequence[UUID]:
+    return db.session.scalars(sa.select(Bridge.id)).all()
 
 
 def list_ended_participants(

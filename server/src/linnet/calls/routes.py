@@ -6,8 +6,14 @@ from linnet.auth.authentication import (
     get_current_device_session_id,
     get_current_user_id,
 )
-from linnet.calls import queries
-from linnet.calls.schemas import CallHistoryQuery, CallResponse, CurrentCallsResponse
+from linnet.calls import queries, service
+from linnet.calls.authorization import get_participant
+from linnet.calls.schemas import (
+    CallHistoryQuery,
+    CallResponse,
+    CurrentCallsResponse,
+    UnseenCallsResponse,
+)
 from linnet.calls.serialization import serialize_call
 from linnet.http import validate_route
 from linnet.pagination import split_page
@@ -53,9 +59,22 @@ def list_current_calls() -> CurrentCallsResponse:
     )
 
 
+@blueprint.get("/calls/unseen")
+@validate_route
+def count_unseen_calls() -> UnseenCallsResponse:
+    """Counts the missed calls since the user last opened the history."""
+    return UnseenCallsResponse(count=queries.count_unseen_calls(get_current_user_id()))
+
+
+@blueprint.delete("/calls/unseen")
+@validate_route
+def mark_calls_seen() -> None:
+    service.mark_calls_seen(get_current_user_id())
+
+
 @blueprint.get("/calls/<uuid:call_id>")
 @validate_route
 def get_call(call_id: UUID) -> CallResponse:
     begin_snapshot()
     call = queries.find_call(call_id)
-    return serialize_call(queries.get_participant(call, get_current_user_id()))
+    return serialize_call(get_participant(call, get_current_user_id()))

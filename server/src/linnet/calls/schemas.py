@@ -1,26 +1,40 @@
 from datetime import datetime
-from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
 
 from linnet.calls.models import CallKind
 from linnet.calls.relay_gateway import IceConfiguration
+from linnet.calls.signals import Signal, ToneDigit
 from linnet.calls.state_machine import CallState, ParticipantState
+from linnet.errors import ErrorCode
+from linnet.rates.schemas import QuotedLineType
 from linnet.schemas import Schema
 from linnet.users.schemas import PublicUser
 
-MAX_SDP_LENGTH = 64_000
-MAX_CANDIDATE_LENGTH = 1_000
+
+class PhoneLegResponse(Schema):
+    phone: str
+    line_type: QuotedLineType
+    per_minute_cents: int
+    cost_cents: int
+    duration_seconds: int | None
+    # When credit or a daily limit will end a live leg.
+    max_duration_seconds: int | None
+    cutoff_code: ErrorCode | None
 
 
 class ParticipantResponse(Schema):
     id: UUID
     position: int
-    user: PublicUser
+    # None for a phone number.
+    user: PublicUser | None
+    # Sent only to the user who pays, so that nobody else learns the number.
+    phone_leg: PhoneLegResponse | None
     state: ParticipantState
     is_held: bool
     is_muted: bool
+    is_camera_on: bool
     is_reconnecting: bool
 
 
@@ -37,10 +51,13 @@ class CallResponse(Schema):
     answered_at: datetime | None
     ended_at: datetime | None
     duration_seconds: int | None
+    cost_cents: int
     revision: int
     own_participant: ParticipantResponse
     peers: list[ParticipantResponse]
     device_session_id: UUID | None
+    # When set, the app exchanges audio with this bridge instead of with each peer.
+    bridge_id: UUID | None
     ice_configuration: IceConfiguration | None
 
 
@@ -48,6 +65,10 @@ class CurrentCallsResponse(Schema):
     items: list[CallResponse]
     # The requester's, for recognizing the calls that another device has answered.
     device_session_id: UUID
+
+
+class UnseenCallsResponse(Schema):
+    count: int
 
 
 class CallHistoryQuery(Schema):
@@ -60,7 +81,10 @@ class CallRequest(Schema):
 
 class CallInviteRequest(CallRequest):
     kind: CallKind
-    callee_id: UUID
+    callee_id: UUID | None = None
+    phone: str | None = Field(default=None, max_length=64)
+    # The rate that the app showed. The call is refused if it has changed.
+    expected_per_minute_cents: int | None = None
 
 
 class CallEndRequest(CallRequest):
@@ -73,29 +97,15 @@ class CallHoldRequest(CallRequest):
 
 class CallMediaRequest(CallRequest):
     is_muted: bool
+    is_camera_on: bool = False
 
 
-class DescriptionSignal(Schema):
-    type: Literal["offer", "answer"]
-    sdp: str = Field(max_length=MAX_SDP_LENGTH)
-
-
-class CandidateSignal(Schema):
-    type: Literal["candidate"]
-    candidate: str = Field(max_length=MAX_CANDIDATE_LENGTH)
-    sdp_mid: str | None = Field(default=None, max_length=32)
-    sdp_m_line_index: int | None = Field(default=None, ge=0, le=255)
-
-
-class RestartSignal(Schema):
-    """Asks the peer that creates the offers to restart ICE."""
-
-    type: Literal["restart"]
+class CallToneRequest(CallRequest):
+    digit: ToneDigit
 
 
 class CallSignal(CallRequest):
-    # The recipient's participant id from the client, and the sender's from the server.
+    # A participant's or the bridge's id: the recipient's from the client, and the
+    # sender's from the server.
     peer_id: UUID
-    signal: Annotated[
-        DescriptionSignal | CandidateSignal | RestartSignal, Field(discriminator="type")
-    ]
+    signal: Signal

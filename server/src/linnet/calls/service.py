@@ -1,46 +1,42 @@
-"""What a user's device can do to a call. Each action returns the user's participant."""
+"""What a user's device can do to a call."""
 
 from uuid import UUID
 
-from linnet.blocks.queries import require_recipient_available
-from linnet.calls import invitations
+import sqlalchemy as sa
+
+from linnet.calls.authorization import (
+    get_bound_participant,
+    get_joined_participant,
+    get_participant,
+    require_same_device,
+)
 from linnet.calls.events import CALL_SIGNAL, publish_call_change
-from linnet.calls.models import Call, Participant
-from linnet.calls.queries import find_call, get_participant, lock_call
-from linnet.calls.schemas import CallInviteRequest, CallMediaRequest, CallSignal
+from linnet.calls.models import CallKind, Participant
+from linnet.calls.pstn.bridge_queue import enqueue_signal
+from linnet.calls.pstn.metering import confirm_hang_up
+from linnet.calls.queries import find_call, lock_call
+from linnet.calls.schemas import CallMediaRequest, CallSignal, CallToneRequest
+from linnet.calls.signals import ToneSignal
 from linnet.calls.state_machine import ParticipantEvent, ParticipantState
 from linnet.calls.transitions import (
+    accept_invitation,
     apply_event,
     set_held,
     suspend_other_call,
 )
 from linnet.errors import ApiError, ErrorCode
+from linnet.extensions import db
 from linnet.realtime.connections import SocketConnection
 from linnet.realtime.publishing import publish_device_event
-
-
-def invite_user(
-    connection: SocketConnection, request: CallInviteRequest
-) -> Participant:
-    if request.callee_id == connection.user_id:
-        raise ApiError(ErrorCode.INVALID_REQUEST, "calleeId is the caller's own id")
-    call = lock_call(request.call_id, [connection.user_id, request.callee_id])
-    require_recipient_available(
-        sender_id=connection.user_id, recipient_id=request.callee_id
-    )
-    if call is None:
-        return invitations.create_call(connection, request)
-    participant = _get_bound_participant(call, connection)
-    invitations.add_user(participant, request.callee_id)
-    return participant
+from linnet.users.account_revision import increment_account_revision
 
 
 def answer_call(connection: SocketConnection, call_id: UUID) -> Participant:
     call = lock_call(call_id)
     participant = get_participant(call, connection.user_id)
     if participant.state is not ParticipantState.RINGING:
-        return _get_joined_participant(call, connection)
-    invitations.accept_invitation(participant, connection.device_session_id)
+        return get_joined_participant(call, connection)
+    accept_invitation(participant, connection.device_session_id)
     return participant
 
 
@@ -48,7 +44,10 @@ def end_call(
     connection: SocketConnection, call_id: UUID, *, has_failed: bool
 ) -> Participant:
     participant = get_participant(lock_call(call_id), connection.user_id)
-    _require_same_device(participant, connection)
+    require_same_device(participant, connection)
+    for leg in participant.call.live_phone_legs:
+        if leg.payer_id == connection.user_id:
+            confirm_hang_up(leg)
     apply_event(
         participant, ParticipantEvent.FAIL if has_failed else ParticipantEvent.HANG_UP
     )
@@ -58,22 +57,53 @@ def end_call(
 def hold_call(
     connection: SocketConnection, call_id: UUID, *, is_held: bool
 ) -> Participant:
-    participant = _get_joined_participant(lock_call(call_id), connection)
+    participant = get_joined_participant(lock_call(call_id), connection)
     if not is_held:
         suspend_other_call(participant)
     set_held(participant, is_held=is_held)
     return participant
 
 
-def update_media_state(connection: SocketConnection, request: CallMediaRequest) -> None:
-    participant = _get_bound_participant(lock_call(request.call_id), connection)
-    if participant.is_muted != request.is_muted:
-        participant.is_muted = request.is_muted
-        publish_call_change(participant.call, participant.call.live_participants)
+def update_media_state(
+    connection: SocketConnection, request: CallMediaRequest
+) -> Participant:
+    participant = get_bound_participant(lock_call(request.call_id), connection)
+    participant.is_muted = request.is_muted
+    participant.is_camera_on = request.is_camera_on
+    if request.is_camera_on and participant.call.kind is CallKind.APP_VOICE:
+        participant.call.kind = CallKind.APP_VIDEO
+    publish_call_change(participant.call)
+    return participant
+
+
+def send_tone(connection: SocketConnection, request: CallToneRequest) -> None:
+    """Sends a DTMF digit to the number that answered last."""
+    sender = get_joined_participant(find_call(request.call_id), connection)
+    recipients = [peer for peer in sender.joined_peers if peer.phone_leg]
+    if sender.call.bridge_id is None or not recipients:
+        raise ApiError(
+            ErrorCode.CALL_NOT_ACTIVE,
+            f"call_id={request.call_id} has no answered phone number",
+        )
+    enqueue_signal(
+        sender.call.bridge_id, recipients[-1].id, ToneSignal(digit=request.digit)
+    )
+
+
+def mark_calls_seen(user_id: UUID) -> None:
+    increment_account_revision([user_id])
+    db.session.execute(
+        sa.update(Participant)
+        .where(Participant.user_id == user_id, Participant.is_unseen)
+        .values(is_unseen=False)
+    )
 
 
 def relay_signal(connection: SocketConnection, signal: CallSignal) -> None:
-    sender = _get_joined_participant(find_call(signal.call_id), connection)
+    sender = get_bound_participant(find_call(signal.call_id), connection)
+    if signal.peer_id == sender.call.bridge_id:
+        enqueue_signal(signal.peer_id, sender.id, signal.signal)
+        return
     device_session_ids = {
         peer.id: peer.device_session_id for peer in sender.joined_peers
     }
@@ -85,39 +115,3 @@ def relay_signal(connection: SocketConnection, signal: CallSignal) -> None:
     publish_device_event(
         CALL_SIGNAL, signal.model_copy(update={"peer_id": sender.id}), device_session_id
     )
-
-
-def _get_joined_participant(
-    call: Call | None, connection: SocketConnection
-) -> Participant:
-    participant = _get_bound_participant(call, connection)
-    if not participant.is_joined:
-        raise ApiError(
-            ErrorCode.CALL_NOT_ACTIVE, f"call_id={participant.call_id} is unanswered"
-        )
-    return participant
-
-
-def _get_bound_participant(
-    call: Call | None, connection: SocketConnection
-) -> Participant:
-    """Returns the live participant that this device session dialed or answered."""
-    participant = get_participant(call, connection.user_id)
-    if not participant.is_live:
-        raise ApiError(ErrorCode.CALL_ENDED, f"call_id={participant.call_id} has ended")
-    if participant.state is ParticipantState.RINGING:
-        raise ApiError(
-            ErrorCode.CALL_NOT_ACTIVE, f"call_id={participant.call_id} is ringing"
-        )
-    _require_same_device(participant, connection)
-    return participant
-
-
-def _require_same_device(
-    participant: Participant, connection: SocketConnection
-) -> None:
-    if participant.device_session_id not in (None, connection.device_session_id):
-        raise ApiError(
-            ErrorCode.CALL_ON_OTHER_DEVICE,
-            f"call_id={participant.call_id} is bound to another device session",
-        )

@@ -1,5 +1,6 @@
 from linnet.calls import service
 from linnet.calls.deadlines import HEARTBEAT_INTERVAL, record_heartbeat
+from linnet.calls.invitations import invite_callee
 from linnet.calls.schemas import (
     CallEndRequest,
     CallHoldRequest,
@@ -8,6 +9,7 @@ from linnet.calls.schemas import (
     CallRequest,
     CallResponse,
     CallSignal,
+    CallToneRequest,
 )
 from linnet.calls.serialization import serialize_call
 from linnet.rate_limits import CALL_INVITATIONS_PER_USER
@@ -22,7 +24,7 @@ register_periodic_job(record_heartbeat, HEARTBEAT_INTERVAL)
 def handle_call_invite(
     connection: SocketConnection, payload: CallInviteRequest
 ) -> CallResponse:
-    return serialize_call(service.invite_user(connection, payload))
+    return serialize_call(invite_callee(connection, payload))
 
 
 @handle_event("call:answer")
@@ -51,10 +53,17 @@ def handle_call_hold(
 
 
 @handle_event("call:media")
-def handle_call_media(connection: SocketConnection, payload: CallMediaRequest) -> None:
-    service.update_media_state(connection, payload)
+def handle_call_media(
+    connection: SocketConnection, payload: CallMediaRequest
+) -> CallResponse:
+    return serialize_call(service.update_media_state(connection, payload))
 
 
 @handle_event("call:signal")
 def handle_call_signal(connection: SocketConnection, payload: CallSignal) -> None:
     service.relay_signal(connection, payload)
+
+
+@handle_event("call:tone")
+def handle_call_tone(connection: SocketConnection, payload: CallToneRequest) -> None:
+    service.send_tone(connection, payload)

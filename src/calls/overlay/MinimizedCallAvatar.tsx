@@ -1,43 +1,31 @@
 import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Icon } from "../../ui/Icon";
 import { createThemedStyles } from "../../ui/theme/createThemedStyles";
 import { radii } from "../../ui/theme/tokens";
 import { useTheme } from "../../ui/theme/useTheme";
-import { type Call, getPeerUsers } from "../call";
-import { setMinimized } from "../callActions";
+import { type Call, getParties } from "../call";
 import { CallAvatar } from "../CallAvatar";
-import { FloatingWindow } from "./FloatingWindow";
 
-const SIZE = { width: 76, height: 76 };
-
-export function MinimizedCallButton({ call }: { call: Call }) {
-  const { t } = useTranslation("calls");
+export function MinimizedCallAvatar({ call }: { call: Call }) {
   const { colors } = useTheme();
   const styles = useStyles();
 
   return (
-    <FloatingWindow
-      size={SIZE}
-      label={t("actions.returnToCall")}
-      onPress={() => setMinimized(false)}
-    >
-      <View style={styles.background}>
-        <View style={styles.outline}>
-          <CallAvatar users={getPeerUsers(call).slice(0, 1)} size={56} />
-        </View>
-        <View style={styles.badge}>
-          <Icon
-            icon={PhoneIcon}
-            size={16}
-            weight="fill"
-            color={colors.success.onFill}
-          />
-        </View>
+    <View style={styles.background}>
+      <View style={styles.outline}>
+        <CallAvatar parties={getParties(call).slice(0, 1)} size={56} />
       </View>
-    </FloatingWindow>
+      <View style={styles.badge}>
+        <Icon
+          icon={PhoneIcon}
+          size={16}
+          weight="fill"
+          color={colors.success.onFill}
+        />
+      </View>
+    </View>
   );
 }
 

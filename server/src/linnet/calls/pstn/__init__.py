@@ -1,0 +1,1 @@
+"""Calls to phone numbers: the carrier gateway, its reconciliation, and metering."""
