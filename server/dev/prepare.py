@@ -10,6 +10,7 @@ from sqlalchemy.exc import DBAPIError
 from dev.app import create_dev_app
 from dev.databases import create_database_if_absent, drop_database
 from dev.demo_data import load_demo_data
+from dev.demo_data.locations import refresh_demo_locations
 from linnet.config import get_settings
 from linnet.extensions import get_redis
 
@@ -24,6 +25,7 @@ def prepare_data_stores(reset: bool) -> None:
             shutil.rmtree(get_settings().media_directory, ignore_errors=True)
         flask_migrate.upgrade()
         load_demo_data()
+        refresh_demo_locations()
 
 
 def _prepare_redis(*, reset: bool) -> None:

@@ -5,6 +5,9 @@ FRIEND_HANDLES = {
     "sam": ["ana", "kenji", "leila", "dewi", "omar", "chloe", "mateo", "robin"],
     "ana": ["kenji", "leila", "mateo", "minjun", "priya", "robin"],
     "kenji": ["leila", "omar", "minjun", "linh", "robin"],
+    "minh": ["ana", "kenji", "leila", "dewi"],
+    "sofia": ["omar", "chloe", "mateo"],
+    "jiwoo": ["kenji", "chloe"],
 }
 # Pairs of sender and recipient.
 FRIEND_REQUEST_HANDLES = [("minjun", "sam"), ("linh", "sam"), ("sam", "priya")]

@@ -32,6 +32,9 @@ TEST_LOGIN_PROFILES = [
     DemoProfile("linh", "Linh Nguyễn", "+12025550109", "N3YH8QLW"),
     DemoProfile("priya", "Priya Nair", "+442079460110", "P5AY2RJE"),
     DemoProfile("noor", "Noor Rahman", "+12025550111", "W9RM6CDH"),
+    DemoProfile("minh", "Minh Tran", "+12025550112", "T4MH8NQA"),
+    DemoProfile("sofia", "Sofia Cruz", "+12025550113", "S6FC3ZRK"),
+    DemoProfile("jiwoo", "Ji-woo Park", "+12025550114", "E8JW5PKD"),
 ]
 
 

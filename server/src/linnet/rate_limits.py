@@ -28,6 +28,8 @@ CODES_PER_PHONE = RateLimit("codes_per_phone", parse("5/hour"))
 CODES_PER_ADDRESS = RateLimit("codes_per_address", parse("30/hour"))
 CODE_ATTEMPTS_PER_ADDRESS = RateLimit("code_attempts_per_address", parse("100/hour"))
 PIN_LOOKUPS_PER_USER = RateLimit("pin_lookups_per_user", parse("60/hour"))
+HANDLE_LOOKUPS_PER_USER = RateLimit("handle_lookups_per_user", parse("600/hour"))
+LOCATION_UPDATES_PER_USER = RateLimit("location_updates_per_user", parse("300/hour"))
 FRIEND_REQUESTS_PER_USER = RateLimit("friend_requests_per_user", parse("200/hour"))
 CONVERSATIONS_PER_USER = RateLimit("conversations_per_user", parse("100/hour"))
 # Separate from EVENTS_PER_USER, because other users' messages cause receipts.

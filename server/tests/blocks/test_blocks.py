@@ -95,3 +95,14 @@ def test_blocking_oneself_is_rejected():
 
 def test_blocking_an_unknown_user_is_not_found():
     assert create_client(create_user()).put(f"/blocks/{uuid4()}").status_code == 404
+
+
+def test_block_hides_the_blocker_from_handle_lookup():
+    blocker, blocked = create_user(), create_user()
+
+    create_block(blocker, blocked)
+
+    assert (
+        create_client(blocked).get(f"/users/by-handle/{blocker.handle}").status_code
+        == 404
+    )

@@ -60,3 +60,27 @@ def test_pin_lookups_are_rate_limited():
     exhaust_rate_limit(PIN_LOOKUPS_PER_USER, user.id)
 
     assert create_client(user).get(f"/users/by-pin/{user.pin}").status_code == 429
+
+
+@pytest.mark.parametrize(
+    ("typed_handle", "expected_status"),
+    [("Ana_Li", 200), ("ana", 404), ("ana%25", 404), ("%00", 404)],
+)
+def test_handle_lookup_matches_only_the_whole_handle(typed_handle, expected_status):
+    create_user(handle="ana_li")
+
+    assert (
+        create_client(create_user()).get(f"/users/by-handle/{typed_handle}").status_code
+        == expected_status
+    )
+
+
+def test_mutual_friend_list_omits_the_other_users_own_friends():
+    viewer, user, mutual_friend = create_user(), create_user(), create_user()
+    create_friendship(viewer, mutual_friend)
+    create_friendship(user, mutual_friend)
+    create_friendship(user, create_user())
+
+    [item] = create_client(viewer).get(f"/users/{user.id}/mutual-friends").json["items"]
+
+    assert item["id"] == str(mutual_friend.id)

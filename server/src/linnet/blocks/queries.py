@@ -56,3 +56,7 @@ def find_block(*, blocker_id: UUID, blocked_id: UUID) -> Block | None:
 
 def select_blocked_ids(blocker_id: UUID) -> Select[UUID]:
     return select(Block.blocked_id).where(Block.blocker_id == blocker_id)
+
+
+def select_blocker_ids(blocked_id: UUID) -> Select[UUID]:
+    return select(Block.blocker_id).where(Block.blocked_id == blocked_id)

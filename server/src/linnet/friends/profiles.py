@@ -6,6 +6,8 @@ from linnet.blocks.queries import find_block, is_recipient_available
 from linnet.errors import ApiError, ErrorCode
 from linnet.friends.queries import count_mutual_friends, find_friendship
 from linnet.friends.schemas import Relationship, UserProfile
+from linnet.users.handles import find_user_by_handle
+from linnet.users.models import User
 from linnet.users.pins import find_user_by_pin
 from linnet.users.queries import get_user
 from linnet.users.schemas import PublicUser
@@ -22,11 +24,18 @@ def get_user_profile(*, viewer_id: UUID, user_id: UUID) -> UserProfile:
 
 
 def get_user_profile_by_pin(*, viewer_id: UUID, pin: str) -> UserProfile:
-    user = find_user_by_pin(pin)
+    return _get_discoverable_profile(viewer_id, find_user_by_pin(pin))
+
+
+def get_user_profile_by_handle(*, viewer_id: UUID, handle: str) -> UserProfile:
+    return _get_discoverable_profile(viewer_id, find_user_by_handle(handle))
+
+
+def _get_discoverable_profile(viewer_id: UUID, user: User | None) -> UserProfile:
     if user is None or not is_recipient_available(
         sender_id=viewer_id, recipient_id=user.id
     ):
-        raise ApiError(ErrorCode.NOT_FOUND, "pin matches no user")
+        raise ApiError(ErrorCode.NOT_FOUND, "No user matches the lookup")
     return get_user_profile(viewer_id=viewer_id, user_id=user.id)
 
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, SQLColumnExpression, func, select
 
 from linnet.extensions import db
 from linnet.friends.models import Friendship, FriendshipStatus
@@ -10,7 +10,7 @@ def find_friendship(*, user_id: UUID, friend_id: UUID) -> Friendship | None:
     return db.session.get(Friendship, (user_id, friend_id))
 
 
-def select_friend_ids(user_id: UUID) -> Select[UUID]:
+def select_friend_ids(user_id: UUID | SQLColumnExpression[UUID]) -> Select[UUID]:
     return select(Friendship.friend_id).where(
         Friendship.user_id == user_id, Friendship.status == FriendshipStatus.ACCEPTED
     )
@@ -29,6 +29,11 @@ def select_request_sender_ids(recipient_id: UUID) -> Select[UUID]:
     )
 
 
+def select_mutual_friend_ids(user_id: UUID, other_user_id: UUID) -> Select[UUID]:
+    mutual_ids = select_friend_ids(user_id).intersect(select_friend_ids(other_user_id))
+    return select(mutual_ids.subquery().c.friend_id)
+
+
 def count_friendships(user_id: UUID) -> int:
     """Counts the friends and sent requests of `user_id`."""
     return db.session.scalars(
@@ -37,7 +42,7 @@ def count_friendships(user_id: UUID) -> int:
 
 
 def count_mutual_friends(user_id: UUID, other_user_id: UUID) -> int:
-    mutual_ids = select_friend_ids(user_id).intersect(select_friend_ids(other_user_id))
+    mutual_ids = select_mutual_friend_ids(user_id, other_user_id)
     return db.session.scalars(
         select(func.count()).select_from(mutual_ids.subquery())
     ).one()

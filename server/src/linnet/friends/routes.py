@@ -8,6 +8,7 @@ from linnet.friends.schemas import UserProfile
 from linnet.http import validate_route
 from linnet.rate_limits import (
     FRIEND_REQUESTS_PER_USER,
+    HANDLE_LOOKUPS_PER_USER,
     PIN_LOOKUPS_PER_USER,
     enforce_rate_limit,
 )
@@ -29,6 +30,22 @@ def get_user_profile(user_id: UUID) -> UserProfile:
 def get_user_profile_by_pin(pin: str) -> UserProfile:
     enforce_rate_limit(PIN_LOOKUPS_PER_USER, get_current_user_id())
     return profiles.get_user_profile_by_pin(viewer_id=get_current_user_id(), pin=pin)
+
+
+@blueprint.get("/users/by-handle/<handle>")
+@validate_route
+def get_user_profile_by_handle(handle: str) -> UserProfile:
+    enforce_rate_limit(HANDLE_LOOKUPS_PER_USER, get_current_user_id())
+    return profiles.get_user_profile_by_handle(
+        viewer_id=get_current_user_id(), handle=handle
+    )
+
+
+@blueprint.get("/users/<uuid:user_id>/mutual-friends")
+@validate_route
+def list_mutual_friends(user_id: UUID, query: UserPageQuery) -> Page[PublicUser]:
+    mutual_ids = queries.select_mutual_friend_ids(get_current_user_id(), user_id)
+    return list_users(mutual_ids, query.cursor)
 
 
 @blueprint.get("/friends")

@@ -4,7 +4,13 @@ from uuid import UUID
 from sqlalchemy import select
 
 from linnet.extensions import db
-from linnet.slugs import MAX_SLUG_LENGTH, MIN_SLUG_LENGTH, transliterate_to_slug
+from linnet.slugs import (
+    MAX_SLUG_LENGTH,
+    MIN_SLUG_LENGTH,
+    SLUG_PATTERN,
+    transliterate_to_slug,
+)
+from linnet.text import convert_digits
 from linnet.users.models import User
 
 SUFFIX_DIGIT_COUNTS = (2, 3, 4, 6)
@@ -13,6 +19,13 @@ MAX_PREFIX_LENGTH = MAX_SLUG_LENGTH - len("_") - max(SUFFIX_DIGIT_COUNTS)
 
 def generate_handle() -> str:
     return f"user_{secrets.token_hex(8)}"
+
+
+def find_user_by_handle(text: str) -> User | None:
+    handle = convert_digits(text).lower()
+    if not SLUG_PATTERN.fullmatch(handle):
+        return None
+    return db.session.scalar(select(User).where(User.handle == handle))
 
 
 def filter_available_handles(handles: list[str], user_id: UUID) -> list[str]:

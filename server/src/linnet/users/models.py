@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, ForeignKey
+from sqlalchemy import BigInteger, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from linnet.clock import get_current_time
@@ -28,6 +28,14 @@ class Language(StrEnum):
 
 class User(Base):
     __tablename__ = "users"
+    __table_args__ = (
+        Index(
+            None,
+            "last_location",
+            "location_at",
+            postgresql_where=text("last_location IS NOT NULL"),
+        ),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     phone: Mapped[str] = mapped_column(unique=True)
@@ -38,6 +46,9 @@ class User(Base):
     avatar_url: Mapped[str | None] = column_property(build_media_url(avatar_key))
     language: Mapped[Language]
     nearby_visible: Mapped[bool] = mapped_column(default=False)
+    # A 5-character geohash. Both are null unless nearby_visible is true.
+    last_location: Mapped[str | None]
+    location_at: Mapped[datetime | None]
     findable_by_phone: Mapped[bool] = mapped_column(default=True)
     # False while display_name is the value generated at sign-up.
     is_profile_complete: Mapped[bool] = mapped_column(default=False)

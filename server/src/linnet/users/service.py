@@ -10,7 +10,7 @@ from linnet.users.account_revision import increment_account_revision
 from linnet.users.handles import generate_handle
 from linnet.users.models import Language, User
 from linnet.users.pins import generate_unique_pin
-from linnet.users.queries import get_user
+from linnet.users.queries import get_user, lock_users
 from linnet.users.schemas import UpdateUserRequest
 
 
@@ -29,7 +29,8 @@ def create_user(*, phone: str, language: Language) -> User:
 
 
 def update_user(user_id: UUID, changes: UpdateUserRequest) -> User:
-    user = get_user(user_id)
+    # The lock keeps a concurrent location update from outliving an opt-out.
+    [user] = lock_users([user_id])
     if changes.display_name is not None:
         user.display_name = changes.display_name
         user.is_profile_complete = True
@@ -37,6 +38,8 @@ def update_user(user_id: UUID, changes: UpdateUserRequest) -> User:
         user.language = changes.language
     if changes.nearby_visible is not None:
         user.nearby_visible = changes.nearby_visible
+    if not user.nearby_visible:
+        user.last_location = user.location_at = None
     if changes.findable_by_phone is not None:
         user.findable_by_phone = changes.findable_by_phone
     if "avatar_key" in changes.model_fields_set:
