@@ -1,12 +1,13 @@
 import { router } from "expo-router";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { QrCodeIcon } from "phosphor-react-native/src/icons/QrCode";
+import { UsersThreeIcon } from "phosphor-react-native/src/icons/UsersThree";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { ConnectionBanner } from "../../connection/ConnectionBanner";
-import { Icon } from "../../ui/Icon";
+import { Icon, type IconComponent } from "../../ui/Icon";
 import { IconCircle } from "../../ui/IconCircle";
 import { ListRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
@@ -16,7 +17,7 @@ import { spacing } from "../../ui/theme/tokens";
 import { RecipientList } from "./RecipientList";
 
 export function NewConversationScreen() {
-  const { t } = useTranslation("conversations");
+  const { t } = useTranslation(["conversations", "groups"]);
   const [searchText, setSearchText] = useState("");
 
   return (
@@ -29,24 +30,48 @@ export function NewConversationScreen() {
         style={styles.search}
       />
       {searchText === "" && (
-        <ListRow
-          leading={<IconCircle icon={QrCodeIcon} size={48} />}
-          title={t("new.findByPin")}
-          subtitle={t("new.findByPinHint")}
-          trailing={
-            <Icon
-              icon={CaretRightIcon}
-              size={16}
-              tone="muted"
-              weight="bold"
-              isDirectional
-            />
-          }
-          onPress={() => router.navigate("/find-by-pin")}
-        />
+        <>
+          <ShortcutRow
+            icon={UsersThreeIcon}
+            title={t("groups:new.title")}
+            subtitle={t("groups:new.hint")}
+            onPress={() => router.navigate("/conversations/new-group")}
+          />
+          <ShortcutRow
+            icon={QrCodeIcon}
+            title={t("new.findByPin")}
+            subtitle={t("new.findByPinHint")}
+            onPress={() => router.navigate("/find-by-pin")}
+          />
+        </>
       )}
       <RecipientList searchText={searchText} />
     </Screen>
+  );
+}
+
+interface ShortcutRowProps {
+  icon: IconComponent;
+  title: string;
+  subtitle: string;
+  onPress: () => void;
+}
+
+function ShortcutRow({ icon, ...rowProps }: ShortcutRowProps) {
+  return (
+    <ListRow
+      leading={<IconCircle icon={icon} size={48} />}
+      trailing={
+        <Icon
+          icon={CaretRightIcon}
+          size={16}
+          tone="muted"
+          weight="bold"
+          isDirectional
+        />
+      }
+      {...rowProps}
+    />
   );
 }
 

@@ -60,7 +60,13 @@ export function RecipientList({ searchText }: { searchText: string }) {
       keyExtractor={(friend) => friend.id}
       renderItem={({ item: friend }) => (
         <ListRow
-          leading={<UserAvatar userId={friend.id} size={48} />}
+          leading={
+            <UserAvatar
+              userId={friend.id}
+              photoUrl={friend.avatarUrl}
+              size={48}
+            />
+          }
           title={friend.displayName}
           subtitle={`@${friend.handle}`}
           trailing={friend.id === openingUserId && <Spinner />}

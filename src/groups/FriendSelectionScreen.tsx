@@ -1,0 +1,124 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactNode, type Ref, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { ConnectionBanner } from "../connection/ConnectionBanner";
+import { filterUsers } from "../friends/filterUsers";
+import type { PublicUser } from "../friends/types";
+import { useFriends } from "../friends/useFriends";
+import { showToast } from "../ui/overlays/toastStore";
+import { Screen } from "../ui/Screen";
+import { ScreenHeader } from "../ui/ScreenHeader";
+import { SearchField } from "../ui/SearchField";
+import { spacing } from "../ui/theme/tokens";
+import { FriendSelectionPlaceholder } from "./FriendSelectionPlaceholder";
+import { FriendSelectionRow } from "./FriendSelectionRow";
+import { MAX_MEMBER_COUNT } from "./groupRules";
+import { SelectedUserList } from "./SelectedUserList";
+
+interface FriendSelectionScreenProps {
+  title: string;
+  /** The group's present members, who are not listed and count toward its limit. */
+  memberIds: string[];
+  selectedUsers: PublicUser[];
+  onSelectionChange: (users: PublicUser[]) => void;
+  submitButton: ReactNode;
+  listRef?: Ref<FlashListRef<PublicUser>>;
+  /** Shown above the search field. */
+  children?: ReactNode;
+}
+
+export function FriendSelectionScreen({
+  title,
+  memberIds,
+  selectedUsers,
+  onSelectionChange,
+  submitButton,
+  listRef,
+  children,
+}: FriendSelectionScreenProps) {
+  const { t } = useTranslation(["groups", "errors"]);
+  const [searchText, setSearchText] = useState("");
+  const { data: friends = [] } = useFriends();
+  const excludedIds = new Set(memberIds);
+  const selectedIds = new Set(selectedUsers.map(({ id }) => id));
+  const hasSelection = selectedIds.size > 0;
+
+  function toggleSelection(user: PublicUser) {
+    if (selectedIds.has(user.id)) {
+      onSelectionChange(selectedUsers.filter(({ id }) => id !== user.id));
+    } else if (memberIds.length + selectedIds.size < MAX_MEMBER_COUNT) {
+      onSelectionChange([user, ...selectedUsers]);
+      setSearchText("");
+    } else {
+      showToast({ message: t("errors:group_full"), kind: "error" });
+    }
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={title}
+          subtitle={
+            hasSelection
+              ? t("picker.selected", { selectedCount: selectedIds.size })
+              : t("picker.hint")
+          }
+        />
+      }
+      footer={
+        <>
+          {hasSelection && (
+            <SelectedUserList
+              users={selectedUsers}
+              onRemove={toggleSelection}
+            />
+          )}
+          {submitButton}
+        </>
+      }
+    >
+      <ConnectionBanner />
+      <FlashList
+        ref={listRef}
+        data={filterUsers(friends, searchText).filter(
+          ({ id }) => !excludedIds.has(id),
+        )}
+        keyExtractor={(friend) => friend.id}
+        renderItem={({ item: friend }) => (
+          <FriendSelectionRow
+            friend={friend}
+            isSelected={selectedIds.has(friend.id)}
+            onPress={() => toggleSelection(friend)}
+          />
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {children}
+            <SearchField
+              value={searchText}
+              onChangeText={setSearchText}
+              placeholder={t("picker.search")}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <FriendSelectionPlaceholder isSearching={searchText !== ""} />
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: spacing.xl,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+  },
+});

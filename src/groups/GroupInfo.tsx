@@ -1,0 +1,124 @@
+import { FlashList } from "@shopify/flash-list";
+import { router } from "expo-router";
+import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
+import { UserPlusIcon } from "phosphor-react-native/src/icons/UserPlus";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { getErrorMessage } from "../api/getErrorMessage";
+import { useCurrentUser } from "../auth/sessionStore";
+import type { Conversation } from "../conversations/data/types";
+import { useMembers } from "../conversations/data/useMembers";
+import { ConversationSettingsGroup } from "../conversations/info/ConversationSettingsGroup";
+import { IconCircle } from "../ui/IconCircle";
+import { ListRow } from "../ui/ListRow";
+import { SearchField } from "../ui/SearchField";
+import { SectionLabel } from "../ui/SectionLabel";
+import { EmptyState } from "../ui/states/EmptyState";
+import { ErrorState } from "../ui/states/ErrorState";
+import { ListSkeleton } from "../ui/states/ListSkeleton";
+import { spacing } from "../ui/theme/tokens";
+import { useBottomInset } from "../ui/useBottomInset";
+import { canManageGroup } from "./groupRules";
+import { GroupSummary } from "./GroupSummary";
+import { LeaveGroupRow } from "./LeaveGroupRow";
+import { MemberRow } from "./MemberRow";
+import { buildMemberListItems } from "./members";
+import { useMemberMenu } from "./useMemberMenu";
+
+export function GroupInfo({ group }: { group: Conversation }) {
+  if (!group.isReadOnly) {
+    return <MemberList group={group} />;
+  }
+  return (
+    <ScrollView contentContainerStyle={styles.overview}>
+      <GroupSummary group={group} />
+    </ScrollView>
+  );
+}
+
+function MemberList({ group }: { group: Conversation }) {
+  const { t } = useTranslation("groups");
+  const [searchText, setSearchText] = useState("");
+  const { id: userId } = useCurrentUser();
+  const { data: members = [] } = useMembers(group.id);
+  const showMemberMenu = useMemberMenu(group);
+  const bottomInset = useBottomInset();
+  // Hiding the overview keeps the results above the keyboard.
+  const isSearching = searchText !== "";
+
+  return (
+    <FlashList
+      data={buildMemberListItems(members, userId, searchText)}
+      keyExtractor={({ user }) => user.id}
+      renderItem={({ item }) => (
+        <MemberRow member={item} onPress={() => showMemberMenu(item)} />
+      )}
+      ListHeaderComponent={
+        <>
+          {!isSearching && (
+            <View style={styles.overview}>
+              <GroupSummary group={group} />
+              <ConversationSettingsGroup conversation={group}>
+                <LeaveGroupRow group={group} />
+              </ConversationSettingsGroup>
+              <SectionLabel title={t("members.title")} />
+            </View>
+          )}
+          <SearchField
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder={t("members.search")}
+            style={styles.search}
+          />
+          {!isSearching && canManageGroup(group) && (
+            <ListRow
+              leading={<IconCircle icon={UserPlusIcon} size={48} />}
+              title={t("members.add")}
+              titleTone="accent"
+              onPress={() =>
+                router.push(`/conversations/${group.id}/add-members`)
+              }
+            />
+          )}
+        </>
+      }
+      ListEmptyComponent={<MemberListPlaceholder groupId={group.id} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: bottomInset }}
+    />
+  );
+}
+
+function MemberListPlaceholder({ groupId }: { groupId: string }) {
+  const { t } = useTranslation(["groups", "common"]);
+  const { data: members, error, refetch } = useMembers(groupId);
+  if (members) {
+    return (
+      <EmptyState
+        icon={MagnifyingGlassIcon}
+        title={t("common:noResults")}
+        message={t("members.noResults")}
+      />
+    );
+  }
+  return error ? (
+    <ErrorState
+      message={getErrorMessage(error)}
+      onRetry={() => void refetch()}
+    />
+  ) : (
+    <ListSkeleton rowCount={4} />
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: {
+    gap: spacing.xl,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+  },
+  search: { marginHorizontal: spacing.gutter, marginVertical: spacing.sm },
+});
