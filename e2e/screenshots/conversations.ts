@@ -14,7 +14,7 @@ async function openConversation(page, displayName) {
 }
 
 async function sendText(page, t, text) {
-  await page.getByPlaceholder(t("messages:composer.placeholder")).fill(text);
+  await page.getByPlaceholder(t("messages:composer.placeholder"), { exact: true }).fill(text);
   await page.getByRole("button", { name: t("send"), exact: true }).click();
 }
 
@@ -95,7 +95,7 @@ test("conversation-states", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "conversation-failed");
 
   await page
-    .getByPlaceholder(t("messages:composer.placeholder"))
+    .getByPlaceholder(t("messages:composer.placeholder"), { exact: true })
     .fill("A very long story. ".repeat(425));
   await captureScreen(page, "conversation-too-long");
 });
