@@ -12,6 +12,7 @@ import { browserNetwork } from "./browserNetwork";
 import { browserPermissions } from "./browserPermissions";
 import { browserTokenStorage } from "./browserTokenStorage";
 import { fakeAddressBook } from "./fakeAddressBook";
+import { expoVoiceAudio } from "../../src/services/native/expoVoiceAudio";
 
 export function createBrowserServices(): Services {
   return {
@@ -20,6 +21,7 @@ export function createBrowserServices(): Services {
     databaseStorage: sqliteDatabaseStorage,
     permissions: browserPermissions,
     network: browserNetwork,
+    voiceAudio: expoVoiceAudio,
     appLifecycle: createAppLifecycle(),
     files: browserFiles,
     mediaPicker: browserMediaPicker,

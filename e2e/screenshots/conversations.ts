@@ -14,7 +14,9 @@ async function openConversation(page, displayName) {
 }
 
 async function sendText(page, t, text) {
-  await page.getByPlaceholder(t("messages:composer.placeholder"), { exact: true }).fill(text);
+  await page
+    .getByPlaceholder(t("messages:composer.placeholder"), { exact: true })
+    .fill(text);
   await page.getByRole("button", { name: t("send"), exact: true }).click();
 }
 

@@ -1,15 +1,33 @@
 import { randomUUID } from "node:crypto";
 
-import { createConversation, createUser, emitEvent, requestApi, sendMessage, signInDemoUser } from "../harness/api";
+import {
+  createConversation,
+  createUser,
+  emitEvent,
+  requestApi,
+  sendMessage,
+  signInDemoUser,
+} from "../harness/api";
 import { test } from "../harness/fixtures";
 
 const LONG_PRESS = { delay: 900 };
 
 test("message-actions", async ({ openApp, captureScreen, t }) => {
   const page = await openApp({ session: await signInDemoUser("sam") });
-  const input = page.getByPlaceholder(t("messages:composer.placeholder"), { exact: true });
-  const pressButton = (key) => page.getByRole("button", { name: t(key), exact: true }).last().click();
-  const openMenu = () => page.getByTestId("message").getByText("Who has a picnic blanket?").last().click(LONG_PRESS);
+  const input = page.getByPlaceholder(t("messages:composer.placeholder"), {
+    exact: true,
+  });
+  const pressButton = (key) =>
+    page
+      .getByRole("button", { name: t(key), exact: true })
+      .last()
+      .click();
+  const openMenu = () =>
+    page
+      .getByTestId("message")
+      .getByText("Who has a picnic blanket?")
+      .last()
+      .click(LONG_PRESS);
   const closeSheet = () => page.mouse.click(200, 10);
 
   await page.getByRole("button", { name: "Sunday lunch" }).click();
@@ -18,7 +36,9 @@ test("message-actions", async ({ openApp, captureScreen, t }) => {
 
   await input.fill("Who has a picnic blanket?");
   await pressButton("send");
-  await page.getByRole("img", { name: t("messages:status.sending") }).waitFor({ state: "hidden" });
+  await page
+    .getByRole("img", { name: t("messages:status.sending") })
+    .waitFor({ state: "hidden" });
   await openMenu();
   await captureScreen(page, "message-menu");
 
@@ -44,7 +64,11 @@ test("message-variants", async ({ openApp, captureScreen, t }) => {
   const peerSession = await createUser("Inés Duarte");
   const { id } = await createConversation(peerSession, session);
   await sendMessage(peerSession, id, "Here are the house rules. ".repeat(40));
-  const question = await sendMessage(peerSession, id, "Directions: example.com/casa_azul. Or ring +44 20 7946 0018");
+  const question = await sendMessage(
+    peerSession,
+    id,
+    "Directions: example.com/casa_azul. Or ring +44 20 7946 0018",
+  );
   const mistake = await sendMessage(peerSession, id, "Door 4411");
   const reply = await emitEvent(session, "message:send", {
     id: randomUUID(),
@@ -53,9 +77,17 @@ test("message-variants", async ({ openApp, captureScreen, t }) => {
     body: "Found it, thanks!",
     replyTo: question.id,
   });
-  await requestApi("delete", `/messages/${mistake.id}?scope=all`, { session: peerSession });
-  await requestApi("patch", `/messages/${reply.id}`, { session, body: { body: "Found it, thank you!" } });
-  await requestApi("put", `/messages/${reply.id}/reaction`, { session: peerSession, body: { emoji: "😍" } });
+  await requestApi("delete", `/messages/${mistake.id}?scope=all`, {
+    session: peerSession,
+  });
+  await requestApi("patch", `/messages/${reply.id}`, {
+    session,
+    body: { body: "Found it, thank you!" },
+  });
+  await requestApi("put", `/messages/${reply.id}/reaction`, {
+    session: peerSession,
+    body: { emoji: "😍" },
+  });
 
   const page = await openApp({ session, path: `/conversations/${id}` });
   await page.getByText(t("messages:relationship.none")).waitFor();

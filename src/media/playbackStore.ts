@@ -18,3 +18,10 @@ export function stopPlayback(playerId: string): void {
     usePlaybackStore.setState({ playerId: null });
   }
 }
+
+/** Returns the unsubscribe function. */
+export function subscribeToPlayer(
+  listener: (playerId: string | null) => void,
+): () => void {
+  return usePlaybackStore.subscribe(({ playerId }) => listener(playerId));
+}

@@ -12,6 +12,7 @@ export interface StagedFile extends Omit<PickedFile, "kind"> {
 /** The attachment of an unsent message. `fileId` identifies it in the outbox file store. */
 export interface OutboxMedia extends Omit<StagedFile, "uri"> {
   fileId: string;
+  waveform?: number[];
 }
 
 export type Media = ServerMedia | OutboxMedia;

@@ -2,10 +2,13 @@ import { FileIcon } from "phosphor-react-native/src/icons/File";
 import { GifIcon } from "phosphor-react-native/src/icons/Gif";
 import { ImageIcon } from "phosphor-react-native/src/icons/Image";
 import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
+import { MicrophoneIcon } from "phosphor-react-native/src/icons/Microphone";
 import { ProhibitIcon } from "phosphor-react-native/src/icons/Prohibit";
+import { StickerIcon } from "phosphor-react-native/src/icons/Sticker";
 import { VideoCameraIcon } from "phosphor-react-native/src/icons/VideoCamera";
 
 import { describeCallMessage } from "../calls/timeline/describeCallMessage";
+import { formatDuration } from "../i18n/formatting";
 import { i18n } from "../i18n/i18n";
 import type { IconComponent } from "../ui/Icon";
 import type { Message } from "./data/types";
@@ -46,6 +49,22 @@ const KIND_PREVIEWS: Partial<Record<Message["kind"], KindPreview>> = {
       (media ?? attachment)?.fileName ?? i18n.t("kinds.file", { ns: "media" }),
   },
   call: { icon: PhoneIcon, getLabel: describeCallMessage },
+  voice: {
+    icon: MicrophoneIcon,
+    getLabel({ media, attachment }) {
+      const durationMs = (media ?? attachment)?.durationMs;
+      return durationMs
+        ? i18n.t("preview", {
+            ns: "voiceNotes",
+            duration: formatDuration(durationMs / 1000),
+          })
+        : i18n.t("kinds.voice", { ns: "media" });
+    },
+  },
+  sticker: {
+    icon: StickerIcon,
+    getLabel: () => i18n.t("kinds.sticker", { ns: "media" }),
+  },
   system: {
     getLabel: ({ sender, systemEvent }) =>
       systemEvent ? describeSystemEvent(systemEvent, sender) : "",

@@ -9,6 +9,7 @@ import type { MediaPicker } from "./MediaPicker";
 import type { Network } from "./Network";
 import type { Permissions } from "./Permissions";
 import type { TokenStorage } from "./TokenStorage";
+import type { VoiceAudio } from "./VoiceAudio";
 import type { WebRtc } from "./WebRtc";
 
 /** The platform capabilities that an entry point provides to the app. */
@@ -23,6 +24,7 @@ export interface Services {
   mediaPicker: MediaPicker;
   webRtc: WebRtc;
   callAudio: CallAudio;
+  voiceAudio: VoiceAudio;
   backgroundCall: BackgroundCall;
   billing: Billing;
   addressBook: AddressBook;

@@ -10,6 +10,8 @@ import type { Services } from "../services/Services";
 import { startLanguageSync } from "../settings/startLanguageSync";
 import { startSmsDrafts } from "../sms/composer/smsDraftStore";
 import { startSync } from "../sync/startSync";
+import { startRecentStickers } from "../stickers/recentStickerStore";
+import { startPlaybackInterruptions } from "../voiceNotes/playback/playback";
 
 /** Starts background work for the signed-in user. The returned function stops it and clears its state. */
 type SessionTask = (services: Services) => () => void;
@@ -26,6 +28,8 @@ const SESSION_TASKS: SessionTask[] = [
   startKeypad,
   startSmsDrafts,
   startChannelEvents,
+  startPlaybackInterruptions,
+  startRecentStickers,
   startConnection,
 ];
 

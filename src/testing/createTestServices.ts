@@ -12,6 +12,7 @@ import type { Services } from "../services/Services";
 import type { TokenStorage } from "../services/TokenStorage";
 import { createFakeFiles, createFakeMediaPicker } from "./createFakeFiles";
 import { createMemoryDatabaseStorage } from "./createMemoryDatabaseStorage";
+import { createFakeVoiceAudio } from "./createFakeVoiceAudio";
 
 /** In-memory services. The `set*` methods let a test act as the device. */
 export function createTestServices() {
@@ -21,6 +22,7 @@ export function createTestServices() {
     databaseStorage: createMemoryDatabaseStorage(),
     permissions: createFakePermissions(),
     network: createFakeNetwork(),
+    voiceAudio: createFakeVoiceAudio(),
     appLifecycle: createFakeAppLifecycle(),
     files: createFakeFiles(),
     mediaPicker: createFakeMediaPicker(),

@@ -64,6 +64,7 @@ class ErrorCode(StrEnum):
     INVALID_MEDIA = "invalid_media", 400
     FILE_TOO_LARGE = "file_too_large", 413
     IMAGE_TOO_LARGE = "image_too_large", 413
+    VOICE_NOTE_TOO_LONG = "voice_note_too_long", 413
 
 
 class ApiError(Exception):

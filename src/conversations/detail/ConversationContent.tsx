@@ -9,6 +9,7 @@ import { ConversationContext } from "../../messages/ConversationContext";
 import { useMessages } from "../../messages/data/useMessages";
 import { MessageOverlays } from "../../messages/menu/MessageOverlays";
 import { Screen } from "../../ui/Screen";
+import { useConversationPlayback } from "../../voiceNotes/playback/useConversationPlayback";
 import type { Conversation } from "../data/types";
 import { ConversationHeader } from "./ConversationHeader";
 import { ConversationHistory } from "./ConversationHistory";
@@ -26,6 +27,7 @@ export function ConversationContent({
 }: ConversationContentProps) {
   const { t } = useTranslation("conversations");
   const history = useMessages(conversation.id, initialSequence);
+  useConversationPlayback(history.messages);
   const contextValue = useConversationContextValue(
     conversation,
     history,

@@ -3,7 +3,9 @@ import { StyleSheet } from "react-native";
 import { CallMessageCard } from "../../calls/timeline/CallMessageCard";
 import { FileCard } from "../../media/FileCard";
 import { MediaPreview } from "../../media/MediaPreview";
+import { StickerMessage } from "../../stickers/StickerMessage";
 import { Text } from "../../ui/Text";
+import { VoiceMessage } from "../../voiceNotes/VoiceMessage";
 import type { Message } from "../data/types";
 import { MEDIA_WIDTH } from "./bubbleLayout";
 import { FramelessMessage } from "./FramelessMessage";
@@ -56,6 +58,16 @@ function ContentByKind({ message }: { message: Message }) {
           <CallMessageCard message={message} />
         </MessageBubble>
       );
+    case "voice":
+      return (
+        <MessageBubble
+          message={message}
+          media={<VoiceMessage message={message} />}
+          hasOwnMetadata
+        />
+      );
+    case "sticker":
+      return <StickerMessage message={message} />;
     default:
       return <MessageBubble message={message} />;
   }

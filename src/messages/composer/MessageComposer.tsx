@@ -1,11 +1,16 @@
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
+import { StickerIcon } from "phosphor-react-native/src/icons/Sticker";
 import { type ComponentRef, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { TextInput } from "react-native";
+import { Keyboard, type TextInput } from "react-native";
 
 import { AttachButton } from "../../media/attachments/AttachButton";
 import { StagedAttachmentList } from "../../media/attachments/StagedAttachmentList";
+import { StickerPicker } from "../../stickers/StickerPicker";
 import { IconButton } from "../../ui/IconButton";
+import { RecordingControls } from "../../voiceNotes/recording/RecordingControls";
+import { RecordingReview } from "../../voiceNotes/recording/RecordingReview";
+import { useVoiceRecording } from "../../voiceNotes/recording/useVoiceRecording";
 import { useConversationContext } from "../ConversationContext";
 import { Composer } from "./Composer";
 import { ComposerModeBar } from "./ComposerModeBar";
@@ -16,8 +21,8 @@ import { MAX_MESSAGE_LENGTH } from "./validateMessageBody";
 
 /** The only component that holds the typed text, so a keystroke renders nothing outside it. */
 export function MessageComposer() {
-  const { t } = useTranslation(["messages", "media", "common"]);
-  const { isGroup } = useConversationContext();
+  const { t } = useTranslation(["messages", "media", "stickers", "common"]);
+  const { isGroup, sendContent } = useConversationContext();
   const {
     mode,
     text,
@@ -29,6 +34,8 @@ export function MessageComposer() {
     clearMode,
     submitText,
   } = useMessageComposer();
+  const { recording, phase } = useVoiceRecording();
+  const [isStickerPickerOpen, setIsStickerPickerOpen] = useState(false);
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   // Counted from the end, so that it stays correct while the selection event lags behind a keystroke.
   const [lengthAfterCursor, setLengthAfterCursor] = useState(0);
@@ -43,7 +50,35 @@ export function MessageComposer() {
     }
   }, [modeKey]);
 
+  const modeBar = mode && <ComposerModeBar mode={mode} onCancel={clearMode} />;
+  if (phase === "review" && !isEditing) {
+    return <RecordingReview recording={recording} header={modeBar} />;
+  }
+  const isRecording = phase !== "idle" && phase !== "review";
+  const isEmpty = text === "" && !hasAttachments && !isEditing;
+
+  function toggleStickerPicker(): void {
+    Keyboard.dismiss();
+    setIsStickerPickerOpen(!isStickerPickerOpen);
+  }
+
   function renderTrailing() {
+    if (isEmpty || isRecording) {
+      return (
+        <>
+          {!isRecording && (
+            <IconButton
+              icon={StickerIcon}
+              label={t("stickers:title")}
+              hue={isStickerPickerOpen ? "accent" : "neutral"}
+              weight={isStickerPickerOpen ? "fill" : "regular"}
+              onPress={toggleStickerPicker}
+            />
+          )}
+          <RecordingControls recording={recording} phase={phase} />
+        </>
+      );
+    }
     if (isEditing) {
       return (
         <IconButton
@@ -84,7 +119,15 @@ export function MessageComposer() {
               }
             />
           )}
-          {mode && <ComposerModeBar mode={mode} onCancel={clearMode} />}
+          {isStickerPickerOpen && isEmpty && (
+            <StickerPicker
+              onSelect={(mediaKey) =>
+                sendContent({ kind: "sticker", mediaKey })
+              }
+              onClose={() => setIsStickerPickerOpen(false)}
+            />
+          )}
+          {modeBar}
           {!isEditing && <StagedAttachmentList attachments={attachments} />}
         </>
       }
@@ -92,6 +135,7 @@ export function MessageComposer() {
       trailing={renderTrailing()}
       inputProps={{
         ref: inputRef,
+        onFocus: () => setIsStickerPickerOpen(false),
         onSelectionChange: ({ nativeEvent }) =>
           setLengthAfterCursor(
             Math.max(0, text.length - nativeEvent.selection.end),

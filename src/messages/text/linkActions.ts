@@ -1,11 +1,14 @@
 import { router } from "expo-router";
+import { ChatTextIcon } from "phosphor-react-native/src/icons/ChatText";
 import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
 import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
 import { Linking } from "react-native";
 
+import { openKeypad } from "../../dialer/openKeypad";
 import { i18n } from "../../i18n/i18n";
 import { getAppLinkPath } from "../../links/appLinks";
 import { formatPhoneNumber } from "../../phone/phoneNumbers";
+import { openSmsThread } from "../../sms/openSmsThread";
 import { showActionSheet } from "../../ui/overlays/actionSheetStore";
 import { showToast } from "../../ui/overlays/toastStore";
 import { copyText } from "./copyText";
@@ -37,7 +40,12 @@ export function showPhoneActions(phone: string): void {
       {
         label: t("links.call"),
         icon: PhoneIcon,
-        onPress: () => openLink(`tel:${phone}`),
+        onPress: () => openKeypad(phone),
+      },
+      {
+        label: t("links.sendSms"),
+        icon: ChatTextIcon,
+        onPress: () => openSmsThread(phone),
       },
       {
         label: t("links.copyNumber"),

@@ -1,10 +1,12 @@
-import { ArrowDownIcon } from "phosphor-react-native/src/icons/ArrowDown";
+import { CaretDownIcon } from "phosphor-react-native/src/icons/CaretDown";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 
-import { Button } from "../../ui/Button";
-import { spacing } from "../../ui/theme/tokens";
+import { Badge } from "../../ui/Badge";
+import { Icon } from "../../ui/Icon";
+import { ScalePressable } from "../../ui/ScalePressable";
+import { createThemedStyles } from "../../ui/theme/createThemedStyles";
+import { MIN_TOUCH_SIZE, radii, spacing } from "../../ui/theme/tokens";
 import { useComposerInsets } from "../composer/useComposerInsets";
 
 interface JumpToLatestButtonProps {
@@ -17,28 +19,40 @@ export function JumpToLatestButton({
   onPress,
 }: JumpToLatestButtonProps) {
   const { t } = useTranslation("messages");
+  const styles = useStyles();
   const { keyboardOffset } = useComposerInsets();
-  const hasUnread = unreadCount > 0;
   return (
     <KeyboardStickyView
       offset={{ opened: keyboardOffset }}
       style={styles.container}
     >
-      <Button
-        label={
-          hasUnread
+      <ScalePressable
+        aria-label={
+          unreadCount > 0
             ? t("unreadCount", { count: unreadCount })
             : t("jumpToLatest")
         }
-        icon={ArrowDownIcon}
-        variant={hasUnread ? "filled" : "soft"}
-        size="small"
         onPress={onPress}
-      />
+        style={styles.button}
+      >
+        <Badge count={unreadCount} />
+        <Icon icon={CaretDownIcon} size={20} weight="bold" />
+      </ScalePressable>
     </KeyboardStickyView>
   );
 }
 
-const styles = StyleSheet.create({
-  container: { position: "absolute", bottom: spacing.md, alignSelf: "center" },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { position: "absolute", bottom: spacing.md, end: spacing.gutter },
+  button: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    height: MIN_TOUCH_SIZE,
+    paddingHorizontal: 11,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+}));

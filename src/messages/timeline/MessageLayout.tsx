@@ -26,7 +26,12 @@ export function MessageLayout({
   return (
     <View style={styles.row}>
       {isGroup && !isOutgoing && (
-        <View style={styles.avatar}>
+        <View
+          style={[
+            styles.avatar,
+            message.reactions.length > 0 && styles.aboveReactions,
+          ]}
+        >
           {isLastInGroup && (
             <ScalePressable
               aria-label={sender.displayName}
@@ -52,6 +57,7 @@ export function MessageLayout({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "flex-end", gap: 6 },
   avatar: { width: AVATAR_SIZE },
+  aboveReactions: { marginBottom: 23 },
   content: { flex: 1, alignItems: "flex-start" },
   outgoing: { alignItems: "flex-end" },
 });

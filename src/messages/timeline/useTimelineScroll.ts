@@ -9,6 +9,8 @@ import type { TimelineItem } from "./buildTimeline";
 /** Within this fraction of the viewport from its end, the list follows new messages. */
 export const END_THRESHOLD = 0.2;
 const HIGHLIGHT_DURATION_MS = 1800;
+/** Leaves the preceding messages visible above a highlighted one. */
+const HIGHLIGHT_OFFSET = -160;
 
 function isNearEnd(
   offset: number,
@@ -45,13 +47,16 @@ export function useTimelineScroll(
       : -1;
     return [highlightedIndex, unreadIndex].find((index) => index >= 0);
   });
+  const [initialScrollIndexParams] = useState({
+    viewOffset: highlightedIndex >= 0 ? HIGHLIGHT_OFFSET : 0,
+  });
   const [isLoaded, setIsLoaded] = useState(false);
   const [isAtEnd, setIsAtEnd] = useState(initialScrollIndex === undefined);
 
   const scrollToHighlight = useEffectEvent(() => {
     void listRef.current?.scrollToIndex({
       index: highlightedIndex,
-      viewPosition: 0.4,
+      viewOffset: HIGHLIGHT_OFFSET,
       animated: true,
     });
   });
@@ -98,6 +103,11 @@ export function useTimelineScroll(
     listRef,
     isLoaded,
     isAtEnd,
-    scrollProps: { initialScrollIndex, onLoad, onScroll },
+    scrollProps: {
+      initialScrollIndex,
+      initialScrollIndexParams,
+      onLoad,
+      onScroll,
+    },
   };
 }

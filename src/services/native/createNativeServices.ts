@@ -11,6 +11,7 @@ import { nativeWebRtc } from "./nativeWebRtc";
 import { secureTokenStorage } from "./secureTokenStorage";
 import { sqliteDatabaseStorage } from "./sqliteDatabaseStorage";
 import { systemMediaPicker } from "./systemMediaPicker";
+import { expoVoiceAudio } from "./expoVoiceAudio";
 
 export function createNativeServices(
   serverUrl: string | undefined = process.env.EXPO_PUBLIC_SERVER_URL,
@@ -26,6 +27,7 @@ export function createNativeServices(
     databaseStorage: sqliteDatabaseStorage,
     permissions: nativePermissions,
     network: createNativeNetwork(),
+    voiceAudio: expoVoiceAudio,
     appLifecycle: createAppLifecycle(),
     files: createNativeFiles(),
     mediaPicker: systemMediaPicker,

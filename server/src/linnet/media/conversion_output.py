@@ -13,3 +13,4 @@ class MediaProperties:
     height: int | None = None
     duration_ms: int | None = None
     blurhash: str | None = None
+    waveform: list[int] | None = None

@@ -2,7 +2,15 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, ColumnElement, ForeignKey, Text, cast
+from sqlalchemy import (
+    ARRAY,
+    BigInteger,
+    ColumnElement,
+    ForeignKey,
+    SmallInteger,
+    Text,
+    cast,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from linnet.clock import get_current_time
@@ -40,6 +48,8 @@ class Media(Base):
     duration_ms: Mapped[int | None] = mapped_column(BigInteger)
     # Set exactly when a thumbnail exists.
     blurhash: Mapped[str | None]
+    # A voice note's loudness over time, as levels from 0 to 100.
+    waveform: Mapped[list[int] | None] = mapped_column(ARRAY(SmallInteger))
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
 

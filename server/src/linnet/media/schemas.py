@@ -29,3 +29,4 @@ class MediaResponse(Schema):
     height: int | None
     duration_ms: int | None
     blurhash: str | None
+    waveform: list[int] | None

@@ -17,6 +17,7 @@ from linnet.media.conversion_output import CONTENT_FILE_NAME, MediaProperties
 from linnet.media.file_names import EXTENSION_BY_MIME_TYPE, sanitize_file_name
 from linnet.media.models import Media, MediaKind
 from linnet.media.programs import run_image_converter
+from linnet.media.sticker_conversion import convert_sticker
 from linnet.media.storage import create_staging_directory, store_media_directory
 from linnet.media.video_conversion import convert_video
 
@@ -28,7 +29,7 @@ BINARY_MIME_TYPE = "application/octet-stream"
 CONVERTERS: dict[MediaKind, Callable[[Path, Path], MediaProperties]] = {
     MediaKind.IMAGE: partial(run_image_converter, "photo"),
     MediaKind.ANIMATION: partial(run_image_converter, "animation"),
-    MediaKind.STICKER: partial(run_image_converter, "animation"),
+    MediaKind.STICKER: convert_sticker,
     MediaKind.VIDEO: convert_video,
     MediaKind.VOICE: convert_voice_note,
 }

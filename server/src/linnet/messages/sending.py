@@ -17,11 +17,12 @@ from linnet.extensions import db
 from linnet.media.access import attach_media
 from linnet.media.models import MediaKind
 from linnet.messages.events import MESSAGE_NEW, publish_message
-from linnet.messages.models import SERVER_KINDS, Message
+from linnet.messages.models import SERVER_KINDS, Message, VoiceEffect
 from linnet.messages.queries import find_message
 from linnet.messages.schemas import MessageResponse, SendMessageRequest
 from linnet.messages.serialization import serialize_tombstone
 from linnet.realtime.publishing import publish_event
+from linnet.voice_notes.tasks import schedule_voice_effect
 
 INSERT_MESSAGE = insert(Message).on_conflict_do_nothing(index_elements=[Message.id])
 
@@ -35,6 +36,7 @@ def send_message(*, sender_id: UUID, request: SendMessageRequest) -> MessageResp
             request.media_key, user_id=sender_id, kinds={MediaKind(request.kind)}
         )
 
+    has_effect = request.effect is not VoiceEffect.NONE
     allocation = allocate_sequence(request.conversation_id)
     columns = {
         "id": request.id,
@@ -44,7 +46,8 @@ def send_message(*, sender_id: UUID, request: SendMessageRequest) -> MessageResp
         "revision": allocation.revision,
         "kind": request.kind,
         "body": request.body,
-        "media_key": request.media_key,
+        # Recipients must never be able to read the recording without its effect.
+        "media_key": None if has_effect else request.media_key,
         "effect": request.effect,
         "reply_to": request.reply_to,
         "is_forwarded": request.is_forwarded,
@@ -62,6 +65,8 @@ def send_message(*, sender_id: UUID, request: SendMessageRequest) -> MessageResp
         conversation_id=request.conversation_id,
         conversation_type=allocation.conversation_type,
     )
+    if has_effect:
+        schedule_voice_effect(request)
     if request.reply_to or request.media_key:
         return publish_message(MESSAGE_NEW, request.id)[sender_id]
     message = MessageResponse.model_validate({**columns, "sender": sender})

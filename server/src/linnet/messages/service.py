@@ -62,6 +62,14 @@ def set_reaction(
     return _stamp_and_publish(message)[user_id]
 
 
+def set_processed_media(*, message_id: UUID, media_key: UUID) -> None:
+    """Completes a voice message, unless it was deleted or completed meanwhile."""
+    message = _lock_message(message_id)
+    if not message.deleted_for_all and message.media_key is None:
+        message.media_key = media_key
+        _stamp_and_publish(message)
+
+
 def delete_for_all(*, message_id: UUID, user_id: UUID) -> MessageResponse:
     message, member = _lock_user_message(message_id, user_id)
     if member.role is not MemberRole.ADMIN:

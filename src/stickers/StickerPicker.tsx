@@ -1,0 +1,63 @@
+import { useIsFocused } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { getErrorMessage } from "../api/getErrorMessage";
+import { Button } from "../ui/Button";
+import { useAndroidBack } from "../ui/overlays/useAndroidBack";
+import { Spinner } from "../ui/Spinner";
+import { Text } from "../ui/Text";
+import { createThemedStyles } from "../ui/theme/createThemedStyles";
+import { spacing } from "../ui/theme/tokens";
+import { StickerPackTabs } from "./StickerPackTabs";
+import { useStickerPacks } from "./useStickerPacks";
+
+interface StickerPickerProps {
+  onSelect: (mediaKey: string) => void;
+  onClose: () => void;
+}
+
+/** A panel in the composer's card. It leaves the latest messages visible. */
+export function StickerPicker({ onSelect, onClose }: StickerPickerProps) {
+  const { t } = useTranslation(["stickers", "common"]);
+  const styles = useStyles();
+  const { data: packs, error, refetch } = useStickerPacks();
+  useAndroidBack(useIsFocused(), onClose);
+
+  if (packs && packs.length > 0) {
+    return (
+      <View style={styles.panel}>
+        <StickerPackTabs packs={packs} onSelect={onSelect} />
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.panel, styles.notice]}>
+      {packs || error ? (
+        <Text tone="muted" align="center">
+          {error ? getErrorMessage(error) : t("empty")}
+        </Text>
+      ) : (
+        <Spinner />
+      )}
+      {error && (
+        <Button
+          label={t("common:retry")}
+          variant="soft"
+          size="small"
+          onPress={() => void refetch()}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  panel: { height: 296, borderBottomWidth: 1, borderColor: colors.border },
+  notice: {
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.md,
+    padding: spacing.xxl,
+  },
+}));
