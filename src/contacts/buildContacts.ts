@@ -47,7 +47,7 @@ export async function buildContacts(
 }
 
 /** Matches part of a name, or part of a number with or without its leading zeros. */
-export function searchContacts<Item extends Contact>(
+export function searchContacts<Item extends Omit<Contact, "name">>(
   contacts: Item[],
   searchText: string,
 ): Item[] {

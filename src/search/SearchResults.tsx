@@ -8,6 +8,8 @@ import { useConversations } from "../conversations/data/useConversations";
 import { ConversationRow } from "../conversations/list/ConversationRow";
 import { useFriends } from "../friends/useFriends";
 import { UserRow } from "../friends/UserRow";
+import { SmsThreadRow } from "../sms/SmsThreadRow";
+import { useSmsThreadSearch } from "../sms/useSmsThreadSearch";
 import { SectionLabel } from "../ui/SectionLabel";
 import { EmptyState } from "../ui/states/EmptyState";
 import { ErrorState } from "../ui/states/ErrorState";
@@ -25,6 +27,7 @@ export function SearchResults({ searchText }: { searchText: string }) {
   const bottomInset = useBottomInset();
   const { conversations } = useConversations();
   const { data: friends } = useFriends();
+  const smsThreads = useSmsThreadSearch(searchText);
   const messageSearch = useMessageSearch(searchText);
   const { messages, loadState } = messageSearch;
   const [highlightedTerm = ""] = getSearchTerms(messageSearch.searchText);
@@ -34,8 +37,9 @@ export function SearchResults({ searchText }: { searchText: string }) {
         conversations,
         friends: friends ?? [],
         messages,
+        smsThreads,
       }),
-    [searchText, conversations, friends, messages],
+    [searchText, conversations, friends, messages, smsThreads],
   );
 
   function renderItem({ item }: ListRenderItemInfo<SearchItem>) {
@@ -49,6 +53,8 @@ export function SearchResults({ searchText }: { searchText: string }) {
         );
       case "conversation":
         return <ConversationRow conversation={item.conversation} />;
+      case "smsThread":
+        return <SmsThreadRow latestRecord={item.latestRecord} />;
       case "user":
         return <UserRow user={item.user} />;
       case "message":

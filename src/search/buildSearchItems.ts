@@ -4,12 +4,14 @@ import { filterUsers } from "../friends/filterUsers";
 import type { PublicUser } from "../friends/types";
 import { matchesSearch } from "../i18n/search";
 import type { ServerMessage } from "../messages/data/types";
+import type { SmsRecord } from "../sms/smsQueries";
 
 type Section = "chats" | "people" | "messages";
 
 export type SearchItem = { key: string } & (
   | { type: "heading"; section: Section }
   | { type: "conversation"; conversation: Conversation }
+  | { type: "smsThread"; latestRecord: SmsRecord }
   | { type: "user"; user: PublicUser }
   | { type: "message"; message: ServerMessage; conversation: Conversation }
 );
@@ -19,12 +21,14 @@ interface SearchSources {
   friends: PublicUser[];
   /** Already matched by the database. */
   messages: ServerMessage[];
+  /** The latest record of each matching thread. */
+  smsThreads: SmsRecord[];
 }
 
 /** A friend who already has a conversation is listed under chats only. */
 export function buildSearchItems(
   searchText: string,
-  { conversations, friends, messages }: SearchSources,
+  { conversations, friends, messages, smsThreads }: SearchSources,
 ): SearchItem[] {
   const conversationsById = new Map(
     conversations.map((conversation) => [conversation.id, conversation]),
@@ -38,6 +42,11 @@ export function buildSearchItems(
       type: "conversation",
       conversation,
     }));
+  const smsThreadItems = smsThreads.map((latestRecord): SearchItem => ({
+    key: latestRecord.to,
+    type: "smsThread",
+    latestRecord,
+  }));
   const userItems = filterUsers(
     friends.filter(({ id }) => !peerIds.has(id)),
     searchText,
@@ -50,7 +59,7 @@ export function buildSearchItems(
   });
 
   return [
-    ...addHeading("chats", conversationItems),
+    ...addHeading("chats", [...conversationItems, ...smsThreadItems]),
     ...addHeading("people", userItems),
     ...addHeading("messages", messageItems),
   ];
