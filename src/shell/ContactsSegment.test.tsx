@@ -1,0 +1,78 @@
+import { screen } from "@testing-library/react-native";
+
+import { loadContacts } from "../contacts/contactStore";
+import {
+  MOBILE_PHONE,
+  MUM,
+  startCreditSession,
+} from "../credit/testing/creditFixtures";
+import { fakeServer } from "../testing/fakeServer";
+import { enterText, pressButton } from "../testing/interactions";
+import { renderScreen } from "../testing/renderScreen";
+import { ContactsSegment } from "./ContactsSegment";
+
+const ZOE = { name: "Zoe", phoneNumbers: ["202 555 0143"] };
+
+async function renderContacts(permissionStatus = "granted") {
+  const services = await startCreditSession({ addressBookEntries: [MUM, ZOE] });
+  fakeServer.onRequest("post", "/contacts/matches", {
+    items: [{ index: 1, user: { id: "zoe", avatarUrl: null } }],
+  });
+  services.permissions.setStatus("contacts", permissionStatus);
+  await loadContacts(services);
+  return renderScreen(<ContactsSegment />, { services });
+}
+
+test("Linnet users come first, with the free actions", async () => {
+  await renderContacts();
+  await screen.findByText("On Linnet · free");
+
+  const [firstButton, secondButton] = screen.getAllByRole("button", {
+    name: /call.*:/i,
+  });
+
+  expect(firstButton).toHaveAccessibleName("Free call: Zoe");
+  expect(secondButton).toHaveAccessibleName("Call their phone: Mum");
+});
+
+test("only numbers are sent to the server", async () => {
+  await renderContacts();
+  await screen.findByText("On Linnet · free");
+
+  const [request] = fakeServer.getRequests("post", "/contacts/matches");
+
+  expect(request.body).toEqual({ phones: [MOBILE_PHONE, "+12025550143"] });
+});
+
+test("calling a contact's phone opens the Keypad instead of dialing", async () => {
+  const { getPathname } = await renderContacts();
+
+  await pressButton("Call their phone: Mum");
+
+  expect(getPathname()).toBe("/calls");
+  expect(fakeServer.getEvents("call:invite")).toEqual([]);
+});
+
+test("a search without a match says so", async () => {
+  await renderContacts();
+
+  await enterText("Search contacts", "Dad");
+
+  expect(screen.getByText("No results")).toBeOnTheScreen();
+});
+
+test("contacts appear after the user allows access", async () => {
+  await renderContacts("undetermined");
+
+  await pressButton("Show my contacts");
+
+  expect(await screen.findByText("Mum")).toBeOnTheScreen();
+});
+
+test("denied access leads to the system settings", async () => {
+  const { services } = await renderContacts("denied");
+
+  await pressButton("Open settings");
+
+  expect(services.permissions.openSettings).toHaveBeenCalled();
+});
