@@ -7,6 +7,8 @@ const ACCENT_COLOR = "#968ff8";
 const serverUrl = URL.parse(process.env.EXPO_PUBLIC_SERVER_URL ?? "");
 const linkHosts = serverUrl?.protocol === "https:" ? [serverUrl.hostname] : [];
 
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+
 const config: ExpoConfig = {
   name: "Linnet",
   slug: "linnet",
@@ -57,6 +59,7 @@ const config: ExpoConfig = {
       "android.permission.WRITE_CONTACTS",
     ],
   },
+  extra: { hasGoogleMapsApiKey: Boolean(androidGoogleMapsApiKey) },
   plugins: [
     "./plugins/withPictureInPicture",
     "@config-plugins/react-native-webrtc",
@@ -92,6 +95,7 @@ const config: ExpoConfig = {
       },
     ],
     "expo-sqlite",
+    ["react-native-maps", { androidGoogleMapsApiKey }],
   ],
 };
 

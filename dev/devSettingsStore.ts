@@ -16,6 +16,7 @@ export interface DevSettings {
   isToolbarHidden: boolean;
   networkType: Override<NetworkType>;
   callMedia: "automatic" | "real" | "fake";
+  location: "london" | "suva" | "off";
   permissions: Partial<Record<PermissionName, Override<PermissionStatus>>>;
 }
 
@@ -25,6 +26,7 @@ export const useDevSettingsStore = create<DevSettings>()(
       isToolbarHidden: false,
       networkType: "device",
       callMedia: "automatic",
+      location: "london",
       permissions: {},
     }),
     { name: "devSettings", storage: createJSONStorage(() => AsyncStorage) },

@@ -1,1 +1,1 @@
-export { DiscoverSearchScreen as default } from "../../src/discovery/DiscoverSearchScreen";
+export { DiscoverSearchScreen as default } from "../../src/discovery/search/DiscoverSearchScreen";

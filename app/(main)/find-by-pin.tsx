@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 
-import { FindByPinScreen } from "../../src/discovery/FindByPinScreen";
+import { FindByPinScreen } from "../../src/discovery/pin/FindByPinScreen";
 
 export default function FindByPinRoute() {
   const { pin = "" } = useLocalSearchParams();

@@ -5,6 +5,9 @@ import { fakeBilling } from "../billing/fakeBilling";
 import { browserBackgroundCall } from "../calls/browserBackgroundCall";
 import { browserWebRtc } from "../calls/browserWebRtc";
 import { createBrowserCallAudio } from "../calls/createBrowserCallAudio";
+import { fakeGeolocation } from "../discovery/fakeGeolocation";
+import { FakeMapView } from "../discovery/FakeMapView";
+import { FakeQrScanner } from "../discovery/FakeQrScanner";
 import { getDevServerUrl } from "../getDevServerUrl";
 import { browserFiles } from "../media/browserFiles";
 import { browserMediaPicker } from "../media/browserMediaPicker";
@@ -30,5 +33,8 @@ export function createBrowserServices(): Services {
     backgroundCall: browserBackgroundCall,
     billing: fakeBilling,
     addressBook: fakeAddressBook,
+    geolocation: fakeGeolocation,
+    MapView: FakeMapView,
+    QrScanner: FakeQrScanner,
   };
 }

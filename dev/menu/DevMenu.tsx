@@ -7,6 +7,7 @@ import { TabHeader } from "../../src/ui/TabHeader";
 import { createThemedStyles } from "../../src/ui/theme/createThemedStyles";
 import { spacing } from "../../src/ui/theme/tokens";
 import { CallMediaSection } from "../calls/CallMediaSection";
+import { LocationSection } from "../discovery/LocationSection";
 import { closeDevMenu } from "./devMenuStore";
 import { NetworkSection } from "./NetworkSection";
 import { PermissionsSection } from "./PermissionsSection";
@@ -26,6 +27,7 @@ export function DevMenu() {
         <TestLoginsSection />
         <NetworkSection />
         <CallMediaSection />
+        <LocationSection />
         <PermissionsSection />
       </ScrollView>
     </SafeAreaView>

@@ -1,24 +1,25 @@
 import { router } from "expo-router";
-import { ExportIcon } from "phosphor-react-native/src/icons/Export";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
+import { MapPinIcon } from "phosphor-react-native/src/icons/MapPin";
 import { QrCodeIcon } from "phosphor-react-native/src/icons/QrCode";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useCurrentUser } from "../auth/sessionStore";
+import { useRefetchOnFocus } from "../channels/data/useRefetchOnFocus";
 import { TrendingFeed } from "../channels/discovery/TrendingFeed";
 import { ConnectionBanner } from "../connection/ConnectionBanner";
-import { ReceivedRequestsPreview } from "../friends/ReceivedRequestsPreview";
-import { sharePin } from "../profile/sharePin";
 import { IconButton } from "../ui/IconButton";
 import { Screen } from "../ui/Screen";
 import { TabHeader } from "../ui/TabHeader";
 import { spacing } from "../ui/theme/tokens";
 import { DiscoveryTile } from "./DiscoveryTile";
+import { RecommendedSection } from "./recommendations/RecommendedSection";
+import { useRecommendations } from "./recommendations/useRecommendations";
 
 export function DiscoverScreen() {
-  const { t } = useTranslation(["discovery", "profile", "common"]);
-  const { pin } = useCurrentUser();
+  const { t } = useTranslation(["discovery", "common"]);
+  const recommendationQuery = useRecommendations();
+  useRefetchOnFocus(recommendationQuery);
 
   return (
     <Screen
@@ -40,9 +41,17 @@ export function DiscoverScreen() {
       }
     >
       <TrendingFeed
+        onRefresh={recommendationQuery.refetch}
         header={
           <>
             <View style={styles.tiles}>
+              <DiscoveryTile
+                icon={MapPinIcon}
+                hue="success"
+                title={t("nearby.title")}
+                description={t("nearby.description")}
+                onPress={() => router.navigate("/nearby")}
+              />
               <DiscoveryTile
                 icon={QrCodeIcon}
                 hue="accent"
@@ -50,15 +59,8 @@ export function DiscoverScreen() {
                 description={t("pin.description")}
                 onPress={() => router.navigate("/find-by-pin")}
               />
-              <DiscoveryTile
-                icon={ExportIcon}
-                hue="success"
-                title={t("profile:pin.share")}
-                description={t("shareDescription")}
-                onPress={() => sharePin(pin)}
-              />
             </View>
-            <ReceivedRequestsPreview />
+            <RecommendedSection query={recommendationQuery} />
           </>
         }
       />

@@ -15,6 +15,7 @@ import { radii, spacing } from "../ui/theme/tokens";
 import { useBottomInset } from "../ui/useBottomInset";
 import { canContactUser } from "./canContactUser";
 import { ContactActions } from "./ContactActions";
+import { MutualFriendsSection } from "./MutualFriendsSection";
 import { RelationshipControls } from "./RelationshipControls";
 import { PROFILE_CARD_HEIGHT, UserProfileCard } from "./UserProfileCard";
 import { UserProfileOptions } from "./UserProfileOptions";
@@ -63,8 +64,11 @@ function UserProfileContent({ userId }: { userId: string }) {
       <UserProfileCard profile={profile} />
       <RelationshipControls profile={profile} />
       {canContact && <ContactActions user={profile} />}
+      {canContact && profile.mutualFriendCount > 0 && (
+        <MutualFriendsSection userId={userId} style={styles.section} />
+      )}
       {profile.relationship !== "blocked" && (
-        <OwnedChannelsSection userId={userId} style={styles.channels} />
+        <OwnedChannelsSection userId={userId} style={styles.section} />
       )}
       {canContact && <UserProfileOptions profile={profile} />}
     </ScrollView>
@@ -92,7 +96,7 @@ function UserProfileSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  channels: { marginTop: spacing.sm, marginHorizontal: -spacing.gutter },
+  section: { marginTop: spacing.sm, marginHorizontal: -spacing.gutter },
   content: {
     gap: spacing.md,
     paddingTop: spacing.sm,

@@ -1,8 +1,7 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 
 import { requestApi } from "../api/client";
-import { getErrorMessage } from "../api/getErrorMessage";
-import { showToast } from "../ui/overlays/toastStore";
+import { showErrorToast } from "../connection/showErrorToast";
 import { RELATIONSHIPS_QUERY_KEY } from "./queryKeys";
 import { getUserProfileOptions } from "./useUserProfile";
 
@@ -28,11 +27,12 @@ function sendActionRequest({ action, userId }: ActionRequest) {
 }
 
 /** Changes the relationship with a user, and shows a failure as a toast. */
-export function useRelationshipAction(userId: string) {
+export function useRelationshipAction(userId: string, onSuccess?: () => void) {
   const queryClient = useQueryClient();
   const { mutate, isPending, variables } = useMutation({
     mutationFn: sendActionRequest,
     onSuccess: async (profile) => {
+      onSuccess?.();
       queryClient.setQueryData(
         getUserProfileOptions(profile.id).queryKey,
         profile,
@@ -41,8 +41,7 @@ export function useRelationshipAction(userId: string) {
         queryKey: RELATIONSHIPS_QUERY_KEY,
       });
     },
-    onError: (error) =>
-      showToast({ message: getErrorMessage(error), kind: "error" }),
+    onError: showErrorToast,
   });
 
   return {

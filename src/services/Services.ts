@@ -5,9 +5,12 @@ import type { Billing } from "./Billing";
 import type { CallAudio } from "./CallAudio";
 import type { DatabaseStorage } from "./DatabaseStorage";
 import type { Files } from "./Files";
+import type { Geolocation } from "./Geolocation";
+import type { MapView } from "./MapView";
 import type { MediaPicker } from "./MediaPicker";
 import type { Network } from "./Network";
 import type { Permissions } from "./Permissions";
+import type { QrScanner } from "./QrScanner";
 import type { TokenStorage } from "./TokenStorage";
 import type { VoiceAudio } from "./VoiceAudio";
 import type { WebRtc } from "./WebRtc";
@@ -28,4 +31,8 @@ export interface Services {
   backgroundCall: BackgroundCall;
   billing: Billing;
   addressBook: AddressBook;
+  geolocation: Geolocation;
+  /** Null when this build cannot show a map. */
+  MapView: MapView | null;
+  QrScanner: QrScanner;
 }

@@ -5,6 +5,7 @@ import { startChannelEvents } from "../channels/data/startChannelEvents";
 import { startContacts } from "../contacts/contactStore";
 import { startCredit } from "../credit/startCredit";
 import { startKeypad } from "../dialer/keypadStore";
+import { startLocationSharing } from "../discovery/nearby/locationSharing";
 import { startMedia } from "../media/startMedia";
 import type { Services } from "../services/Services";
 import { startLanguageSync } from "../settings/startLanguageSync";
@@ -30,6 +31,7 @@ const SESSION_TASKS: SessionTask[] = [
   startChannelEvents,
   startPlaybackInterruptions,
   startRecentStickers,
+  startLocationSharing,
   startConnection,
 ];
 

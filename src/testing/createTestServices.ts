@@ -31,6 +31,15 @@ export function createTestServices() {
     backgroundCall: createFakeBackgroundCall(),
     billing: createFakeBilling(),
     addressBook: { listEntries: jest.fn(async () => []) },
+    geolocation: {
+      isEnabled: jest.fn(async () => true),
+      getCoordinates: jest.fn(async () => ({
+        latitude: 51.5,
+        longitude: -0.12,
+      })),
+    },
+    MapView: jest.fn(() => null),
+    QrScanner: jest.fn(() => null),
   } satisfies Services;
 }
 

@@ -1,4 +1,5 @@
 import type { Services } from "../Services";
+import { CameraQrScanner } from "./CameraQrScanner";
 import { createAppLifecycle } from "./createAppLifecycle";
 import { createNativeBackgroundCall } from "./createNativeBackgroundCall";
 import { createNativeCallAudio } from "./createNativeCallAudio";
@@ -6,6 +7,8 @@ import { createNativeFiles } from "./createNativeFiles";
 import { createNativeNetwork } from "./createNativeNetwork";
 import { nativeAddressBook } from "./nativeAddressBook";
 import { nativeBilling } from "./nativeBilling";
+import { nativeGeolocation } from "./nativeGeolocation";
+import { isMapAvailable, NativeMapView } from "./NativeMapView";
 import { nativePermissions } from "./nativePermissions";
 import { nativeWebRtc } from "./nativeWebRtc";
 import { secureTokenStorage } from "./secureTokenStorage";
@@ -36,5 +39,8 @@ export function createNativeServices(
     backgroundCall: createNativeBackgroundCall(),
     billing: nativeBilling,
     addressBook: nativeAddressBook,
+    geolocation: nativeGeolocation,
+    MapView: isMapAvailable() ? NativeMapView : null,
+    QrScanner: CameraQrScanner,
   };
 }

@@ -1,4 +1,4 @@
-import { createPinLink } from "../profile/pin";
+import { createPinLink } from "../../profile/pin";
 import { findPinError, normalizePin } from "./pinEntry";
 
 test.each([

@@ -1,14 +1,14 @@
 import { screen } from "@testing-library/react-native";
 
-import { createTestServices } from "../testing/createTestServices";
-import { fakeServer } from "../testing/fakeServer";
+import { createTestServices } from "../../testing/createTestServices";
+import { fakeServer } from "../../testing/fakeServer";
 import {
   createUserProfile,
   serveUserProfiles,
-} from "../testing/friendFixtures";
-import { enterText, pressButton } from "../testing/interactions";
-import { renderScreen } from "../testing/renderScreen";
-import { startTestSession } from "../testing/startTestSession";
+} from "../../testing/friendFixtures";
+import { enterText, pressButton } from "../../testing/interactions";
+import { renderScreen } from "../../testing/renderScreen";
+import { startTestSession } from "../../testing/startTestSession";
 import { FindByPinScreen } from "./FindByPinScreen";
 
 const PIN = "ANA23456";

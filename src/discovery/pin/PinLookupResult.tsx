@@ -5,10 +5,10 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
-import { hasErrorCode } from "../api/ApiError";
-import { requestApi } from "../api/client";
-import { getErrorMessage } from "../api/getErrorMessage";
-import { Banner } from "../ui/Banner";
+import { hasErrorCode } from "../../api/ApiError";
+import { requestApi } from "../../api/client";
+import { getErrorMessage } from "../../api/getErrorMessage";
+import { Banner } from "../../ui/Banner";
 import { PinOwnerCard, PinOwnerSkeleton } from "./PinOwnerCard";
 
 export function PinLookupResult({ pin }: { pin: string }) {

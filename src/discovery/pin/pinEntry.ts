@@ -1,4 +1,4 @@
-import { normalizeDigits } from "../phone/normalizeDigits";
+import { normalizeDigits } from "../../phone/normalizeDigits";
 
 export const PIN_LENGTH = 8;
 
@@ -6,6 +6,10 @@ const LINK_PATTERN = /find-by-pin\?pin=(\w+)/i;
 const SEPARATOR_PATTERN = /[\s\p{Pd}\p{Cf}]/gu;
 
 export type PinError = "ambiguousCharacter" | "invalidCharacter" | "tooLong";
+
+export function containsPinLink(text: string): boolean {
+  return LINK_PATTERN.test(text);
+}
 
 /** Reads typed text, or a pasted invitation that contains a PIN link. */
 export function normalizePin(text: string): string {

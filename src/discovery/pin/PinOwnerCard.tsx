@@ -5,19 +5,19 @@ import { ChatTeardropTextIcon } from "phosphor-react-native/src/icons/ChatTeardr
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useOpenConversation } from "../conversations/useOpenConversation";
-import { canContactUser } from "../friends/canContactUser";
-import { RelationshipControls } from "../friends/RelationshipControls";
-import type { UserProfile } from "../friends/types";
-import { getUserProfileOptions } from "../friends/useUserProfile";
-import { UserAvatar } from "../ui/avatar/UserAvatar";
-import { Button } from "../ui/Button";
-import { Card } from "../ui/Card";
-import { Icon } from "../ui/Icon";
-import { ListRow } from "../ui/ListRow";
-import { ListSkeleton } from "../ui/states/ListSkeleton";
-import { Text } from "../ui/Text";
-import { spacing } from "../ui/theme/tokens";
+import { useOpenConversation } from "../../conversations/useOpenConversation";
+import { canContactUser } from "../../friends/canContactUser";
+import { RelationshipControls } from "../../friends/RelationshipControls";
+import type { UserProfile } from "../../friends/types";
+import { getUserProfileOptions } from "../../friends/useUserProfile";
+import { UserAvatar } from "../../ui/avatar/UserAvatar";
+import { Button } from "../../ui/Button";
+import { Card } from "../../ui/Card";
+import { Icon } from "../../ui/Icon";
+import { ListRow } from "../../ui/ListRow";
+import { ListSkeleton } from "../../ui/states/ListSkeleton";
+import { Text } from "../../ui/Text";
+import { spacing } from "../../ui/theme/tokens";
 
 export function PinOwnerCard({
   initialProfile,

@@ -1,0 +1,101 @@
+import { FlashList } from "@shopify/flash-list";
+import { GpsSlashIcon } from "phosphor-react-native/src/icons/GpsSlash";
+import { UsersIcon } from "phosphor-react-native/src/icons/Users";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { getErrorMessage } from "../../api/getErrorMessage";
+import { UserRow } from "../../friends/UserRow";
+import { SettingsGroup } from "../../ui/settings/SettingsGroup";
+import { EmptyState } from "../../ui/states/EmptyState";
+import { ErrorState } from "../../ui/states/ErrorState";
+import { ListSkeleton } from "../../ui/states/ListSkeleton";
+import { Skeleton } from "../../ui/states/Skeleton";
+import { radii, spacing } from "../../ui/theme/tokens";
+import { useBottomInset } from "../../ui/useBottomInset";
+import { LocationError } from "./locationSharing";
+import { MAP_HEIGHT, NearbyMap } from "./NearbyMap";
+import { NearbyVisibilityRow } from "./NearbyVisibilityRow";
+import { useNearbyUsers } from "./useNearbyUsers";
+
+export function NearbyResults() {
+  return (
+    <>
+      <View style={styles.section}>
+        <SettingsGroup>
+          <NearbyVisibilityRow />
+        </SettingsGroup>
+      </View>
+      <NearbyList />
+    </>
+  );
+}
+
+function NearbyList() {
+  const { t } = useTranslation(["discovery", "common"]);
+  const { data, error, isFetching, refetch } = useNearbyUsers();
+  const bottomInset = useBottomInset();
+  const searchAgain = () => void refetch();
+
+  if (error instanceof LocationError && !isFetching) {
+    return (
+      <EmptyState
+        icon={GpsSlashIcon}
+        hue="warning"
+        title={t(`nearby.${error.reason}.title`)}
+        message={t(`nearby.${error.reason}.message`)}
+        action={{ label: t("common:retry"), onPress: searchAgain }}
+      />
+    );
+  }
+  if (data && data.items.length > 0) {
+    return (
+      <FlashList
+        data={data.items}
+        keyExtractor={({ user }) => user.id}
+        renderItem={({ item: { user, distanceKm } }) => (
+          <UserRow
+            user={user}
+            subtitle={
+              distanceKm === 0
+                ? t("nearby.sameCell")
+                : t("nearby.distance", { distanceKm })
+            }
+          />
+        )}
+        ListHeaderComponent={<NearbyMap {...data} />}
+        ListHeaderComponentStyle={styles.section}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: bottomInset }}
+      />
+    );
+  }
+  if (error && !isFetching) {
+    return (
+      <ErrorState message={getErrorMessage(error)} onRetry={searchAgain} />
+    );
+  }
+  if (data && !isFetching) {
+    return (
+      <EmptyState
+        icon={UsersIcon}
+        hue="success"
+        title={t("nearby.empty.title")}
+        message={t("nearby.empty.message")}
+        action={{ label: t("nearby.empty.action"), onPress: searchAgain }}
+      />
+    );
+  }
+  return (
+    <>
+      <View style={styles.section}>
+        <Skeleton width="100%" height={MAP_HEIGHT} radius={radii.card} />
+      </View>
+      <ListSkeleton rowCount={4} avatarSize={48} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { paddingHorizontal: spacing.gutter, paddingVertical: 6 },
+});

@@ -1,0 +1,100 @@
+import { router } from "expo-router";
+import { XIcon } from "phosphor-react-native/src/icons/X";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import type { Schemas } from "../../api/types";
+import { useRelationshipAction } from "../../friends/useRelationshipAction";
+import { UserAvatar } from "../../ui/avatar/UserAvatar";
+import { Button } from "../../ui/Button";
+import { Card } from "../../ui/Card";
+import { Icon } from "../../ui/Icon";
+import { showToast } from "../../ui/overlays/toastStore";
+import { ScalePressable } from "../../ui/ScalePressable";
+import { Text } from "../../ui/Text";
+import { MIN_TOUCH_SIZE, spacing } from "../../ui/theme/tokens";
+import { UserText } from "../../ui/UserText";
+import { useRecommendationDismissal } from "./useRecommendations";
+
+export const CARD_WIDTH = 136;
+export const CARD_HEIGHT = 176;
+
+export function RecommendationCard({
+  user,
+  mutualFriendCount,
+  isContact,
+}: Schemas["Recommendation"]) {
+  const { t } = useTranslation(["discovery", "friends"]);
+  const name = user.displayName;
+  const dismissal = useRecommendationDismissal(user.id);
+  const { runAction, pendingAction } = useRelationshipAction(user.id, () =>
+    showToast({
+      message: t("recommended.requestSent", { name }),
+      kind: "success",
+    }),
+  );
+
+  if (dismissal.isPending || dismissal.isSuccess) {
+    return null;
+  }
+  return (
+    <Card style={styles.card}>
+      <ScalePressable onPress={() => router.navigate(`/users/${user.id}`)}>
+        <UserAvatar
+          userId={user.id}
+          photoUrl={user.avatarUrl}
+          size={60}
+          style={styles.avatar}
+        />
+        <UserText
+          text={name}
+          variant="bodyStrong"
+          align="center"
+          numberOfLines={1}
+        />
+        <Text variant="caption" tone="muted" align="center">
+          {isContact
+            ? t("recommended.contact")
+            : t("friends:profile.mutualFriends", { count: mutualFriendCount })}
+        </Text>
+      </ScalePressable>
+      <Button
+        label={t("friends:addFriend")}
+        accessibilityLabel={t("recommended.addLabel", { name })}
+        variant="soft"
+        size="small"
+        isLoading={pendingAction === "addFriend"}
+        onPress={() => runAction("addFriend")}
+      />
+      <ScalePressable
+        aria-label={t("recommended.dismissLabel", { name })}
+        onPress={() => dismissal.mutate()}
+        style={styles.dismissButton}
+      >
+        <Icon icon={XIcon} size={16} tone="muted" />
+      </ScalePressable>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    width: CARD_WIDTH,
+    minHeight: CARD_HEIGHT,
+    justifyContent: "space-between",
+    gap: spacing.xs,
+    paddingTop: 14,
+    paddingBottom: 6,
+    paddingHorizontal: 10,
+  },
+  avatar: { alignSelf: "center", marginBottom: spacing.xs },
+  dismissButton: {
+    position: "absolute",
+    top: 0,
+    end: 0,
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: "flex-end",
+    padding: 10,
+  },
+});

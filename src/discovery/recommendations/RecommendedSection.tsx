@@ -1,0 +1,80 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { getErrorMessage } from "../../api/getErrorMessage";
+import { Banner } from "../../ui/Banner";
+import { SectionLabel } from "../../ui/SectionLabel";
+import { Skeleton } from "../../ui/states/Skeleton";
+import { Text } from "../../ui/Text";
+import { radii, spacing } from "../../ui/theme/tokens";
+import {
+  CARD_HEIGHT,
+  CARD_WIDTH,
+  RecommendationCard,
+} from "./RecommendationCard";
+import type { useRecommendations } from "./useRecommendations";
+
+const SKELETON_CARD_COUNT = 3;
+
+interface RecommendedSectionProps {
+  query: ReturnType<typeof useRecommendations>;
+}
+
+export function RecommendedSection({ query }: RecommendedSectionProps) {
+  const { t } = useTranslation("discovery");
+  return (
+    <View style={styles.section}>
+      <SectionLabel title={t("recommended.title")} style={styles.inset} />
+      <RecommendationList query={query} />
+    </View>
+  );
+}
+
+function RecommendationList({ query }: RecommendedSectionProps) {
+  const { t } = useTranslation(["discovery", "common"]);
+  const { data: recommendations, error, refetch } = query;
+
+  if (!recommendations && error) {
+    return (
+      <Banner
+        hue="neutral"
+        message={getErrorMessage(error)}
+        action={{ label: t("common:retry"), onPress: () => void refetch() }}
+        style={styles.inset}
+      />
+    );
+  }
+  if (recommendations?.length === 0) {
+    return (
+      <Text variant="secondary" tone="muted" style={styles.inset}>
+        {t("recommended.empty")}
+      </Text>
+    );
+  }
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.cards}
+    >
+      {recommendations
+        ? recommendations.map((item) => (
+            <RecommendationCard key={item.user.id} {...item} />
+          ))
+        : Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+            <Skeleton
+              key={index}
+              width={CARD_WIDTH}
+              height={CARD_HEIGHT}
+              radius={radii.card}
+            />
+          ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: 10 },
+  inset: { marginHorizontal: spacing.gutter },
+  cards: { gap: 10, paddingHorizontal: spacing.gutter },
+});
