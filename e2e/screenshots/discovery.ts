@@ -1,4 +1,4 @@
-import { createUser, signInDemoUser } from "../harness/api";
+import { createUser, requestApi, signInDemoUser } from "../harness/api";
 import { test } from "../harness/fixtures";
 
 test("discover", async ({ openApp, captureScreen, t }) => {
@@ -6,9 +6,60 @@ test("discover", async ({ openApp, captureScreen, t }) => {
     session: await signInDemoUser("sam"),
     path: "/discover",
   });
-  await page.getByText(t("friends:list.sections.received")).waitFor();
+  await page.getByText(t("discovery:recommended.contact")).waitFor();
+  await page.getByText(t("channels:trending.channels")).waitFor();
   await captureScreen(page, "discover");
+
+  await page.getByRole("button", { name: t("search"), exact: true }).click();
+  await captureScreen(page, "discover-search-empty");
+
+  await page.getByRole("searchbox").fill("@minh");
+  await page.getByRole("button", { name: "@minh" }).waitFor();
+  await captureScreen(page, "discover-search-handle");
+
+  await page.getByRole("button", { name: "@minh" }).click();
+  await page
+    .getByRole("heading", { name: t("friends:profile.mutualFriendsTitle") })
+    .waitFor();
+  await captureScreen(page, "user-profile-mutual-friends");
 });
+
+test("nearby", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({
+    session: await createUser("Hana Sato"),
+    path: "/nearby",
+  });
+  const enableButton = page.getByRole("button", {
+    name: t("discovery:nearby.enable"),
+  });
+  await enableButton.waitFor();
+  await captureScreen(page, "nearby-introduction");
+
+  await enableButton.click();
+  await page.getByText("Sofia Cruz").waitFor();
+  await captureScreen(page, "nearby");
+});
+
+const DEV_SETTINGS_BY_NEARBY_STATE = {
+  denied: { permissions: { location: "denied" } },
+  servicesOff: { location: "off" },
+  empty: { location: "suva" },
+};
+
+for (const [state, devSettings] of Object.entries(
+  DEV_SETTINGS_BY_NEARBY_STATE,
+)) {
+  test(`nearby-${state}`, async ({ openApp, captureScreen, t }) => {
+    const session = await createUser("Hana Sato");
+    const setVisibility = (nearbyVisible) =>
+      requestApi("patch", "/me", { session, body: { nearbyVisible } });
+    await setVisibility(true);
+    const page = await openApp({ session, path: "/nearby", devSettings });
+    await page.getByText(t(`discovery:nearby.${state}.title`)).waitFor();
+    await captureScreen(page, `nearby-${state}`);
+    await setVisibility(false);
+  });
+}
 
 test("find-by-pin", async ({ openApp, captureScreen, t }) => {
   const { user: pinOwner } = await createUser("Mateo Rojas");
@@ -35,6 +86,16 @@ test("find-by-pin", async ({ openApp, captureScreen, t }) => {
   await page.getByRole("button", { name: t("friends:addFriend") }).click();
   await page.getByText(t("friends:requestSent")).waitFor();
   await captureScreen(page, "find-by-pin-request-sent");
+
+  await page.getByRole("tab", { name: t("discovery:pin.scan") }).click();
+  await captureScreen(page, "find-by-pin-scanner");
+
+  await page.getByRole("button", { name: "Scan a website" }).click();
+  await captureScreen(page, "find-by-pin-unrelated-code");
+
+  await page.getByRole("button", { name: "Scan my own code" }).click();
+  await page.getByText(t("discovery:pin.own")).waitFor();
+  await captureScreen(page, "find-by-pin-own");
 
   await page.context().setOffline(true);
   await field.fill("ZZZZ8888");
