@@ -6,10 +6,11 @@ import { LtrView } from "../ui/LtrView";
 import { ScalePressable } from "../ui/ScalePressable";
 import { Text } from "../ui/Text";
 import { createThemedStyles } from "../ui/theme/createThemedStyles";
-import { radii, spacing } from "../ui/theme/tokens";
+import { radii } from "../ui/theme/tokens";
 
 export const MAX_KEY_SIZE = 76;
-export const KEY_ROW_GAP = spacing.md;
+/** The space between rows, as a fraction of the key size. */
+export const KEY_GAP_RATIO = 0.16;
 export const KEY_COLUMN_WIDTH = 100;
 const MIN_KEY_SIZE_FOR_LETTERS = 56;
 
@@ -79,7 +80,11 @@ export function DialPad({
     );
   }
 
-  return <LtrView style={styles.pad}>{KEYS.map(renderKey)}</LtrView>;
+  return (
+    <LtrView style={[styles.pad, { rowGap: keySize * KEY_GAP_RATIO }]}>
+      {KEYS.map(renderKey)}
+    </LtrView>
+  );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
@@ -88,7 +93,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignSelf: "center",
     flexDirection: "row",
     flexWrap: "wrap",
-    rowGap: KEY_ROW_GAP,
   },
   column: { width: KEY_COLUMN_WIDTH, alignItems: "center" },
   key: {

@@ -1,4 +1,5 @@
 import "../i18n/i18n";
+import "./ignoreLibraryWarnings";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 

@@ -1,1 +1,1 @@
-export { CallsScreen as default } from "../../../src/calls/CallsScreen";
+export { CallsScreen as default } from "../../../src/shell/CallsScreen";

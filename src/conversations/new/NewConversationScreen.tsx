@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
+import { ChatTextIcon } from "phosphor-react-native/src/icons/ChatText";
 import { QrCodeIcon } from "phosphor-react-native/src/icons/QrCode";
 import { UsersThreeIcon } from "phosphor-react-native/src/icons/UsersThree";
 import { useState } from "react";
@@ -13,11 +14,12 @@ import { ListRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { SearchField } from "../../ui/SearchField";
+import type { Hue } from "../../ui/theme/themes";
 import { spacing } from "../../ui/theme/tokens";
 import { RecipientList } from "./RecipientList";
 
 export function NewConversationScreen() {
-  const { t } = useTranslation(["conversations", "groups"]);
+  const { t } = useTranslation(["conversations", "groups", "sms"]);
   const [searchText, setSearchText] = useState("");
 
   return (
@@ -43,6 +45,13 @@ export function NewConversationScreen() {
             subtitle={t("new.findByPinHint")}
             onPress={() => router.navigate("/find-by-pin")}
           />
+          <ShortcutRow
+            icon={ChatTextIcon}
+            hue="paid"
+            title={t("sms:new.title")}
+            subtitle={t("sms:new.hint")}
+            onPress={() => router.navigate("/sms/new")}
+          />
         </>
       )}
       <RecipientList searchText={searchText} />
@@ -52,15 +61,16 @@ export function NewConversationScreen() {
 
 interface ShortcutRowProps {
   icon: IconComponent;
+  hue?: Hue;
   title: string;
   subtitle: string;
   onPress: () => void;
 }
 
-function ShortcutRow({ icon, ...rowProps }: ShortcutRowProps) {
+function ShortcutRow({ icon, hue, ...rowProps }: ShortcutRowProps) {
   return (
     <ListRow
-      leading={<IconCircle icon={icon} size={48} />}
+      leading={<IconCircle icon={icon} hue={hue} size={48} />}
       trailing={
         <Icon
           icon={CaretRightIcon}

@@ -13,6 +13,15 @@ import { simplifyPunctuation } from "../simplifyPunctuation";
 
 const INVISIBLE_CHARACTER_PATTERN = /[\s\p{C}\p{M}]/u;
 
+function classifyCharacter(character: string) {
+  if (INVISIBLE_CHARACTER_PATTERN.test(character)) {
+    return "invisible";
+  }
+  return simplifyPunctuation(character) === character
+    ? "unicode"
+    : "punctuation";
+}
+
 interface EncodingNoticeProps {
   text: string;
   onChangeText: (text: string) => void;
@@ -38,9 +47,7 @@ export function EncodingNotice({ text, onChangeText }: EncodingNoticeProps) {
   return (
     <View style={styles.notice}>
       <Text aria-live="polite" variant="caption" tone="warning">
-        {INVISIBLE_CHARACTER_PATTERN.test(character)
-          ? t("encoding.invisible")
-          : t("encoding.unicode", { character })}
+        {t(`encoding.${classifyCharacter(character)}`, { character })}
       </Text>
       {irreplaceableCharacter === undefined && (
         <Chip

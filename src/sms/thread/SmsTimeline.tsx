@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useEffect, useMemo, useRef } from "react";
+import { useCallback, useEffect, useMemo, useRef } from "react";
 
 import { getErrorMessage } from "../../api/getErrorMessage";
 import { isFirstOfDay } from "../../i18n/isFirstOfDay";
@@ -28,9 +28,11 @@ export function SmsTimeline({ recordsQuery, onResend }: SmsTimelineProps) {
   const records = useMemo(() => data && [...data].reverse(), [data]);
   const latestId = data?.[0]?.id;
 
-  useEffect(() => {
+  const scrollToLatest = useCallback(() => {
     listRef.current?.scrollToEnd({ animated: false });
-  }, [latestId]);
+  }, []);
+
+  useEffect(scrollToLatest, [latestId, scrollToLatest]);
 
   if (!records) {
     return error ? (
@@ -57,6 +59,8 @@ export function SmsTimeline({ recordsQuery, onResend }: SmsTimelineProps) {
       )}
       renderScrollComponent={ComposerScrollView}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
+      // The list shrinks as the composer grows.
+      onLayout={scrollToLatest}
       onStartReached={loadNextPage}
       onStartReachedThreshold={1}
       ListHeaderComponent={

@@ -1,0 +1,56 @@
+import { createUser, signInDemoUser } from "../harness/api";
+import { test } from "../harness/fixtures";
+
+test("credit", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({
+    session: await signInDemoUser("sam"),
+    path: "/me",
+  });
+  await page.getByTestId("credit-card").getByText("🇦🇺").waitFor();
+  await captureScreen(page, "credit-card");
+
+  await page.getByRole("button", { name: t("credit:activity.title") }).click();
+  await page.getByTestId("ledger-entry").first().waitFor();
+  await captureScreen(page, "credit-activity");
+
+  await page.goBack();
+  await page.getByRole("button", { name: t("rates:title") }).click();
+  await page.getByRole("searchbox").fill("Uni");
+  await page.getByText("🇬🇧").waitFor();
+  await captureScreen(page, "rates");
+
+  await page.goBack();
+  await page.getByRole("button", { name: t("credit:buy.title") }).click();
+  await page.getByRole("radio").first().waitFor();
+  await captureScreen(page, "credit-buy");
+
+  await page.context().setOffline(true);
+  await page.getByText(t("credit:buy.notices.offline")).waitFor();
+  await captureScreen(page, "credit-buy-offline");
+});
+
+test("credit-purchase", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({
+    session: await createUser("Maya Chen"),
+    path: "/credit/activity",
+  });
+  const buyButton = page.getByRole("button", {
+    name: t("credit:buy.submit", { price: "" }),
+  });
+  await page.getByText(t("credit:activity.emptyTitle")).waitFor();
+  await captureScreen(page, "credit-activity-empty");
+
+  await page.getByText(t("credit:buy.title")).click();
+  await buyButton.click();
+  await page.getByRole("radio", { name: "Declined" }).click();
+  await captureScreen(page, "dev-payment");
+
+  await page.getByRole("button", { name: /^Pay/ }).click();
+  await page.getByText(t("credit:buy.notices.failed")).waitFor();
+  await captureScreen(page, "credit-buy-failed");
+
+  await buyButton.click();
+  await page.getByRole("button", { name: /^Pay/ }).click();
+  await page.getByRole("button", { name: t("done"), exact: true }).waitFor();
+  await captureScreen(page, "credit-buy-success");
+});

@@ -1,0 +1,61 @@
+import { signInDemoUser } from "../harness/api";
+import { test } from "../harness/fixtures";
+
+test("contacts-and-keypad", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({
+    session: await signInDemoUser("sam"),
+    path: "/calls?segment=keypad",
+  });
+  await page.getByText(t("dialer:hint")).waitFor();
+  await captureScreen(page, "keypad-empty");
+
+  await page.getByRole("button", { name: t("contacts:choose") }).click();
+  await page.getByText(t("contacts:sections.linnet")).waitFor();
+  await captureScreen(page, "contacts-picker");
+
+  await page.getByRole("button", { name: /^Dentist/ }).click();
+  await page.getByText(t("dialer:noCreditNeeded")).waitFor();
+  await captureScreen(page, "keypad-free");
+
+  await page.getByRole("tab", { name: t("dialer:segments.contacts") }).click();
+  await captureScreen(page, "contacts");
+
+  await page.getByRole("button", { name: /^Dewi/ }).click();
+  await captureScreen(page, "contacts-actions");
+
+  await page.getByText(t("contacts:actions.callPhone")).click();
+  await page.getByText(t("rates:lineTypes.mobile")).waitFor();
+  await captureScreen(page, "keypad");
+});
+
+test("keypad-refusals", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({
+    session: await signInDemoUser("leila"),
+    path: "/calls?segment=contacts",
+    devSettings: { permissions: { contacts: "undetermined" } },
+  });
+  const callButton = page.getByRole("button", {
+    name: t("dialer:call"),
+    exact: true,
+  });
+  await page.getByText(t("contacts:permission.title")).waitFor();
+  await captureScreen(page, "contacts-permission");
+
+  await page.getByRole("tab", { name: t("dialer:segments.keypad") }).click();
+  await page.getByRole("textbox").fill("+61491570159");
+  await page.getByText(t("dialer:creditNeeded")).waitFor();
+  await callButton.click();
+  await captureScreen(page, "keypad-no-credit");
+
+  await page.getByRole("button", { name: t("cancel") }).click();
+  await page.getByRole("textbox").fill("999");
+  await callButton.click();
+  await page.getByText(t("dialer:emergency.title")).waitFor();
+  await captureScreen(page, "keypad-emergency");
+
+  await page.getByRole("button", { name: t("cancel") }).click();
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.getByRole("textbox").fill("+449098790123");
+  await page.getByText(t("errors:premium_number")).waitFor();
+  await captureScreen(page, "keypad-premium-small");
+});

@@ -1,0 +1,58 @@
+import { signInDemoUser } from "../harness/api";
+import { test } from "../harness/fixtures";
+
+const TWO_SEGMENT_TEXT =
+  "The parcel should reach you on Monday. The blue box is for Dad and the scarf is for you. " +
+  "Ask Paulo to help you carry it up the stairs, because it is heavier than it looks.";
+
+test("sms-thread", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({ session: await signInDemoUser("sam") });
+  const input = page.getByRole("textbox", {
+    name: t("sms:composer.placeholder"),
+  });
+  const threadRow = page.getByRole("button", { name: /^Mum, SMS/ });
+  await threadRow.waitFor();
+  await captureScreen(page, "sms-chats-row");
+
+  await threadRow.click();
+  await page.getByTestId("sms").first().waitFor();
+  await input.fill(TWO_SEGMENT_TEXT);
+  await captureScreen(page, "sms-thread");
+
+  await input.fill(
+    "I’ll be there by six – don’t start dinner without me, and save me some cake…",
+  );
+  await captureScreen(page, "sms-punctuation");
+
+  await input.fill(TWO_SEGMENT_TEXT.repeat(10));
+  await page.context().setOffline(true);
+  await page
+    .getByRole("alert")
+    .filter({ hasText: t("offline") })
+    .waitFor();
+  await captureScreen(page, "sms-too-long-offline");
+
+  await page
+    .getByRole("button", { name: t("contacts:actions.callPhone") })
+    .click();
+  await page.getByText(t("dialer:offline")).waitFor();
+  await captureScreen(page, "keypad-offline");
+});
+
+test("sms-new", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({
+    session: await signInDemoUser("leila"),
+    path: "/sms/new",
+  });
+  await page.getByRole("textbox").fill("020 7946 0321");
+  await page.getByText("+44 20 7946 0321").waitFor();
+  await captureScreen(page, "sms-new");
+
+  await page.getByRole("button", { name: t("sms:new.submit") }).click();
+  await page
+    .getByRole("textbox", { name: t("sms:composer.placeholder") })
+    .fill("Table for two at eight?");
+  await page.getByRole("button", { name: t("sms:send") }).click();
+  await page.getByText(t("sms:confirmations.landline.title")).waitFor();
+  await captureScreen(page, "sms-landline");
+});
