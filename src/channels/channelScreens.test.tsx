@@ -33,7 +33,7 @@ function publishEvent(name, payload) {
 async function renderFeed(posts = [post]) {
   serveChannel(channel, posts);
   await renderScreen(<ChannelsScreen />);
-  return screen.findByText(post.body);
+  await screen.findByText(post.body);
 }
 
 function renderChannelPage() {
@@ -45,7 +45,7 @@ function renderChannelPage() {
 beforeEach(async () => {
   await startTestSession(createTestServices());
   fakeServer.onEvent("channel:subscribe", {});
-  await fakeServer.connectClient();
+  fakeServer.connectClient();
   stopChannelEvents = startChannelEvents();
 });
 
@@ -87,7 +87,8 @@ describe("the Channels tab", () => {
   });
 
   test("a post that arrives while the list is scrolled waits for a tap", async () => {
-    await fireEvent.scroll(await renderFeed(), {
+    await renderFeed();
+    await fireEvent.scroll(screen.getByLabelText("Posts"), {
       nativeEvent: {
         contentOffset: { x: 0, y: 100 },
         contentSize: { width: 400, height: 2000 },

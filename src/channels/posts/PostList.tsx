@@ -88,6 +88,7 @@ export function PostList({
     <View style={styles.container}>
       <FlashList
         ref={listRef}
+        aria-label={t("post.listLabel")}
         data={visiblePosts}
         keyExtractor={(post) => post.id}
         renderItem={renderPost}
