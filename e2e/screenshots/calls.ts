@@ -135,8 +135,10 @@ test("calls-phone", async ({ openApp, captureScreen, t }) => {
 });
 
 test("calls-unanswered", async ({ openApp, captureScreen, t }) => {
-  const [priya, ana] = await Promise.all(["priya", "ana"].map(signInDemoUser));
-  const callId = await inviteUser(priya, ana);
+  const [priya, dewi] = await Promise.all(
+    ["priya", "dewi"].map(signInDemoUser),
+  );
+  const callId = await inviteUser(priya, dewi);
   const page = await openApp({ session: priya, path: "/calls", devSettings });
   await page.getByText(t("calls:status.calling")).waitFor();
 

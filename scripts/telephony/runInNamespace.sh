@@ -11,6 +11,8 @@ ip link add veth0 type veth peer name veth1
 ip address add "$PUBLIC_ADDRESS/24" dev veth0
 ip link set veth0 up
 ip link set veth1 up
+# Janus takes its address from the default route, which here ends at veth1.
+ip route add default dev veth0
 redis-server --bind 127.0.0.1 --save '' >/dev/null &
 
 test_sms() {

@@ -1,7 +1,7 @@
 import { fakeServer } from "../testing/fakeServer";
 import { RECONNECT_TIMEOUT_MS } from "./call";
-import { cancelPendingCall, dialUser, endCall, setMuted } from "./callActions";
-import { useCallStore } from "./callStore";
+import { dialParty, endCall, setMuted } from "./callActions";
+import { cancelPendingCall, useCallStore } from "./callStore";
 import { CALL_SYNC_INTERVAL_MS } from "./startCallSync";
 import {
   createActiveCall,
@@ -19,7 +19,7 @@ import {
   stopTestCalls,
 } from "./testing/startTestCalls";
 
-const ANA = createParticipant("Ana").user;
+const ANA = createParticipant("Ana");
 
 function getCallIds() {
   return useCallStore.getState().calls.map(({ id }) => id);
@@ -75,7 +75,7 @@ describe("dialing", () => {
     await startTestCalls();
     fakeServer.onEvent("call:invite", createOutgoingCall("Ana"));
 
-    const dialing = dialUser(ANA, "app_voice");
+    const dialing = dialParty(ANA, "app_voice");
     cancelPendingCall();
     await dialing;
 
@@ -89,7 +89,7 @@ describe("dialing", () => {
     const { webRtc } = await startTestCalls([createIncomingCall("Ana")]);
     fakeServer.onEvent("call:invite", createActiveCall("Ana"));
 
-    await dialUser(ANA, "app_voice");
+    await dialParty(ANA, "app_voice");
 
     expect(getCallIds()).toEqual(["call-ana"]);
     expect(webRtc.connections).toHaveLength(1);
@@ -125,9 +125,13 @@ describe("media", () => {
 
   test("a microphone that opens after the call has ended is closed", async () => {
     const { webRtc } = await startTestCalls();
+    const opening = Promise.withResolvers();
+    webRtc.openDevice.mockReturnValue(opening.promise);
+    await publishCall(createActiveCall("Ana"));
 
-    fakeServer.publishEvent("call:state", createActiveCall("Ana"));
     await publishCall(createCompletedCall("Ana"));
+    opening.resolve(webRtc.microphone);
+    await flushPromises();
 
     expect(webRtc.microphone.close).toHaveBeenCalledTimes(1);
   });

@@ -50,7 +50,10 @@ class SessionState(BaseModel):
 def assign_static_pcmu_payload_type(sdp: str) -> str:
     """AudioBridge offers PCMU as payload type 111 but sends it as 0."""
     return re.sub(
-        r"^(m=audio \S+ \S+ |a=(?:rtpmap|fmtp):)111\b", r"\g<1>0", sdp, flags=re.M
+        r"^(m=audio \S+ \S+ |a=(?:rtpmap|fmtp|rtcp-fb):)111\b",
+        r"\g<1>0",
+        sdp,
+        flags=re.M,
     )
 
 
