@@ -1,7 +1,10 @@
 import { useTranslation } from "react-i18next";
 
 import type { Message, MessageStatus } from "../../messages/data/types";
-import { getMessagePreview } from "../../messages/getMessagePreview";
+import {
+  getMessageIcon,
+  getMessagePreview,
+} from "../../messages/getMessagePreview";
 import type { IconComponent } from "../../ui/Icon";
 import type { Tone } from "../../ui/theme/tones";
 import { useDraftPreview } from "../data/drafts";
@@ -48,6 +51,7 @@ function describeMessage(
   const { kind, isOutgoing, deletedForAll } = message;
   const preview: Preview = {
     text: getMessagePreview(message),
+    icon: getMessageIcon(message),
     tone: unreadCount > 0 ? "default" : "muted",
   };
   if (kind === "system" || kind === "call") {

@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect, useRef } from "react";
+import { StyleSheet, View } from "react-native";
 import Swipeable, {
   type SwipeableMethods,
 } from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -68,6 +69,8 @@ export function SwipeableRow({
       childrenContainerStyle={{ backgroundColor: colors.background }}
     >
       {children}
+      {/* Releasing a drag, or the tap that closes the row, must not press its content. */}
+      {isOpen && <View style={StyleSheet.absoluteFill} />}
     </Swipeable>
   );
 }
