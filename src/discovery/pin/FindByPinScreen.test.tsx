@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createTestServices } from "../../testing/createTestServices";
 import { fakeServer } from "../../testing/fakeServer";
@@ -16,17 +16,31 @@ const PIN = "ANA23456";
 async function renderFindByPin({
   initialPin = "",
   relationship = "none",
+  cameraPermission = "undetermined",
 } = {}) {
   const profile = createUserProfile("Ana", relationship);
   serveUserProfiles([profile]);
   fakeServer.onRequest("get", `/users/by-pin/${PIN}`, profile);
   const services = createTestServices();
+  services.permissions.setStatus("camera", cameraPermission);
   await startTestSession(services);
-  await renderScreen(<FindByPinScreen initialPin={initialPin} />, { services });
+  return renderScreen(<FindByPinScreen initialPin={initialPin} />, {
+    services,
+  });
 }
 
 function enterPin(text) {
   return enterText("Friend’s PIN", text);
+}
+
+function openScanner() {
+  return fireEvent.press(screen.getByRole("tab", { name: "Scan QR code" }));
+}
+
+async function scanCode({ QrScanner }, text) {
+  await openScanner();
+  await waitFor(() => expect(QrScanner).toHaveBeenCalled());
+  await act(() => QrScanner.mock.lastCall[0].onScan(text));
 }
 
 test("the owner of a typed PIN can be added as a friend", async () => {
@@ -89,4 +103,37 @@ test("Retry repeats a lookup that failed offline", async () => {
   await pressButton("Retry");
 
   expect(await screen.findByText("Ana")).toBeOnTheScreen();
+});
+
+test.each([
+  [`linnet://find-by-pin?pin=${PIN}`, "Ana"],
+  ["linnet://find-by-pin?pin=ZZZZ9999", /^No one has this PIN/],
+  [
+    `https://example.com/find-by-pin?pin=${PIN}`,
+    "That isn’t a Linnet QR code.",
+  ],
+])("scanning %s shows %s", async (text, expectedText) => {
+  const { services } = await renderFindByPin();
+
+  await scanCode(services, text);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test("scanning a channel's code opens the channel", async () => {
+  const { services, getPathname } = await renderFindByPin();
+
+  await scanCode(services, `${services.serverUrl}/c/my_news`);
+
+  await waitFor(() => expect(getPathname()).toBe("/c/my_news"));
+});
+
+test("a denied camera permission offers the settings", async () => {
+  const { services } = await renderFindByPin({ cameraPermission: "denied" });
+
+  await openScanner();
+  await pressButton("Open settings");
+
+  expect(services.permissions.openSettings).toHaveBeenCalled();
+  expect(services.QrScanner).not.toHaveBeenCalled();
 });

@@ -20,7 +20,7 @@ from linnet.users.schemas import PublicUser
 
 MAX_RECOMMENDATION_COUNT = 20
 # Reads this many of the user's friends, and this many friends of each.
-FRIEND_SAMPLE_SIZE = 150
+FRIEND_SAMPLE_SIZE = 100
 # Being a contact ranks as high as this many mutual friends.
 CONTACT_WEIGHT = 3
 
