@@ -25,8 +25,10 @@ beforeEach(() => {
 });
 
 describe("profile setup", () => {
+  let services;
+
   beforeEach(async () => {
-    const services = createTestServices();
+    services = createTestServices();
     await startTestSession(
       services,
       { isProfileComplete: false },
@@ -59,6 +61,22 @@ describe("profile setup", () => {
     await pressButton("Start chatting");
 
     await waitFor(() => expect(getSession().user.handle).toBe("night_owl"));
+  });
+
+  test("uploads and saves a chosen photo", async () => {
+    services.mediaPicker.pickSquarePhoto.mockResolvedValue([
+      { kind: "image", uri: "file:///photo" },
+    ]);
+    fakeServer.onRequest("post", "/media", { mediaKey: "key" });
+
+    await pressButton("Add a photo");
+    await pressButton("Choose a photo");
+
+    await waitFor(() =>
+      expect(fakeServer.getRequests("patch", "/me")).toMatchObject([
+        { body: { avatarKey: "key" } },
+      ]),
+    );
   });
 
   test("asks for a name", async () => {

@@ -11,9 +11,9 @@ export function createFakeFiles() {
     outbox: createFakeFileStore("outbox"),
     getFileSizeBytes: jest.fn(async () => FILE_SIZE_BYTES),
     uploadFile: ({ uri }, fields, { url, headers }) =>
-      httpClient.post(new URL(url).pathname, { ...fields, uri }, { headers }),
+      httpClient.post(getPath(url), { ...fields, uri }, { headers }),
     async downloadFile({ url, headers }) {
-      const { status } = await httpClient.get(new URL(url).pathname, {
+      const { status } = await httpClient.get(getPath(url), {
         headers,
       });
       return { status, data: "file:///temporary" };
@@ -48,4 +48,9 @@ function createFakeFileStore(name: string): FileStore {
     deleteAllFiles: async () => ids.clear(),
     getSizeBytes: async () => ids.size * FILE_SIZE_BYTES,
   };
+}
+
+/** The URL is relative unless the test has launched the whole app. */
+function getPath(url: string): string {
+  return url.replace(httpClient.defaults.baseURL ?? "", "");
 }
