@@ -8,6 +8,7 @@ from dev.demo_data.conversations import create_demo_conversations
 from dev.demo_data.credit import create_demo_credit
 from dev.demo_data.friends import create_demo_friendships
 from dev.demo_data.groups import create_demo_groups
+from dev.demo_data.media import create_demo_media
 from dev.demo_data.rates import create_demo_rates
 from dev.demo_data.users import create_demo_users
 from linnet.extensions import db
@@ -22,6 +23,7 @@ def load_demo_data() -> None:
     users = create_demo_users()
     create_demo_friendships(users)
     create_demo_conversations(users)
+    create_demo_media(users)
     create_demo_groups(users)
     create_demo_rates()
     create_demo_credit(users)
