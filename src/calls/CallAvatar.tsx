@@ -16,6 +16,6 @@ export function CallAvatar({
   return users.length === 1 ? (
     <UserAvatar userId={user.id} photoUrl={user.avatarUrl} size={size} />
   ) : (
-    <GroupAvatar memberIds={users.map(({ id }) => id)} size={size} />
+    <GroupAvatar members={users} size={size} />
   );
 }

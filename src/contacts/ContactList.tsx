@@ -88,7 +88,6 @@ export function ContactList({
                     <UserAvatar
                       userId={item.user.id}
                       photoUrl={item.user.avatarUrl}
-                      photoUrl={item.user.avatarUrl}
                       size={48}
                     />
                   ) : (

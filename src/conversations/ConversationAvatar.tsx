@@ -15,11 +15,8 @@ export function ConversationAvatar({
 }: ConversationAvatarProps) {
   const { id, type, peer, peers, avatarUrl } = conversation;
   if (type === "group") {
-    const memberIds =
-      peers.length > 0 ? peers.map((member) => member.id) : [id];
-    return (
-      <GroupAvatar memberIds={memberIds} photoUrl={avatarUrl} size={size} />
-    );
+    const members = peers.length > 0 ? peers : [{ id }];
+    return <GroupAvatar members={members} photoUrl={avatarUrl} size={size} />;
   }
   return (
     <UserAvatar

@@ -19,7 +19,7 @@ import { createGroup } from "./requests";
 
 export function NewGroupScreen() {
   const { t } = useTranslation("groups");
-  const { id: userId } = useCurrentUser();
+  const user = useCurrentUser();
   const listRef = useRef<FlashListRef<PublicUser>>(null);
   const [title, setTitle] = useState("");
   const [selectedUsers, setSelectedUsers] = useState<PublicUser[]>([]);
@@ -49,7 +49,7 @@ export function NewGroupScreen() {
   return (
     <FriendSelectionScreen
       title={t("new.title")}
-      memberIds={[userId]}
+      memberIds={[user.id]}
       selectedUsers={selectedUsers}
       onSelectionChange={setSelectedUsers}
       listRef={listRef}
@@ -63,7 +63,7 @@ export function NewGroupScreen() {
       }
     >
       <View style={styles.row}>
-        <GroupAvatar memberIds={[...selectedIds, userId]} size={78} />
+        <GroupAvatar members={[...selectedUsers, user]} size={78} />
         <GroupTitleField
           value={title}
           onChangeText={setTitle}
