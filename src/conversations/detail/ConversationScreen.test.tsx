@@ -5,9 +5,10 @@ import { ApiError } from "../../api/ApiError";
 import { useCallStore } from "../../calls/callStore";
 import { MessageBubble } from "../../messages/bubble/MessageBubble";
 import { startTestSync } from "../../testing/chatFixtures";
-import { createTestServices } from "../../testing/createTestServices";
 import { FakeConversation } from "../../testing/FakeConversation";
 import { fakeServer } from "../../testing/fakeServer";
+import { pressButton } from "../../testing/interactions";
+import { renderConversation } from "../../testing/renderConversation";
 import { renderScreen } from "../../testing/renderScreen";
 import { ConversationScreen } from "./ConversationScreen";
 
@@ -20,28 +21,15 @@ jest.mock("../../messages/bubble/MessageBubble", () => ({
 
 const VIEWPORT_HEIGHT = 900;
 
-async function renderConversation({ messageCount = 1 } = {}) {
-  const services = createTestServices();
+async function openConversation({ messageCount = 1 } = {}) {
   const conversation = new FakeConversation();
   conversation.addMessages(messageCount);
   conversation.addReceipt(conversation.userId, { read: messageCount });
-  await startTestSync([conversation], services);
-  const { getPathname } = await renderScreen(
-    <ConversationScreen conversationId={conversation.id} />,
-    { services },
-  );
-  await screen.findAllByText(
-    messageCount > 0 ? /^Message \d+$/ : /No messages yet/,
-  );
-  return { conversation, services, getPathname };
+  return { conversation, ...(await renderConversation(conversation)) };
 }
 
 function getInput() {
   return screen.getByLabelText("Message");
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 async function sendText(text) {
@@ -78,7 +66,7 @@ function rejectMessages() {
 
 describe("sending", () => {
   test("a sent message appears and clears the composer", async () => {
-    await renderConversation();
+    await openConversation();
 
     await sendText(" hi ");
 
@@ -93,7 +81,7 @@ describe("sending", () => {
     ["Delivered", { delivered: 2 }],
     ["Read", { read: 2 }],
   ])("the recipient's receipt shows %s", async (expectedLabel, sequences) => {
-    const { conversation } = await renderConversation();
+    const { conversation } = await openConversation();
     await sendText("hi");
     await screen.findByLabelText("Sent");
 
@@ -105,7 +93,7 @@ describe("sending", () => {
   });
 
   test("a message written offline shows as sending under the offline notice", async () => {
-    await renderConversation();
+    await openConversation();
     await act(async () => fakeServer.setReachable(false));
 
     await sendText("hi");
@@ -115,7 +103,7 @@ describe("sending", () => {
   });
 
   test("Retry sends a rejected message again", async () => {
-    const { conversation } = await renderConversation();
+    const { conversation } = await openConversation();
     rejectMessages();
     await sendText("hi");
     await screen.findByLabelText("Not sent");
@@ -129,7 +117,7 @@ describe("sending", () => {
   });
 
   test("a rejected message is deleted after confirmation", async () => {
-    await renderConversation();
+    await openConversation();
     rejectMessages();
     await sendText("hi");
 
@@ -140,7 +128,7 @@ describe("sending", () => {
   });
 
   test("a draft over the limit is kept, with an error that names the limit", async () => {
-    await renderConversation();
+    await openConversation();
     const text = "a".repeat(8003);
 
     await sendText(text);
@@ -153,7 +141,7 @@ describe("sending", () => {
   });
 
   test("an empty conversation offers a greeting", async () => {
-    await renderConversation({ messageCount: 0 });
+    await openConversation({ messageCount: 0 });
 
     await pressButton("Say hello");
 
@@ -167,7 +155,7 @@ describe("read marking", () => {
   );
 
   test("a message that arrives while visible is marked as read", async () => {
-    const { conversation } = await renderConversation();
+    const { conversation } = await openConversation();
 
     await receiveText(conversation, "hi");
 
@@ -177,7 +165,7 @@ describe("read marking", () => {
   });
 
   test("a message that arrives in the background is read only on foreground", async () => {
-    const { conversation, services } = await renderConversation();
+    const { conversation, services } = await openConversation();
     await act(async () => services.appLifecycle.setForeground(false));
     await receiveText(conversation, "hi");
     expect(conversation.getState().lastReadSequence).toBe(1);
@@ -190,7 +178,7 @@ describe("read marking", () => {
   });
 
   test("a message that arrives under another screen stays unread", async () => {
-    const { conversation } = await renderConversation();
+    const { conversation } = await openConversation();
     await act(async () => router.push("/settings"));
 
     await act(async () => conversation.publishMessage());
@@ -204,7 +192,7 @@ describe("read marking", () => {
   });
 
   test("a message that arrives under a call stays unread", async () => {
-    const { conversation } = await renderConversation();
+    const { conversation } = await openConversation();
     const pendingCall = {
       id: "call",
       kind: "app_voice",
@@ -218,7 +206,7 @@ describe("read marking", () => {
   });
 
   test("a message that arrives below the viewport is counted on the jump button", async () => {
-    const { conversation } = await renderConversation();
+    const { conversation } = await openConversation();
     await scrollToTop();
 
     await receiveText(conversation, "hi");
@@ -232,7 +220,7 @@ describe("read marking", () => {
 
 describe("rendering", () => {
   test("a keystroke renders no message", async () => {
-    await renderConversation({ messageCount: 5 });
+    await openConversation({ messageCount: 5 });
     await screen.findByText("Message 1");
     MessageBubble.mockClear();
 
@@ -241,8 +229,23 @@ describe("rendering", () => {
     expect(MessageBubble).not.toHaveBeenCalled();
   });
 
+  test("the other user's typing shows in the header and renders no message", async () => {
+    const { conversation } = await openConversation();
+    MessageBubble.mockClear();
+
+    await act(async () =>
+      fakeServer.publishEvent("conversation:typing", {
+        conversationId: conversation.id,
+        user: conversation.peer,
+      }),
+    );
+
+    expect(await screen.findByText(/typing/)).toBeOnTheScreen();
+    expect(MessageBubble).not.toHaveBeenCalled();
+  });
+
   test("a new message renders only itself and its predecessor", async () => {
-    const { conversation } = await renderConversation({ messageCount: 5 });
+    const { conversation } = await openConversation({ messageCount: 5 });
     await screen.findByText("Message 1");
     MessageBubble.mockClear();
 
@@ -255,13 +258,13 @@ describe("rendering", () => {
   });
 });
 
-test("the header opens the other user's profile", async () => {
-  const { conversation, getPathname } = await renderConversation();
+test("the header opens the conversation's info", async () => {
+  const { conversation, getPathname } = await openConversation();
 
   await fireEvent.press(screen.getByText("Ana Souza"));
 
   await waitFor(() =>
-    expect(getPathname()).toBe(`/users/${conversation.peer.id}`),
+    expect(getPathname()).toBe(`/conversations/${conversation.id}/info`),
   );
 });
 
