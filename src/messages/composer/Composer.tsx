@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
     flex: 1,
     maxHeight: 142,
     marginVertical: 6,
+    marginStart: spacing.xs,
     paddingTop: 5,
     paddingBottom: 5,
   },

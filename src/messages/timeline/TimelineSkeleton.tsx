@@ -34,6 +34,7 @@ export function TimelineSkeleton() {
 const styles = StyleSheet.create({
   skeleton: {
     flex: 1,
+    overflow: "hidden",
     justifyContent: "flex-end",
     gap: spacing.sm,
     padding: spacing.gutter,

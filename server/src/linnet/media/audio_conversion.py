@@ -1,10 +1,11 @@
 import math
 from array import array
+from collections.abc import Sequence
 from pathlib import Path
 
 from linnet.errors import ApiError, ErrorCode
 from linnet.media.conversion_output import CONTENT_FILE_NAME, MediaProperties
-from linnet.media.programs import run_ffmpeg, run_ffprobe
+from linnet.media.programs import run_ffmpeg
 
 MAX_DURATION_SECONDS = 15 * 60
 # A recorder that stops at the limit overshoots it, and an echo adds a tail.
@@ -15,37 +16,42 @@ M4A_OUTPUT_OPTIONS = (
     *("-c:a", "aac", "-aac_coder", "fast", "-b:a", "64k"),
     *("-movflags", "+faststart", "-f", "ipod"),
 )
+ANALYSIS_SAMPLE_RATE = 8000
 WAVEFORM_LEVEL_COUNT = 48
 MAX_LEVEL = 100
 MAX_SAMPLE_COUNT_PER_LEVEL = 2000
 
 
 def convert_voice_note(source_path: Path, output_directory: Path) -> MediaProperties:
-    _require_allowed_duration(run_ffprobe(source_path).duration_ms)
-    content_path = output_directory / CONTENT_FILE_NAME
-    # A header may omit or understate the duration, so the output is cut and measured too.
-    cutoff_seconds = MAX_DURATION_SECONDS + DURATION_TOLERANCE_SECONDS + 1
-    run_ffmpeg(
-        source_path, "-t", str(cutoff_seconds), *M4A_OUTPUT_OPTIONS, content_path
-    )
-    duration_ms = run_ffprobe(content_path).duration_ms
-    _require_allowed_duration(duration_ms)
+    samples = _decode_samples(source_path)
+    run_ffmpeg(source_path, *M4A_OUTPUT_OPTIONS, output_directory / CONTENT_FILE_NAME)
     return MediaProperties(
-        "audio/mp4", duration_ms=duration_ms, waveform=_compute_waveform(content_path)
+        "audio/mp4",
+        duration_ms=len(samples) * 1000 // ANALYSIS_SAMPLE_RATE,
+        waveform=_compute_waveform(samples),
     )
 
 
-def _require_allowed_duration(duration_ms: int) -> None:
-    if duration_ms > (MAX_DURATION_SECONDS + DURATION_TOLERANCE_SECONDS) * 1000:
+def _decode_samples(path: Path) -> Sequence[int]:
+    """Also enforces the duration limit, because a header may omit or understate it."""
+    max_seconds = MAX_DURATION_SECONDS + DURATION_TOLERANCE_SECONDS
+    output = run_ffmpeg(
+        path,
+        *("-map", "0:a:0", "-t", str(max_seconds + 1)),
+        *("-ac", "1", "-ar", str(ANALYSIS_SAMPLE_RATE), "-f", "s8", "-"),
+    )
+    if not output:
+        raise ApiError(ErrorCode.INVALID_MEDIA, "file has no audio samples")
+    if len(output) > max_seconds * ANALYSIS_SAMPLE_RATE:
         raise ApiError(
             ErrorCode.VOICE_NOTE_TOO_LONG,
-            f"duration_ms={duration_ms} exceeds MAX_DURATION_SECONDS={MAX_DURATION_SECONDS}",
+            f"file exceeds MAX_DURATION_SECONDS={MAX_DURATION_SECONDS}",
         )
+    return array("b", output)
 
 
-def _compute_waveform(path: Path) -> list[int]:
+def _compute_waveform(samples: Sequence[int]) -> list[int]:
     """Returns the RMS levels of equal intervals, scaled so that the loudest is MAX_LEVEL."""
-    samples = array("b", run_ffmpeg(path, "-ar", "8000", "-f", "s8", "-"))
     interval_length = max(1, len(samples) // WAVEFORM_LEVEL_COUNT)
     step = math.ceil(interval_length / MAX_SAMPLE_COUNT_PER_LEVEL)
     norms = [
