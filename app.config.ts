@@ -9,6 +9,16 @@ const linkHosts = serverUrl?.protocol === "https:" ? [serverUrl.hostname] : [];
 
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
+const quickActionIcons = Object.fromEntries(
+  ["new_chat", "keypad", "send_sms", "my_qr_code"].map((id) => [
+    id,
+    {
+      foregroundImage: `./assets/quick-actions/${id}.png`,
+      backgroundColor: ACCENT_COLOR,
+    },
+  ]),
+);
+
 const config: ExpoConfig = {
   name: "Linnet",
   slug: "linnet",
@@ -61,6 +71,7 @@ const config: ExpoConfig = {
   },
   extra: { hasGoogleMapsApiKey: Boolean(androidGoogleMapsApiKey) },
   plugins: [
+    "./plugins/withFirebase",
     "./plugins/withPictureInPicture",
     "@config-plugins/react-native-webrtc",
     "expo-asset",
@@ -83,6 +94,7 @@ const config: ExpoConfig = {
       "expo-notifications",
       { icon: "./assets/notification-icon.png", color: ACCENT_COLOR },
     ],
+    ["expo-quick-actions", { androidIcons: quickActionIcons }],
     "expo-router",
     ["expo-secure-store", { faceIDPermission: false }],
     [

@@ -1,4 +1,5 @@
 /** Renders the app icons and the splash image in assets/ from the logo artwork. */
+import { readFileSync } from "node:fs";
 import path from "node:path";
 
 import sharp from "sharp";
@@ -48,6 +49,17 @@ function rasterizeSvg(content: string, sizePx: number) {
   );
 }
 
+/** Pads a 256-unit Phosphor icon to the safe area of an adaptive icon. */
+function rasterizeQuickActionIcon(iconName: string) {
+  const svg = readFileSync(
+    require.resolve(`@phosphor-icons/core/fill/${iconName}-fill.svg`),
+    "utf8",
+  );
+  return sharp(
+    Buffer.from(svg.replace("0 0 256 256", "-208 -208 672 672")),
+  ).resize(432);
+}
+
 async function renderIcons(): Promise<void> {
   const bird = drawPaths(LOGO_PATHS, 1);
   const imagesByFileName = {
@@ -69,6 +81,10 @@ async function renderIcons(): Promise<void> {
       drawSilhouette(NOTIFICATION_ICON_SCALE),
       96,
     ),
+    "quick-actions/new_chat.png": rasterizeQuickActionIcon("note-pencil"),
+    "quick-actions/keypad.png": rasterizeQuickActionIcon("numpad"),
+    "quick-actions/send_sms.png": rasterizeQuickActionIcon("chat-text"),
+    "quick-actions/my_qr_code.png": rasterizeQuickActionIcon("qr-code"),
   };
   for (const [fileName, image] of Object.entries(imagesByFileName)) {
     await image.toFile(path.join(OUTPUT_DIRECTORY, fileName));

@@ -11,8 +11,10 @@ import { FakeQrScanner } from "../discovery/FakeQrScanner";
 import { getDevServerUrl } from "../getDevServerUrl";
 import { browserFiles } from "../media/browserFiles";
 import { browserMediaPicker } from "../media/browserMediaPicker";
+import { createFakePushGateway } from "../notifications/createFakePushGateway";
 import { browserNetwork } from "./browserNetwork";
 import { browserPermissions } from "./browserPermissions";
+import { browserQuickActions } from "./browserQuickActions";
 import { browserTokenStorage } from "./browserTokenStorage";
 import { fakeAddressBook } from "./fakeAddressBook";
 import { expoVoiceAudio } from "../../src/services/native/expoVoiceAudio";
@@ -32,6 +34,8 @@ export function createBrowserServices(): Services {
     callAudio: createBrowserCallAudio(),
     backgroundCall: browserBackgroundCall,
     billing: fakeBilling,
+    pushGateway: createFakePushGateway(),
+    quickActions: browserQuickActions,
     addressBook: fakeAddressBook,
     geolocation: fakeGeolocation,
     MapView: FakeMapView,

@@ -8,6 +8,7 @@ import { createThemedStyles } from "../../src/ui/theme/createThemedStyles";
 import { spacing } from "../../src/ui/theme/tokens";
 import { CallMediaSection } from "../calls/CallMediaSection";
 import { LocationSection } from "../discovery/LocationSection";
+import { NotificationsSection } from "../notifications/NotificationsSection";
 import { closeDevMenu } from "./devMenuStore";
 import { NetworkSection } from "./NetworkSection";
 import { PermissionsSection } from "./PermissionsSection";
@@ -28,6 +29,7 @@ export function DevMenu() {
         <NetworkSection />
         <CallMediaSection />
         <LocationSection />
+        <NotificationsSection />
         <PermissionsSection />
       </ScrollView>
     </SafeAreaView>

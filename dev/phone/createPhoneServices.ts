@@ -4,6 +4,7 @@ import { createNativeServices } from "../../src/services/native/createNativeServ
 import type { Services } from "../../src/services/Services";
 import { fakeBilling } from "../billing/fakeBilling";
 import { getDevServerUrl } from "../getDevServerUrl";
+import { createFakePushGateway } from "../notifications/createFakePushGateway";
 
 export function createPhoneServices(): Services {
   const hostUri = Constants.expoConfig?.hostUri;
@@ -12,8 +13,10 @@ export function createPhoneServices(): Services {
       "expoConfig.hostUri is not set: load the dev entry from `npm run dev`",
     );
   }
+  const services = createNativeServices(getDevServerUrl(`http://${hostUri}`));
   return {
-    ...createNativeServices(getDevServerUrl(`http://${hostUri}`)),
+    ...services,
     billing: fakeBilling,
+    pushGateway: createFakePushGateway(services.pushGateway),
   };
 }

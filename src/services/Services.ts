@@ -10,7 +10,9 @@ import type { MapView } from "./MapView";
 import type { MediaPicker } from "./MediaPicker";
 import type { Network } from "./Network";
 import type { Permissions } from "./Permissions";
+import type { PushGateway } from "./PushGateway";
 import type { QrScanner } from "./QrScanner";
+import type { QuickActions } from "./QuickActions";
 import type { TokenStorage } from "./TokenStorage";
 import type { VoiceAudio } from "./VoiceAudio";
 import type { WebRtc } from "./WebRtc";
@@ -30,6 +32,8 @@ export interface Services {
   voiceAudio: VoiceAudio;
   backgroundCall: BackgroundCall;
   billing: Billing;
+  pushGateway: PushGateway;
+  quickActions: QuickActions;
   addressBook: AddressBook;
   geolocation: Geolocation;
   /** Null when this build cannot show a map. */

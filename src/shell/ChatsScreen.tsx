@@ -10,6 +10,7 @@ import { ConversationList } from "../conversations/list/ConversationList";
 import { FriendList } from "../friends/FriendList";
 import { useReceivedRequestCount } from "../friends/useFriendRequests";
 import { useFriends } from "../friends/useFriends";
+import { NotificationBanner } from "../notifications/NotificationBanner";
 import { SearchResults } from "../search/SearchResults";
 import { useSmsThreadRows } from "../sms/useSmsThreadRows";
 import { Button } from "../ui/Button";
@@ -62,6 +63,7 @@ export function ChatsScreen() {
     >
       <ConnectionBanner style={styles.banner} />
       <View style={styles.controls}>
+        <NotificationBanner shouldPrompt={conversations.length > 0} />
         <SegmentedControl
           segments={[
             { value: "chats", label: t("segments.chats") },

@@ -6,6 +6,7 @@ import { selectIsFullScreen, useCallStore } from "../calls/callStore";
 import { CallOverlay } from "../calls/overlay/CallOverlay";
 import { BuyCreditSheet } from "../credit/purchase/BuyCreditSheet";
 import { openDeferredLink } from "../links/deferredLink";
+import { SystemIntegration } from "./SystemIntegration";
 
 // A contained modal stays beneath the call overlay and toasts.
 const VIEWER_OPTIONS = {
@@ -30,6 +31,7 @@ export function MainNavigator() {
       </View>
       <CallOverlay />
       <BuyCreditSheet />
+      <SystemIntegration />
     </>
   );
 }

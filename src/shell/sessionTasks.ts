@@ -7,12 +7,14 @@ import { startCredit } from "../credit/startCredit";
 import { startKeypad } from "../dialer/keypadStore";
 import { startLocationSharing } from "../discovery/nearby/locationSharing";
 import { startMedia } from "../media/startMedia";
+import { startNotifications } from "../notifications/startNotifications";
 import type { Services } from "../services/Services";
 import { startLanguageSync } from "../settings/startLanguageSync";
 import { startSmsDrafts } from "../sms/composer/smsDraftStore";
 import { startSync } from "../sync/startSync";
 import { startRecentStickers } from "../stickers/recentStickerStore";
 import { startPlaybackInterruptions } from "../voiceNotes/playback/playback";
+import { startQuickActions } from "./quickActions";
 
 /** Starts background work for the signed-in user. The returned function stops it and clears its state. */
 type SessionTask = (services: Services) => () => void;
@@ -32,6 +34,8 @@ const SESSION_TASKS: SessionTask[] = [
   startPlaybackInterruptions,
   startRecentStickers,
   startLocationSharing,
+  startNotifications,
+  startQuickActions,
   startConnection,
 ];
 

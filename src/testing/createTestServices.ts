@@ -13,6 +13,10 @@ import type { TokenStorage } from "../services/TokenStorage";
 import { createFakeFiles, createFakeMediaPicker } from "./createFakeFiles";
 import { createMemoryDatabaseStorage } from "./createMemoryDatabaseStorage";
 import { createFakeVoiceAudio } from "./createFakeVoiceAudio";
+import {
+  createFakePushGateway,
+  createFakeQuickActions,
+} from "./fakeLaunchServices";
 
 /** In-memory services. The `set*` methods let a test act as the device. */
 export function createTestServices() {
@@ -40,6 +44,8 @@ export function createTestServices() {
     },
     MapView: jest.fn(() => null),
     QrScanner: jest.fn(() => null),
+    pushGateway: createFakePushGateway(),
+    quickActions: createFakeQuickActions(),
   } satisfies Services;
 }
 

@@ -24,6 +24,8 @@ class Settings(BaseSettings):
     # For each user, in any 24 hours.
     daily_spending_limit_cents: int | None = 5000
     daily_free_minute_limit: int | None = 120
+    # The operator's relay to APNs and FCM.
+    push_webhook_url: SecretStr | None = None
     log_level: str = "INFO"
     # Download links on the public channel page.
     app_store_url: str | None = None

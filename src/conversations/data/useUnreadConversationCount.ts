@@ -1,13 +1,18 @@
-import { getSettings } from "./conversationRecord";
+import { type ConversationRecord, getSettings } from "./conversationRecord";
 import { useConversationStore } from "./conversationStore";
 
-/** The number of conversations with unread messages, apart from muted and archived ones. */
+/** Leaves out muted and archived conversations. */
+export function countUnreadConversations(
+  records: ReadonlyMap<string, ConversationRecord>,
+): number {
+  return [...records.values()]
+    .filter((record) => record.unreadCount > 0)
+    .map(getSettings)
+    .filter(({ muted, archived }) => !muted && !archived).length;
+}
+
 export function useUnreadConversationCount(): number {
-  return useConversationStore(
-    (state) =>
-      [...state.records.values()]
-        .filter((record) => record.unreadCount > 0)
-        .map(getSettings)
-        .filter(({ muted, archived }) => !muted && !archived).length,
+  return useConversationStore((state) =>
+    countUnreadConversations(state.records),
   );
 }

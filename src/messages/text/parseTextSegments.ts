@@ -15,6 +15,12 @@ export interface TextSegment {
 const ALLOWED_URL_PATTERN = /^(https?|mailto):/i;
 const MENTION_PATTERN = /(?<![\w@])@(\w{3,32})\b/g;
 
+export function hasMention(text: string, handle: string): boolean {
+  return Array.from(text.matchAll(MENTION_PATTERN)).some(
+    (match) => match[1]?.toLowerCase() === handle,
+  );
+}
+
 function findEntities(text: string, region: CountryCode): TextSegment[] {
   const links = findLinks(text, { defaultProtocol: "https" })
     .filter(({ href }) => ALLOWED_URL_PATTERN.test(href))

@@ -5,6 +5,8 @@ import { createNativeBackgroundCall } from "./createNativeBackgroundCall";
 import { createNativeCallAudio } from "./createNativeCallAudio";
 import { createNativeFiles } from "./createNativeFiles";
 import { createNativeNetwork } from "./createNativeNetwork";
+import { createNativePushGateway } from "./createNativePushGateway";
+import { createNativeQuickActions } from "./createNativeQuickActions";
 import { nativeAddressBook } from "./nativeAddressBook";
 import { nativeBilling } from "./nativeBilling";
 import { nativeGeolocation } from "./nativeGeolocation";
@@ -38,6 +40,8 @@ export function createNativeServices(
     callAudio: createNativeCallAudio(),
     backgroundCall: createNativeBackgroundCall(),
     billing: nativeBilling,
+    pushGateway: createNativePushGateway(),
+    quickActions: createNativeQuickActions(),
     addressBook: nativeAddressBook,
     geolocation: nativeGeolocation,
     MapView: isMapAvailable() ? NativeMapView : null,

@@ -34,7 +34,7 @@ def authenticate_token(token: str, *, for_update: bool = False) -> DeviceSession
     except (PyJWTError, JWTExtendedException):
         raise ApiError(ErrorCode.UNAUTHORIZED, "token is missing or invalid") from None
     statement = select(DeviceSession).where(
-        DeviceSession.id == UUID(claims["sub"]), _build_validity_condition()
+        DeviceSession.id == UUID(claims["sub"]), build_validity_condition()
     )
     device_session = db.session.scalar(
         statement.with_for_update(key_share=True) if for_update else statement
@@ -46,7 +46,7 @@ def authenticate_token(token: str, *, for_update: bool = False) -> DeviceSession
 
 def filter_valid_device_session_ids(device_session_ids: set[UUID]) -> set[UUID]:
     statement = select(DeviceSession.id).where(
-        DeviceSession.id.in_(device_session_ids), _build_validity_condition()
+        DeviceSession.id.in_(device_session_ids), build_validity_condition()
     )
     return set(db.session.scalars(statement))
 
@@ -61,7 +61,7 @@ def revoke_device_session(device_session_id: UUID) -> None:
     disconnect_device_session(device_session_id)
 
 
-def _build_validity_condition() -> ColumnElement[bool]:
+def build_validity_condition() -> ColumnElement[bool]:
     return and_(
         DeviceSession.revoked_at.is_(None),
         DeviceSession.last_active_at > get_current_time() - IDLE_TIMEOUT,

@@ -15,6 +15,7 @@ from linnet.clock import get_current_time
 from linnet.credit.reservations import open_reservation
 from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
+from linnet.notifications.tasks import push_call, schedule_push
 from linnet.rates.quotes import quote_number
 from linnet.realtime.connections import SocketConnection
 from linnet.realtime.publishing import publish_event
@@ -65,6 +66,7 @@ def _invite_user(
     else:
         publish_call_change(inviter.call)
         publish_event(CALL_INCOMING, serialize_call(callee), [callee_id])
+        schedule_push(push_call, connection.user_id, callee_id)
     return inviter
 
 

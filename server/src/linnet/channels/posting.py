@@ -23,6 +23,7 @@ from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
 from linnet.media.access import attach_media
 from linnet.media.models import Media, MediaKind
+from linnet.notifications.tasks import push_post, schedule_push
 
 POST_MEDIA_KINDS = (MediaKind.IMAGE, MediaKind.VIDEO, MediaKind.ANIMATION)
 
@@ -58,6 +59,7 @@ def create_post(
     if inserted_id is not None:
         channel.last_activity_at = created_at
         publish_channel_event(POST_NEW, post, channel_id)
+        schedule_push(push_post, post.id)
     return post
 
 

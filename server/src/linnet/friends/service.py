@@ -7,6 +7,7 @@ from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
 from linnet.friends.models import Friendship, FriendshipStatus
 from linnet.friends.queries import count_friendships, find_friendship
+from linnet.notifications.tasks import push_friend_request, schedule_push
 from linnet.users.account_revision import increment_account_revision
 from linnet.users.queries import lock_users
 
@@ -35,6 +36,8 @@ def add_friend(*, user_id: UUID, friend_id: UUID) -> None:
     incoming = find_friendship(user_id=friend_id, friend_id=user_id)
     if incoming:
         incoming.status = outgoing.status = FriendshipStatus.ACCEPTED
+    else:
+        schedule_push(push_friend_request, user_id, friend_id)
     db.session.add(outgoing)
     increment_account_revision([user_id, friend_id])
 

@@ -21,6 +21,11 @@ from linnet.messages.models import SERVER_KINDS, Message, VoiceEffect
 from linnet.messages.queries import find_message
 from linnet.messages.schemas import MessageResponse, SendMessageRequest
 from linnet.messages.serialization import serialize_tombstone
+from linnet.notifications.tasks import (
+    DELIVERY_TIMEOUT_SECONDS,
+    push_message,
+    schedule_push,
+)
 from linnet.realtime.publishing import publish_event
 from linnet.voice_notes.tasks import schedule_voice_effect
 
@@ -67,6 +72,7 @@ def send_message(*, sender_id: UUID, request: SendMessageRequest) -> MessageResp
     )
     if has_effect:
         schedule_voice_effect(request)
+    schedule_push(push_message, request.id, delay_seconds=DELIVERY_TIMEOUT_SECONDS)
     if request.reply_to or request.media_key:
         return publish_message(MESSAGE_NEW, request.id)[sender_id]
     message = MessageResponse.model_validate({**columns, "sender": sender})

@@ -1,6 +1,6 @@
 """Each connected socket holds a lease in Redis, and a user with a lease is online.
 
-A user's key is a sorted set of socket ids, scored by expiry time. The leases of a killed
+A user's key is a sorted set of leases, scored by expiry time. The leases of a killed
 process are never released, so they expire unless their process renews them.
 """
 
@@ -25,7 +25,7 @@ def renew_leases(connections: Iterable[SocketConnection]) -> None:
     pipeline = get_redis().pipeline(transaction=False)
     for connection in connections:
         key = _format_key(connection.user_id)
-        pipeline.zadd(key, {connection.socket_id: expiry_timestamp})
+        pipeline.zadd(key, {_format_lease(connection): expiry_timestamp})
         pipeline.zremrangebyscore(key, 0, now.timestamp())
         pipeline.expire(key, LEASE_DURATION)
         if len(pipeline) >= MAX_PIPELINE_LENGTH:
@@ -34,7 +34,7 @@ def renew_leases(connections: Iterable[SocketConnection]) -> None:
 
 
 def release_lease(connection: SocketConnection) -> None:
-    get_redis().zrem(_format_key(connection.user_id), connection.socket_id)
+    get_redis().zrem(_format_key(connection.user_id), _format_lease(connection))
 
 
 def filter_online_user_ids(user_ids: Sequence[UUID]) -> list[UUID]:
@@ -47,6 +47,22 @@ def filter_online_user_ids(user_ids: Sequence[UUID]) -> list[UUID]:
             lease_counts += pipeline.execute()
     lease_counts += pipeline.execute()
     return list(compress(user_ids, lease_counts))
+
+
+def list_connected_device_session_ids(user_ids: Iterable[UUID]) -> set[UUID]:
+    timestamp = get_current_time().timestamp()
+    pipeline = get_redis().pipeline(transaction=False)
+    for user_id in user_ids:
+        pipeline.zrangebyscore(_format_key(user_id), timestamp, "+inf")
+    return {
+        UUID(lease.partition(":")[0])
+        for leases in pipeline.execute()
+        for lease in leases
+    }
+
+
+def _format_lease(connection: SocketConnection) -> str:
+    return f"{connection.device_session_id}:{connection.socket_id}"
 
 
 def _format_key(user_id: UUID) -> str:
