@@ -9,6 +9,8 @@ import {
 
 /** Room for the longest exit code before the 15 digits of an E.164 number. */
 const MAX_DIAL_STRING_LENGTH = 20;
+/** The last digit of a pasted number, and what follows it: " ext. 12" or ";12". */
+const EXTENSION_PATTERN = /(\d)\s*[\p{L},;].*/u;
 const SERVICE_KEY_PATTERN = /[*#]/;
 
 /** The keys that were pressed, and the region in which they are interpreted. */
@@ -20,6 +22,7 @@ export interface DialEntry {
 /** Keeps the characters of a phone's keys. A plus sign counts only at the start. */
 export function parseDialString(text: string): string {
   return normalizePhoneText(text)
+    .replace(EXTENSION_PATTERN, "$1")
     .replace(/[^\d+*#]/g, "")
     .replace(/(?!^)\+/g, "")
     .slice(0, MAX_DIAL_STRING_LENGTH);
