@@ -123,3 +123,21 @@ test("a link that is opened before sign-in leads to its channel afterward", asyn
     page.getByRole("heading", { name: "Invited Here" }),
   ).toBeVisible();
 });
+
+test("the owner posts a photo without text", async ({ openApp, t }) => {
+  const owner = await createUser("Ada");
+  const channel = await createChannel(owner, "Pictures");
+  const page = await openApp({ session: owner, path: `/c/${channel.slug}` });
+  await page.getByRole("button", { name: "New post" }).click();
+
+  const fileChooser = page.waitForEvent("filechooser");
+  await page.getByRole("button", { name: t("media:attachments.add") }).click();
+  await page.getByRole("button", { name: t("media:sources.library") }).click();
+  await (await fileChooser).setFiles("assets/icon.png");
+  await page.getByRole("button", { name: "Post", exact: true }).click();
+
+  const photoLabel = t("media:open", { name: t("media:kinds.image") });
+  await expect(
+    page.getByLabel("Posts").getByRole("button", { name: photoLabel }),
+  ).toBeVisible();
+});
