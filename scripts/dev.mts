@@ -26,6 +26,9 @@ if (preparation.status !== 0) {
 
 console.log(`Browser preview: http://localhost:${settings.PREVIEW_PORT}`);
 console.log(`Server:          http://localhost:${settings.SERVER_PORT}`);
+console.log(
+  `Console:         http://localhost:${settings.SERVER_PORT}/console (operator@example.com, linnet-operator)`,
+);
 
 const { result } = concurrently(
   [

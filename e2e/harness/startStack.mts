@@ -43,6 +43,7 @@ async function createTestSettings(): Promise<StackSettings> {
     REDIS_URL: redisUrl.href,
     SERVER_HOST: HOST,
     SERVER_PORT: String(await getPort({ host: HOST })),
+    MAIL_PORT: String(await getPort({ host: HOST })),
   };
 }
 

@@ -29,5 +29,6 @@ export function createServerCommands(settings: StackSettings) {
       "celery --quiet -A dev.worker worker --pool threads --without-gossip --without-mingle",
     calls: "dev.call_controller",
     demo: "dev.demo_user",
+    mail: "dev.mail_server",
   }).map(([name, command]) => createPythonCommand(name, command, settings));
 }

@@ -7,6 +7,7 @@ from pydantic_settings import SettingsConfigDict
 from linnet.config import Settings
 
 REPOSITORY_DIRECTORY = Path(__file__).parents[2]
+MAIL_PORT_OFFSET = 25
 
 
 class DevSettings(Settings):
@@ -24,11 +25,16 @@ class DevSettings(Settings):
     daily_free_minute_limit: int | None = None
     log_level: str = "WARNING"
     server_port: int = 8000
+    mail_server: str = "127.0.0.1"
+    console_requires_https: bool = False
     media_directory: Path = REPOSITORY_DIRECTORY / "server/instance/media"
 
     def model_post_init(self, _context: object) -> None:
         # Tests and benchmarks have their own database, and so their own files.
         self.media_directory /= str(self.sqlalchemy_url.database)
+        self.console_url = f"http://localhost:{self.server_port}/console"
+        if "mail_port" not in self.model_fields_set:
+            self.mail_port = self.server_port + MAIL_PORT_OFFSET
 
 
 def create_isolated_settings(*, database_suffix: str, redis_offset: int) -> DevSettings:

@@ -32,6 +32,7 @@ def app(tmp_path_factory):
     )
     app.test_client_class = HttpClient
     celery.conf.task_always_eager = True
+    app.extensions["mail"].suppress = True
     with app.app_context():
         flask_migrate.upgrade()
     return app

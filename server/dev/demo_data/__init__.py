@@ -9,6 +9,7 @@ from dev.demo_data.credit import create_demo_credit
 from dev.demo_data.friends import create_demo_friendships
 from dev.demo_data.groups import create_demo_groups
 from dev.demo_data.media import create_demo_media
+from dev.demo_data.moderation import create_demo_moderation
 from dev.demo_data.rates import create_demo_rates
 from dev.demo_data.stickers import create_demo_sticker_packs
 from dev.demo_data.users import create_demo_users
@@ -33,4 +34,5 @@ def load_demo_data() -> None:
     create_demo_credit(users)
     create_demo_channels(users)
     create_demo_calls(users)
+    create_demo_moderation(users)
     commit_transaction()

@@ -20,7 +20,7 @@ MESSAGE_INTERVAL = timedelta(minutes=2)
 
 def create_demo_conversations(users: dict[str, User]) -> None:
     conversation_ids = [
-        _create_private_conversation(users, transcript)
+        create_private_conversation(users, transcript)
         for transcript in PRIVATE_TRANSCRIPTS
     ]
     update_settings(
@@ -68,9 +68,7 @@ def store_transcript(
         )
 
 
-def _create_private_conversation(
-    users: dict[str, User], transcript: Transcript
-) -> UUID:
+def create_private_conversation(users: dict[str, User], transcript: Transcript) -> UUID:
     user_id, peer_id = dict.fromkeys(
         users[handle].id for handle, _ in transcript.messages
     )

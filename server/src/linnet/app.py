@@ -1,5 +1,7 @@
 """The application factory that the production, dev and test entries share."""
 
+from datetime import timedelta
+
 from flask import Flask
 from redis import Redis
 from socketio import Manager
@@ -9,7 +11,7 @@ import linnet.realtime.handlers  # noqa: F401  # Registers the fallback handlers
 from linnet import health
 from linnet.config import Settings
 from linnet.error_handling import handle_http_exception
-from linnet.extensions import db, jwt, limiter, migrate
+from linnet.extensions import db, jwt, limiter, mail, migrate
 from linnet.features import register_features
 from linnet.gateways import Gateways
 from linnet.logs import add_request_id_header, configure_logging
@@ -19,6 +21,7 @@ from linnet.task_queue import configure_celery
 MAX_REQUEST_SIZE_BYTES = 1_000_000
 LOCK_TIMEOUT_MS = 5_000
 REDIS_TIMEOUT_SECONDS = 2
+CONSOLE_IDLE_TIMEOUT = timedelta(hours=8)
 
 
 def create_app(
@@ -38,6 +41,7 @@ def create_app(
     migrate.init_app(app, db)
     jwt.init_app(app)
     limiter.init_app(app)
+    mail.init_app(app)
     configure_celery(app, settings)
 
     app.register_error_handler(Exception, handle_http_exception)
@@ -58,6 +62,18 @@ def _build_flask_config(settings: Settings) -> dict[str, object]:
     return {
         "SECRET_KEY": settings.secret_key.get_secret_value(),
         "MAX_CONTENT_LENGTH": MAX_REQUEST_SIZE_BYTES,
+        "MAIL_SERVER": settings.mail_server,
+        "MAIL_PORT": settings.mail_port,
+        "MAIL_USE_TLS": settings.mail_use_tls,
+        "MAIL_USERNAME": settings.mail_username,
+        "MAIL_PASSWORD": settings.mail_password.get_secret_value(),
+        "MAIL_DEFAULT_SENDER": settings.mail_sender,
+        # Only the operator console uses the session cookie.
+        "SESSION_COOKIE_PATH": "/console",
+        "SESSION_COOKIE_SAMESITE": "Lax",
+        "SESSION_COOKIE_SECURE": settings.console_requires_https,
+        "PERMANENT_SESSION_LIFETIME": CONSOLE_IDLE_TIMEOUT,
+        "WTF_CSRF_TIME_LIMIT": None,
         "RATELIMIT_STORAGE_URI": settings.redis_url,
         "RATELIMIT_STORAGE_OPTIONS": {"socket_timeout": REDIS_TIMEOUT_SECONDS},
         "SQLALCHEMY_DATABASE_URI": settings.sqlalchemy_url,

@@ -27,6 +27,16 @@ class Settings(BaseSettings):
     # The operator's relay to APNs and FCM.
     push_webhook_url: SecretStr | None = None
     log_level: str = "INFO"
+    # The SMTP server that tells operators of new reports.
+    mail_server: str = "localhost"
+    mail_port: int = 25
+    mail_use_tls: bool = False
+    mail_username: str = ""
+    mail_password: SecretStr = SecretStr("")
+    mail_sender: str = "linnet@localhost"
+    # The link in that mail, such as https://linnet.example/console.
+    console_url: str | None = None
+    console_requires_https: bool = True
     # Download links on the public channel page.
     app_store_url: str | None = None
     play_store_url: str | None = None

@@ -40,6 +40,7 @@ class ErrorCode(StrEnum):
     ADMIN_REQUIRED = "admin_required", 403
     NOT_FRIENDS = "not_friends", 403
     GROUP_FULL = "group_full", 409
+    ACCOUNT_SUSPENDED = "account_suspended", 403
 
     ALREADY_IN_CALL = "already_in_call", 409
     CALL_ENDED = "call_ended", 409

@@ -8,6 +8,7 @@ from flask import current_app
 from flask_jwt_extended import JWTManager
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
+from flask_mail import Mail
 from flask_migrate import Migrate
 from flask_socketio import SocketIO
 from flask_sqlalchemy import SQLAlchemy
@@ -47,6 +48,7 @@ db = SQLAlchemy(
 )
 jwt = JWTManager()
 limiter = Limiter(get_remote_address)
+mail = Mail()
 migrate = Migrate()
 socketio = SocketIO()
 

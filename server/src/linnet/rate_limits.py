@@ -36,6 +36,13 @@ CONVERSATIONS_PER_USER = RateLimit("conversations_per_user", parse("100/hour"))
 # Separate from EVENTS_PER_USER, because other users' messages cause receipts.
 RECEIPTS_PER_USER = RateLimit("receipts_per_user", parse("3000/minute"))
 TYPING_EVENTS_PER_USER = RateLimit("typing_events_per_user", parse("120/minute"))
+REPORTS_PER_USER = RateLimit("reports_per_user", parse("30/hour"))
+CONSOLE_SIGN_INS_PER_EMAIL = RateLimit(
+    "console_sign_ins_per_email", parse("5/10 minutes")
+)
+CONSOLE_SIGN_INS_PER_ADDRESS = RateLimit(
+    "console_sign_ins_per_address", parse("20/10 minutes")
+)
 CALL_INVITATIONS_PER_USER = RateLimit("call_invitations_per_user", parse("20/minute"))
 SLUG_CLAIMS_PER_USER = RateLimit("slug_claims_per_user", parse("10/day"))
 POSTS_PER_USER = RateLimit("posts_per_user", parse("30/minute"))

@@ -13,6 +13,7 @@ from linnet.clock import get_current_time
 from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
 from linnet.realtime.publishing import disconnect_device_session
+from linnet.users.models import IS_ACTIVE_USER, User
 
 IDLE_TIMEOUT = timedelta(days=180)
 # Keeps a burst of reconnections from writing one row for each socket.
@@ -33,20 +34,35 @@ def authenticate_token(token: str, *, for_update: bool = False) -> DeviceSession
         claims = decode_token(token)
     except (PyJWTError, JWTExtendedException):
         raise ApiError(ErrorCode.UNAUTHORIZED, "token is missing or invalid") from None
-    statement = select(DeviceSession).where(
-        DeviceSession.id == UUID(claims["sub"]), build_validity_condition()
+    statement = (
+        select(DeviceSession, User)
+        .join(User)
+        .where(DeviceSession.id == UUID(claims["sub"]), build_validity_condition())
     )
-    device_session = db.session.scalar(
-        statement.with_for_update(key_share=True) if for_update else statement
-    )
-    if device_session is None:
+    if for_update:
+        statement = statement.with_for_update(of=DeviceSession, key_share=True)
+    row = db.session.execute(statement).first()
+    if row is None:
         raise ApiError(ErrorCode.UNAUTHORIZED, "token is revoked or expired")
+    device_session, user = row
+    reject_suspended_user(user)
     return device_session
 
 
+def reject_suspended_user(user: User) -> None:
+    if user.suspended_at is not None:
+        raise ApiError(ErrorCode.ACCOUNT_SUSPENDED, f"user_id={user.id} is suspended")
+
+
 def filter_valid_device_session_ids(device_session_ids: set[UUID]) -> set[UUID]:
-    statement = select(DeviceSession.id).where(
-        DeviceSession.id.in_(device_session_ids), build_validity_condition()
+    statement = (
+        select(DeviceSession.id)
+        .join(User)
+        .where(
+            DeviceSession.id.in_(device_session_ids),
+            build_validity_condition(),
+            IS_ACTIVE_USER,
+        )
     )
     return set(db.session.scalars(statement))
 
@@ -59,6 +75,15 @@ def record_activity(device_session: DeviceSession) -> None:
 def revoke_device_session(device_session_id: UUID) -> None:
     db.session.get_one(DeviceSession, device_session_id).revoked_at = get_current_time()
     disconnect_device_session(device_session_id)
+
+
+def disconnect_user(user_id: UUID) -> None:
+    """Disconnects the user's sockets without revoking their device sessions."""
+    statement = select(DeviceSession.id).where(
+        DeviceSession.user_id == user_id, build_validity_condition()
+    )
+    for device_session_id in db.session.scalars(statement):
+        disconnect_device_session(device_session_id)
 
 
 def build_validity_condition() -> ColumnElement[bool]:

@@ -1,4 +1,4 @@
-from linnet.auth.device_sessions import create_device_session
+from linnet.auth.device_sessions import create_device_session, reject_suspended_user
 from linnet.auth.schemas import VerifyCodeResponse
 from linnet.auth.sign_in_codes import CODE_LIFETIME, consume_code, issue_code
 from linnet.auth.sms_text import format_sign_in_sms
@@ -34,6 +34,7 @@ def verify_code(
     phone = format_e164(parse_phone_number(phone_input))
     consume_code(phone, code)
     user = find_user_by_phone(phone) or create_user(phone=phone, language=language)
+    reject_suspended_user(user)
     return VerifyCodeResponse(
         token=create_device_session(user.id), user=CurrentUser.model_validate(user)
     )

@@ -13,7 +13,7 @@ from sqlalchemy import (
 from linnet.blocks.models import Block
 from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
-from linnet.users.models import User
+from linnet.users.models import IS_ACTIVE_USER, User
 
 UserIdExpression = UUID | SQLColumnExpression[UUID]
 
@@ -36,7 +36,9 @@ def build_block_condition(
 
 def is_recipient_available(*, sender_id: UUID, recipient_id: UUID) -> bool:
     statement = select(User.id).where(
-        User.id == recipient_id, ~build_block_condition(sender_id, recipient_id)
+        User.id == recipient_id,
+        IS_ACTIVE_USER,
+        ~build_block_condition(sender_id, recipient_id),
     )
     return db.session.scalar(statement) is not None
 

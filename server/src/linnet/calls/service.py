@@ -14,7 +14,7 @@ from linnet.calls.events import CALL_SIGNAL, publish_call_change
 from linnet.calls.models import CallKind, Participant
 from linnet.calls.pstn.bridge_queue import enqueue_signal
 from linnet.calls.pstn.metering import confirm_hang_up
-from linnet.calls.queries import find_call, lock_call
+from linnet.calls.queries import find_call, list_live_participants, lock_call
 from linnet.calls.schemas import CallMediaRequest, CallSignal, CallToneRequest
 from linnet.calls.signals import ToneSignal
 from linnet.calls.state_machine import ParticipantEvent, ParticipantState
@@ -52,6 +52,13 @@ def end_call(
         participant, ParticipantEvent.FAIL if has_failed else ParticipantEvent.HANG_UP
     )
     return participant
+
+
+def end_live_calls(user_id: UUID) -> None:
+    """Hangs up for a user whose account is suspended or deleted."""
+    for live_participant in list_live_participants(user_id):
+        participant = get_participant(lock_call(live_participant.call_id), user_id)
+        apply_event(participant, ParticipantEvent.HANG_UP)
 
 
 def hold_call(

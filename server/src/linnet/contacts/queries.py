@@ -6,7 +6,7 @@ from sqlalchemy import select
 from linnet.blocks.queries import build_block_condition
 from linnet.contacts.schemas import ContactMatch
 from linnet.extensions import db
-from linnet.users.models import User
+from linnet.users.models import IS_ACTIVE_USER, User
 from linnet.users.schemas import PublicUser
 
 E164_PATTERN = re.compile(r"\+[0-9]+")
@@ -21,6 +21,7 @@ def match_contacts(user_id: UUID, phones: list[str]) -> list[ContactMatch]:
             User.id != user_id,
             User.findable_by_phone,
             User.is_profile_complete,
+            IS_ACTIVE_USER,
             ~build_block_condition(user_id, User.id),
         )
     )

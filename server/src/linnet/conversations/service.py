@@ -19,12 +19,16 @@ def open_private_conversation(*, user_id: UUID, peer_id: UUID) -> UUID:
     """Authorizes a user's request. An existing conversation opens even after a block."""
     if peer_id == user_id:
         raise ApiError(ErrorCode.INVALID_REQUEST, "peer_id equals the caller's user_id")
-    existing_id = db.session.scalar(_select_private_id(user_id, peer_id))
+    existing_id = find_private_conversation_id(user_id, peer_id)
     if existing_id is not None:
         return existing_id
     enforce_rate_limit(CONVERSATIONS_PER_USER, user_id)
     require_recipient_available(sender_id=user_id, recipient_id=peer_id)
     return get_or_create_private_conversation(user_id=user_id, peer_id=peer_id)
+
+
+def find_private_conversation_id(user_id: UUID, peer_id: UUID) -> UUID | None:
+    return db.session.scalar(_select_private_id(user_id, peer_id))
 
 
 def get_or_create_private_conversation(*, user_id: UUID, peer_id: UUID) -> UUID:

@@ -2,6 +2,8 @@
 
 from uuid import UUID
 
+from sqlalchemy import update
+
 from linnet.credit.limits import require_spendable_cents
 from linnet.credit.models import LedgerEntry, LedgerReason
 from linnet.credit.queries import find_entry, get_balance_cents
@@ -87,6 +89,13 @@ def revoke_purchase(*, user_id: UUID, ref_id: str, credit_cents: int) -> None:
             reason=LedgerReason.REFUND,
             ref_id=ref_id,
         )
+    )
+
+
+def anonymize_entries(user_id: UUID) -> None:
+    """Erases the phone numbers of a deleted account. Amounts never change."""
+    db.session.execute(
+        update(LedgerEntry).filter_by(user_id=user_id).values(phone=None)
     )
 
 

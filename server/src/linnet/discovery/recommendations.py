@@ -14,7 +14,7 @@ from linnet.friends.queries import (
     select_request_recipient_ids,
     select_request_sender_ids,
 )
-from linnet.users.models import User
+from linnet.users.models import IS_ACTIVE_USER, User
 from linnet.users.queries import get_user
 from linnet.users.schemas import PublicUser
 
@@ -48,7 +48,7 @@ def list_recommendations(
     rows = db.session.execute(
         sa.select(User, top_candidates.c.mutual_count)
         .join(top_candidates, top_candidates.c.id == User.id)
-        .where(User.is_profile_complete)
+        .where(User.is_profile_complete, IS_ACTIVE_USER)
         .order_by(top_candidates.c.score.desc(), User.id)
     )
     return [

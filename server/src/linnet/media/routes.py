@@ -9,7 +9,8 @@ from linnet.error_handling import handle_http_exception
 from linnet.http import validate_route
 from linnet.media import service
 from linnet.media.access import get_readable_media
-from linnet.media.conversion_output import CONTENT_FILE_NAME, THUMBNAIL_FILE_NAME
+from linnet.media.conversion_output import THUMBNAIL_FILE_NAME
+from linnet.media.downloads import DOWNLOAD_HEADERS, send_content
 from linnet.media.models import MediaKind
 from linnet.media.schemas import MediaResponse, UploadMediaForm
 from linnet.media.storage import get_media_directory
@@ -18,11 +19,6 @@ from linnet.transactions import commit_transaction
 
 BYTES_PER_MEGABYTE = 1024 * 1024
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
-DOWNLOAD_HEADERS = {
-    "Cache-Control": "private, no-cache",
-    "Content-Security-Policy": "default-src 'none'; sandbox",
-    "X-Content-Type-Options": "nosniff",
-}
 
 blueprint = Blueprint("media", __name__)
 
@@ -59,17 +55,7 @@ def upload_media(form: UploadMediaForm) -> MediaResponse:
 @blueprint.get("/media/<uuid:media_key>")
 def download_media(media_key: UUID) -> Response:
     media = get_readable_media(media_key, user_id=get_current_user_id())
-    # The content of a file is not validated, so no browser may render it.
-    is_file = media.kind is MediaKind.FILE
-    response = send_from_directory(
-        get_media_directory(media.key),
-        CONTENT_FILE_NAME,
-        mimetype=service.BINARY_MIME_TYPE if is_file else media.mime_type,
-        as_attachment=is_file,
-        download_name=media.file_name,
-    )
-    response.headers.update(DOWNLOAD_HEADERS)
-    return response
+    return send_content(media)
 
 
 @blueprint.get("/media/<uuid:media_key>/thumbnail")

@@ -1,5 +1,6 @@
 """Changes to a stored message: editing, reactions and deletion."""
 
+from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
@@ -64,7 +65,7 @@ def set_reaction(
 
 def set_processed_media(*, message_id: UUID, media_key: UUID) -> None:
     """Completes a voice message, unless it was deleted or completed meanwhile."""
-    message = _lock_message(message_id)
+    message = lock_message(message_id)
     if not message.deleted_for_all and message.media_key is None:
         message.media_key = media_key
         _stamp_and_publish(message)
@@ -74,6 +75,11 @@ def delete_for_all(*, message_id: UUID, user_id: UUID) -> MessageResponse:
     message, member = _lock_user_message(message_id, user_id)
     if member.role is not MemberRole.ADMIN:
         _require_sender_within_window(message, user_id)
+    return erase_message(message)[user_id]
+
+
+def erase_message(message: Message) -> dict[UUID, MessageResponse]:
+    """Replaces a locked message with its tombstone. The caller authorizes."""
     message.deleted_for_all = True
     message.counts_as_unread = False
     message.body = None
@@ -82,13 +88,13 @@ def delete_for_all(*, message_id: UUID, user_id: UUID) -> MessageResponse:
     message.reply_to = None
     message.is_forwarded = False
     message.edited_at = None
-    db.session.execute(delete(Reaction).filter_by(message_id=message_id))
+    db.session.execute(delete(Reaction).filter_by(message_id=message.id))
     _stamp_replies(message)
-    return _stamp_and_publish(message)[user_id]
+    return _stamp_and_publish(message)
 
 
 def delete_for_me(*, message_id: UUID, user_id: UUID) -> MessageResponse:
-    message = _lock_message(message_id)
+    message = lock_message(message_id)
     response = find_message(message_id=message_id, user_id=user_id)
     if response is None:
         raise MessageNotFoundError(message_id)
@@ -109,7 +115,19 @@ def delete_for_me(*, message_id: UUID, user_id: UUID) -> MessageResponse:
     return tombstone
 
 
-def _lock_message(message_id: UUID) -> Message:
+def stamp_messages(conversation_id: UUID, message_ids: Sequence[UUID]) -> None:
+    """Gives each message a new revision without an event. Devices fetch the gap."""
+    revisions = allocate_revisions(conversation_id, len(message_ids))
+    db.session.execute(
+        update(Message),
+        [
+            {"id": message_id, "revision": revision}
+            for message_id, revision in zip(message_ids, revisions, strict=True)
+        ],
+    )
+
+
+def lock_message(message_id: UUID) -> Message:
     """Locks the message's conversation, and returns the message as of that lock."""
     conversation_id = db.session.scalar(
         select(Message.conversation_id).where(Message.id == message_id)
@@ -122,7 +140,7 @@ def _lock_message(message_id: UUID) -> Message:
 
 def _lock_user_message(message_id: UUID, user_id: UUID) -> tuple[Message, Member]:
     """Requires a message that a user wrote and that `user_id` may read."""
-    message = _lock_message(message_id)
+    message = lock_message(message_id)
     member = db.session.scalar(
         select(Member)
         .join(Message, IS_READABLE_BY_MEMBER)
@@ -160,23 +178,12 @@ def _require_sender_within_window(message: Message, user_id: UUID) -> None:
 
 
 def _stamp_replies(message: Message) -> None:
-    """Marks the quotes of `message` as changed.
-
-    No event is published: devices see the gap in revisions and fetch the replies.
-    """
+    """Marks the quotes of `message` as changed."""
     reply_ids = db.session.scalars(
         select(Message.id).where(Message.reply_to == message.id)
     ).all()
-    if not reply_ids:
-        return
-    revisions = allocate_revisions(message.conversation_id, len(reply_ids))
-    db.session.execute(
-        update(Message),
-        [
-            {"id": reply_id, "revision": revision}
-            for reply_id, revision in zip(reply_ids, revisions, strict=True)
-        ],
-    )
+    if reply_ids:
+        stamp_messages(message.conversation_id, reply_ids)
 
 
 def _stamp_and_publish(message: Message) -> dict[UUID, MessageResponse]:

@@ -54,3 +54,9 @@ class User(Base):
     is_profile_complete: Mapped[bool] = mapped_column(default=False)
     account_revision: Mapped[int] = mapped_column(BigInteger, default=0)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    suspended_at: Mapped[datetime | None]
+    # A deleted user's row remains, anonymized, for the rows that refer to it.
+    deleted_at: Mapped[datetime | None]
+
+
+IS_ACTIVE_USER = User.suspended_at.is_(None) & User.deleted_at.is_(None)

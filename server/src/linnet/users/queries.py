@@ -15,7 +15,7 @@ USER_PAGE_SIZE = 500
 
 def get_user(user_id: UUID) -> User:
     user = db.session.get(User, user_id)
-    if user is None:
+    if user is None or user.deleted_at is not None:
         raise ApiError(ErrorCode.NOT_FOUND, f"user_id={user_id} does not exist")
     return user
 

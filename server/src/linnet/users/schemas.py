@@ -14,6 +14,7 @@ class PublicUser(Schema):
     """What any user may see of another. It must never include the phone or PIN."""
 
     id: UUID
+    # Empty for a deleted account.
     display_name: str
     handle: str
     avatar_url: str | None
