@@ -16,6 +16,12 @@ def upgrade() -> None:
         ["last_location", "location_at"],
         postgresql_where=sa.text("last_location IS NOT NULL"),
     )
+    op.create_index(
+        "ix_friendships_accepted",
+        "friendships",
+        ["user_id", "friend_id"],
+        postgresql_where=sa.text("status = 'accepted'"),
+    )
     op.create_table(
         "recommendation_dismissals",
         sa.Column("user_id", sa.Uuid(), primary_key=True),
@@ -27,5 +33,6 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("recommendation_dismissals")
+    op.drop_index("ix_friendships_accepted")
     op.drop_column("users", "location_at")
     op.drop_column("users", "last_location")
