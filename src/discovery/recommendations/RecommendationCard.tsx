@@ -17,7 +17,7 @@ import { UserText } from "../../ui/UserText";
 import { useRecommendationDismissal } from "./useRecommendations";
 
 export const CARD_WIDTH = 136;
-export const CARD_HEIGHT = 176;
+export const CARD_HEIGHT = 172;
 
 export function RecommendationCard({
   user,
@@ -83,11 +83,9 @@ const styles = StyleSheet.create({
     minHeight: CARD_HEIGHT,
     justifyContent: "space-between",
     gap: spacing.xs,
-    paddingTop: 14,
-    paddingBottom: 6,
-    paddingHorizontal: 10,
+    padding: spacing.sm,
   },
-  avatar: { alignSelf: "center", marginBottom: spacing.xs },
+  avatar: { alignSelf: "center", marginVertical: spacing.xs },
   dismissButton: {
     position: "absolute",
     top: 0,
