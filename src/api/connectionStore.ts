@@ -4,11 +4,14 @@ interface ConnectionState {
   /** The last attempt to reach our server failed. The device's own network status is not consulted. */
   isOffline: boolean;
   isSocketConnected: boolean;
+  /** The server refuses the socket because an operator suspended the account. */
+  isSuspended: boolean;
 }
 
 export const useConnectionStore = create<ConnectionState>(() => ({
   isOffline: false,
   isSocketConnected: false,
+  isSuspended: false,
 }));
 
 export function useIsOffline(): boolean {
@@ -27,6 +30,10 @@ export function setSocketConnected(isSocketConnected: boolean): void {
     isSocketConnected,
     isOffline: state.isOffline && !isSocketConnected,
   }));
+}
+
+export function setSuspended(isSuspended: boolean): void {
+  useConnectionStore.setState({ isSuspended });
 }
 
 /** Calls `listener` each time the socket connects. Returns the unsubscribe function. */

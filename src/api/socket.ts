@@ -1,7 +1,11 @@
 import { io, type Socket } from "socket.io-client";
 
 import { ApiError, isErrorResponse } from "./ApiError";
-import { setServerReachable, setSocketConnected } from "./connectionStore";
+import {
+  setServerReachable,
+  setSocketConnected,
+  setSuspended,
+} from "./connectionStore";
 import type { ClientAcks, ClientEvents, ServerEvents } from "./types";
 
 const CONNECT_TIMEOUT_MS = 10_000;
@@ -37,7 +41,10 @@ export function connectSocket({
   socket.onAny((name: string, payload: unknown) => {
     eventListeners.forEach((listener) => listener(name, payload));
   });
-  socket.on("connect", () => setSocketConnected(true));
+  socket.on("connect", () => {
+    setSuspended(false);
+    setSocketConnected(true);
+  });
   // socket.io-client does not reconnect after a server-side disconnect or a refused handshake.
   socket.on("disconnect", (reason) => {
     setSocketConnected(false);
@@ -50,6 +57,9 @@ export function connectSocket({
     if (error.message === "unauthorized") {
       onUnauthorized();
       return;
+    }
+    if (error.message === "account_suspended") {
+      setSuspended(true);
     }
     setServerReachable(false);
     if (!socket.active) {
@@ -68,6 +78,7 @@ export function connectSocket({
     activeSocket = undefined;
     clearTimeout(retryTimer);
     socket.disconnect();
+    setSuspended(false);
   };
 }
 

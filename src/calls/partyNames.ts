@@ -1,4 +1,5 @@
 import { useContactStore } from "../contacts/contactStore";
+import { getDisplayName } from "../friends/getDisplayName";
 import { isolateLeftToRight } from "../i18n/direction";
 import { i18n } from "../i18n/i18n";
 import { formatPhoneNumber } from "../phone/phoneNumbers";
@@ -6,7 +7,7 @@ import type { Party } from "./call";
 
 export function formatPartyName({ user, phoneLeg }: Party): string {
   if (phoneLeg) return isolateLeftToRight(formatPhoneNumber(phoneLeg.phone));
-  return user?.displayName ?? i18n.t("hiddenNumber", { ns: "calls" });
+  return user ? getDisplayName(user) : i18n.t("hiddenNumber", { ns: "calls" });
 }
 
 /** Joins the names of `parties`. A number takes its name from the device's contacts. */

@@ -1,7 +1,9 @@
+import { FlagIcon } from "phosphor-react-native/src/icons/Flag";
 import { ProhibitIcon } from "phosphor-react-native/src/icons/Prohibit";
 import { UserMinusIcon } from "phosphor-react-native/src/icons/UserMinus";
 import { useTranslation } from "react-i18next";
 
+import { openReportSheet } from "../moderation/reportStore";
 import { SettingsGroup } from "../ui/settings/SettingsGroup";
 import { SettingsRow } from "../ui/settings/SettingsRow";
 import { confirmRelationshipChange } from "./confirmRelationshipChange";
@@ -9,7 +11,7 @@ import type { UserProfile } from "./types";
 import { useRelationshipAction } from "./useRelationshipAction";
 
 export function UserProfileOptions({ profile }: { profile: UserProfile }) {
-  const { t } = useTranslation("friends");
+  const { t } = useTranslation(["friends", "moderation"]);
   const { runAction } = useRelationshipAction(profile.id);
 
   async function confirmAction(action: "removeFriend" | "block") {
@@ -18,6 +20,9 @@ export function UserProfileOptions({ profile }: { profile: UserProfile }) {
     }
   }
 
+  if (profile.relationship === "self") {
+    return null;
+  }
   return (
     <SettingsGroup>
       {profile.relationship === "friend" && (
@@ -28,11 +33,25 @@ export function UserProfileOptions({ profile }: { profile: UserProfile }) {
           onPress={() => void confirmAction("removeFriend")}
         />
       )}
+      {profile.relationship !== "blocked" && (
+        <SettingsRow
+          isDestructive
+          icon={ProhibitIcon}
+          label={t("block.label")}
+          onPress={() => void confirmAction("block")}
+        />
+      )}
       <SettingsRow
         isDestructive
-        icon={ProhibitIcon}
-        label={t("block.label")}
-        onPress={() => void confirmAction("block")}
+        icon={FlagIcon}
+        label={t("moderation:titles.user")}
+        onPress={() =>
+          openReportSheet({
+            type: "user",
+            id: profile.id,
+            authorId: profile.id,
+          })
+        }
       />
     </SettingsGroup>
   );

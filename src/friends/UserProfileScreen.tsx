@@ -70,7 +70,7 @@ function UserProfileContent({ userId }: { userId: string }) {
       {profile.relationship !== "blocked" && (
         <OwnedChannelsSection userId={userId} style={styles.section} />
       )}
-      {canContact && <UserProfileOptions profile={profile} />}
+      <UserProfileOptions profile={profile} />
     </ScrollView>
   );
 }

@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
+import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { UserPlusIcon } from "phosphor-react-native/src/icons/UserPlus";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,13 +9,17 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { getErrorMessage } from "../api/getErrorMessage";
 import { useCurrentUser } from "../auth/sessionStore";
+import { showErrorToast } from "../connection/showErrorToast";
 import type { Conversation } from "../conversations/data/types";
 import { useMembers } from "../conversations/data/useMembers";
 import { ConversationSettingsGroup } from "../conversations/info/ConversationSettingsGroup";
+import { confirmDeletion } from "../conversations/list/conversationActions";
 import { IconCircle } from "../ui/IconCircle";
 import { ListRow } from "../ui/ListRow";
 import { SearchField } from "../ui/SearchField";
 import { SectionLabel } from "../ui/SectionLabel";
+import { SettingsGroup } from "../ui/settings/SettingsGroup";
+import { SettingsRow } from "../ui/settings/SettingsRow";
 import { EmptyState } from "../ui/states/EmptyState";
 import { ErrorState } from "../ui/states/ErrorState";
 import { ListSkeleton } from "../ui/states/ListSkeleton";
@@ -28,12 +33,33 @@ import { buildMemberListItems } from "./members";
 import { useMemberMenu } from "./useMemberMenu";
 
 export function GroupInfo({ group }: { group: Conversation }) {
-  if (!group.isReadOnly) {
-    return <MemberList group={group} />;
+  return group.isReadOnly ? (
+    <FormerGroupInfo group={group} />
+  ) : (
+    <MemberList group={group} />
+  );
+}
+
+function FormerGroupInfo({ group }: { group: Conversation }) {
+  const { t } = useTranslation("groups");
+
+  async function deleteHistory() {
+    if (await confirmDeletion(group)) {
+      router.dismissTo("/");
+    }
   }
+
   return (
     <ScrollView contentContainerStyle={styles.overview}>
       <GroupSummary group={group} />
+      <SettingsGroup>
+        <SettingsRow
+          isDestructive
+          icon={TrashIcon}
+          label={t("info.delete")}
+          onPress={() => void deleteHistory().catch(showErrorToast)}
+        />
+      </SettingsGroup>
     </ScrollView>
   );
 }

@@ -1,4 +1,5 @@
 import { useSessionStore } from "../auth/sessionStore";
+import { getDisplayName } from "../friends/getDisplayName";
 import { isolateText } from "../i18n/direction";
 import { i18n } from "../i18n/i18n";
 import type { Message } from "./data/types";
@@ -11,7 +12,7 @@ function formatNames(users: SystemEvent["users"]): string {
   const t = i18n.getFixedT(null, "messages");
   const names = users
     .slice(0, MAX_LISTED_NAME_COUNT)
-    .map((user) => isolateText(user.displayName))
+    .map((user) => isolateText(getDisplayName(user)))
     .join(t("system.nameSeparator"));
   const remainingCount = users.length - MAX_LISTED_NAME_COUNT;
   return remainingCount > 0
@@ -41,7 +42,7 @@ export function describeSystemEvent(
     // An event type that this version of the app does not know.
     defaultValue: i18n.t("system.unknown", { ns: "messages" }),
     context: getSentenceContext(event, actor.id),
-    actor: isolateText(actor.displayName),
+    actor: isolateText(getDisplayName(actor)),
     names: formatNames(event.users),
     title: isolateText(event.title ?? ""),
   });

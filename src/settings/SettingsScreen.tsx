@@ -6,36 +6,23 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useCurrentUser } from "../auth/sessionStore";
-import { signOut } from "../auth/signOut";
 import { isolateLeftToRight } from "../i18n/direction";
 import { AutoDownloadRow } from "../media/settings/AutoDownloadRow";
 import { formatPhoneNumber } from "../phone/phoneNumbers";
 import { useServices } from "../services/useServices";
-import { requestConfirmation } from "../ui/overlays/dialogStore";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { SettingsGroup } from "../ui/settings/SettingsGroup";
 import { SettingsRow } from "../ui/settings/SettingsRow";
 import { spacing } from "../ui/theme/tokens";
 import { AppearanceRow } from "./AppearanceRow";
+import { confirmSignOut } from "./confirmSignOut";
 import { LanguageRow } from "./LanguageRow";
 
 export function SettingsScreen() {
   const { t } = useTranslation("settings");
   const services = useServices();
   const user = useCurrentUser();
-
-  async function confirmSignOut() {
-    const isConfirmed = await requestConfirmation({
-      title: t("signOut.title"),
-      message: t("signOut.message"),
-      confirmLabel: t("signOut.action"),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await signOut(services);
-    }
-  }
 
   return (
     <Screen
@@ -67,7 +54,7 @@ export function SettingsScreen() {
           isDestructive
           icon={SignOutIcon}
           label={t("signOut.action")}
-          onPress={() => void confirmSignOut()}
+          onPress={() => void confirmSignOut(services)}
         />
       </SettingsGroup>
     </Screen>

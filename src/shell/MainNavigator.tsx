@@ -2,10 +2,13 @@ import { Stack } from "expo-router";
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useConnectionStore } from "../api/connectionStore";
 import { selectIsFullScreen, useCallStore } from "../calls/callStore";
 import { CallOverlay } from "../calls/overlay/CallOverlay";
 import { BuyCreditSheet } from "../credit/purchase/BuyCreditSheet";
 import { openDeferredLink } from "../links/deferredLink";
+import { ReportSheet } from "../moderation/ReportSheet";
+import { SuspensionScreen } from "../moderation/SuspensionScreen";
 import { SystemIntegration } from "./SystemIntegration";
 
 // A contained modal stays beneath the call overlay and toasts.
@@ -16,6 +19,7 @@ const VIEWER_OPTIONS = {
 
 export function MainNavigator() {
   const isCovered = useCallStore(selectIsFullScreen);
+  const isSuspended = useConnectionStore((state) => state.isSuspended);
 
   useEffect(() => {
     void openDeferredLink();
@@ -23,14 +27,20 @@ export function MainNavigator() {
 
   return (
     <>
-      <View aria-hidden={isCovered} style={styles.fill}>
+      <View aria-hidden={isCovered || isSuspended} style={styles.fill}>
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="media-viewer" options={VIEWER_OPTIONS} />
         </Stack>
       </View>
       <CallOverlay />
+      {isSuspended && (
+        <View style={StyleSheet.absoluteFill}>
+          <SuspensionScreen />
+        </View>
+      )}
       <BuyCreditSheet />
+      <ReportSheet />
       <SystemIntegration />
     </>
   );

@@ -1,5 +1,6 @@
 import { BroadcastIcon } from "phosphor-react-native/src/icons/Broadcast";
 import { ExportIcon } from "phosphor-react-native/src/icons/Export";
+import { FlagIcon } from "phosphor-react-native/src/icons/Flag";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -7,6 +8,7 @@ import { queryClient } from "../../api/queryClient";
 import { useCurrentUser } from "../../auth/sessionStore";
 import { ConnectionBanner } from "../../connection/ConnectionBanner";
 import { createChannelLink } from "../../links/appLinks";
+import { openReportSheet } from "../../moderation/reportStore";
 import { useServices } from "../../services/useServices";
 import { IconButton } from "../../ui/IconButton";
 import { Screen } from "../../ui/Screen";
@@ -22,7 +24,7 @@ import { ChannelProfile } from "./ChannelProfile";
 import { useChannelReadMarking } from "./useChannelReadMarking";
 
 export function ChannelScreen({ channel }: { channel: Channel }) {
-  const { t } = useTranslation("channels");
+  const { t } = useTranslation(["channels", "moderation"]);
   const isOwner = useCurrentUser().id === channel.ownerId;
   const link = createChannelLink(channel.slug, useServices().serverUrl);
   const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
@@ -36,12 +38,28 @@ export function ChannelScreen({ channel }: { channel: Channel }) {
         <ScreenHeader
           title={t("pageTitle")}
           actions={
-            <IconButton
-              icon={ExportIcon}
-              label={t("link.open")}
-              variant="soft"
-              onPress={() => setIsLinkSheetOpen(true)}
-            />
+            <>
+              {!isOwner && (
+                <IconButton
+                  icon={FlagIcon}
+                  label={t("moderation:reportOrBlock")}
+                  variant="soft"
+                  onPress={() =>
+                    openReportSheet({
+                      type: "channel",
+                      id: channel.id,
+                      authorId: channel.ownerId,
+                    })
+                  }
+                />
+              )}
+              <IconButton
+                icon={ExportIcon}
+                label={t("link.open")}
+                variant="soft"
+                onPress={() => setIsLinkSheetOpen(true)}
+              />
+            </>
           }
         />
       }

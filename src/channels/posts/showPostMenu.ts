@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
+import { FlagIcon } from "phosphor-react-native/src/icons/Flag";
 import { LinkIcon } from "phosphor-react-native/src/icons/Link";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
@@ -8,6 +9,7 @@ import { getSession } from "../../auth/sessionStore";
 import { showErrorToast } from "../../connection/showErrorToast";
 import { i18n } from "../../i18n/i18n";
 import { copyText } from "../../messages/text/copyText";
+import { openReportSheet } from "../../moderation/reportStore";
 import {
   type SheetAction,
   showActionSheet,
@@ -16,7 +18,7 @@ import { requestConfirmation } from "../../ui/overlays/dialogStore";
 import { deletePost } from "../data/actions";
 import type { Post } from "../data/types";
 
-const t = i18n.getFixedT(null, ["channels", "common"]);
+const t = i18n.getFixedT(null, ["channels", "common", "moderation"]);
 
 async function confirmPostDeletion(post: Post) {
   const isConfirmed = await requestConfirmation({
@@ -59,6 +61,18 @@ export function showPostMenu(post: Post, channelLink: string): void {
         onPress: () => void confirmPostDeletion(post),
       },
     );
+  } else {
+    actions.push({
+      label: t("moderation:reportOrBlock"),
+      icon: FlagIcon,
+      isDestructive: true,
+      onPress: () =>
+        openReportSheet({
+          type: "post",
+          id: post.id,
+          authorId: post.channel.ownerId,
+        }),
+    });
   }
   showActionSheet({ actions });
 }

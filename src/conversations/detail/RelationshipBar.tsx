@@ -4,14 +4,15 @@ import { View } from "react-native";
 import { confirmRelationshipChange } from "../../friends/confirmRelationshipChange";
 import { useRelationshipAction } from "../../friends/useRelationshipAction";
 import { useUserProfile } from "../../friends/useUserProfile";
+import { openReportSheet } from "../../moderation/reportStore";
 import { Button } from "../../ui/Button";
 import { Text } from "../../ui/Text";
 import { createThemedStyles } from "../../ui/theme/createThemedStyles";
 import { spacing } from "../../ui/theme/tokens";
 
-/** Offers to add or block the other user of a private conversation. Renders nothing for a friend. */
+/** Offers to add, block or report the other user of a private conversation. Renders nothing for a friend. */
 export function RelationshipBar({ userId }: { userId: string }) {
-  const { t } = useTranslation(["messages", "friends", "common"]);
+  const { t } = useTranslation(["messages", "friends", "moderation", "common"]);
   const styles = useStyles();
   const { data: profile } = useUserProfile(userId);
   const { runAction, pendingAction } = useRelationshipAction(userId);
@@ -71,6 +72,14 @@ export function RelationshipBar({ userId }: { userId: string }) {
             onPress={() => void confirmBlock()}
           />
         )}
+        <Button
+          {...buttonProps}
+          label={t("moderation:report")}
+          hue="danger"
+          onPress={() =>
+            openReportSheet({ type: "user", id: userId, authorId: userId })
+          }
+        />
       </View>
     </View>
   );

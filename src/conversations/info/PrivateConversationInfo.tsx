@@ -2,7 +2,6 @@ import { UserIcon } from "phosphor-react-native/src/icons/User";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { canContactUser } from "../../friends/canContactUser";
 import { RelationshipControls } from "../../friends/RelationshipControls";
 import type { PublicUser } from "../../friends/types";
 import { UserProfileCard } from "../../friends/UserProfileCard";
@@ -53,9 +52,7 @@ function PeerInfo({
       <UserProfileCard profile={cardProfile} />
       {profile && <RelationshipControls profile={profile} />}
       <ConversationSettingsGroup conversation={conversation} />
-      {profile && canContactUser(profile) && (
-        <UserProfileOptions profile={profile} />
-      )}
+      {profile && <UserProfileOptions profile={profile} />}
     </ScrollView>
   );
 }

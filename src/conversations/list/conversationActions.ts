@@ -71,11 +71,11 @@ export function getConversationActions(conversation: Conversation): {
   };
 }
 
-async function confirmDeletion({
+export async function confirmDeletion({
   id,
   type,
   isReadOnly,
-}: Conversation): Promise<void> {
+}: Conversation): Promise<boolean> {
   const isConfirmed = await requestConfirmation({
     title: t("deletion.title"),
     message: t(
@@ -89,4 +89,5 @@ async function confirmDeletion({
   if (isConfirmed) {
     await deleteConversation(id);
   }
+  return isConfirmed;
 }

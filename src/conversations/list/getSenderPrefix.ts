@@ -1,3 +1,4 @@
+import { getDisplayName } from "../../friends/getDisplayName";
 import { i18n } from "../../i18n/i18n";
 import type { Message } from "../../messages/data/types";
 
@@ -10,6 +11,6 @@ export function getSenderPrefix({
     ? i18n.t("preview.ownPrefix", { ns: "chats" })
     : i18n.t("preview.senderPrefix", {
         ns: "chats",
-        name: sender.displayName.split(" ")[0],
+        name: sender.displayName.split(" ")[0] || getDisplayName(sender),
       });
 }

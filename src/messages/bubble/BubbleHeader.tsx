@@ -3,6 +3,7 @@ import { useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
+import { getDisplayName } from "../../friends/getDisplayName";
 import { getAvatarColors } from "../../ui/avatar/avatarColors";
 import { Icon } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
@@ -39,7 +40,7 @@ export function BubbleHeader({ message, style }: BubbleHeaderProps) {
     <View style={[styles.header, style]}>
       {hasSenderName && (
         <UserText
-          text={sender.displayName}
+          text={getDisplayName(sender)}
           variant="label"
           numberOfLines={1}
           style={{ color: senderColor }}

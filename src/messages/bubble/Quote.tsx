@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useCurrentUser } from "../../auth/sessionStore";
+import { getDisplayName } from "../../friends/getDisplayName";
 import { Icon } from "../../ui/Icon";
 import { createThemedStyles } from "../../ui/theme/createThemedStyles";
 import { radii, spacing } from "../../ui/theme/tokens";
@@ -25,13 +26,15 @@ export function Quote({ source, title }: QuoteProps) {
   const { id: userId } = useCurrentUser();
   const heading =
     title ??
-    (source?.sender.id === userId ? t("you") : source?.sender.displayName);
+    (source?.sender.id === userId
+      ? t("you")
+      : source && getDisplayName(source.sender));
   const icon = source && getMessageIcon(source);
 
   return (
     <View style={styles.quote}>
       <View style={styles.rule} />
-      {heading !== undefined && (
+      {heading !== null && (
         <UserText
           text={heading}
           variant="label"

@@ -2,6 +2,7 @@ import { ArrowBendUpLeftIcon } from "phosphor-react-native/src/icons/ArrowBendUp
 import { ArrowBendUpRightIcon } from "phosphor-react-native/src/icons/ArrowBendUpRight";
 import { ChecksIcon } from "phosphor-react-native/src/icons/Checks";
 import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
+import { FlagIcon } from "phosphor-react-native/src/icons/Flag";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import { SmileyIcon } from "phosphor-react-native/src/icons/Smiley";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
@@ -9,6 +10,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
 import { useDirection } from "../../i18n/direction";
+import { openReportSheet } from "../../moderation/reportStore";
 import { ActionRow } from "../../ui/overlays/ActionRow";
 import type { SheetAction } from "../../ui/overlays/actionSheetStore";
 import { createThemedStyles } from "../../ui/theme/createThemedStyles";
@@ -61,6 +63,15 @@ export function MessageActionList({
     readBy: {
       icon: ChecksIcon,
       onPress: () => setState({ overlayType: "readBy" }),
+    },
+    report: {
+      icon: FlagIcon,
+      onPress: () =>
+        openReportSheet({
+          type: "message",
+          id: message.id,
+          authorId: message.senderId,
+        }),
     },
     delete: {
       icon: TrashIcon,

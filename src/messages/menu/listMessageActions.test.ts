@@ -18,7 +18,7 @@ function createMessage(fields) {
 }
 
 test.each([
-  ["an incoming message", {}, {}, "reply copy forward delete"],
+  ["an incoming message", {}, {}, "reply copy forward report delete"],
   [
     "an own message",
     { isOutgoing: true },

@@ -3,7 +3,14 @@ import type { Message } from "../data/types";
 const EDIT_WINDOW_MS = 24 * 60 * 60 * 1000;
 
 export type MessageAction =
-  "reply" | "copy" | "edit" | "forward" | "reactions" | "readBy" | "delete";
+  | "reply"
+  | "copy"
+  | "edit"
+  | "forward"
+  | "reactions"
+  | "readBy"
+  | "report"
+  | "delete";
 
 interface MemberAccess {
   isGroup: boolean;
@@ -64,6 +71,7 @@ export function listMessageActions(
       isRespondable && access.isGroup && message.reactions.length > 0,
     ],
     ["readBy", isRespondable && access.isGroup && message.isOutgoing],
+    ["report", isRespondable && !message.isOutgoing],
     // A message that is being sent may already have reached the server.
     ["delete", message.status !== "sending"],
   ];

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { getDisplayName } from "../../friends/getDisplayName";
 import { UserAvatar } from "../../ui/avatar/UserAvatar";
 import { ScalePressable } from "../../ui/ScalePressable";
 import { MIN_TOUCH_SIZE } from "../../ui/theme/tokens";
@@ -34,7 +35,7 @@ export function MessageLayout({
         >
           {isLastInGroup && (
             <ScalePressable
-              aria-label={sender.displayName}
+              aria-label={getDisplayName(sender)}
               hitSlop={(MIN_TOUCH_SIZE - AVATAR_SIZE) / 2}
               onPress={() => router.navigate(`/users/${sender.id}`)}
             >

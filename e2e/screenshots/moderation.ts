@@ -1,0 +1,73 @@
+import {
+  createConversation,
+  createUser,
+  requestApi,
+  sendMessage,
+  signInDemoUser,
+} from "../harness/api";
+import { confirmReportAction, openConsole } from "../harness/console";
+import { test } from "../harness/fixtures";
+
+function createReport(session, targetType, targetId) {
+  return requestApi("post", "/reports", {
+    session,
+    body: { targetType, targetId, reason: "other" },
+  });
+}
+
+test("moderation-app", async ({
+  openApp,
+  captureScreen,
+  t,
+  page: consolePage,
+}) => {
+  const session = await createUser("Ruth Adeyemi");
+  const sender = await createUser("Watch Outlet");
+  const { id } = await createConversation(sender, session);
+  await sendMessage(sender, id, "Cheap watches, today only");
+  const page = await openApp({ session, path: `/conversations/${id}` });
+  const reportButton = page.getByRole("button", {
+    name: t("moderation:report"),
+    exact: true,
+  });
+  await reportButton.waitFor();
+  await captureScreen(page, "moderation-bar");
+
+  await reportButton.click();
+  await page.getByRole("radio").first().click();
+  await captureScreen(page, "moderation-report");
+
+  await page.getByRole("button", { name: t("moderation:send") }).click();
+  await page.getByText(t("moderation:sent")).waitFor();
+  await captureScreen(page, "moderation-sent");
+
+  await createReport(sender, "user", session.user.id);
+  await openConsole(consolePage);
+  await confirmReportAction(
+    consolePage,
+    `(@${session.user.handle})`,
+    "Suspend user",
+  );
+  await page.getByText(t("moderation:suspension.title")).waitFor();
+  await captureScreen(page, "moderation-suspended");
+});
+
+test("moderation-console", async ({ captureScreen, page }) => {
+  const session = await signInDemoUser("sam");
+  const { items: posts } = await requestApi("get", "/feed", { session });
+  await createReport(session, "post", posts.find(({ media }) => media).id);
+  await page.setViewportSize({ width: 1000, height: 700 });
+  await page.goto(`${process.env.E2E_SERVER_URL}/console`);
+  await captureScreen(page, "console-sign-in");
+
+  await page.setViewportSize({ width: 1000, height: 1400 });
+  await openConsole(page);
+  await captureScreen(page, "console-open");
+
+  await page.getByRole("button", { name: "Dismiss" }).first().click();
+  await page.getByRole("link", { name: "Resolved" }).click();
+  await captureScreen(page, "console-resolved");
+
+  await page.getByRole("button", { name: "Remove content" }).first().click();
+  await captureScreen(page, "console-confirmation");
+});
