@@ -1,3 +1,6 @@
+import { globSync, readFileSync } from "node:fs";
+import path from "node:path";
+
 import type { ExpoConfig } from "expo/config";
 
 const APPLICATION_ID = "app.linnet.messenger";
@@ -19,6 +22,39 @@ const quickActionIcons = Object.fromEntries(
   ]),
 );
 
+const LOCALES_DIRECTORY = path.join(__dirname, "src/i18n/locales");
+const PROMPTS_NAMESPACE = "permissionPrompts";
+const PROMPT_KEYS = {
+  NSCameraUsageDescription: "camera",
+  NSContactsUsageDescription: "contacts",
+  NSLocationWhenInUseUsageDescription: "location",
+  NSMicrophoneUsageDescription: "microphone",
+  NSPhotoLibraryUsageDescription: "photos",
+};
+
+/** The text of iOS permission prompts. Android writes its own. */
+function readUsageDescriptions(language: string) {
+  const filePath = path.join(
+    LOCALES_DIRECTORY,
+    language,
+    `${PROMPTS_NAMESPACE}.json`,
+  );
+  const prompts = JSON.parse(readFileSync(filePath, "utf8"));
+  return Object.fromEntries(
+    Object.entries(PROMPT_KEYS).map(([plistKey, key]) => [
+      plistKey,
+      prompts[key],
+    ]),
+  );
+}
+
+const locales = Object.fromEntries(
+  globSync("*", { cwd: LOCALES_DIRECTORY }).map((language) => [
+    language,
+    { ios: readUsageDescriptions(language) },
+  ]),
+);
+
 const config: ExpoConfig = {
   name: "Linnet",
   slug: "linnet",
@@ -28,22 +64,14 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
+  locales,
   ios: {
     bundleIdentifier: APPLICATION_ID,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
-    // Several plugins need these descriptions, and each keeps the one that is set here.
     infoPlist: {
-      NSCameraUsageDescription:
-        "Linnet uses the camera for video calls, for photos and videos that you send, and to scan a friend’s QR code.",
-      NSContactsUsageDescription:
-        "Linnet uses your contacts to suggest people you know and to let you call or text them.",
-      NSLocationWhenInUseUsageDescription:
-        "Linnet uses your approximate location to show people nearby.",
-      NSMicrophoneUsageDescription:
-        "Linnet uses the microphone for calls and voice notes.",
-      NSPhotoLibraryUsageDescription:
-        "Linnet uses your photos when you choose one to send or to use as your picture.",
+      // Several plugins need these descriptions, and each keeps the one that is set here.
+      ...readUsageDescriptions("en"),
       // Keeps a call's audio running in the background.
       UIBackgroundModes: ["audio"],
     },

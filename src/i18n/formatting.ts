@@ -2,6 +2,8 @@ import dayjs from "dayjs";
 
 import { i18n } from "./i18n";
 import { getDateTimeFormat, getNumberFormat } from "./intlFormats";
+import { LANGUAGES } from "./languages";
+import { getLanguage } from "./languageStore";
 
 /** An ISO 8601 string, epoch milliseconds or a Date. */
 type Timestamp = string | number | Date;
@@ -20,6 +22,10 @@ function getElapsedDayCount(timestamp: Timestamp): number {
   return dayjs().startOf("day").diff(dayjs(timestamp).startOf("day"), "day");
 }
 
+function formatYear(timestamp: Timestamp): string {
+  return formatTimestamp(timestamp, { year: "numeric" });
+}
+
 function formatDay(timestamp: Timestamp, width: "short" | "long"): string {
   const elapsedDayCount = getElapsedDayCount(timestamp);
   if (elapsedDayCount === 1) {
@@ -28,7 +34,8 @@ function formatDay(timestamp: Timestamp, width: "short" | "long"): string {
   if (elapsedDayCount > 1 && elapsedDayCount < DAYS_PER_WEEK) {
     return formatTimestamp(timestamp, { weekday: width });
   }
-  const isCurrentYear = dayjs().isSame(timestamp, "year");
+  // Compares formatted years, because the Persian year starts in March.
+  const isCurrentYear = formatYear(timestamp) === formatYear(Date.now());
   return formatTimestamp(timestamp, {
     day: "numeric",
     month: width,
@@ -77,7 +84,11 @@ export function formatDuration(durationSeconds: number): string {
 }
 
 export function formatCents(cents: number): string {
-  return getNumberFormat({ style: "currency", currency: "USD" }).format(
-    cents / 100,
-  );
+  // "US$" would read "$US" from right to left. Elsewhere it sets US dollars apart from local dollars and pesos.
+  const isRtl = LANGUAGES[getLanguage()].direction === "rtl";
+  return getNumberFormat({
+    style: "currency",
+    currency: "USD",
+    currencyDisplay: isRtl ? "narrowSymbol" : "symbol",
+  }).format(cents / 100);
 }

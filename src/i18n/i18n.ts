@@ -1,3 +1,5 @@
+import "./polyfills";
+
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 

@@ -1,12 +1,13 @@
 import { getCalendars, getLocales } from "expo-localization";
 
+import { getLanguageCode } from "./getLanguageCode";
 import { LANGUAGES } from "./languages";
 import { getLanguage } from "./languageStore";
 
 function getLocale(): string {
   const language = getLanguage();
   const deviceLocale = getLocales().find(
-    (locale) => locale.languageCode === language,
+    (locale) => getLanguageCode(locale.languageTag) === language,
   );
   return deviceLocale?.languageTag ?? LANGUAGES[language].defaultLocale;
 }

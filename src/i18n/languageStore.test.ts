@@ -3,26 +3,22 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { i18n } from "./i18n";
 import { getLanguage, useLanguageStore } from "./languageStore";
 
-function loadLanguageStore(deviceLanguageCodes) {
+function loadLanguageStore(languageTags) {
   jest.resetModules();
   jest.doMock("expo-localization", () => ({
-    getLocales: () =>
-      deviceLanguageCodes.map((languageCode) => ({ languageCode })),
+    getLocales: () => languageTags.map((languageTag) => ({ languageTag })),
   }));
   return jest.requireActual("./languageStore");
 }
 
 test.each([
-  [["de", "ar", "en"], "ar"],
+  [["de-DE", "ar-EG", "en-US"], "ar"],
   [["de"], "en"],
-])(
-  "a device with the languages %j starts in %s",
-  (deviceLanguageCodes, expected) => {
-    const languageStore = loadLanguageStore(deviceLanguageCodes);
+])("a device with the languages %j starts in %s", (languageTags, expected) => {
+  const languageStore = loadLanguageStore(languageTags);
 
-    expect(languageStore.getLanguage()).toBe(expected);
-  },
-);
+  expect(languageStore.getLanguage()).toBe(expected);
+});
 
 test("a stored language replaces the device's", async () => {
   await AsyncStorage.setItem(

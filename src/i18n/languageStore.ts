@@ -4,10 +4,13 @@ import { useSyncExternalStore } from "react";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
+import { getLanguageCode } from "./getLanguageCode";
 import { DEFAULT_LANGUAGE, isLanguage, type Language } from "./languages";
 
 function getDeviceLanguage(): Language {
-  const languageCodes = getLocales().map((locale) => locale.languageCode);
+  const languageCodes = getLocales().map((locale) =>
+    getLanguageCode(locale.languageTag),
+  );
   return languageCodes.find(isLanguage) ?? DEFAULT_LANGUAGE;
 }
 

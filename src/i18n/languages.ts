@@ -1,6 +1,3 @@
-// Each locale registers its plural rules with the polyfill, which must load first.
-import "./polyfills";
-
 import { ar } from "./locales/ar";
 import { en } from "./locales/en";
 

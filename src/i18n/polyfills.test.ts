@@ -1,17 +1,55 @@
-const nativeIntlDescriptors = Object.getOwnPropertyDescriptors(Intl);
+import openApi from "../../server/openapi.json";
 
-afterEach(() => {
+const LANGUAGE_CODES = openApi.components.schemas.Language.enum;
+const COUNTS = [0, 1, 2, 3, 11, 100, 1_000_000];
+const nativeIntlDescriptors = Object.getOwnPropertyDescriptors(Intl);
+const NativePluralRules = Intl.PluralRules;
+
+let getLanguageCode;
+
+// Hermes lacks these two classes.
+beforeAll(() => {
+  delete Intl.PluralRules;
+  delete Intl.Locale;
+  jest.isolateModules(() => {
+    ({ getLanguageCode } = jest.requireActual("./getLanguageCode"));
+  });
+});
+
+afterAll(() => {
   Object.defineProperties(Intl, nativeIntlDescriptors);
 });
 
-test("Arabic plurals are correct without the Intl classes that Hermes lacks", () => {
-  delete Intl.PluralRules;
-  delete Intl.Locale;
+function listCategories(pluralRules) {
+  return COUNTS.map((count) => pluralRules.select(count));
+}
 
-  jest.isolateModules(() => jest.requireActual("./languages"));
+test("Arabic has six plural forms", () => {
+  expect(listCategories(new Intl.PluralRules("ar"))).toEqual([
+    "zero",
+    "one",
+    "two",
+    "few",
+    "many",
+    "other",
+    "other",
+  ]);
+});
 
-  const pluralRules = new Intl.PluralRules("ar");
-  expect(
-    [0, 1, 2, 3, 11, 100].map((count) => pluralRules.select(count)),
-  ).toEqual(["zero", "one", "two", "few", "many", "other"]);
+test.each(LANGUAGE_CODES)("the plural rules of %s equal Node's", (language) => {
+  expect(listCategories(new Intl.PluralRules(language))).toEqual(
+    listCategories(new NativePluralRules(language)),
+  );
+});
+
+test.each([
+  ["pt-PT", "pt"],
+  ["zh", "zh-Hans"],
+  ["zh-SG", "zh-Hans"],
+  ["zh-Hans-HK", "zh-Hans"],
+  ["zh-HK", "zh-Hant"],
+  ["zh-TW", "zh-Hant"],
+  ["zh-Hant-US", "zh-Hant"],
+])("a device in %s uses %s", (languageTag, expected) => {
+  expect(getLanguageCode(languageTag)).toBe(expected);
 });

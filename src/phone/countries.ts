@@ -1,5 +1,3 @@
-import arabicNames from "cldr-localenames-full/main/ar/territories.json";
-import englishNames from "cldr-localenames-full/main/en/territories.json";
 import { getLocales } from "expo-localization";
 import {
   type CountryCode,
@@ -10,17 +8,12 @@ import {
 
 import type { Language } from "../i18n/languages";
 import { normalizeSearchText } from "../i18n/search";
+import { getCountryName } from "./countryNames";
 import { normalizePhoneText } from "./phoneNumbers";
 
 const FALLBACK_REGION: CountryCode = "US";
 const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - "A".charCodeAt(0);
 const CALLING_CODE_QUERY_PATTERN = /^(?:\+|00)?(\d*)$/;
-
-// Hermes has no Intl.DisplayNames, so the names come from the CLDR data that it would use.
-const COUNTRY_NAMES: Record<Language, Record<CountryCode, string>> = {
-  ar: arabicNames.main.ar.localeDisplayNames.territories,
-  en: englishNames.main.en.localeDisplayNames.territories,
-};
 
 export interface Country {
   region: CountryCode;
@@ -33,7 +26,7 @@ export interface Country {
 export function getCountry(region: CountryCode, language: Language): Country {
   return {
     region,
-    name: COUNTRY_NAMES[language][region],
+    name: getCountryName(region, language),
     flag: region.replace(/./g, (letter) =>
       String.fromCodePoint(letter.charCodeAt(0) + REGIONAL_INDICATOR_OFFSET),
     ),
@@ -74,7 +67,7 @@ export function searchCountries(
   for (const country of countries) {
     const terms = [
       country.name,
-      COUNTRY_NAMES.en[country.region],
+      getCountryName(country.region, "en"),
       country.region,
     ].map(normalizeSearchText);
     if (terms.some((term) => term.startsWith(query))) {
