@@ -30,7 +30,7 @@ test("media-received", async ({ openApp, captureScreen, t }) => {
         t("media:download", { name: t(`media:kinds.${kind}`), size: "" }),
       )
       .last();
-  await getDownloadButton("video").waitFor();
+  await getDownloadButton("image").waitFor();
   await captureScreen(page, "media-not-downloaded");
 
   for (const kind of ["image", "image", "video"]) {

@@ -1,30 +1,72 @@
-import { signInDemoUser } from "../harness/api";
+import { createUser, requestApi, signInDemoUser } from "../harness/api";
 import { test } from "../harness/fixtures";
+
+const DEVICE_SESSIONS = [
+  { deviceName: "iPhone 17", systemName: "iOS 26.1", isCurrent: true },
+  { deviceName: "Pixel 9", systemName: "Android 16", isCurrent: false },
+].map((session) => ({
+  ...session,
+  id: session.deviceName,
+  lastActiveAt: new Date().toISOString(),
+}));
 
 test("settings", async ({ openApp, captureScreen, t }) => {
   const page = await openApp({
     session: await signInDemoUser("sam"),
     path: "/settings",
+    preparePage: (newPage) =>
+      newPage.route("**/auth/sessions", (route) =>
+        route.fulfill({ json: { items: DEVICE_SESSIONS } }),
+      ),
   });
-  const signOutRow = page.getByText(t("settings:signOut.action"));
-  await signOutRow.waitFor();
+  const pressButton = (key: string) =>
+    page
+      .getByRole("button", { name: t(key) })
+      .last()
+      .click();
+  await page.getByText(t("settings:privacy.title"), { exact: true }).waitFor();
   await captureScreen(page, "settings");
 
-  await signOutRow.click();
-  await page.getByText(t("settings:signOut.message")).waitFor();
+  for (const [key, name] of [
+    ["settings:language", "settings-language"],
+    ["settings:devices.title", "devices"],
+    ["settings:blocked.title", "blocked-users-empty"],
+    ["settings:deletion.title", "delete-account"],
+  ]) {
+    await pressButton(key);
+    await captureScreen(page, name);
+    await page.goBack();
+  }
+
+  await pressButton("settings:signOut.action");
   await captureScreen(page, "settings-sign-out");
 
-  await page.getByLabel(t("cancel")).click();
-  await page.getByText(t("settings:appearance.title")).click();
-  await page.getByText(t("settings:appearance.dark")).waitFor();
+  await pressButton("cancel");
+  await pressButton("settings:appearance.title");
   await captureScreen(page, "settings-appearance");
 });
 
-test("settings-language", async ({ openApp, captureScreen, t }) => {
+test("about", async ({ openApp, captureScreen, t }) => {
   const page = await openApp({
     session: await signInDemoUser("sam"),
-    path: "/settings/language",
+    path: "/settings/about",
   });
-  await page.getByText(t("settings:languageRestartNotice")).waitFor();
-  await captureScreen(page, "settings-language");
+  const licensesRow = page.getByText(t("settings:about.licenses"));
+  await licensesRow.waitFor();
+  await captureScreen(page, "about");
+
+  await licensesRow.click();
+  await captureScreen(page, "licenses");
+
+  await page.getByText("@dicebear/core").click();
+  await captureScreen(page, "license-text");
+});
+
+test("blocked-users", async ({ openApp, captureScreen }) => {
+  const session = await createUser("Alice Moreau");
+  const { user } = await createUser("Maria Fernanda de Albuquerque Vasconcelo");
+  await requestApi("put", `/blocks/${user.id}`, { session });
+  const page = await openApp({ session, path: "/settings/blocked-users" });
+  await page.getByText(user.displayName).waitFor();
+  await captureScreen(page, "blocked-users");
 });

@@ -1,3 +1,6 @@
+import { modelName, osName, osVersion } from "expo-device";
+import { Platform } from "react-native";
+
 import { getRetryAfterSeconds, hasErrorCode } from "../api/ApiError";
 import { requestApi } from "../api/client";
 import { startSession } from "../auth/session";
@@ -32,7 +35,7 @@ export async function verifyCode(
 ): Promise<void> {
   try {
     const { token, user } = await requestApi("post", "/auth/verify", {
-      body: { phone, code, language: getLanguage() },
+      body: { phone, code, language: getLanguage(), ...getDeviceNames() },
     });
     await startSession(services, { token, user, onboardingStep: "language" });
   } catch (error) {
@@ -51,4 +54,14 @@ function recordLockout(phone: string, error: unknown): void {
       },
     });
   }
+}
+
+/** Identifies this device on the Devices screen. */
+function getDeviceNames() {
+  // On some Android builds, osName is a build fingerprint.
+  const systemName = Platform.OS === "android" ? "Android" : osName;
+  return {
+    deviceName: modelName || null,
+    systemName: [systemName, osVersion].join(" ").trim() || null,
+  };
 }

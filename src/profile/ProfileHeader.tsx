@@ -32,7 +32,7 @@ export function ProfileHeader() {
         icon={PencilSimpleIcon}
         label={t("edit")}
         variant="soft"
-        onPress={() => router.push("/settings/profile")}
+        onPress={() => router.navigate("/settings/profile")}
       />
     </View>
   );

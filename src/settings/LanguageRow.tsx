@@ -15,7 +15,7 @@ export function LanguageRow() {
       icon={TranslateIcon}
       label={t("language")}
       value={LANGUAGES[language].nativeName}
-      onPress={() => router.push("/settings/language")}
+      onPress={() => router.navigate("/settings/language")}
     />
   );
 }

@@ -1,6 +1,8 @@
 import { router } from "expo-router";
 import { DeviceMobileIcon } from "phosphor-react-native/src/icons/DeviceMobile";
+import { InfoIcon } from "phosphor-react-native/src/icons/Info";
 import { SignOutIcon } from "phosphor-react-native/src/icons/SignOut";
+import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { UserCircleIcon } from "phosphor-react-native/src/icons/UserCircle";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -17,7 +19,9 @@ import { SettingsRow } from "../ui/settings/SettingsRow";
 import { spacing } from "../ui/theme/tokens";
 import { AppearanceRow } from "./AppearanceRow";
 import { confirmSignOut } from "./confirmSignOut";
+import { DevicesRow } from "./devices/DevicesRow";
 import { LanguageRow } from "./LanguageRow";
+import { PrivacyGroup } from "./privacy/PrivacyGroup";
 
 export function SettingsScreen() {
   const { t } = useTranslation("settings");
@@ -36,18 +40,27 @@ export function SettingsScreen() {
           icon={UserCircleIcon}
           label={t("profile")}
           value={user.displayName}
-          onPress={() => router.push("/settings/profile")}
+          onPress={() => router.navigate("/settings/profile")}
         />
         <SettingsRow
           icon={DeviceMobileIcon}
           label={t("phone")}
           value={isolateLeftToRight(formatPhoneNumber(user.phone))}
         />
+        <DevicesRow />
       </SettingsGroup>
       <SettingsGroup title={t("preferences")}>
         <LanguageRow />
         <AppearanceRow />
         <AutoDownloadRow />
+      </SettingsGroup>
+      <PrivacyGroup />
+      <SettingsGroup>
+        <SettingsRow
+          icon={InfoIcon}
+          label={t("about.title")}
+          onPress={() => router.navigate("/settings/about")}
+        />
       </SettingsGroup>
       <SettingsGroup>
         <SettingsRow
@@ -55,6 +68,12 @@ export function SettingsScreen() {
           icon={SignOutIcon}
           label={t("signOut.action")}
           onPress={() => void confirmSignOut(services)}
+        />
+        <SettingsRow
+          isDestructive
+          icon={TrashIcon}
+          label={t("deletion.title")}
+          onPress={() => router.navigate("/settings/delete-account")}
         />
       </SettingsGroup>
     </Screen>

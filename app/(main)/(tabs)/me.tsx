@@ -1,1 +1,1 @@
-export { MeScreen as default } from "../../../src/profile/MeScreen";
+export { MeScreen as default } from "../../../src/shell/MeScreen";

@@ -35,6 +35,8 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), primary_key=True),
         sa.Column("user_id", sa.Uuid(), nullable=False, index=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("device_name", sa.Text()),
+        sa.Column("system_name", sa.Text()),
         sa.Column("last_active_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("revoked_at", sa.DateTime(timezone=True)),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),

@@ -10,7 +10,7 @@ export function AutoDownloadRow() {
     <SettingsRow
       icon={DownloadSimpleIcon}
       label={t("autoDownload.title")}
-      onPress={() => router.push("/settings/auto-download")}
+      onPress={() => router.navigate("/settings/auto-download")}
     />
   );
 }

@@ -9,6 +9,7 @@ from jwt import PyJWTError
 from sqlalchemy import ColumnElement, and_, select
 
 from linnet.auth.models import DeviceSession
+from linnet.auth.schemas import DeviceSessionResponse
 from linnet.clock import get_current_time
 from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
@@ -16,13 +17,18 @@ from linnet.realtime.publishing import disconnect_device_session
 from linnet.users.models import IS_ACTIVE_USER, User
 
 IDLE_TIMEOUT = timedelta(days=180)
+MAX_LISTED_SESSION_COUNT = 100
 # Keeps a burst of reconnections from writing one row for each socket.
 ACTIVITY_WRITE_INTERVAL = timedelta(hours=1)
 
 
-def create_device_session(user_id: UUID) -> str:
+def create_device_session(
+    user_id: UUID, *, device_name: str | None = None, system_name: str | None = None
+) -> str:
     """Returns the token of a new device session."""
-    device_session = DeviceSession(user_id=user_id)
+    device_session = DeviceSession(
+        user_id=user_id, device_name=device_name, system_name=system_name
+    )
     db.session.add(device_session)
     db.session.flush()
     token: str = create_access_token(str(device_session.id), expires_delta=False)
@@ -84,6 +90,29 @@ def disconnect_user(user_id: UUID) -> None:
     )
     for device_session_id in db.session.scalars(statement):
         disconnect_device_session(device_session_id)
+
+
+def revoke_own_device_session(device_session_id: UUID, *, user_id: UUID) -> None:
+    device_session = db.session.get(DeviceSession, device_session_id)
+    if device_session is None or device_session.user_id != user_id:
+        raise ApiError(
+            ErrorCode.NOT_FOUND, f"device_session_id={device_session_id} is not found"
+        )
+    revoke_device_session(device_session_id)
+
+
+def list_device_sessions(
+    *, user_id: UUID, current_id: UUID
+) -> list[DeviceSessionResponse]:
+    """Returns the current session, then the most recently active ones."""
+    is_current = (DeviceSession.id == current_id).label("is_current")
+    rows = db.session.execute(
+        select(DeviceSession.__table__, is_current)
+        .where(DeviceSession.user_id == user_id, build_validity_condition())
+        .order_by(is_current.desc(), DeviceSession.last_active_at.desc())
+        .limit(MAX_LISTED_SESSION_COUNT)
+    )
+    return [DeviceSessionResponse.model_validate(row) for row in rows]
 
 
 def build_validity_condition() -> ColumnElement[bool]:

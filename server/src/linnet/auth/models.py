@@ -27,6 +27,8 @@ class DeviceSession(Base):
     user_id: Mapped[UUID] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), index=True
     )
+    device_name: Mapped[str | None]
+    system_name: Mapped[str | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     last_active_at: Mapped[datetime] = mapped_column(default=get_current_time)
     revoked_at: Mapped[datetime | None]

@@ -1,5 +1,5 @@
 from linnet.auth.device_sessions import create_device_session, reject_suspended_user
-from linnet.auth.schemas import VerifyCodeResponse
+from linnet.auth.schemas import VerifyCodeRequest, VerifyCodeResponse
 from linnet.auth.sign_in_codes import CODE_LIFETIME, consume_code, issue_code
 from linnet.auth.sms_text import format_sign_in_sms
 from linnet.auth.tasks import send_sign_in_sms
@@ -27,14 +27,17 @@ def send_code(*, phone_input: str, language: Language) -> None:
     run_after_commit(task.delay)
 
 
-def verify_code(
-    *, phone_input: str, code: str, language: Language
-) -> VerifyCodeResponse:
-    """Signs the number's user in, creating that user with `language` if necessary."""
-    phone = format_e164(parse_phone_number(phone_input))
-    consume_code(phone, code)
-    user = find_user_by_phone(phone) or create_user(phone=phone, language=language)
+def verify_code(request: VerifyCodeRequest) -> VerifyCodeResponse:
+    """Signs the number's user in, creating that user if necessary."""
+    phone = format_e164(parse_phone_number(request.phone))
+    consume_code(phone, request.code)
+    user = find_user_by_phone(phone) or create_user(
+        phone=phone, language=request.language
+    )
     reject_suspended_user(user)
     return VerifyCodeResponse(
-        token=create_device_session(user.id), user=CurrentUser.model_validate(user)
+        token=create_device_session(
+            user.id, device_name=request.device_name, system_name=request.system_name
+        ),
+        user=CurrentUser.model_validate(user),
     )

@@ -1,0 +1,54 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ListRow } from "../../ui/ListRow";
+import { Sheet } from "../../ui/overlays/Sheet";
+import { Screen } from "../../ui/Screen";
+import { ScreenHeader } from "../../ui/ScreenHeader";
+import { useBottomInset } from "../../ui/useBottomInset";
+import { UserText } from "../../ui/UserText";
+import packageLicenses from "./generated/licenses.json";
+
+type PackageLicense = (typeof packageLicenses)[number];
+
+export function LicensesScreen() {
+  const { t } = useTranslation("settings");
+  const bottomInset = useBottomInset();
+  const [selectedPackage, setSelectedPackage] = useState<PackageLicense>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function showLicense(packageLicense: PackageLicense) {
+    setSelectedPackage(packageLicense);
+    setIsSheetOpen(true);
+  }
+
+  return (
+    <Screen header={<ScreenHeader title={t("about.licenses")} />}>
+      <FlashList
+        data={packageLicenses}
+        keyExtractor={({ name }) => name}
+        renderItem={({ item }) => (
+          <ListRow
+            title={item.name}
+            subtitle={item.license}
+            onPress={() => showLicense(item)}
+          />
+        )}
+        contentContainerStyle={{ paddingBottom: bottomInset }}
+      />
+      <Sheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title={selectedPackage?.name}
+        description={selectedPackage?.license}
+      >
+        <UserText
+          text={selectedPackage?.text ?? ""}
+          variant="secondary"
+          align="content"
+        />
+      </Sheet>
+    </Screen>
+  );
+}
