@@ -1,4 +1,4 @@
-/** Writes server/openapi.json and the app's API types. With `--check`, fails if either is out of date. */
+/** Writes server/openapi.json, the app's API types and its license list. With `--check`, fails if any is out of date. */
 import { execFileSync } from "node:child_process";
 import { readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
@@ -30,3 +30,4 @@ generateFile("src/api/generated/schema.d.ts", "openapi-typescript", [
   OPENAPI_PATH,
   "--default-non-nullable=false",
 ]);
+generateFile("src/settings/about/generated/licenses.json", process.execPath, ["scripts/listLicenses.mts"]);
