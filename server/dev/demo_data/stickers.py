@@ -1,9 +1,10 @@
 import unicodedata
 from pathlib import Path
 
-from linnet.stickers.service import import_pack
+from linnet.stickers.service import find_sticker_files, import_pack
 
 REPOSITORY_DIRECTORY = Path(__file__).parents[3]
+LINNET_PACK_DIRECTORY = REPOSITORY_DIRECTORY / "server/stickers/linnet"
 # Microsoft's Fluent Emoji (MIT), as files named after their code points.
 EMOJI_DIRECTORY = REPOSITORY_DIRECTORY / "node_modules/@lobehub/fluent-emoji-3d/assets"
 EMOJI_PACKS = {
@@ -13,6 +14,7 @@ EMOJI_PACKS = {
 
 
 def create_demo_sticker_packs() -> None:
+    import_pack("Linnet", find_sticker_files(LINNET_PACK_DIRECTORY))
     for name, characters in EMOJI_PACKS.items():
         paths_by_id = {
             f"{index:02}-{unicodedata.name(character).lower()}": EMOJI_DIRECTORY

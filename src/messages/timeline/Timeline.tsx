@@ -111,6 +111,8 @@ export function Timeline({
           // The intermediate offsets of an animated scroll would count as leaving the end.
           animateAutoScrollToBottom: false,
         }}
+        // Keeps the latest message visible when the composer grows.
+        onLayout={() => isLatestVisible && showLatest()}
         onStartReached={history.loadOlder}
         onStartReachedThreshold={1}
         onEndReached={hasNewer ? history.loadNewer : undefined}
