@@ -4,7 +4,6 @@ import { expect } from "@playwright/test";
 
 import {
   connectCall,
-  expectAudible,
   expectInaudible,
   expectMutuallyAudible,
   pressButton,
@@ -94,7 +93,7 @@ test("a phone call carries audio and tones, and outlives its controller", async 
   expect(await listChargesCents(ana.session)).toEqual([RATE_CENTS]);
 });
 
-test("a relayed call gains a phone, and continues when the phone hangs up", async ({
+test("a relayed call gains and loses a phone, and recovers from a relay outage", async ({
   sipPhone,
   coturn,
   openCallDevice,
@@ -119,6 +118,12 @@ test("a relayed call gains a phone, and continues when the phone hangs up", asyn
   // Silence without coturn proves that the peers have no direct path.
   await coturn.kill();
   await expectInaudible(ana, kenji);
+  await expect(
+    kenji.page.getByRole("img", { name: "Ana, Reconnecting" }),
+  ).toBeVisible();
+
+  coturn.start();
+  await expectMutuallyAudible(ana, kenji);
 });
 
 test("a busy number costs nothing", async ({ sipPhone }) => {

@@ -13,6 +13,8 @@ ip link set veth0 up
 ip link set veth1 up
 # Janus takes its address from the default route, which here ends at veth1.
 ip route add default dev veth0
+# Name lookups then fail at once, instead of timing out on that route.
+ip rule add dport 53 unreachable
 redis-server --bind 127.0.0.1 --save '' >/dev/null &
 
 test_sms() {

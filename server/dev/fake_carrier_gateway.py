@@ -65,6 +65,9 @@ class FakeBridgeSession(BaseModel):
     def add_candidate(self, participant_id: UUID, candidate: CandidateSignal) -> None:
         pass
 
+    def has_lost_audio(self, participant_id: UUID) -> bool:
+        return False
+
     def retain_participants(self, participant_ids: Collection[UUID]) -> None:
         for participant_id in self.legs.keys() - participant_ids:
             del self.legs[participant_id]

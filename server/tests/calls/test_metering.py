@@ -2,7 +2,9 @@
 
 import pytest
 
-from dev.fake_carrier_gateway import RING_SECONDS
+from dev.fake_carrier_gateway import RING_SECONDS, FakeBridgeSession
+from linnet.calls.pstn.bridge_reconciler import BridgeReconciler
+from linnet.calls.queries import list_bridge_ids
 from linnet.config import get_settings
 from linnet.credit.queries import get_balance_cents
 from tests.concurrency import run_concurrently
@@ -86,6 +88,25 @@ def test_leg_ends_when_the_payer_disappears(payer, phone_call_id, advance_time):
 
     assert payer.list_history()[0]["state"] == "failed"
     assert get_balance_cents(payer.user.id) == 90
+
+
+@pytest.mark.parametrize(
+    ("is_held", "expected"), [(False, ("failed", 10)), (True, ("on_hold", 20))]
+)
+def test_lost_audio_ends_the_call_and_is_not_charged_unless_held(
+    payer, phone_call_id, time_machine, monkeypatch, is_held, expected
+):
+    reconciler = BridgeReconciler(list_bridge_ids()[0], on_change=lambda: None)
+    payer.hold(phone_call_id, is_held)
+    monkeypatch.setattr(FakeBridgeSession, "has_lost_audio", lambda *_: True)
+    time_machine.shift(50)
+    reconciler.reconcile_bridge()
+
+    time_machine.shift(32)
+    reconciler.reconcile_bridge()
+
+    call = payer.http.get(f"/calls/{phone_call_id}").json
+    assert (call["state"], call["costCents"]) == expected
 
 
 def test_free_call_works_without_credit_until_the_daily_limit(

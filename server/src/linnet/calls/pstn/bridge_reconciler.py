@@ -3,6 +3,7 @@
 from collections.abc import Callable
 from contextlib import suppress
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
 import sqlalchemy as sa
@@ -11,26 +12,18 @@ import structlog
 from linnet.calls.events import CALL_SIGNAL
 from linnet.calls.models import Bridge, Participant, PhoneLeg
 from linnet.calls.pstn.bridge_queue import BridgeSignal, dequeue_signals
+from linnet.calls.pstn.bridge_transitions import apply_leg_statuses, fail_silent_users
 from linnet.calls.pstn.gateway import BridgeSession, CarrierError, LegStatus
-from linnet.calls.pstn.metering import meter_leg
 from linnet.calls.queries import find_call, lock_call
 from linnet.calls.schemas import CallSignal
 from linnet.calls.signals import CandidateSignal, DescriptionSignal, ToneSignal
-from linnet.calls.state_machine import ParticipantEvent
-from linnet.calls.transitions import apply_event
+from linnet.clock import get_current_time
 from linnet.extensions import db
 from linnet.gateways import get_gateways
 from linnet.realtime.publishing import publish_device_event
 from linnet.transactions import commit_transaction
 
 logger = structlog.get_logger()
-
-EVENTS_BY_FINAL_STATUS = {
-    LegStatus.BUSY: ParticipantEvent.BUSY,
-    LegStatus.UNANSWERED: ParticipantEvent.TIMEOUT,
-    LegStatus.HUNG_UP: ParticipantEvent.HANG_UP,
-    LegStatus.FAILED: ParticipantEvent.FAIL,
-}
 
 
 @dataclass(frozen=True)
@@ -50,6 +43,7 @@ class BridgeReconciler:
         self._bridge_id = bridge_id
         self._on_change = on_change
         self._session: BridgeSession | None = None
+        self._audio_loss_times: dict[UUID, datetime] = {}
         self.is_closed = False
 
     def reconcile_bridge(self) -> None:
@@ -60,7 +54,10 @@ class BridgeReconciler:
         elif not snapshot.leg_ids:
             self._close_bridge(snapshot.bridge)
         else:
-            _apply_statuses(snapshot.bridge.call_id, self._update_gateway(snapshot))
+            statuses = self._update_gateway(snapshot)
+            if call := lock_call(snapshot.bridge.call_id):
+                fail_silent_users(call, self._audio_loss_times)
+                apply_leg_statuses(call, statuses)
         commit_transaction()
 
     def _get_session(self, bridge: Bridge) -> BridgeSession:
@@ -87,6 +84,15 @@ class BridgeReconciler:
             logger.exception("bridge_failed", bridge_id=str(self._bridge_id))
             return dict.fromkeys(snapshot.leg_ids, LegStatus.FAILED)
         snapshot.bridge.gateway_state = session.dump_state()
+        self._audio_loss_times = {
+            participant_id: self._audio_loss_times.get(
+                participant_id, get_current_time()
+            )
+            for participant_id, participant in snapshot.participants_by_id.items()
+            if participant.user_id
+            and not participant.is_held
+            and session.has_lost_audio(participant_id)
+        }
         return statuses
 
     def _forward_signal(
@@ -137,17 +143,3 @@ def _load_snapshot(bridge_id: UUID) -> BridgeSnapshot | None:
         new_legs=[(leg, leg.payer.phone) for leg in new_legs],
         signals=dequeue_signals(bridge_id),
     )
-
-
-def _apply_statuses(call_id: UUID, statuses: dict[UUID, LegStatus]) -> None:
-    call = lock_call(call_id)
-    for leg in call.live_phone_legs if call else []:
-        status = statuses.get(leg.participant_id)
-        if status in EVENTS_BY_FINAL_STATUS:
-            apply_event(leg.participant, EVENTS_BY_FINAL_STATUS[status])
-        elif status is LegStatus.ANSWERED:
-            meter_leg(leg)
-            if leg.cutoff_code is not None:
-                apply_event(leg.participant, ParticipantEvent.HANG_UP)
-            elif not leg.participant.is_joined:
-                apply_event(leg.participant, ParticipantEvent.ANSWER)

@@ -38,6 +38,9 @@ class BridgeSession(Protocol):
         self, participant_id: UUID, candidate: CandidateSignal
     ) -> None: ...
 
+    def has_lost_audio(self, participant_id: UUID) -> bool:
+        """Returns whether a user's audio had stopped at the last `get_leg_status`."""
+
     def retain_participants(self, participant_ids: Collection[UUID]) -> None:
         """Disconnects every other user, and hangs up every other leg."""
 

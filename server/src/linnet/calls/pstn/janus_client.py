@@ -36,7 +36,7 @@ class JanusClient:
         self._on_event = on_event
         self._replies: SimpleQueue[Message] = SimpleQueue()
         self.session_id: int | None = None
-        # Every plugin event, oldest first, including those that answer a request.
+        # Every event of a handle, oldest first, including those that answer a request.
         self.events: deque[Message] = deque()
         Thread(target=self._read_messages, daemon=True).start()
 
@@ -87,7 +87,7 @@ class JanusClient:
         with suppress(OSError, WebSocketException):
             while text := self._socket.recv():
                 message = json.loads(text)
-                if message["janus"] == "event":
+                if message["janus"] in ("event", "media", "hangup"):
                     self.events.append(message)
                     self._on_event()
                 if "transaction" in message:

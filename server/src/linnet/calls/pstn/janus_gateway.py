@@ -64,6 +64,8 @@ class JanusSession:
         self._room = room
         self._state = SessionState()
         self._control_handle_id = 0
+        # Not persisted: the event that clears an id can be lost in a restart.
+        self._silent_handle_ids: set[int] = set()
 
     def create_room(self) -> None:
         self._client.create_session()
@@ -136,6 +138,10 @@ class JanusSession:
                 candidate=candidate.model_dump(exclude={"type"}, exclude_none=True),
             )
 
+    def has_lost_audio(self, participant_id: UUID) -> bool:
+        handle_id = self._state.room_handle_ids.get(participant_id)
+        return handle_id in self._silent_handle_ids
+
     def retain_participants(self, participant_ids: Collection[UUID]) -> None:
         for participant_id in self._state.room_handle_ids.keys() - participant_ids:
             self._disconnect_participant(participant_id)
@@ -184,6 +190,14 @@ class JanusSession:
         return get_plugin_data(self._client.send_message(self._control_handle_id, body))
 
     def _handle_event(self, event: Message) -> None:
+        if event["janus"] == "event":
+            self._handle_plugin_event(event)
+        elif event.get("receiving"):
+            self._silent_handle_ids.discard(event["sender"])
+        else:
+            self._silent_handle_ids.add(event["sender"])
+
+    def _handle_plugin_event(self, event: Message) -> None:
         result = get_plugin_data(event).get("result")
         for participant_id, sip_call in self._state.sip_calls.items():
             if sip_call.handle_id != event["sender"] or result is None:
