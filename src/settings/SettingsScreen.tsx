@@ -10,6 +10,7 @@ import { StyleSheet } from "react-native";
 import { useCurrentUser } from "../auth/sessionStore";
 import { isolateLeftToRight } from "../i18n/direction";
 import { AutoDownloadRow } from "../media/settings/AutoDownloadRow";
+import { NotificationsRow } from "../notifications/NotificationsRow";
 import { formatPhoneNumber } from "../phone/phoneNumbers";
 import { useServices } from "../services/useServices";
 import { Screen } from "../ui/Screen";
@@ -52,6 +53,7 @@ export function SettingsScreen() {
       <SettingsGroup title={t("preferences")}>
         <LanguageRow />
         <AppearanceRow />
+        <NotificationsRow />
         <AutoDownloadRow />
       </SettingsGroup>
       <PrivacyGroup />
