@@ -3,6 +3,7 @@ import "./polyfills";
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 
+import { addSingularForms } from "./addSingularForms";
 import { DEFAULT_LANGUAGE, LANGUAGE_CODES, LANGUAGES } from "./languages";
 import { getLanguage, useLanguageStore } from "./languageStore";
 import { getNumberFormat } from "./intlFormats";
@@ -22,7 +23,10 @@ void i18n.use(initReactI18next).init({
   fallbackLng: DEFAULT_LANGUAGE,
   defaultNS: "common",
   resources: Object.fromEntries(
-    LANGUAGE_CODES.map((language) => [language, LANGUAGES[language].resources]),
+    LANGUAGE_CODES.map((language) => [
+      language,
+      addSingularForms(LANGUAGES[language].resources),
+    ]),
   ),
   initAsync: false,
   interpolation: { escapeValue: false },

@@ -1,4 +1,7 @@
+import { createInstance } from "i18next";
+
 import openApi from "../../server/openapi.json";
+import { addSingularForms } from "./addSingularForms";
 
 const LANGUAGE_CODES = openApi.components.schemas.Language.enum;
 const COUNTS = [0, 1, 2, 3, 11, 100, 1_000_000];
@@ -36,11 +39,21 @@ test("Arabic has six plural forms", () => {
   ]);
 });
 
-test.each(LANGUAGE_CODES)("the plural rules of %s equal Node's", (language) => {
-  expect(listCategories(new Intl.PluralRules(language))).toEqual(
-    listCategories(new NativePluralRules(language)),
-  );
-});
+test.each(LANGUAGE_CODES)(
+  "%s selects the same plural texts as in Node",
+  async (language) => {
+    const expectedTexts = listCategories(new NativePluralRules(language));
+    const texts = Object.fromEntries(
+      expectedTexts.map((category) => [`key_${category}`, category]),
+    );
+    const t = await createInstance().init({
+      lng: language,
+      resources: { [language]: addSingularForms({ translation: texts }) },
+    });
+
+    expect(COUNTS.map((count) => t("key", { count }))).toEqual(expectedTexts);
+  },
+);
 
 test.each([
   ["pt-PT", "pt"],
