@@ -4,7 +4,7 @@ from linnet.extensions import db
 
 
 def count_queries(function):
-    """Returns the number of SQL statements that `function` executes."""
+    """Returns the number of SQL statements that `function` runs, without savepoints."""
     statements = []
 
     def record_statement(_connection, _cursor, statement, *_):
@@ -15,4 +15,4 @@ def count_queries(function):
         function()
     finally:
         event.remove(db.engine, "before_cursor_execute", record_statement)
-    return len(statements)
+    return sum("SAVEPOINT" not in statement for statement in statements)
