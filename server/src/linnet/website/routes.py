@@ -22,6 +22,7 @@ from linnet.http import allow_anonymous
 from linnet.media.conversion_output import THUMBNAIL_FILE_NAME
 from linnet.media.storage import get_media_directory
 from linnet.rate_limits import PUBLIC_PAGES_PER_ADDRESS, enforce_rate_limit
+from linnet.website.localization import select_page_locale
 from linnet.website.security_headers import add_security_headers
 
 APPLICATION_ID = "app.linnet.messenger"
@@ -37,16 +38,21 @@ blueprint.after_request(add_security_headers)
 def show_channel(slug: str) -> ResponseReturnValue:
     enforce_rate_limit(PUBLIC_PAGES_PER_ADDRESS, request.remote_addr)
     channel = find_channel_by_slug(slug)
+    locale = select_page_locale()
+    headers = {"Vary": "Accept-Language"}
     if channel is None:
-        return render_template("channel_not_found.html"), HTTPStatus.NOT_FOUND
+        html = render_template("channel_not_found.html", locale=locale)
+        return html, HTTPStatus.NOT_FOUND, headers
     settings = get_settings()
-    return render_template(
+    html = render_template(
         "channel.html",
+        locale=locale,
         channel=channel,
         posts=list_channel_posts(viewer_id=None, channel_id=channel.id).items,
         app_store_url=settings.app_store_url,
         play_store_url=settings.play_store_url,
     )
+    return html, headers
 
 
 @blueprint.get("/c/<slug>/media/<uuid:media_key>")

@@ -1,7 +1,6 @@
 {% extends "base.html" %}
 
-{% set follower_text %}{{ "{:,}".format(channel.follower_count) }} follower{{ "" if channel.follower_count == 1 else "s" }}{% endset %}
-{% set summary = channel.description or "Follow this channel on Linnet." %}
+{% set summary = channel.description or locale.texts.summary %}
 {% set page_url = url_for("website.show_channel", slug=channel.slug, _external=True) %}
 {% if channel.avatar_key %}
   {% set image_url = url_for("website.send_thumbnail", slug=channel.slug, media_key=channel.avatar_key, _external=True) %}
@@ -29,22 +28,22 @@
     <img class="channel-photo" src="{{ image_url }}" alt="" width="96" height="96" />
     <div>
       <h1 dir="auto">{{ channel.name }}</h1>
-      <p class="muted">{{ follower_text }}</p>
+      <p class="muted">{{ locale.format_count("followers", channel.follower_count) }}</p>
     </div>
     {% if channel.description %}
       <p class="user-text" dir="auto">{{ channel.description }}</p>
     {% endif %}
-    <a class="button" href="linnet://c/{{ channel.slug }}">Open in Linnet</a>
+    <a class="button" href="linnet://c/{{ channel.slug }}">{{ locale.texts.open }}</a>
     {% if app_store_url or play_store_url %}
       <p class="row muted">
-        Don’t have the app?
+        {{ locale.texts.no_app }}
         {% if app_store_url %}<a href="{{ app_store_url }}">App Store</a>{% endif %}
         {% if play_store_url %}<a href="{{ play_store_url }}">Google Play</a>{% endif %}
       </p>
     {% endif %}
   </section>
 
-  <h2 class="label">Latest posts</h2>
+  <h2 class="label">{{ locale.texts.latest_posts }}</h2>
   {% for post in posts %}
     <article class="card stack">
       {% if post.body %}
@@ -54,23 +53,23 @@
         <img
           class="post-image"
           src="{{ url_for('website.send_thumbnail', slug=channel.slug, media_key=post.media_key) }}"
-          alt="{{ 'Video' if post.media.kind == 'video' else 'Photo' }}"
+          alt="{{ locale.texts.video if post.media.kind == 'video' else locale.texts.photo }}"
           width="{{ post.media.width }}"
           height="{{ post.media.height }}"
           loading="lazy"
         />
         {% if post.media.kind == "video" %}
-          <a href="linnet://c/{{ channel.slug }}">Watch in Linnet</a>
+          <a href="linnet://c/{{ channel.slug }}">{{ locale.texts.watch }}</a>
         {% endif %}
       {% endif %}
       <p class="caption">
-        <time datetime="{{ post.created_at.isoformat(timespec='seconds') }}">{{ post.created_at.day }} {{ post.created_at.strftime("%B %Y") }}</time>
+        <time datetime="{{ post.created_at.isoformat(timespec='seconds') }}">{{ locale.format_date(post.created_at) }}</time>
         {% if post.like_count %}
-          · {{ "{:,}".format(post.like_count) }} like{{ "" if post.like_count == 1 else "s" }}
+          · {{ locale.format_count("likes", post.like_count) }}
         {% endif %}
       </p>
     </article>
   {% else %}
-    <p class="card centered muted">No posts yet.</p>
+    <p class="card centered muted">{{ locale.texts.no_posts }}</p>
   {% endfor %}
 {% endblock %}

@@ -1,10 +1,10 @@
 {% extends "base.html" %}
 
-{% block title %}Channel not found{% endblock %}
+{% block title %}{{ locale.texts.not_found_title }}{% endblock %}
 
 {% block content %}
   <section class="card stack centered">
-    <h1>This channel doesn’t exist</h1>
-    <p class="muted">The link may be mistyped, or the channel was deleted.</p>
+    <h1>{{ locale.texts.not_found_title }}</h1>
+    <p class="muted">{{ locale.texts.not_found_message }}</p>
   </section>
 {% endblock %}
