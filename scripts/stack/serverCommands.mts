@@ -24,7 +24,7 @@ export function createPythonCommand(
 export function createServerCommands(settings: StackSettings) {
   const address = `${settings.SERVER_HOST}:${settings.SERVER_PORT}`;
   return Object.entries({
-    web: `gunicorn -c python:linnet.gunicorn_config --no-control-socket --bind ${address} dev.wsgi:app`,
+    web: `gunicorn -c python:linnet.gunicorn_config --bind ${address} dev.wsgi:app`,
     worker:
       "celery --quiet -A dev.worker worker --pool threads --without-gossip --without-mingle",
     calls: "dev.call_controller",

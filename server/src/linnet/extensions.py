@@ -2,6 +2,7 @@
 
 import enum
 from datetime import datetime
+from pathlib import Path
 
 import sqlalchemy as sa
 from flask import current_app
@@ -49,7 +50,7 @@ db = SQLAlchemy(
 jwt = JWTManager()
 limiter = Limiter(get_remote_address)
 mail = Mail()
-migrate = Migrate()
+migrate = Migrate(directory=str(Path(__file__).with_name("migrations")))
 socketio = SocketIO()
 
 

@@ -1,61 +1,22 @@
 """Runs Kannel from deploy/kannel between a web process and an SMPP server."""
 
 import json
-import socket
-import subprocess
-from contextlib import ExitStack, contextmanager
+from contextlib import ExitStack
 from pathlib import Path
-from string import Template
 
 import pytest
 
-from dev.config import REPOSITORY_DIRECTORY
 from dev.web_process import run_web_process
 from linnet.gateways import get_gateways
 from linnet.sms.kannel_gateway import KannelSettings, KannelSmsGateway
-from tests.polling import wait_until
-
-SMPP_PORT = 2775
-SMSBOX_PORT = 13001
-SENDSMS_PORT = 13013
-KANNEL_VARIABLES = {
-    "KANNEL_ADMIN_PASSWORD": "admin-secret",
-    "KANNEL_USERNAME": "linnet",
-    "KANNEL_PASSWORD": "kannel-secret",
-    "KANNEL_SENDSMS_INTERFACE": "127.0.0.1",
-    "SMPP_HOST": "127.0.0.1",
-    "SMPP_PORT": SMPP_PORT,
-    "SMPP_USERNAME": "linnet",
-    "SMPP_PASSWORD": "secret",
-}
-
-
-def is_port_open(port):
-    with socket.socket() as connection:
-        return connection.connect_ex(("127.0.0.1", port)) == 0
-
-
-@contextmanager
-def run_process(command, *, port, stdout=None):
-    with subprocess.Popen(command, stdout=stdout) as process:
-        try:
-            wait_until(lambda: is_port_open(port))
-            yield
-        finally:
-            process.kill()
-
-
-def write_kannel_config(directory):
-    (directory / "messages").mkdir()
-    (directory / "reports").mkdir()
-    template_path = REPOSITORY_DIRECTORY / "deploy/kannel/kannel.conf.template"
-    config_path = directory / "kannel.conf"
-    config_path.write_text(
-        Template(template_path.read_text()).substitute(
-            KANNEL_VARIABLES, KANNEL_SPOOL_DIRECTORY=directory
-        )
-    )
-    return config_path
+from tests.telephony.kannel_config import (
+    KANNEL_VARIABLES,
+    SENDSMS_PORT,
+    SMPP_PORT,
+    SMSBOX_PORT,
+    write_kannel_config,
+)
+from tests.telephony.processes import run_process
 
 
 @pytest.fixture(scope="session")
