@@ -13,3 +13,12 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* Swipeable mirrors its panels through I18nManager, which is a stub in the browser. */
+div:has(> [data-testid="swipe-actions"]) {
+  direction: ltr;
+}
+
+[dir="rtl"] [data-testid="swipe-actions"] {
+  direction: rtl;
+}

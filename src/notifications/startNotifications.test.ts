@@ -151,7 +151,7 @@ test("a push that arrives in the foreground is shown", async () => {
 
 test("a call that rings in the background notifies until the app is opened", async () => {
   services.appLifecycle.setForeground(false);
-  await runAndFlush(() => applyCall(createIncomingCall()));
+  await runAndFlush(() => applyCall(createIncomingCall("Ana")));
   expect(getBodies()).toEqual(["Incoming voice call"]);
 
   await runAndFlush(() => services.appLifecycle.setForeground(true));

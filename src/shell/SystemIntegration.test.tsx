@@ -107,14 +107,8 @@ describe("a notification", () => {
   });
 
   test("announces a new friend request, but not an earlier one", async () => {
-    const earlierProfile = createUserProfile({
-      id: "earlier-id",
-      relationship: "request_received",
-    });
-    const newProfile = createUserProfile({
-      id: "new-id",
-      relationship: "request_received",
-    });
+    const earlierProfile = createUserProfile("Omar", "request_received");
+    const newProfile = createUserProfile("Leila", "request_received");
     serveUserProfiles([earlierProfile]);
     await renderApp({ services });
     await screen.findByText("hi");
@@ -124,7 +118,7 @@ describe("a notification", () => {
       fakeServer.publishEvent("account:changed", { accountRevision: 1 }),
     );
 
-    await waitForNotifications([{ path: "/users/new-id" }]);
+    await waitForNotifications([{ path: `/users/${newProfile.id}` }]);
   });
 });
 

@@ -7,7 +7,10 @@ import {
   publishRecords,
   useConversationStore,
 } from "../conversations/data/conversationStore";
-import { selectRecords } from "../conversations/data/conversationTable";
+import {
+  selectRecords,
+  selectTopRecords,
+} from "../conversations/data/conversationTable";
 import { restoreDrafts } from "../conversations/data/drafts";
 import { fetchPresence } from "../conversations/data/presence";
 import { mergeState } from "../conversations/data/recordMerging";
@@ -45,10 +48,15 @@ function isListReady(): boolean {
   return useConversationStore.getState().loadState === "ready";
 }
 
-function restoreStores(context: SyncContext): Promise<void> {
-  return context.database.runTransaction(async (transaction) => {
+/** The top of the list is published first, so that it draws while the rest is read. */
+async function restoreStores(context: SyncContext): Promise<void> {
+  await context.database.runTransaction(async (transaction) => {
     await restoreOutbox(context, transaction);
     await restoreDrafts(transaction);
+    const topRecords = await selectTopRecords(transaction);
+    transaction.runAfterCommit(() => publishRecords(topRecords));
+  });
+  await context.database.runTransaction(async (transaction) => {
     const records = await selectRecords(transaction);
     const hasSynchronized = (await selectAccountRevision(transaction)) !== null;
     transaction.runAfterCommit(() => {

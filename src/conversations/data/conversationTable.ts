@@ -7,6 +7,17 @@ export function selectRecords(
   return transaction.selectDocuments("SELECT data FROM conversations");
 }
 
+/** Enough of the top of the Chats list to fill a screen. */
+export function selectTopRecords(
+  transaction: Transaction,
+): Promise<ConversationRecord[]> {
+  return transaction.selectDocuments(
+    `SELECT data FROM conversations
+     ORDER BY data ->> '$.settings.pinnedAt' DESC, data ->> '$.lastMessage.createdAt' DESC
+     LIMIT 50`,
+  );
+}
+
 export async function selectRecord(
   transaction: Transaction,
   conversationId: string,

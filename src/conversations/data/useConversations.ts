@@ -21,7 +21,10 @@ export function useConversations(): {
     () => listConversations([...records.values()], outboxEntries),
     [records, outboxEntries],
   );
-  return { conversations, loadState };
+  return {
+    conversations,
+    loadState: conversations.length > 0 ? "ready" : loadState,
+  };
 }
 
 export function listConversations(

@@ -11,7 +11,7 @@ import { Badge } from "../../ui/Badge";
 import { HighlightPressable } from "../../ui/HighlightPressable";
 import { Icon } from "../../ui/Icon";
 import { showActionSheet } from "../../ui/overlays/actionSheetStore";
-import { SwipeableRow } from "../../ui/swipe/SwipeableRow";
+import { isSwipeableRowOpen, SwipeableRow } from "../../ui/swipe/SwipeableRow";
 import { Text } from "../../ui/Text";
 import { UserText } from "../../ui/UserText";
 import { ConversationAvatar } from "../ConversationAvatar";
@@ -51,6 +51,12 @@ export const ConversationRow = memo(function ConversationRow({
     muted && t("state.muted"),
   ];
 
+  function openConversation() {
+    if (!isSwipeableRowOpen(id)) {
+      router.navigate(`/conversations/${id}`);
+    }
+  }
+
   return (
     <SwipeableRow
       itemId={id}
@@ -68,7 +74,7 @@ export const ConversationRow = memo(function ConversationRow({
             .find(({ label }) => label === nativeEvent.actionName)
             ?.onPress()
         }
-        onPress={() => router.navigate(`/conversations/${id}`)}
+        onPress={openConversation}
         onLongPress={() => showActionSheet({ title, actions })}
         style={rowStyles.row}
       >

@@ -2,7 +2,7 @@ import { ArchiveIcon } from "phosphor-react-native/src/icons/Archive";
 import { BellIcon } from "phosphor-react-native/src/icons/Bell";
 import { BellSlashIcon } from "phosphor-react-native/src/icons/BellSlash";
 import { BoxArrowUpIcon } from "phosphor-react-native/src/icons/BoxArrowUp";
-import { ChecksIcon } from "phosphor-react-native/src/icons/Checks";
+import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { PushPinIcon } from "phosphor-react-native/src/icons/PushPin";
 import { PushPinSlashIcon } from "phosphor-react-native/src/icons/PushPinSlash";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
@@ -32,7 +32,7 @@ export function getConversationActions(conversation: Conversation): {
 
   const readAction: SwipeAction = {
     label: t("actions.markRead"),
-    icon: ChecksIcon,
+    icon: CheckCircleIcon,
     hue: "success",
     onPress: () => markConversationRead(id),
   };

@@ -6,6 +6,8 @@ export const CREATE_CONVERSATIONS = `
     draft TEXT NOT NULL DEFAULT '',
     data TEXT NOT NULL
   );
+  CREATE INDEX conversations_by_list_order
+    ON conversations (data ->> '$.settings.pinnedAt', data ->> '$.lastMessage.createdAt');
 
   CREATE TABLE messages (
     id TEXT PRIMARY KEY,

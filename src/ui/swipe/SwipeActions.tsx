@@ -30,7 +30,10 @@ export function SwipeActions({
 }: SwipeActionsProps) {
   const { colors } = useTheme();
   return (
-    <View style={[styles.panel, { width: actions.length * ACTION_WIDTH }]}>
+    <View
+      testID="swipe-actions"
+      style={[styles.panel, { width: actions.length * ACTION_WIDTH }]}
+    >
       {isRevealed &&
         actions.map((action) => {
           const { soft, text } = colors[action.hue];

@@ -1,5 +1,4 @@
 import { type ReactNode, useEffect, useRef } from "react";
-import { StyleSheet, View } from "react-native";
 import Swipeable, {
   type SwipeableMethods,
 } from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -19,6 +18,11 @@ interface SwipeableRowProps {
 
 /** At most one row is open. */
 const useOpenItemId = create<string | null>(() => null);
+
+/** A press that ends a swipe, or that closes the row, should not activate its content. */
+export function isSwipeableRowOpen(itemId: string): boolean {
+  return useOpenItemId.getState() === itemId;
+}
 
 export function closeSwipeableRow(): void {
   useOpenItemId.setState(null);
@@ -69,8 +73,6 @@ export function SwipeableRow({
       childrenContainerStyle={{ backgroundColor: colors.background }}
     >
       {children}
-      {/* Releasing a drag, or the tap that closes the row, must not press its content. */}
-      {isOpen && <View style={StyleSheet.absoluteFill} />}
     </Swipeable>
   );
 }
