@@ -10,7 +10,6 @@ import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { showErrorToast } from "../../connection/showErrorToast";
 import { i18n } from "../../i18n/i18n";
 import { requestConfirmation } from "../../ui/overlays/dialogStore";
-import { showToast } from "../../ui/overlays/toastStore";
 import type { SwipeAction } from "../../ui/swipe/SwipeActions";
 import {
   deleteConversation,
