@@ -44,7 +44,7 @@ async function confirmAccountDeletion() {
 
 test.each([
   [/Find me by my number/, "findableByPhone"],
-  [/Show me in Nearby/, "nearbyVisible"],
+  [/Visible in Nearby/, "nearbyVisible"],
 ])("the switch %s saves %s", async (name, fieldName) => {
   fakeServer.onRequest("patch", "/me", ({ body }) =>
     createCurrentUser({ ...getSession().user, ...body }),
