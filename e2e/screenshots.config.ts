@@ -3,20 +3,24 @@ import { defineConfig } from "@playwright/test";
 import baseConfig from "../playwright.config";
 
 // Set by scripts/screenshots.mts.
-const { themes, languages, widths, scale } = JSON.parse(
+const { themes, languages, widths, extraVariants, scale } = JSON.parse(
   process.env.SCREENSHOT_OPTIONS,
 );
 
 export default defineConfig(baseConfig, {
   testDir: "screenshots",
   testMatch: "*.ts",
+  timeout: baseConfig.timeout * (1 + extraVariants.length),
   projects: languages.flatMap((language) =>
     widths.map((width) => ({
       name: `${language}-${width}`,
       use: {
         deviceScaleFactor: scale,
         language,
-        themes,
+        variants: [
+          ...themes.map((theme) => ({ theme, language, width })),
+          ...extraVariants,
+        ],
         viewport: { ...baseConfig.use.viewport, width },
       },
     })),

@@ -1,4 +1,4 @@
-/** `npm run screenshots -- [filter...] [--theme dark,light] [--language en,ar] [--width 390,320] [--scale 2] [--list]` */
+/** `npm run screenshots -- [filter...] [--theme dark,light] [--language en,ar] [--width 390,320] [--also light-ar-320] [--scale 2] [--list]` */
 import { spawnSync } from "node:child_process";
 import { parseArgs } from "node:util";
 
@@ -8,15 +8,28 @@ const { values, positionals: filters } = parseArgs({
     theme: { type: "string", default: "dark" },
     language: { type: "string", default: "en" },
     width: { type: "string", default: "390" },
+    also: { type: "string", default: "" },
     scale: { type: "string", default: "1" },
     list: { type: "boolean", default: false },
   },
 });
 
+function parseVariant(text: string) {
+  const [, theme, language, width] =
+    /^(dark|light)-(.+)-(\d+)$/.exec(text) ?? [];
+  if (!theme) {
+    throw new Error(
+      `variant=${text} does not match <theme>-<language>-<width>`,
+    );
+  }
+  return { theme, language, width: Number(width) };
+}
+
 const options = {
   themes: values.theme.split(","),
   languages: values.language.split(","),
   widths: values.width.split(",").map(Number),
+  extraVariants: values.also.split(",").filter(Boolean).map(parseVariant),
   scale: Number(values.scale),
 };
 

@@ -2,6 +2,14 @@ import path from "node:path";
 
 import type { Page } from "@playwright/test";
 
+import { type Language, LANGUAGES } from "../../src/i18n/languages";
+
+export interface Variant {
+  theme: "dark" | "light";
+  language: Language;
+  width: number;
+}
+
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
 const IDLE_DURATION_MS = 250;
 // Spinners and call timers never become idle.
@@ -38,14 +46,37 @@ function waitForIdlePage(page: Page): Promise<void> {
   );
 }
 
+async function applyVariant(page: Page, { theme, language, width }: Variant) {
+  await page.emulateMedia({ colorScheme: theme });
+  await page.setViewportSize({ ...page.viewportSize(), width });
+  await page.evaluate(
+    ([languageCode, direction]) => {
+      // The app reloads unless it has already requested this direction.
+      localStorage.setItem("requestedDirection", direction);
+      // The server's own pages have no such function.
+      globalThis.setLanguage?.(languageCode);
+    },
+    [language, LANGUAGES[language].direction],
+  );
+}
+
+/** Captures each of `variants`, and leaves the page in the first. */
 export async function captureScreen(
   page: Page,
-  theme: "dark" | "light",
-  fileName: string,
+  name: string,
+  variants: Variant[],
 ): Promise<void> {
-  await page.emulateMedia({ colorScheme: theme });
+  // A scene that has resized its page keeps that width.
+  const sceneWidth = page.viewportSize().width;
+  const sizeOverride =
+    sceneWidth === variants[0].width ? {} : { width: sceneWidth };
   // A phone has no hover state.
   await page.mouse.move(0, 0);
-  await waitForIdlePage(page);
-  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+  for (const variant of variants) {
+    await applyVariant(page, { ...variant, ...sizeOverride });
+    await waitForIdlePage(page);
+    const fileName = `${name}-${variant.theme}-${variant.language}-${variant.width}.png`;
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+  }
+  await applyVariant(page, { ...variants[0], ...sizeOverride });
 }

@@ -9,7 +9,7 @@ import { createInstance, type TFunction } from "i18next";
 
 import { type Language, LANGUAGES } from "../../src/i18n/languages";
 import { disconnectSockets } from "./api";
-import { captureScreen } from "./captureScreen";
+import { captureScreen, type Variant } from "./captureScreen";
 import {
   createPhonePage,
   createStorageState,
@@ -26,18 +26,18 @@ interface OpenAppOptions extends Partial<DeviceState> {
 
 interface Fixtures {
   language: Language;
-  themes: ("dark" | "light")[];
+  variants: Variant[];
   /** Translates `namespace:key` into the language of the run. */
   t: TFunction;
   /** Opens the app on a new device, which is a browser context of its own. */
   openApp: (options?: OpenAppOptions) => Promise<Page>;
-  /** Saves screenshots/<name>-<theme>-<language>-<width>.png for each theme of the run. */
+  /** Saves screenshots/<name>-<theme>-<language>-<width>.png for each variant of the run. */
   captureScreen: (page: Page, name: string) => Promise<void>;
 }
 
 export const test = baseTest.extend<Fixtures>({
   language: ["en", { option: true }],
-  themes: [["dark"], { option: true }],
+  variants: [[], { option: true }],
 
   async t({ language }, provideFixture) {
     await provideFixture(
@@ -81,15 +81,7 @@ export const test = baseTest.extend<Fixtures>({
     expect(uncaughtErrors, "uncaught errors in the app").toEqual([]);
   },
 
-  async captureScreen({ themes }, provideFixture, { project }) {
-    await provideFixture(async (page, name) => {
-      for (const theme of themes) {
-        await captureScreen(
-          page,
-          theme,
-          `${name}-${theme}-${project.name}.png`,
-        );
-      }
-    });
+  async captureScreen({ variants }, provideFixture) {
+    await provideFixture((page, name) => captureScreen(page, name, variants));
   },
 });

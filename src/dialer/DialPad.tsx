@@ -59,10 +59,7 @@ export function DialPad({
           onLongPress={isPlusKey ? () => pressKey("+") : undefined}
           style={[styles.key, { width: keySize, height: keySize }]}
         >
-          <Text
-            variant={hasLetters ? "title" : "heading"}
-            allowFontScaling={false}
-          >
+          <Text variant="key" allowFontScaling={false}>
             {key}
           </Text>
           {caption ? (

@@ -11,6 +11,7 @@ import { formatCents } from "../i18n/formatting";
 import type { Quote } from "../rates/useQuote";
 import { Skeleton } from "../ui/states/Skeleton";
 import { Text } from "../ui/Text";
+import { spacing } from "../ui/theme/tokens";
 import type { Tone } from "../ui/theme/tones";
 import { UserText } from "../ui/UserText";
 
@@ -101,5 +102,10 @@ function Rate({ quote }: { quote: Quote }) {
 
 const styles = StyleSheet.create({
   // Two lines are reserved, so that the keys do not move when the rate appears.
-  summary: { minHeight: 40, alignItems: "center", justifyContent: "center" },
+  summary: {
+    minHeight: 52,
+    gap: spacing.xs,
+    alignItems: "center",
+    justifyContent: "center",
+  },
 });

@@ -1,8 +1,9 @@
-import { type StyleProp, View, type ViewStyle } from "react-native";
+import type { StyleProp, ViewStyle } from "react-native";
+import { Badge as PaperBadge } from "react-native-paper";
 
 import { formatBadgeCount } from "../i18n/formatting";
-import { Text } from "./Text";
 import { MAX_COMPACT_FONT_SCALE } from "./text/typography";
+import { useTextStyle } from "./text/useTextStyle";
 import { createThemedStyles } from "./theme/createThemedStyles";
 import { radii } from "./theme/tokens";
 
@@ -15,29 +16,30 @@ interface BadgeProps {
 /** Shows `count`, capped at 99+. Renders nothing for zero. */
 export function Badge({ count, isMuted, style }: BadgeProps) {
   const styles = useStyles();
+  const textStyle = useTextStyle({
+    variant: "badge",
+    tone: isMuted ? "inverse" : "onAccent",
+    align: "center",
+  });
   if (count <= 0) {
     return null;
   }
   return (
-    <View style={[styles.badge, isMuted && styles.muted, style]}>
-      <Text
-        variant="badge"
-        tone="onAccent"
-        align="center"
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-      >
-        {formatBadgeCount(count)}
-      </Text>
-    </View>
+    <PaperBadge
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      style={[textStyle, styles.badge, isMuted && styles.muted, style]}
+    >
+      {formatBadgeCount(count)}
+    </PaperBadge>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   badge: {
-    minWidth: 20,
-    minHeight: 20,
+    alignSelf: "auto",
+    height: "auto",
+    lineHeight: 20,
     paddingHorizontal: 5,
-    justifyContent: "center",
     borderRadius: radii.pill,
     backgroundColor: colors.accent.fill,
   },

@@ -1,7 +1,5 @@
-import {
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-} from "react-native";
+import type { TextProps as NativeTextProps } from "react-native";
+import { Text as PaperText } from "react-native-paper";
 
 import { MAX_FONT_SCALE } from "./text/typography";
 import { type TextStyleOptions, useTextStyle } from "./text/useTextStyle";
@@ -9,13 +7,22 @@ import { type TextStyleOptions, useTextStyle } from "./text/useTextStyle";
 export type TextProps = NativeTextProps & Omit<TextStyleOptions, "content">;
 
 /** Interface text. Names, messages and anything else that a user wrote take `UserText`. */
-export function Text({ variant, tone, align, style, ...textProps }: TextProps) {
+export function Text({
+  variant,
+  tone,
+  align,
+  style,
+  children,
+  ...textProps
+}: TextProps) {
   const textStyle = useTextStyle({ variant, tone, align });
   return (
-    <NativeText
+    <PaperText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[textStyle, style]}
       {...textProps}
-    />
+    >
+      {children}
+    </PaperText>
   );
 }

@@ -1,4 +1,4 @@
-import { Text as NativeText } from "react-native";
+import { Text as PaperText } from "react-native-paper";
 
 import type { TextProps } from "./Text";
 import { MAX_FONT_SCALE } from "./text/typography";
@@ -21,12 +21,12 @@ export function UserText({
 }: UserTextProps) {
   const textStyle = useTextStyle({ variant, tone, align, content: text });
   return (
-    <NativeText
+    <PaperText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[textStyle, style]}
       {...textProps}
     >
       {children ?? text}
-    </NativeText>
+    </PaperText>
   );
 }

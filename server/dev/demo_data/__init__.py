@@ -25,10 +25,10 @@ def load_demo_data() -> None:
         return
     users = create_demo_users()
     create_demo_friendships(users)
+    create_demo_sticker_packs()
     create_demo_conversations(users)
     create_demo_media(users)
     create_demo_groups(users)
-    create_demo_sticker_packs()
     create_demo_voice_note(users)
     create_demo_rates()
     create_demo_credit(users)

@@ -1,12 +1,12 @@
 from dataclasses import dataclass
 from datetime import timedelta
-from uuid import uuid4
+from uuid import uuid4, uuid5
 
 from dev.demo_data.landscapes import DAWN, DUSK, NOON, Palette, draw_landscape
+from dev.demo_data.users import ID_NAMESPACE
 from linnet.channels.engagement import follow_channel, like_post
-from linnet.channels.models import Channel, Post
-from linnet.channels.schemas import CreateChannelRequest
-from linnet.channels.service import create_channel
+from linnet.channels.models import Channel, ChannelSlug, Post
+from linnet.channels.search import build_search_text
 from linnet.channels.trending import refresh_trending_scores
 from linnet.clock import get_current_time
 from linnet.extensions import db
@@ -154,18 +154,23 @@ def create_demo_channels(users: dict[str, User]) -> None:
 
 
 def _create_demo_channel(demo_channel: DemoChannel, users: dict[str, User]) -> None:
-    request = CreateChannelRequest(
+    slug = transliterate_to_slug(demo_channel.name)
+    channel = Channel(
+        id=uuid5(ID_NAMESPACE, slug),
+        owner_id=users[demo_channel.owner_handle].id,
         name=demo_channel.name,
-        slug=transliterate_to_slug(demo_channel.name),
+        slug=slug,
         description=demo_channel.description,
+        search_text=build_search_text(demo_channel.name, slug),
+        last_activity_at=get_current_time() - UNREAD_AGE,
     )
-    channel_id = create_channel(users[demo_channel.owner_handle].id, request).id
-    channel = db.session.get_one(Channel, channel_id)
+    db.session.add(channel)
+    db.session.flush()
+    db.session.add(ChannelSlug(slug=slug, channel_id=channel.id))
     followers = [users[handle] for handle in demo_channel.follower_handles.split()]
 
-    channel.last_activity_at = get_current_time() - UNREAD_AGE
     for follower in followers:
-        follow_channel(user_id=follower.id, channel_id=channel_id)
+        follow_channel(user_id=follower.id, channel_id=channel.id)
     for demo_post in reversed(demo_channel.posts):
         post = _create_backdated_post(channel, demo_post)
         for follower in followers[: demo_post.like_count]:

@@ -3,16 +3,21 @@ from uuid import UUID, uuid4
 
 import time_machine
 
+from dev.demo_data.landscapes import DAWN, draw_landscape
 from dev.demo_data.transcripts import PRIVATE_TRANSCRIPTS, Transcript
+from dev.demo_data.voice_notes import encode_melody
 from linnet.clock import get_current_time
 from linnet.conversations.member_settings import update_settings
 from linnet.conversations.schemas import UpdateSettingsRequest
 from linnet.conversations.service import get_or_create_private_conversation
+from linnet.media.models import MediaKind
+from linnet.media.service import create_media
 from linnet.messages.models import MessageKind
 from linnet.messages.receipts import record_receipt
 from linnet.messages.schemas import SendMessageRequest
 from linnet.messages.sending import send_message
 from linnet.messages.service import set_reaction
+from linnet.stickers.queries import list_packs
 from linnet.users.models import User
 
 MESSAGE_INTERVAL = timedelta(minutes=2)
@@ -46,11 +51,13 @@ def store_transcript(
     with time_machine.travel(get_start_time(transcript), tick=False) as clock:
         for index, (handle, body) in enumerate(transcript.messages):
             clock.shift(MESSAGE_INTERVAL)
+            kind = transcript.media_kinds.get(index, MessageKind.TEXT)
             request = SendMessageRequest(
                 id=message_ids[index],
                 conversation_id=conversation_id,
-                kind=MessageKind.TEXT,
-                body=body,
+                kind=kind,
+                body=body or None,
+                media_key=_create_media_key(kind, users[handle]),
                 reply_to=quoted_ids.get(index),
             )
             last_message = send_message(sender_id=users[handle].id, request=request)
@@ -78,3 +85,12 @@ def create_private_conversation(users: dict[str, User], transcript: Transcript) 
         )
     store_transcript(conversation_id, users, transcript)
     return conversation_id
+
+
+def _create_media_key(kind: MessageKind, sender: User) -> UUID | None:
+    if kind is MessageKind.TEXT:
+        return None
+    if kind is MessageKind.STICKER:
+        return list_packs()[0].items[3].media_key
+    file = encode_melody() if kind is MessageKind.VOICE else draw_landscape(DAWN)
+    return create_media(file, kind=MediaKind(kind), uploader_id=sender.id).key

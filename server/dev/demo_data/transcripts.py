@@ -3,6 +3,8 @@
 from dataclasses import dataclass, field
 from datetime import timedelta
 
+from linnet.messages.models import MessageKind
+
 
 @dataclass(frozen=True)
 class Transcript:
@@ -12,6 +14,8 @@ class Transcript:
     unread_count: int = 0
     # The index of the quoted message, by the index of its reply.
     quoted_indexes: dict[int, int] = field(default_factory=dict)
+    # The kind of each message that has media, by its index. Its body is the caption.
+    media_kinds: dict[int, MessageKind] = field(default_factory=dict)
     # Triples of message index, handle and emoji.
     reactions: list[tuple[int, str, str]] = field(default_factory=list)
 
@@ -40,12 +44,18 @@ PRIVATE_TRANSCRIPTS = [
                 "ana",
                 "Not a single blister. I take back everything I said about the price",
             ),
-            ("ana", "Made it to the top! You can see all the way to the coast ⛰️"),
-            ("sam", "I want to hear all about it. Call tonight?"),
-            ("ana", "Yes please. Seven or eight?"),
+            ("ana", "Made it to the top!"),
+            ("sam", "That view. Call tonight?"),
+            ("ana", ""),
+            ("sam", ""),
             ("sam", "Eight works for me"),
         ],
         quoted_indexes={7: 6},
+        media_kinds={
+            6: MessageKind.IMAGE,
+            8: MessageKind.VOICE,
+            9: MessageKind.STICKER,
+        },
         reactions=[(2, "sam", "😂"), (6, "sam", "😍")],
     ),
     Transcript(

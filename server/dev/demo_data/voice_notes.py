@@ -34,7 +34,7 @@ def create_demo_voice_note(users: dict[str, User]) -> None:
         user_id=sam.id, peer_id=leila.id
     )
     voice_note = create_media(
-        _encode_melody(), kind=MediaKind.VOICE, uploader_id=leila.id
+        encode_melody(), kind=MediaKind.VOICE, uploader_id=leila.id
     )
     messages = [
         (leila, MessageKind.VOICE, voice_note.key),
@@ -62,7 +62,7 @@ def create_demo_voice_note(users: dict[str, User]) -> None:
         )
 
 
-def _encode_melody() -> BytesIO:
+def encode_melody() -> BytesIO:
     samples = array("h")
     for frequency_hz, duration_seconds in MELODY:
         sample_count = round(duration_seconds * SAMPLE_RATE)

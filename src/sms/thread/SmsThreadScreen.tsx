@@ -3,12 +3,16 @@ import { Redirect, useLocalSearchParams } from "expo-router";
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { hasErrorCode } from "../../api/ApiError";
 import { useIsOffline } from "../../api/connectionStore";
 import { ConnectionBanner } from "../../connection/ConnectionBanner";
+import { RequestErrorBanner } from "../../connection/RequestErrorBanner";
 import { showErrorToast } from "../../connection/showErrorToast";
 import { parsePhoneNumber } from "../../phone/phoneNumbers";
+import { getRefusalMessage } from "../../rates/getRefusalMessage";
 import { useQuote } from "../../rates/useQuote";
 import { Screen } from "../../ui/Screen";
+import { spacing } from "../../ui/theme/tokens";
 import { sendSms, type SendSmsOptions } from "../composer/sendSms";
 import { SmsComposer } from "../composer/SmsComposer";
 import { confirmSmsRequest } from "../composer/smsDraftStore";
@@ -29,8 +33,11 @@ export function SmsThreadScreen() {
 
 function SmsThread({ phone }: { phone: string }) {
   const isOffline = useIsOffline();
-  const quoteQuery = useQuote(phone);
-  const quote = quoteQuery.data;
+  const {
+    data: quote,
+    error: quoteError,
+    refetch: refetchQuote,
+  } = useQuote(phone);
   const recordsQuery = useSmsRecords(phone);
   const records = recordsQuery.data;
   const { mutate, isPending } = useMutation({
@@ -53,9 +60,21 @@ function SmsThread({ phone }: { phone: string }) {
   return (
     <Screen hasCustomBottomInset header={<SmsThreadHeader phone={phone} />}>
       <ConnectionBanner />
-      <SmsThreadNotice phone={phone} quoteQuery={quoteQuery} />
+      {quoteError && !hasErrorCode(quoteError, "offline") && (
+        <View style={styles.error}>
+          <RequestErrorBanner
+            error={quoteError}
+            onRetry={
+              getRefusalMessage(quoteError)
+                ? undefined
+                : () => void refetchQuote()
+            }
+          />
+        </View>
+      )}
       <View style={styles.timeline}>
         <SmsTimeline
+          header={<SmsThreadNotice phone={phone} quote={quote} />}
           recordsQuery={recordsQuery}
           onResend={createSendHandler("resend")}
         />
@@ -72,4 +91,7 @@ function SmsThread({ phone }: { phone: string }) {
   );
 }
 
-const styles = StyleSheet.create({ timeline: { flex: 1 } });
+const styles = StyleSheet.create({
+  error: { padding: spacing.md },
+  timeline: { flex: 1 },
+});

@@ -1,5 +1,11 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useCallback, useEffect, useMemo, useRef } from "react";
+import {
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+} from "react";
 
 import { getErrorMessage } from "../../api/getErrorMessage";
 import { isFirstOfDay } from "../../i18n/isFirstOfDay";
@@ -18,11 +24,17 @@ const SCROLL_ANCHORING = {
 };
 
 interface SmsTimelineProps {
+  /** Precedes the oldest SMS. */
+  header: ReactElement;
   recordsQuery: ReturnType<typeof useSmsRecords>;
   onResend?: (body: string) => void;
 }
 
-export function SmsTimeline({ recordsQuery, onResend }: SmsTimelineProps) {
+export function SmsTimeline({
+  header,
+  recordsQuery,
+  onResend,
+}: SmsTimelineProps) {
   const { data, error, refetch, loadNextPage } = recordsQuery;
   const listRef = useRef<FlashListRef<SmsRecord>>(null);
   const records = useMemo(() => data && [...data].reverse(), [data]);
@@ -64,11 +76,15 @@ export function SmsTimeline({ recordsQuery, onResend }: SmsTimelineProps) {
       onStartReached={loadNextPage}
       onStartReachedThreshold={1}
       ListHeaderComponent={
-        <HistoryStatus
-          hasOlder={recordsQuery.hasNextPage}
-          hasError={recordsQuery.isFetchNextPageError}
-          onRetry={loadNextPage}
-        />
+        recordsQuery.hasNextPage ? (
+          <HistoryStatus
+            hasOlder
+            hasError={recordsQuery.isFetchNextPageError}
+            onRetry={loadNextPage}
+          />
+        ) : (
+          header
+        )
       }
     />
   );

@@ -1,24 +1,19 @@
-import { StyleSheet, View } from "react-native";
-import { Switch } from "react-native-paper";
-
-import { useTheme } from "../theme/useTheme";
 import {
   type SettingsRowContent,
   SettingsRowLayout,
 } from "./SettingsRowLayout";
+import { SwitchIndicator } from "./SwitchIndicator";
 
 interface SettingsSwitchRowProps extends SettingsRowContent {
   value: boolean;
   onValueChange: (value: boolean) => void;
 }
 
-/** The whole row is the control; the switch only displays `value`. */
 export function SettingsSwitchRow({
   value,
   onValueChange,
   ...rowProps
 }: SettingsSwitchRowProps) {
-  const { colors } = useTheme();
   return (
     <SettingsRowLayout
       accessibilityRole="switch"
@@ -28,11 +23,7 @@ export function SettingsSwitchRow({
       }}
       {...rowProps}
     >
-      <View aria-hidden style={styles.control}>
-        <Switch value={value} color={colors.accent.fill} />
-      </View>
+      <SwitchIndicator isOn={value} />
     </SettingsRowLayout>
   );
 }
-
-const styles = StyleSheet.create({ control: { pointerEvents: "none" } });

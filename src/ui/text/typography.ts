@@ -20,6 +20,7 @@ export const typography = {
   caption: { fontSize: 12, lineHeight: 16, fontWeight: "400" },
   tabLabel: { fontSize: 11, lineHeight: 14, fontWeight: "600" },
   badge: { fontSize: 11, lineHeight: 14, fontWeight: "700" },
+  key: { fontSize: 28, lineHeight: 36, fontWeight: "500" },
   pin: { fontSize: 24, lineHeight: 32, fontWeight: "600" },
   reaction: { fontSize: 26, lineHeight: 34, fontWeight: "400" },
   emoji: { fontSize: 48, lineHeight: 60, fontWeight: "400" },

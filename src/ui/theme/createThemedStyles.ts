@@ -1,4 +1,9 @@
-import type { ImageStyle, TextStyle, ViewStyle } from "react-native";
+import {
+  type ImageStyle,
+  StyleSheet,
+  type TextStyle,
+  type ViewStyle,
+} from "react-native";
 
 import { type Theme, themes } from "./themes";
 import { useTheme } from "./useTheme";
@@ -10,8 +15,8 @@ export function createThemedStyles<const Styles extends NamedStyles>(
   createStyles: (theme: Theme) => Styles,
 ): () => Styles {
   const stylesByScheme = {
-    dark: createStyles(themes.dark),
-    light: createStyles(themes.light),
+    dark: StyleSheet.create(createStyles(themes.dark)),
+    light: StyleSheet.create(createStyles(themes.light)),
   };
   return function useStyles() {
     return stylesByScheme[useTheme().scheme];

@@ -17,6 +17,10 @@ def normalize_search_text(text: str) -> str:
     return anyascii(text).lower()
 
 
+def build_search_text(name: str, slug: str) -> str:
+    return normalize_search_text(f"{name}\n{slug}")
+
+
 def search_channels(viewer_id: UUID, text: str) -> Page[ChannelResponse]:
     """Matches any part of a name or slug. An exact slug ranks above larger channels."""
     search_text = normalize_search_text(text)

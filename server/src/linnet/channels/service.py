@@ -20,7 +20,7 @@ from linnet.channels.schemas import (
     CreateChannelRequest,
     UpdateChannelRequest,
 )
-from linnet.channels.search import normalize_search_text
+from linnet.channels.search import build_search_text
 from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
 from linnet.media.access import attach_avatar
@@ -35,8 +35,8 @@ def create_channel(owner_id: UUID, request: CreateChannelRequest) -> ChannelResp
         slug=request.slug,
         description=request.description,
         avatar_key=attach_avatar(request.avatar_key, user_id=owner_id),
+        search_text=build_search_text(request.name, request.slug),
     )
-    _update_search_text(channel)
     db.session.add(channel)
     db.session.flush()
     _claim_slug(channel, request.slug)
@@ -56,7 +56,7 @@ def update_channel(
         channel.description = request.description
     if "avatar_key" in request.model_fields_set:
         channel.avatar_key = attach_avatar(request.avatar_key, user_id=user_id)
-    _update_search_text(channel)
+    channel.search_text = build_search_text(channel.name, channel.slug)
     return publish_channel_change(user_id=user_id, channel_id=channel_id)
 
 
@@ -85,7 +85,3 @@ def _claim_slug(channel: Channel, slug: str) -> None:
         raise ApiError(ErrorCode.SLUG_TAKEN, f"slug={slug} belongs to another channel")
     enforce_rate_limit(SLUG_CLAIMS_PER_USER, channel.owner_id)
     channel.slug = slug
-
-
-def _update_search_text(channel: Channel) -> None:
-    channel.search_text = normalize_search_text(f"{channel.name}\n{channel.slug}")
