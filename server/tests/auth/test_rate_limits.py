@@ -1,8 +1,11 @@
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
+from celery.exceptions import OperationalError
 
 from dev.fake_sms_gateway import list_sent_texts
+from linnet.auth.tasks import send_sign_in_sms
 from linnet.rate_limits import (
     CODE_ATTEMPTS_PER_ADDRESS,
     CODES_PER_ADDRESS,
@@ -23,6 +26,14 @@ def test_resend_within_a_minute_is_refused_and_keeps_the_code():
     assert 0 < int(response.headers["Retry-After"]) <= 60
     assert len(list_sent_texts(PHONE)) == 1
     assert verify_code(code).status_code == 200
+
+
+def test_broker_outage_is_reported_and_does_not_start_the_resend_interval():
+    with patch.object(send_sign_in_sms, "apply_async", side_effect=OperationalError):
+        response = post_code_request()
+
+    assert response.json["error"]["code"] == "server_busy"
+    assert post_code_request().status_code == 200
 
 
 def test_resend_after_a_minute_is_accepted(time_machine):

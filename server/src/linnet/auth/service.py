@@ -1,11 +1,13 @@
+from celery.exceptions import OperationalError as BrokerError
+
 from linnet.auth.device_sessions import create_device_session, reject_suspended_user
 from linnet.auth.schemas import VerifyCodeRequest, VerifyCodeResponse
 from linnet.auth.sign_in_codes import CODE_LIFETIME, consume_code, issue_code
 from linnet.auth.sms_text import format_sign_in_sms
 from linnet.auth.tasks import send_sign_in_sms
+from linnet.errors import ApiError, ErrorCode
 from linnet.phone_numbers import format_e164, parse_phone_number, reject_premium_number
 from linnet.rate_limits import CODES_PER_PHONE, enforce_rate_limit
-from linnet.transactions import run_after_commit
 from linnet.users.models import Language
 from linnet.users.queries import find_user_by_phone
 from linnet.users.schemas import CurrentUser
@@ -24,7 +26,16 @@ def send_code(*, phone_input: str, language: Language) -> None:
     task = send_sign_in_sms.s(phone, text).set(  # type: ignore[call-arg]
         argsrepr="(redacted)", expires=CODE_LIFETIME.total_seconds()
     )
-    run_after_commit(task.delay)
+    # Queued before the commit: a failure must roll the code back, or the user would
+    # wait for an SMS that never comes and be refused another.
+    try:
+        task.apply_async(retry=False)
+    except BrokerError as error:
+        raise ApiError(
+            ErrorCode.SERVER_BUSY,
+            "The task broker is unreachable",
+            retry_after_seconds=1,
+        ) from error
 
 
 def verify_code(request: VerifyCodeRequest) -> VerifyCodeResponse:
