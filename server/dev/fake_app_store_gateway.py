@@ -4,6 +4,7 @@ from uuid import UUID, uuid4
 
 from itsdangerous import BadData, URLSafeSerializer
 
+from linnet.clock import get_current_time
 from linnet.errors import ApiError, ErrorCode
 from linnet.purchases.gateway import RefundNotice, StoreTransaction
 
@@ -31,6 +32,8 @@ class FakeAppStoreGateway:
         )
 
     def verify_notification(self, signed_payload: str) -> RefundNotice | None:
-        raise ApiError(
-            ErrorCode.INVALID_RECEIPT, "The fake store sends no notifications"
+        """Treats a receipt as the notification of its own refund."""
+        transaction = self.verify_receipt(signed_payload)
+        return RefundNotice(
+            transaction.transaction_id, is_refunded=True, occurred_at=get_current_time()
         )
