@@ -10,6 +10,7 @@ export type FetchPage<Item> = (
 /** For a short list that the app sorts or searches as a whole. */
 export async function fetchAllPages<Item>(
   fetchPage: FetchPage<Item>,
+  maxItemCount = Infinity,
 ): Promise<Item[]> {
   const items: Item[] = [];
   let cursor: string | undefined;
@@ -17,6 +18,6 @@ export async function fetchAllPages<Item>(
     const page = await fetchPage(cursor);
     items.push(...page.items);
     cursor = page.nextCursor ?? undefined;
-  } while (cursor);
+  } while (cursor && items.length < maxItemCount);
   return items;
 }

@@ -1,9 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
-import { router } from "expo-router";
+import { router, useNavigation } from "expo-router";
 
 import { getErrorMessage } from "../api/getErrorMessage";
 import { showToast } from "../ui/overlays/toastStore";
 import { openPrivateConversation } from "./data/actions";
+
+const CONVERSATION_ROUTE_NAME = "conversations/[id]/index";
 
 interface ConversationOpener {
   openConversation: (userId: string) => void;
@@ -15,15 +17,31 @@ interface ConversationOpener {
 export function useOpenConversation(
   navigationMethod: "push" | "replace" = "push",
 ): ConversationOpener {
+  const navigation = useNavigation();
   const { mutate, isPending, variables } = useMutation({
     mutationFn: openPrivateConversation,
   });
 
+  /** Goes back to the conversation if it is already in the stack. */
+  function showConversation(conversationId: string): void {
+    const routes = [...(navigation.getState()?.routes ?? [])].reverse();
+    const depth = routes.findIndex(
+      ({ name, params = {} }) =>
+        name === CONVERSATION_ROUTE_NAME &&
+        "id" in params &&
+        params.id === conversationId,
+    );
+    if (depth > 0) {
+      router.dismiss(depth);
+    } else {
+      router[navigationMethod](`/conversations/${conversationId}`);
+    }
+  }
+
   function openConversation(userId: string): void {
     // Callbacks passed to `mutate` run only for the latest call, and not after unmount.
     mutate(userId, {
-      onSuccess: (conversationId) =>
-        router[navigationMethod](`/conversations/${conversationId}`),
+      onSuccess: showConversation,
       onError: (error) =>
         showToast({ message: getErrorMessage(error), kind: "error" }),
     });

@@ -5,9 +5,9 @@ import { QrCodeIcon } from "phosphor-react-native/src/icons/QrCode";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useRefetchOnFocus } from "../channels/data/useRefetchOnFocus";
 import { TrendingFeed } from "../channels/discovery/TrendingFeed";
 import { ConnectionBanner } from "../connection/ConnectionBanner";
+import { useRefetchOnFocus } from "../connection/useRefetchOnFocus";
 import { IconButton } from "../ui/IconButton";
 import { Screen } from "../ui/Screen";
 import { TabHeader } from "../ui/TabHeader";

@@ -1,20 +1,28 @@
 import { useQuery } from "@tanstack/react-query";
 
 import { requestApi } from "../api/client";
+import { fetchAllPages } from "../api/fetchAllPages";
 import { RELATIONSHIPS_QUERY_KEY } from "./queryKeys";
 import { sortUsersByName } from "./sortUsersByName";
 import type { FriendRequests } from "./types";
 
-/** Reads the first page of each list; answering requests brings later ones onto it. */
+// The server limits a user's sent requests to this count, but not the received ones.
+const MAX_REQUEST_COUNT = 5_000;
+
+function fetchRequestList(direction: keyof FriendRequests) {
+  return fetchAllPages(
+    (cursor) =>
+      requestApi("get", `/friend-requests/${direction}`, { query: { cursor } }),
+    MAX_REQUEST_COUNT,
+  );
+}
+
 async function fetchFriendRequests(): Promise<FriendRequests> {
-  const [receivedPage, sentPage] = await Promise.all([
-    requestApi("get", "/friend-requests/received"),
-    requestApi("get", "/friend-requests/sent"),
+  const [received, sent] = await Promise.all([
+    fetchRequestList("received"),
+    fetchRequestList("sent"),
   ]);
-  return {
-    received: sortUsersByName(receivedPage.items),
-    sent: sortUsersByName(sentPage.items),
-  };
+  return { received: sortUsersByName(received), sent: sortUsersByName(sent) };
 }
 
 export function useFriendRequests() {

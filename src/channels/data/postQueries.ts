@@ -2,10 +2,10 @@ import { type QueryKey, useInfiniteQuery } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
 
 import { requestApi } from "../../api/client";
+import { useRefetchOnFocus } from "../../connection/useRefetchOnFocus";
 import { discardOlderPages, flattenPosts, listCachedPosts } from "./postCache";
 import { postKeys } from "./queryKeys";
 import type { PostPage, PostPages } from "./types";
-import { useRefetchOnFocus } from "./useRefetchOnFocus";
 
 export type PostQuery = ReturnType<typeof usePosts>;
 

@@ -4,12 +4,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useRefetchOnFocus } from "../../connection/useRefetchOnFocus";
 import { SectionLabel } from "../../ui/SectionLabel";
 import { EmptyState } from "../../ui/states/EmptyState";
 import { spacing } from "../../ui/theme/tokens";
 import { useTrendingChannels } from "../data/channelQueries";
 import { useTrendingPosts } from "../data/postQueries";
-import { useRefetchOnFocus } from "../data/useRefetchOnFocus";
 import { PostList } from "../posts/PostList";
 import { ChannelSection } from "./ChannelSection";
 

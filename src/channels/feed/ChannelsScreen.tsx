@@ -4,6 +4,7 @@ import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { useTranslation } from "react-i18next";
 
 import { ConnectionBanner } from "../../connection/ConnectionBanner";
+import { useRefetchOnFocus } from "../../connection/useRefetchOnFocus";
 import { Button } from "../../ui/Button";
 import { Screen } from "../../ui/Screen";
 import { EmptyState } from "../../ui/states/EmptyState";
@@ -11,7 +12,6 @@ import { TabHeader } from "../../ui/TabHeader";
 import { useFollowedAndOwnedChannels } from "../data/channelQueries";
 import { useFeedPosts } from "../data/postQueries";
 import { useChannelSubscription } from "../data/subscriptions";
-import { useRefetchOnFocus } from "../data/useRefetchOnFocus";
 import { PostList } from "../posts/PostList";
 import { ChannelShortcuts } from "./ChannelShortcuts";
 
