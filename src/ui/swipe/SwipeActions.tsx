@@ -1,4 +1,8 @@
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+} from "react-native-reanimated";
 
 import { Icon, type IconComponent } from "../Icon";
 import { Text } from "../Text";
@@ -18,6 +22,8 @@ interface SwipeActionsProps {
   actions: SwipeAction[];
   /** A covered panel keeps its width, which the gesture measures, but has no buttons to focus. */
   isRevealed: boolean;
+  /** 0 while the row is closed or swiped the other way. */
+  progress: SharedValue<number>;
   onSelect: (action: SwipeAction) => void;
 }
 
@@ -26,13 +32,22 @@ const ACTION_WIDTH = 80;
 export function SwipeActions({
   actions,
   isRevealed,
+  progress,
   onSelect,
 }: SwipeActionsProps) {
   const { colors } = useTheme();
+  // On a narrow screen the panels of the two edges overlap.
+  const visibilityStyle = useAnimatedStyle(() => ({
+    opacity: progress.value > 0 ? 1 : 0,
+  }));
   return (
-    <View
+    <Animated.View
       testID="swipe-actions"
-      style={[styles.panel, { width: actions.length * ACTION_WIDTH }]}
+      style={[
+        styles.panel,
+        { width: actions.length * ACTION_WIDTH },
+        visibilityStyle,
+      ]}
     >
       {isRevealed &&
         actions.map((action) => {
@@ -60,7 +75,7 @@ export function SwipeActions({
             </Pressable>
           );
         })}
-    </View>
+    </Animated.View>
   );
 }
 

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useRef } from "react";
 import Swipeable, {
   type SwipeableMethods,
 } from "react-native-gesture-handler/ReanimatedSwipeable";
+import type { SharedValue } from "react-native-reanimated";
 import { create } from "zustand";
 
 import { useDirection } from "../../i18n/direction";
@@ -44,11 +45,15 @@ export function SwipeableRow({
     return isOpen ? () => swipeable?.close() : undefined;
   }, [isOpen]);
 
-  function renderActions(actions: SwipeAction[]) {
+  function renderActions(
+    actions: SwipeAction[],
+    progress: SharedValue<number>,
+  ) {
     return (
       <SwipeActions
         actions={actions}
         isRevealed={isOpen}
+        progress={progress}
         onSelect={(action) => {
           closeSwipeableRow();
           action.onPress();
@@ -62,11 +67,11 @@ export function SwipeableRow({
       ref={swipeableRef}
       overshootLeft={false}
       overshootRight={false}
-      renderLeftActions={() =>
-        renderActions(isRightToLeft ? endActions : startActions)
+      renderLeftActions={(progress) =>
+        renderActions(isRightToLeft ? endActions : startActions, progress)
       }
-      renderRightActions={() =>
-        renderActions(isRightToLeft ? startActions : endActions)
+      renderRightActions={(progress) =>
+        renderActions(isRightToLeft ? startActions : endActions, progress)
       }
       onSwipeableOpenStartDrag={() => useOpenItemId.setState(itemId)}
       onSwipeableClose={() => isOpen && closeSwipeableRow()}
