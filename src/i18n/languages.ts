@@ -1,5 +1,7 @@
 import { ar } from "./locales/ar";
 import { en } from "./locales/en";
+import { fr } from "./locales/fr";
+import { th } from "./locales/th";
 
 export type Direction = "ltr" | "rtl";
 
@@ -23,6 +25,18 @@ export const LANGUAGES = {
     direction: "rtl",
     defaultLocale: "ar-EG",
     resources: ar,
+  },
+  fr: {
+    nativeName: "Français",
+    direction: "ltr",
+    defaultLocale: "fr-FR",
+    resources: fr,
+  },
+  th: {
+    nativeName: "ไทย",
+    direction: "ltr",
+    defaultLocale: "th-TH",
+    resources: th,
   },
 } satisfies Record<string, LanguageDefinition>;
 
