@@ -1,7 +1,12 @@
 import { ar } from "./locales/ar";
 import { en } from "./locales/en";
+import { es } from "./locales/es";
+import { fa } from "./locales/fa";
 import { fr } from "./locales/fr";
+import { id } from "./locales/id";
+import { pt } from "./locales/pt";
 import { th } from "./locales/th";
+import { vi } from "./locales/vi";
 
 export type Direction = "ltr" | "rtl";
 
@@ -37,6 +42,36 @@ export const LANGUAGES = {
     direction: "ltr",
     defaultLocale: "th-TH",
     resources: th,
+  },
+  es: {
+    nativeName: "Español",
+    direction: "ltr",
+    defaultLocale: "es-419",
+    resources: es,
+  },
+  fa: {
+    nativeName: "فارسی",
+    direction: "rtl",
+    defaultLocale: "fa-IR",
+    resources: fa,
+  },
+  id: {
+    nativeName: "Bahasa Indonesia",
+    direction: "ltr",
+    defaultLocale: "id-ID",
+    resources: id,
+  },
+  pt: {
+    nativeName: "Português",
+    direction: "ltr",
+    defaultLocale: "pt-BR",
+    resources: pt,
+  },
+  vi: {
+    nativeName: "Tiếng Việt",
+    direction: "ltr",
+    defaultLocale: "vi-VN",
+    resources: vi,
   },
 } satisfies Record<string, LanguageDefinition>;
 
