@@ -7,6 +7,10 @@ import { id } from "./locales/id";
 import { pt } from "./locales/pt";
 import { th } from "./locales/th";
 import { vi } from "./locales/vi";
+import { ja } from "./locales/ja";
+import { ko } from "./locales/ko";
+import { zhHans } from "./locales/zh-Hans";
+import { zhHant } from "./locales/zh-Hant";
 
 export type Direction = "ltr" | "rtl";
 
@@ -72,6 +76,30 @@ export const LANGUAGES = {
     direction: "ltr",
     defaultLocale: "vi-VN",
     resources: vi,
+  },
+  ja: {
+    nativeName: "日本語",
+    direction: "ltr",
+    defaultLocale: "ja-JP",
+    resources: ja,
+  },
+  ko: {
+    nativeName: "한국어",
+    direction: "ltr",
+    defaultLocale: "ko-KR",
+    resources: ko,
+  },
+  "zh-Hans": {
+    nativeName: "简体中文",
+    direction: "ltr",
+    defaultLocale: "zh-Hans-CN",
+    resources: zhHans,
+  },
+  "zh-Hant": {
+    nativeName: "繁體中文",
+    direction: "ltr",
+    defaultLocale: "zh-Hant-TW",
+    resources: zhHant,
   },
 } satisfies Record<string, LanguageDefinition>;
 
