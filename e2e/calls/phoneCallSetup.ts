@@ -3,8 +3,12 @@ import { execFileSync } from "node:child_process";
 
 import type { Session } from "../harness/api";
 
-function executeSql(statement: string): void {
-  execFileSync("psql", [process.env.E2E_DATABASE_URL, "--command", statement]);
+export function executeSql(statement: string): string {
+  return execFileSync(
+    "psql",
+    [process.env.E2E_DATABASE_URL, "--command", statement],
+    { encoding: "utf8" },
+  );
 }
 
 export function addCredit({ user }: Session, creditCents: number): void {

@@ -9,7 +9,6 @@ import {
   createUser,
   emitEvent,
   requestApi,
-  type Session,
   signInDemoUser,
 } from "../harness/api";
 import { test } from "../harness/fixtures";

@@ -20,6 +20,7 @@ test("calls-video", async ({ openCallDevice, captureScreen, t }) => {
 
   await pressButton(ana, t("calls:actions.end"));
   await sam.page.getByRole("tab", { name: t("shell:tabs.chats") }).click();
-  await sam.page.getByRole("button", { name: /^Ana Ribeiro/ }).click();
+  await sam.page.getByText(t("calls:start.app_video"), { exact: true }).click();
+  await sam.page.getByTestId("message").waitFor();
   await captureScreen(sam.page, "calls-timeline");
 });

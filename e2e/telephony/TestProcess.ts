@@ -35,8 +35,12 @@ export class TestProcess {
     this.exit = once(this.child, "exit");
   }
 
+  sendSignal(signal: NodeJS.Signals): void {
+    this.child.kill(signal);
+  }
+
   async kill(): Promise<void> {
-    this.child.kill("SIGKILL");
+    this.sendSignal("SIGKILL");
     await this.exit;
   }
 }

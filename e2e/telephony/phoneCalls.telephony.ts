@@ -66,7 +66,7 @@ async function listChargesCents(session: Session): Promise<number[]> {
 
 test("a phone call carries audio and tones, and outlives its controller", async ({
   sipPhone,
-  controller,
+  controllers,
   openCallDevice,
 }) => {
   const ana = await openCallDevice("Ana", 440);
@@ -81,8 +81,8 @@ test("a phone call carries audio and tones, and outlives its controller", async 
   await expectInaudible(ana, sipPhone);
   await pressButton(ana, "Resume");
 
-  await controller.kill();
-  controller.start();
+  await controllers.crash();
+  await controllers.recover();
   await pressButton(ana, "Keypad");
   await pressButton(ana, "5");
   expect((await sipPhone.waitForEvent("CALL_DTMF_START")).param).toBe("5");
@@ -165,16 +165,16 @@ test("the call is cut off when credit runs out", async ({ sipPhone }) => {
 
 test("a hang-up while the controller is down is settled once", async ({
   sipPhone,
-  controller,
+  controllers,
 }) => {
   const payer = await createPayer();
   const callId = await connectPhone(payer, sipPhone);
   backdateCall(callId, 20);
 
-  await controller.kill();
+  await controllers.crash();
   sipPhone.sendCommand("hangup");
   await sipPhone.waitForEvent("CALL_CLOSED");
-  controller.start();
+  await controllers.recover();
 
   await expectLegState(payer, callId, "left");
   expect(await listChargesCents(payer)).toEqual([RATE_CENTS]);

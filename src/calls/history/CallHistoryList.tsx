@@ -4,7 +4,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { requestApi } from "../../api/client";
 import { getErrorMessage } from "../../api/getErrorMessage";
+import { usePagedQuery } from "../../api/usePagedQuery";
 import { formatDayLabel } from "../../i18n/formatting";
 import { SectionLabel } from "../../ui/SectionLabel";
 import { EmptyState } from "../../ui/states/EmptyState";
@@ -14,7 +16,6 @@ import { spacing } from "../../ui/theme/tokens";
 import { useBottomInset } from "../../ui/useBottomInset";
 import { CallGroupRow } from "./CallGroupRow";
 import { type CallGroup, groupCalls } from "./groupCalls";
-import { useCallHistory } from "./useCallHistory";
 import { useSeenCallMarking } from "./useUnseenCalls";
 
 function getGroupId({ calls }: CallGroup): string {
@@ -23,7 +24,9 @@ function getGroupId({ calls }: CallGroup): string {
 
 export function CallHistoryList({ onNewCall }: { onNewCall: () => void }) {
   const { t } = useTranslation("calls");
-  const history = useCallHistory();
+  const history = usePagedQuery(["account", "calls"], (cursor) =>
+    requestApi("get", "/calls", { query: { cursor } }),
+  );
   const bottomInset = useBottomInset();
   const [expandedId, setExpandedId] = useState<string | null>(null);
   useSeenCallMarking();
@@ -73,10 +76,7 @@ export function CallHistoryList({ onNewCall }: { onNewCall: () => void }) {
           </>
         );
       }}
-      onEndReached={() => {
-        if (history.hasNextPage && !history.isFetching)
-          void history.fetchNextPage();
-      }}
+      onEndReached={history.loadNextPage}
       ListFooterComponent={
         history.isFetchingNextPage ? (
           <ListSkeleton rowCount={2} avatarSize={48} />

@@ -10,7 +10,6 @@ import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { Icon } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
-import { spacing } from "../../ui/theme/tokens";
 import type { LiveCall } from "../callStore";
 import { CUTOFF_WARNING_SECONDS, getCallUsage } from "../callUsage";
 import { useElapsedSeconds } from "../useElapsedSeconds";
