@@ -7,7 +7,6 @@ from redis import Redis
 from socketio import Manager
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-import linnet.realtime.handlers  # noqa: F401  # Registers the fallback handlers.
 from linnet import health
 from linnet.config import Settings
 from linnet.error_handling import handle_http_exception
@@ -19,7 +18,11 @@ from linnet.realtime.server import RedisClientManager, configure_socketio
 from linnet.task_queue import configure_celery
 
 MAX_REQUEST_SIZE_BYTES = 1_000_000
-LOCK_TIMEOUT_MS = 5_000
+POSTGRESQL_OPTIONS = [
+    "-c timezone=UTC",
+    # Without a timeout, waiters on one locked row would exhaust the pool.
+    "-c lock_timeout=5s",
+]
 REDIS_TIMEOUT_SECONDS = 2
 CONSOLE_IDLE_TIMEOUT = timedelta(hours=8)
 
@@ -79,11 +82,10 @@ def _build_flask_config(settings: Settings) -> dict[str, object]:
         "SQLALCHEMY_DATABASE_URI": settings.sqlalchemy_url,
         "SQLALCHEMY_ENGINE_OPTIONS": {
             "pool_size": settings.database_pool_size,
+            # Overflow connections would be opened and closed continually under load.
+            "max_overflow": 0,
             # Parameters hold phone numbers and message text, which must not be logged.
             "hide_parameters": True,
-            # Without a timeout, waiters on one locked row would exhaust the pool.
-            "connect_args": {
-                "options": f"-c lock_timeout={LOCK_TIMEOUT_MS} -c timezone=UTC"
-            },
+            "connect_args": {"options": " ".join(POSTGRESQL_OPTIONS)},
         },
     }

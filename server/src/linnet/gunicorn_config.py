@@ -1,5 +1,6 @@
 """Settings of the web process: `gunicorn -c python:linnet.gunicorn_config`."""
 
+import gc
 from typing import TYPE_CHECKING
 
 if TYPE_CHECKING:
@@ -15,10 +16,16 @@ control_socket_disable = True
 
 def post_worker_init(worker: "Worker") -> None:
     # Imported here because gevent must patch the standard library first.
+    import gevent
     from psycogreen.gevent import patch_psycopg
 
     from linnet.realtime.periodic_jobs import start_periodic_jobs
 
     # Unpatched, one query that waits for a lock would stall every greenlet.
     patch_psycopg()
+    # A debugging aid that would copy a stack trace for each greenlet of each socket.
+    gevent.config.track_greenlet_tree = False
+    # A full collection pauses every socket. Exempt the loaded code, and collect rarely.
+    gc.freeze()
+    gc.set_threshold(10_000, 10, 100)
     start_periodic_jobs(worker.wsgi)

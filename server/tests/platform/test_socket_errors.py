@@ -48,3 +48,10 @@ def test_unhandled_exception_in_the_handshake_refuses_the_socket(monkeypatch):
     )
 
     assert not SocketClient({"token": "token"}).is_connected
+
+
+@pytest.mark.parametrize("event_name", ["*", "disconnect", "connect", {}])
+def test_reserved_or_non_text_event_name_is_rejected(event_name):
+    socket = connect_socket(create_user())
+
+    assert socket.emit(event_name, {})["error"]["code"] == "invalid_request"

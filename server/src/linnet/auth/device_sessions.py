@@ -6,7 +6,7 @@ from uuid import UUID
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, and_, bindparam, select
 
 from linnet.auth.models import DeviceSession
 from linnet.auth.schemas import DeviceSessionResponse
@@ -20,6 +20,25 @@ IDLE_TIMEOUT = timedelta(days=180)
 MAX_LISTED_SESSION_COUNT = 100
 # Keeps a burst of reconnections from writing one row for each socket.
 ACTIVITY_WRITE_INTERVAL = timedelta(hours=1)
+
+
+def build_validity_condition() -> ColumnElement[bool]:
+    # The callable runs at each execution, so a statement can be built in advance.
+    idle_cutoff = bindparam(
+        "idle_cutoff", callable_=lambda: get_current_time() - IDLE_TIMEOUT, unique=True
+    )
+    return and_(
+        DeviceSession.revoked_at.is_(None), DeviceSession.last_active_at > idle_cutoff
+    )
+
+
+# Built once, because every request and handshake runs one of them.
+SELECT_SESSION = (
+    select(DeviceSession, User)
+    .join(User)
+    .where(DeviceSession.id == bindparam("session_id"), build_validity_condition())
+)
+LOCK_SESSION = SELECT_SESSION.with_for_update(of=DeviceSession, key_share=True)
 
 
 def create_device_session(
@@ -40,14 +59,8 @@ def authenticate_token(token: str, *, for_update: bool = False) -> DeviceSession
         claims = decode_token(token)
     except (PyJWTError, JWTExtendedException):
         raise ApiError(ErrorCode.UNAUTHORIZED, "token is missing or invalid") from None
-    statement = (
-        select(DeviceSession, User)
-        .join(User)
-        .where(DeviceSession.id == UUID(claims["sub"]), build_validity_condition())
-    )
-    if for_update:
-        statement = statement.with_for_update(of=DeviceSession, key_share=True)
-    row = db.session.execute(statement).first()
+    statement = LOCK_SESSION if for_update else SELECT_SESSION
+    row = db.session.execute(statement, {"session_id": UUID(claims["sub"])}).first()
     if row is None:
         raise ApiError(ErrorCode.UNAUTHORIZED, "token is revoked or expired")
     device_session, user = row
@@ -113,10 +126,3 @@ def list_device_sessions(
         .limit(MAX_LISTED_SESSION_COUNT)
     )
     return [DeviceSessionResponse.model_validate(row) for row in rows]
-
-
-def build_validity_condition() -> ColumnElement[bool]:
-    return and_(
-        DeviceSession.revoked_at.is_(None),
-        DeviceSession.last_active_at > get_current_time() - IDLE_TIMEOUT,
-    )

@@ -7,6 +7,7 @@ from linnet.auth.device_sessions import (
 )
 from linnet.extensions import socketio
 from linnet.rate_limits import CONNECTIONS_PER_USER, enforce_rate_limit
+from linnet.realtime.admission import admit_handshake
 from linnet.realtime.connections import (
     disconnect_local_socket,
     list_local_connections,
@@ -15,7 +16,11 @@ from linnet.realtime.connections import (
 from linnet.realtime.periodic_jobs import register_periodic_job
 from linnet.transactions import commit_transaction
 
+# One statement for every socket would pause the process while it builds the ids.
+RECHECK_BATCH_SIZE = 500
 
+
+@admit_handshake()
 def authenticate_socket(auth: object = None) -> None:
     token = auth.get("token") if isinstance(auth, dict) else None
     # The lock delays a concurrent revocation until the socket has joined the room
@@ -34,12 +39,14 @@ def authenticate_socket(auth: object = None) -> None:
 def disconnect_invalid_sockets() -> None:
     """Covers expired device sessions, and revocations whose event Redis lost."""
     connections = list_local_connections()
-    valid_ids = filter_valid_device_session_ids(
-        {connection.device_session_id for connection in connections}
-    )
-    for connection in connections:
-        if connection.device_session_id not in valid_ids:
-            disconnect_local_socket(connection)
+    for start_index in range(0, len(connections), RECHECK_BATCH_SIZE):
+        batch = connections[start_index : start_index + RECHECK_BATCH_SIZE]
+        valid_ids = filter_valid_device_session_ids(
+            {connection.device_session_id for connection in batch}
+        )
+        for connection in batch:
+            if connection.device_session_id not in valid_ids:
+                disconnect_local_socket(connection)
 
 
 socketio.on_event("connect", authenticate_socket)

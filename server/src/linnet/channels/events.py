@@ -13,8 +13,6 @@ from linnet.realtime.publishing import (
     publish_to_rooms,
 )
 
-CHANNEL_ROOM_PREFIX = "channel:"
-
 # Sent to the devices of the user who created, edited, followed, muted or read it.
 CHANNEL_CHANGED = declare_event("channel:changed", ChannelResponse)
 
@@ -25,7 +23,7 @@ POST_DELETED = declare_event("post:deleted", PostDeletion)
 
 
 def format_channel_room(channel_id: UUID) -> str:
-    return f"{CHANNEL_ROOM_PREFIX}{channel_id}"
+    return f"channel:{channel_id}"
 
 
 def publish_channel_event(

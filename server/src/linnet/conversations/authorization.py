@@ -3,7 +3,7 @@
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Boolean, bindparam, func, select, true
+from sqlalchemy import Boolean, Text, bindparam, cast, func, select, true
 
 from linnet.blocks.queries import build_block_condition
 from linnet.conversations.models import ConversationType, Member
@@ -15,7 +15,7 @@ from linnet.users.schemas import PublicUser
 
 MEMBER_AGGREGATES = (
     select(
-        func.array_agg(Member.user_id).label("member_ids"),
+        func.array_agg(cast(Member.user_id, Text)).label("member_ids"),
         func.bool_or(
             bindparam("is_private", type_=Boolean)
             & build_block_condition(bindparam("sender_id"), Member.user_id)
@@ -39,7 +39,8 @@ SELECT_SENDER = (
 
 class AuthorizedSender(NamedTuple):
     user: PublicUser
-    member_ids: list[UUID]
+    # Strings, because parsing and formatting 256 UUIDs takes about a millisecond.
+    member_ids: list[str]
 
 
 def authorize_sender(
@@ -57,7 +58,7 @@ def authorize_sender(
         "is_private": is_private,
     }
     row = db.session.connection().execute(SELECT_SENDER, parameters).one()
-    if sender_id not in (row.member_ids or []):
+    if str(sender_id) not in (row.member_ids or []):
         raise ConversationNotFoundError(conversation_id)
     if row.is_blocked or (is_private and len(row.member_ids) == 1):
         raise ApiError(

@@ -64,7 +64,7 @@ def publish_typing(*, conversation_id: UUID, user_id: UUID) -> None:
         conversation_type=conversation.type,
     )
     event = TypingEvent(conversation_id=conversation_id, user=user)
-    publish_event(CONVERSATION_TYPING, event, set(member_ids) - {user_id})
+    publish_event(CONVERSATION_TYPING, event, set(member_ids) - {str(user_id)})
 
 
 def _select_private_id(user_id: UUID, peer_id: UUID) -> Select[UUID]:

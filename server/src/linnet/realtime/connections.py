@@ -5,16 +5,18 @@ from uuid import UUID
 
 from blinker import Signal
 from flask import request
-from flask_socketio import join_room
+from flask_socketio import join_room, leave_room
 
 from linnet.extensions import socketio
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True)
 class SocketConnection:
     socket_id: str
     user_id: UUID
     device_session_id: UUID
+    # Kept here because Socket.IO scans every room of the process to list a socket's.
+    subscribed_rooms: frozenset[str] = frozenset()
 
 
 # Receivers are called with the SocketConnection.
@@ -24,7 +26,7 @@ socket_disconnected = Signal()
 _connections_by_socket_id: dict[str, SocketConnection] = {}
 
 
-def format_user_room(user_id: UUID) -> str:
+def format_user_room(user_id: UUID | str) -> str:
     return f"user:{user_id}"
 
 
@@ -41,8 +43,17 @@ def register_connection(*, user_id: UUID, device_session_id: UUID) -> None:
     socket_connected.send(connection)
 
 
-def get_current_connection() -> SocketConnection:
-    return _connections_by_socket_id[_get_socket_id()]
+def get_connection(socket_id: str) -> SocketConnection:
+    return _connections_by_socket_id[socket_id]
+
+
+def replace_subscriptions(connection: SocketConnection, rooms: set[str]) -> None:
+    """Sets the rooms that the socket is in besides those of its user and device."""
+    for room in connection.subscribed_rooms - rooms:
+        leave_room(room, sid=connection.socket_id, namespace="/")
+    for room in rooms - connection.subscribed_rooms:
+        join_room(room, sid=connection.socket_id, namespace="/")
+    connection.subscribed_rooms = frozenset(rooms)
 
 
 def list_local_connections() -> list[SocketConnection]:

@@ -4,7 +4,7 @@ from collections.abc import Callable
 from types import NoneType
 from typing import Any, TypeVar, get_type_hints
 
-from flask import request
+from flask import Flask, request
 from flask_socketio import ConnectionRefusedError
 from pydantic import ValidationError
 
@@ -12,15 +12,17 @@ from linnet.error_handling import build_error_response, convert_validation_error
 from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import socketio
 from linnet.rate_limits import EVENTS_PER_USER, RateLimit, enforce_rate_limit
-from linnet.realtime.connections import SocketConnection, get_current_connection
+from linnet.realtime.connections import SocketConnection, get_connection
 from linnet.schemas import EmptyResponse, Schema
 from linnet.transactions import commit_transaction
 
-HandlerT = TypeVar("HandlerT", bound=Callable[[SocketConnection, Any], Schema | None])
-Acknowledgement = dict[str, Any]
+Handler = Callable[[SocketConnection, Any], Schema | None]
+HandlerT = TypeVar("HandlerT", bound=Handler)
+
 
 client_event_schemas: dict[str, type[Schema]] = {}
 acknowledgement_schemas: dict[str, type[Schema]] = {}
+_handlers_by_event_name: dict[str, Handler] = {}
 
 
 def handle_event(
@@ -39,31 +41,45 @@ def handle_event(
             EmptyResponse if type_hints["return"] is NoneType else type_hints["return"]
         )
 
-        def run_handler(data: object = None, *_: object) -> Acknowledgement:
-            connection = get_current_connection()
+        def run_handler(connection: SocketConnection, data: object) -> Schema | None:
             enforce_rate_limit(rate_limit, connection.user_id)
             result = handler(connection, _parse_payload(type_hints["payload"], data))
             commit_transaction()
-            return {} if result is None else result.model_dump(mode="json")
+            return result
 
-        socketio.on_event(name, run_handler)
+        _handlers_by_event_name[name] = run_handler
         return handler
 
     return register_handler
 
 
-@socketio.on("*")
-def reject_unknown_event(*_: object) -> None:
-    raise ApiError(ErrorCode.INVALID_REQUEST, "Unknown event name or malformed JSON")
+def dispatch_event(
+    app: Flask, name: str, socket_id: str, data: object = None, *_: object
+) -> dict[str, Any]:
+    """Returns the acknowledgement.
+
+    Handlers get only an app context. Flask-SocketIO's own dispatch would also match the
+    URL and open the session cookie again for every event.
+    """
+    with app.app_context():
+        try:
+            handler = _handlers_by_event_name.get(name, _reject_unknown_event)
+            result = handler(get_connection(socket_id), data)
+        except Exception as exception:
+            result = build_error_response(exception)
+        return {} if result is None else result.model_dump(mode="json")
 
 
 @socketio.on_error_default
-def acknowledge_exception(exception: Exception) -> Acknowledgement:
+def handle_connection_exception(exception: Exception) -> None:
     response = build_error_response(exception).model_dump(mode="json")
     if request.event["message"] == "connect":  # type: ignore[attr-defined]
-        # Returning a value from a failed handshake would accept the socket.
+        # Returning from a failed handshake would accept the socket.
         raise ConnectionRefusedError(response["error"]["code"], response)
-    return response
+
+
+def _reject_unknown_event(_connection: SocketConnection, _data: object) -> None:
+    raise ApiError(ErrorCode.INVALID_REQUEST, "Unknown event name or malformed JSON")
 
 
 def _parse_payload(schema: type[Schema], data: object) -> Schema:

@@ -32,7 +32,7 @@ SESSION_REVOKED = declare_event("session:revoked", EmptyResponse)
 
 
 def publish_event(
-    event: ServerEvent[PayloadT], payload: PayloadT, user_ids: Iterable[UUID]
+    event: ServerEvent[PayloadT], payload: PayloadT, user_ids: Iterable[UUID | str]
 ) -> None:
     """Sends `payload` to every connected device of `user_ids` after the commit."""
     publish_to_rooms(

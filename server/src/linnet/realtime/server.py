@@ -1,6 +1,9 @@
 """Configuration of the Socket.IO server."""
 
-from collections.abc import Iterable
+from collections import deque
+from collections.abc import Iterable, Iterator
+from functools import partial
+from threading import Lock
 from typing import Any
 from urllib.parse import urlsplit
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
@@ -9,12 +12,17 @@ import pydantic_core
 from flask import Flask
 from gevent.monkey import is_module_patched
 from socketio import Manager, RedisManager
-from socketio.packet import Packet
+from socketio.packet import EVENT, Packet
 
 from linnet.extensions import socketio
+from linnet.realtime.handlers import dispatch_event
 from linnet.realtime.publishing import SESSION_REVOKED
 
 MAX_FRAME_SIZE_BYTES = 1_000_000
+# Socket.IO would pass a client's event with one of these names to the server's own handler.
+RESERVED_EVENT_NAMES = {"connect", "disconnect", "*"}
+# No handler has this name, so the sender receives invalid_request.
+INVALID_EVENT_NAME = "invalid_event"
 
 
 class LocalClientManager(Manager):
@@ -40,6 +48,21 @@ class RedisClientManager(RedisManager, LocalClientManager):
     def __init__(self, redis_url: str) -> None:
         # Pub/sub ignores the database number, so the channel name carries it.
         super().__init__(redis_url, channel=f"socketio{urlsplit(redis_url).path}")
+        self._pending_messages: deque[object] = deque()
+        self._publish_lock = Lock()
+
+    def _publish(self, data: object) -> None:
+        """Messages that arrive during one round trip to Redis share the next."""
+        self._pending_messages.append(data)
+        with self._publish_lock:
+            message_count = len(self._pending_messages)
+            batch = [self._pending_messages.popleft() for _ in range(message_count)]
+            if batch:
+                super()._publish(batch)
+
+    def _listen(self) -> Iterator[object]:
+        for encoded_batch in super()._listen():
+            yield from pydantic_core.from_json(encoded_batch)
 
 
 class JsonCodec:
@@ -52,13 +75,22 @@ class JsonCodec:
         try:
             return pydantic_core.from_json(text)
         except ValueError:
-            # An exception here would drop the packet unacknowledged. This event name
-            # has no handler, so the sender receives invalid_request.
-            return ["malformed_json"]
+            # An exception here would drop the packet unacknowledged.
+            return [INVALID_EVENT_NAME]
 
 
 class JsonPacket(Packet):
+    data: object
     json: Any = JsonCodec
+    # Skips a recursive search of every payload for bytes.
+    uses_binary_events = False
+    allow_binary_packets = False
+
+    def decode(self, encoded_packet: str) -> int:
+        attachment_count: int = super().decode(encoded_packet)
+        if self.packet_type == EVENT and not _has_valid_event_name(self.data):
+            self.data = [INVALID_EVENT_NAME]
+        return attachment_count
 
 
 def configure_socketio(app: Flask, client_manager: Manager) -> None:
@@ -75,7 +107,15 @@ def configure_socketio(app: Flask, client_manager: Manager) -> None:
         max_http_buffer_size=MAX_FRAME_SIZE_BYTES,
         serializer=JsonPacket,
     )
+    socketio.server.on("*", partial(dispatch_event, app))  # type: ignore[attr-defined]
     app.wsgi_app = _decline_compression(app.wsgi_app)  # type: ignore[method-assign, assignment]
+
+
+def _has_valid_event_name(data: object) -> bool:
+    match data:
+        case [str(name), *_]:
+            return name not in RESERVED_EVENT_NAMES
+    return False
 
 
 def _decline_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
