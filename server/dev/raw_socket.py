@@ -8,12 +8,14 @@ import json
 import socket
 
 import websocket
-from socketio.packet import ACK, CONNECT, EVENT, Packet
+from socketio.packet import ACK, CONNECT, CONNECT_ERROR, EVENT, Packet
 
 from dev.api_client import TIMEOUT_SECONDS, JsonObject
 
 # A small receive buffer makes the server's writes block early.
 RECEIVE_BUFFER_SIZE_BYTES = 65_536
+# Engine.IO's ping interval plus its ping timeout.
+RECEIVE_TIMEOUT_SECONDS = 45
 
 ENGINE_IO_PING = "2"
 ENGINE_IO_PONG = "3"
@@ -21,13 +23,20 @@ ENGINE_IO_MESSAGE = "4"
 
 
 class RawSocket:
-    def __init__(self, server_url: str, token: str) -> None:
+    def __init__(
+        self,
+        server_url: str,
+        token: str,
+        *,
+        upgrade_timeout_seconds: float = TIMEOUT_SECONDS,
+    ) -> None:
         self.websocket = websocket.create_connection(
             f"{server_url.replace('http', 'ws')}/socket.io/?EIO=4&transport=websocket",
-            timeout=TIMEOUT_SECONDS,
+            timeout=upgrade_timeout_seconds,
             sockopt=[(socket.SOL_SOCKET, socket.SO_RCVBUF, RECEIVE_BUFFER_SIZE_BYTES)],
             skip_utf8_validation=True,
         )
+        self.websocket.settimeout(RECEIVE_TIMEOUT_SECONDS)
         self.websocket.send(
             f"{ENGINE_IO_MESSAGE}{CONNECT}{json.dumps({'token': token})}"
         )
@@ -60,7 +69,11 @@ class RawSocket:
             self.websocket.send(ENGINE_IO_PONG)
         if not frame.startswith(ENGINE_IO_MESSAGE):
             return None
-        return Packet(encoded_packet=frame.removeprefix(ENGINE_IO_MESSAGE))
+        packet = Packet(encoded_packet=frame.removeprefix(ENGINE_IO_MESSAGE))
+        if packet.packet_type == CONNECT_ERROR:
+            self.close()
+            raise ConnectionRefusedError(f"Handshake refused: {packet.data}")
+        return packet
 
     def _wait_for_packet(self, packet_type: int) -> Packet:
         """Discards the packets of other types."""
