@@ -16,6 +16,7 @@ export const browserFiles: Files = {
   cache: createCacheFileStore("media"),
   outbox: createCacheFileStore("outbox"),
   getFileSizeBytes: async (uri) => (await readBlob(uri)).size,
+  deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
 
   async uploadFile({ uri }, fields, { url, headers, signal, onProgress }) {
     return transferClient.postForm(

@@ -8,6 +8,7 @@ import { getErrorMessage } from "../api/getErrorMessage";
 import { filterUsers } from "../friends/filterUsers";
 import type { PublicUser } from "../friends/types";
 import { useFriends } from "../friends/useFriends";
+import type { ButtonAction } from "../ui/Button";
 import { ListRow } from "../ui/ListRow";
 import { Sheet } from "../ui/overlays/Sheet";
 import { SearchField } from "../ui/SearchField";
@@ -26,6 +27,8 @@ interface CalleeListProps {
   /** Also offers the contacts and the number that match the search. */
   onSelectNumber?: (number: RatedNumber) => void;
   onSelect: (user: PublicUser) => void;
+  /** Offered when there is nobody to call. */
+  emptyAction?: ButtonAction;
 }
 
 interface CalleePickerSheetProps extends CalleeListProps {
@@ -38,12 +41,14 @@ export function CalleePickerSheet({
   excludedUserIds,
   onSelect,
   onSelectNumber,
+  emptyAction,
   ...sheetProps
 }: CalleePickerSheetProps) {
   return (
     <Sheet isFullHeight {...sheetProps}>
       <CalleeList
         excludedUserIds={excludedUserIds}
+        emptyAction={emptyAction}
         onSelectNumber={
           onSelectNumber &&
           ((number) => {
@@ -64,6 +69,7 @@ function CalleeList({
   excludedUserIds = [],
   onSelect,
   onSelectNumber,
+  emptyAction,
 }: CalleeListProps) {
   const { t } = useTranslation(["calls", "common"]);
   const friends = useFriends();
@@ -128,6 +134,7 @@ function CalleeList({
               icon={UsersIcon}
               title={t(searchText ? "common:noResults" : "picker.emptyTitle")}
               message={t("picker.emptyMessage")}
+              action={emptyAction}
             />
           )
         }

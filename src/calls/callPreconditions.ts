@@ -1,25 +1,19 @@
 import { useConnectionStore } from "../api/connectionStore";
 import { i18n } from "../i18n/i18n";
+import { ensurePermission } from "../services/ensurePermission";
 import type { Permissions } from "../services/Permissions";
 import type { Services } from "../services/Services";
-import { requestConfirmation } from "../ui/overlays/dialogStore";
 import { showToast } from "../ui/overlays/toastStore";
 
 /** Returns whether access is granted, and offers the settings when it is not. */
-export async function requestCallPermission(
+export function requestCallPermission(
   permissions: Permissions,
   name: "microphone" | "camera",
 ): Promise<boolean> {
-  if ((await permissions.request(name)) === "granted") {
-    return true;
-  }
-  const shouldOpenSettings = await requestConfirmation({
+  return ensurePermission(permissions, name, {
     title: i18n.t(`permissions.${name}.title`, { ns: "calls" }),
     message: i18n.t(`permissions.${name}.message`, { ns: "calls" }),
-    confirmLabel: i18n.t("openSettings"),
   });
-  if (shouldOpenSettings) await permissions.openSettings();
-  return false;
 }
 
 /** Returns whether a call can start, and tells the user why when it cannot. */

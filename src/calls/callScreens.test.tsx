@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { ApiError } from "../api/ApiError";
+import { pressAndroidBack } from "../testing/androidBack";
 import { fakeServer } from "../testing/fakeServer";
 import { renderScreen } from "../testing/renderScreen";
 import type { Call } from "./call";
@@ -292,4 +293,15 @@ describe("phone calls", () => {
 
     expect(await screen.findByText("Mobile · 2 min · $0.20")).toBeOnTheScreen();
   });
+});
+
+test("Android back minimizes a call instead of ending it", async () => {
+  await renderCalls([createActiveCall("Ana")]);
+  await screen.findByRole("button", { name: "End" });
+
+  await pressAndroidBack();
+
+  expect(
+    await screen.findByRole("button", { name: "Return to call" }),
+  ).toBeOnTheScreen();
 });

@@ -56,6 +56,7 @@ export function DialPad({
           aria-label={key}
           accessibilityHint={isPlusKey ? t("plusHint") : undefined}
           onPress={() => pressKey(key)}
+          longPressLabel={isPlusKey ? "+" : undefined}
           onLongPress={isPlusKey ? () => pressKey("+") : undefined}
           style={[styles.key, { width: keySize, height: keySize }]}
         >

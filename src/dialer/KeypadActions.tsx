@@ -74,6 +74,7 @@ export function KeypadActions({
       <ScalePressable
         aria-label={t("deleteDigit")}
         onPress={deleteLastKey}
+        longPressLabel={t("clear", { ns: "common" })}
         onLongPress={() => setDialString("")}
         style={styles.sideButton}
       >

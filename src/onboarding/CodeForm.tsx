@@ -19,6 +19,7 @@ import { CODE_LENGTH } from "./parseCodeInput";
 import { requestCode, verifyCode } from "./signIn";
 import type { CodeRequest } from "./signInStore";
 import { useRemainingSeconds } from "./useRemainingSeconds";
+import { useAnnouncement } from "../ui/useAnnouncement";
 
 function isCodeRejection(error: unknown): boolean {
   return hasErrorCode(error, "code_incorrect", "code_expired");
@@ -49,6 +50,7 @@ export function CodeForm({ phone, resendAtMs }: CodeRequest) {
     },
   });
   const isRejected = isCodeRejection(verification.error);
+  useAnnouncement(isRejected ? getErrorMessage(verification.error) : null);
 
   function changeCode(newCode: string) {
     if (verification.isPending || newCode === code) {

@@ -20,6 +20,7 @@ import {
   parsePhoneEntry,
   type PhoneEntry,
 } from "./phoneEntry";
+import { useAnnouncement } from "../ui/useAnnouncement";
 
 interface PhoneNumberFieldProps {
   value: PhoneEntry;
@@ -38,6 +39,7 @@ export function PhoneNumberField({
   const styles = useStyles();
   const country = getCountry(value.region, useLanguage());
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  useAnnouncement(error);
   const [isFocused, setIsFocused] = useState(false);
 
   return (

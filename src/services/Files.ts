@@ -37,6 +37,8 @@ export interface Files {
   /** The attachments of unsent messages. */
   outbox: FileStore;
   getFileSizeBytes(uri: string): Promise<number>;
+  /** Deletes a file that is in neither store. */
+  deleteTemporaryFile(uri: string): Promise<void>;
   /** Posts `file` as the multipart field "file". The data is the response body. */
   uploadFile(
     file: LocalFile,

@@ -10,6 +10,7 @@ import { useStartCall } from "../calls/useStartCall";
 import { ConnectionBanner } from "../connection/ConnectionBanner";
 import { BalanceButton } from "../credit/BalanceButton";
 import { Keypad } from "../dialer/Keypad";
+import { openKeypad } from "../dialer/openKeypad";
 import { IconButton } from "../ui/IconButton";
 import { Screen } from "../ui/Screen";
 import { SegmentedControl } from "../ui/SegmentedControl";
@@ -67,6 +68,14 @@ export function CallsScreen() {
         title={t("calls:newCall")}
         onClose={() => setIsPickerOpen(false)}
         onSelect={(user) => startCall(user, "app_voice")}
+        onSelectNumber={({ phone }) => openKeypad(phone ?? "")}
+        emptyAction={{
+          label: t("findFriends", { ns: "conversations" }),
+          onPress: () => {
+            setIsPickerOpen(false);
+            router.navigate("/discover");
+          },
+        }}
       />
     </Screen>
   );

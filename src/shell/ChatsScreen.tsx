@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -19,6 +19,7 @@ import { SearchField } from "../ui/SearchField";
 import { SegmentedControl } from "../ui/SegmentedControl";
 import { TabHeader } from "../ui/TabHeader";
 import { spacing } from "../ui/theme/tokens";
+import { useAndroidBack } from "../ui/overlays/useAndroidBack";
 
 type Segment = "chats" | "friends";
 
@@ -30,6 +31,7 @@ export function ChatsScreen() {
   const { conversations } = useConversations();
   const { data: friends = [] } = useFriends();
   const smsThreadRows = useSmsThreadRows();
+  useAndroidBack(useIsFocused() && searchText !== "", () => setSearchText(""));
   const isSearchVisible =
     conversations.length > 0 || friends.length > 0 || searchText !== "";
 
@@ -46,7 +48,6 @@ export function ChatsScreen() {
 
   return (
     <Screen
-      hasCustomBottomInset
       header={
         <TabHeader
           title={t("segments.chats")}

@@ -1,6 +1,6 @@
 import { Stack } from "expo-router";
 import { useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { BackHandler, StyleSheet, View } from "react-native";
 
 import { useConnectionStore } from "../api/connectionStore";
 import { selectIsFullScreen, useCallStore } from "../calls/callStore";
@@ -10,6 +10,7 @@ import { openDeferredLink } from "../links/deferredLink";
 import { ReportSheet } from "../moderation/ReportSheet";
 import { SuspensionScreen } from "../moderation/SuspensionScreen";
 import { SystemIntegration } from "./SystemIntegration";
+import { useAndroidBack } from "../ui/overlays/useAndroidBack";
 
 // A contained modal stays beneath the call overlay and toasts.
 const VIEWER_OPTIONS = {
@@ -21,6 +22,8 @@ export function MainNavigator() {
   const isCovered = useCallStore(selectIsFullScreen);
   const isSuspended = useConnectionStore((state) => state.isSuspended);
 
+  // The screens beneath the suspension notice are hidden, so Back must not pop them.
+  useAndroidBack(isSuspended, () => BackHandler.exitApp());
   useEffect(() => {
     void openDeferredLink();
   }, []);

@@ -10,6 +10,7 @@ export function createFakeFiles() {
     cache: createFakeFileStore("cache"),
     outbox: createFakeFileStore("outbox"),
     getFileSizeBytes: jest.fn(async () => FILE_SIZE_BYTES),
+    deleteTemporaryFile: jest.fn(async () => undefined),
     uploadFile: ({ uri }, fields, { url, headers }) =>
       httpClient.post(getPath(url), { ...fields, uri }, { headers }),
     async downloadFile({ url, headers }) {

@@ -8,6 +8,7 @@ import type { ControlHue } from "./theme/themes";
 import { MIN_TOUCH_SIZE, radii, spacing } from "./theme/tokens";
 import { applyOpacity } from "./theme/tones";
 import { useTheme } from "./theme/useTheme";
+import { useAnnouncement } from "./useAnnouncement";
 
 interface BannerProps {
   message: string;
@@ -25,6 +26,7 @@ export function Banner({
   style,
 }: BannerProps) {
   const { soft: backgroundColor, text: color } = useTheme().colors[hue];
+  useAnnouncement(message);
   const borderColor = applyOpacity(color, 0.2);
 
   return (

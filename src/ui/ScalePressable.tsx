@@ -16,8 +16,14 @@ import { durations } from "./theme/tokens";
 const PRESSED_SCALE = 0.96;
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-type ScalePressableProps = Omit<PressableProps, "style" | "children"> & {
+type ScalePressableProps = Omit<
+  PressableProps,
+  "style" | "children" | "onLongPress"
+> & {
   style?: StyleProp<ViewStyle>;
+  /** Offers `onLongPress` to screen readers as an action with this name. */
+  longPressLabel?: string;
+  onLongPress?: () => void;
   children: ReactNode;
 };
 
@@ -26,6 +32,7 @@ export function ScalePressable({
   style,
   onPressIn,
   onPressOut,
+  longPressLabel,
   ...pressableProps
 }: ScalePressableProps) {
   const scale = useSharedValue(1);
@@ -36,6 +43,12 @@ export function ScalePressable({
   return (
     <AnimatedPressable
       accessibilityRole="button"
+      accessibilityActions={
+        longPressLabel
+          ? [{ name: "longpress", label: longPressLabel }]
+          : undefined
+      }
+      onAccessibilityAction={pressableProps.onLongPress}
       onPressIn={(event) => {
         scale.set(withTiming(PRESSED_SCALE, { duration: durations.pressMs }));
         onPressIn?.(event);

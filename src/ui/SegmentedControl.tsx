@@ -6,6 +6,7 @@ import { SelectionIndicator } from "./SelectionIndicator";
 import { Text } from "./Text";
 import { createThemedStyles } from "./theme/createThemedStyles";
 import { MIN_TOUCH_SIZE, radii, spacing } from "./theme/tokens";
+import { MAX_COMPACT_FONT_SCALE } from "./text/typography";
 
 export interface Segment<Value extends string> {
   value: Value;
@@ -53,6 +54,7 @@ export function SegmentedControl<Value extends string>({
             variant="secondaryStrong"
             tone={index === selectedIndex ? "default" : "muted"}
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.label}
           >
             {segment.label}

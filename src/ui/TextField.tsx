@@ -6,6 +6,7 @@ import { Text } from "./Text";
 import { TextInput, type TextInputProps } from "./TextInput";
 import { createThemedStyles } from "./theme/createThemedStyles";
 import { radii, spacing } from "./theme/tokens";
+import { useAnnouncement } from "./useAnnouncement";
 
 type TextFieldProps = Omit<TextInputProps, "style"> & {
   label: string;
@@ -29,6 +30,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const styles = useStyles();
+  useAnnouncement(error);
   const [isFocused, setIsFocused] = useState(false);
   const Frame = prefix ? LtrView : View;
 
@@ -47,6 +49,7 @@ export function TextField({
         {Boolean(prefix) && <Text tone="muted">{prefix}</Text>}
         <TextInput
           aria-label={label}
+          accessibilityHint={error || hint}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -11,7 +11,7 @@ from tests.factories.media import encode_image
 from tests.factories.messages import create_message
 from tests.factories.users import create_client, create_user
 
-IMAGE = encode_image(image_format="PNG")
+IMAGE = encode_image(image_format="WEBP")
 
 
 @pytest.fixture
@@ -40,7 +40,8 @@ def list_sticker_ids():
 
 def test_import_adds_the_images_of_a_directory_in_name_order(run_command, tmp_path):
     directory = create_directory(
-        tmp_path / "Birds", {"b.png": IMAGE, "a.PNG": IMAGE, "LICENSE": b"MIT"}
+        tmp_path / "Birds",
+        {"b.webp": IMAGE, "a.PNG": encode_image(image_format="PNG"), "LICENSE": b"MIT"},
     )
 
     run_command("import", directory)
@@ -50,12 +51,13 @@ def test_import_adds_the_images_of_a_directory_in_name_order(run_command, tmp_pa
 
 def test_import_with_an_existing_name_replaces_the_pack(run_command, tmp_path):
     run_command(
-        "import", create_directory(tmp_path / "Birds", {"a.png": IMAGE, "b.png": IMAGE})
+        "import",
+        create_directory(tmp_path / "Birds", {"a.webp": IMAGE, "b.webp": IMAGE}),
     )
 
     run_command(
         "import",
-        create_directory(tmp_path / "new", {"b.png": IMAGE, "c.png": IMAGE}),
+        create_directory(tmp_path / "new", {"b.webp": IMAGE, "c.webp": IMAGE}),
         "--name",
         "Birds",
     )
@@ -67,9 +69,9 @@ def test_import_with_an_existing_name_replaces_the_pack(run_command, tmp_path):
     ("contents_by_name", "expected_error"),
     [
         ({}, "sticker_count=0"),
-        ({"a.png": IMAGE, "b.png": b"corrupt"}, "b.png"),
-        ({"a.png": IMAGE, "a.gif": IMAGE}, "differ only in extension"),
-        ({"a.png": bytes(2_000_000)}, "MAX_STICKER_SIZE_BYTES"),
+        ({"a.webp": IMAGE, "b.webp": b"corrupt"}, "b.webp"),
+        ({"a.webp": IMAGE, "a.gif": IMAGE}, "differ only in extension"),
+        ({"a.webp": bytes(2_000_000)}, "MAX_STICKER_SIZE_BYTES"),
     ],
 )
 def test_invalid_directory_imports_nothing(
@@ -87,7 +89,7 @@ def test_invalid_directory_imports_nothing(
 
 
 def test_any_user_sends_a_sticker_long_after_its_import(run_command, tmp_path):
-    run_command("import", create_directory(tmp_path / "Birds", {"a.png": IMAGE}))
+    run_command("import", create_directory(tmp_path / "Birds", {"a.webp": IMAGE}))
     media_key = fetch_packs()[0]["items"][0]["mediaKey"]
     with time_machine.travel(get_current_time() + timedelta(days=30)):
         delete_unreferenced_media.delay()
@@ -102,7 +104,7 @@ def test_any_user_sends_a_sticker_long_after_its_import(run_command, tmp_path):
 
 
 def test_delete_removes_the_pack(run_command, tmp_path):
-    run_command("import", create_directory(tmp_path / "Birds", {"a.png": IMAGE}))
+    run_command("import", create_directory(tmp_path / "Birds", {"a.webp": IMAGE}))
 
     run_command("delete", "Birds")
 

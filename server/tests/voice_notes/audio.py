@@ -7,31 +7,39 @@ import wave
 from array import array
 from io import BytesIO
 
-from tests.factories.media import upload_file
+from linnet.media.models import MediaKind
+from tests.factories.media import create_media, upload_file
 
+STORED_SAMPLE_RATE = 48000
 SAMPLE_RATE = 8000
 TONE_FREQUENCY_HZ = 440
 
 
-def encode_tone(tone_seconds=1.0, silence_seconds=0.0):
+def encode_tone(tone_seconds=1.0, silence_seconds=0.0, sample_rate=SAMPLE_RATE):
     samples = array(
         "h",
         (
-            round(16000 * math.sin(math.tau * TONE_FREQUENCY_HZ * index / SAMPLE_RATE))
-            for index in range(round(tone_seconds * SAMPLE_RATE))
+            round(16000 * math.sin(math.tau * TONE_FREQUENCY_HZ * index / sample_rate))
+            for index in range(round(tone_seconds * sample_rate))
         ),
     )
     output = BytesIO()
     with wave.open(output, "wb") as writer:
-        writer.setparams((1, 2, SAMPLE_RATE, 0, "NONE", ""))
+        writer.setparams((1, 2, sample_rate, 0, "NONE", ""))
         writer.writeframes(
-            samples.tobytes() + bytes(2 * round(silence_seconds * SAMPLE_RATE))
+            samples.tobytes() + bytes(2 * round(silence_seconds * sample_rate))
         )
     return output.getvalue()
 
 
 def upload_tone(client, **durations):
     return upload_file(client, encode_tone(**durations), "voice")
+
+
+def store_tone(uploader, **durations):
+    """Skips the conversion of an upload, which costs two FFmpeg runs."""
+    content = encode_tone(sample_rate=STORED_SAMPLE_RATE, **durations)
+    return create_media(uploader, content, kind=MediaKind.VOICE)
 
 
 def download_samples(client, media_key):

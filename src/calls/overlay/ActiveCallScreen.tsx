@@ -16,7 +16,11 @@ import { ParticipantGrid } from "./ParticipantGrid";
 export function ActiveCallScreen({ call }: { call: LiveCall }) {
   const [isKeypadOpen, setIsKeypadOpen] = useState(false);
   const hasPhoneNumber = call.bridgeId !== null;
-  useAndroidBack(true, () => setMinimized(true));
+  useAndroidBack(true, () =>
+    hasPhoneNumber && isKeypadOpen
+      ? setIsKeypadOpen(false)
+      : setMinimized(true),
+  );
 
   return (
     <Screen

@@ -1,5 +1,7 @@
 import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
+import { type ComponentRef, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
 
 import {
   MAX_HANDLE_LENGTH,
@@ -14,6 +16,8 @@ const LINK_PREFIX = "/c/";
 
 export function ChannelFields({ form }: { form: ChannelForm }) {
   const { t } = useTranslation("channels");
+  const slugInputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const descriptionInputRef = useRef<ComponentRef<typeof TextInput>>(null);
   return (
     <>
       <TextField
@@ -26,8 +30,12 @@ export function ChannelFields({ form }: { form: ChannelForm }) {
         value={form.nameText}
         onChangeText={form.setNameText}
         autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => slugInputRef.current?.focus()}
       />
       <TextField
+        ref={slugInputRef}
         label={t("form.slug")}
         prefix={LINK_PREFIX}
         hint={t(form.isSlugAvailable ? "form.slugAvailable" : "form.slugHint")}
@@ -54,8 +62,12 @@ export function ChannelFields({ form }: { form: ChannelForm }) {
         autoComplete="off"
         autoCorrect={false}
         keyboardType="ascii-capable"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => descriptionInputRef.current?.focus()}
       />
       <TextField
+        ref={descriptionInputRef}
         multiline
         label={t("form.description")}
         placeholder={t("form.descriptionPlaceholder")}

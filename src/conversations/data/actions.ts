@@ -14,7 +14,10 @@ import { mergeSnapshot, truncateRange } from "./recordMerging";
 import type { ConversationSettings, ServerConversation } from "./types";
 
 /** Works offline: the receipt is sent once the server is reachable. */
-export function markConversationRead(conversationId: string): void {
+export function markConversationRead(
+  conversationId: string,
+  throughSequence = Infinity,
+): void {
   const visibleRecord = getRecord(conversationId);
   if (!visibleRecord || visibleRecord.unreadCount === 0) {
     return;
@@ -23,7 +26,7 @@ export function markConversationRead(conversationId: string): void {
     ...record,
     lastReadSequence: Math.max(
       record.lastReadSequence,
-      visibleRecord.newestSequence,
+      Math.min(visibleRecord.newestSequence, throughSequence),
     ),
   })).catch(logUnexpectedError);
 }

@@ -7,6 +7,7 @@ import {
 } from "react-native-gesture-handler/jest-utils";
 
 import { ApiError } from "../../api/ApiError";
+import { pressAndroidBack } from "../../testing/androidBack";
 import { FakeConversation } from "../../testing/FakeConversation";
 import { fakeServer } from "../../testing/fakeServer";
 import {
@@ -186,12 +187,12 @@ describe("the message menu", () => {
     await waitFor(() => expect(screen.queryByText("👍")).toBeNull());
   });
 
-  test("the emoji picker offers further reactions", async () => {
+  test("the emoji picker finds a reaction by name", async () => {
     const conversation = createConversation();
     await renderConversation(conversation);
 
     await selectAction("More reactions");
-    await pressButton("Activities");
+    await enterText("Search", "Lantern");
     await pressButton("🎃");
 
     await waitFor(() =>
@@ -215,6 +216,26 @@ describe("the message menu", () => {
       body: "Door 4411",
       isForwarded: true,
     });
+  });
+});
+
+describe("Android back", () => {
+  test("closes the message menu", async () => {
+    await renderConversation(createConversation());
+    await fireEvent(screen.getByText("Door 4411"), "longPress");
+
+    await pressAndroidBack();
+
+    expect(screen.queryByText("Forward")).toBeNull();
+  });
+
+  test("cancels a pending reply", async () => {
+    await renderConversation(createConversation());
+    await selectAction("Reply");
+
+    await pressAndroidBack();
+
+    expect(screen.queryByLabelText("Cancel reply")).toBeNull();
   });
 });
 

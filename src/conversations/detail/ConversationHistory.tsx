@@ -37,7 +37,8 @@ export function ConversationHistory({
 function LoadedHistory({ conversation, history }: ConversationHistoryProps) {
   const [initialWindowKey] = useState(history.windowKey);
   const [isLatestVisible, setIsLatestVisible] = useState(false);
-  useReadMarking(conversation, isLatestVisible);
+  const [visibleSequence, setVisibleSequence] = useState(0);
+  useReadMarking(conversation, isLatestVisible ? Infinity : visibleSequence);
 
   return (
     <Timeline
@@ -45,6 +46,7 @@ function LoadedHistory({ conversation, history }: ConversationHistoryProps) {
       history={history}
       unreadCount={conversation.unreadCount}
       startsAtUnread={history.windowKey === initialWindowKey}
+      onVisibleSequenceChange={setVisibleSequence}
       onLatestVisibilityChange={setIsLatestVisible}
     />
   );

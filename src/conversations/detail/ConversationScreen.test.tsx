@@ -205,16 +205,19 @@ describe("read marking", () => {
     expect(conversation.getState().lastReadSequence).toBe(1);
   });
 
-  test("a message that arrives below the viewport is counted on the jump button", async () => {
-    const { conversation } = await openConversation();
+  test("only the unread messages on screen are read, and the jump button counts the rest", async () => {
+    const conversation = new FakeConversation();
+    conversation.addMessages(30);
+    await renderConversation(conversation);
+
     await scrollToTop();
 
-    await receiveText(conversation, "hi");
-
+    await waitFor(() =>
+      expect(conversation.getState().lastReadSequence).toBe(7),
+    );
     expect(
-      screen.getByRole("button", { name: "1 unread message" }),
+      screen.getByRole("button", { name: "23 unread messages" }),
     ).toBeOnTheScreen();
-    expect(conversation.getState().lastReadSequence).toBe(1);
   });
 });
 

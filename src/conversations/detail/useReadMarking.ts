@@ -6,10 +6,10 @@ import { useServices } from "../../services/useServices";
 import { markConversationRead } from "../data/actions";
 import type { Conversation } from "../data/types";
 
-/** Marks the conversation as read only while the user can see its latest message. */
+/** Marks the messages through `visibleSequence` as read, only while the user can see the screen. */
 export function useReadMarking(
   conversation: Conversation,
-  isLatestMessageVisible: boolean,
+  visibleSequence: number,
 ): void {
   const { appLifecycle } = useServices();
   const isForeground = useSyncExternalStore(
@@ -18,12 +18,15 @@ export function useReadMarking(
   );
   const isFocused = useIsFocused();
   const isCoveredByCall = useCallStore(selectIsFullScreen);
-  const isVisible =
-    isForeground && isFocused && !isCoveredByCall && isLatestMessageVisible;
+  const isVisible = isForeground && isFocused && !isCoveredByCall;
 
   useEffect(() => {
-    if (isVisible && conversation.unreadCount > 0) {
-      markConversationRead(conversation.id);
+    if (
+      isVisible &&
+      conversation.unreadCount > 0 &&
+      visibleSequence > conversation.lastReadSequence
+    ) {
+      markConversationRead(conversation.id, visibleSequence);
     }
-  }, [conversation, isVisible]);
+  }, [conversation, isVisible, visibleSequence]);
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { CameraSlashIcon } from "phosphor-react-native/src/icons/CameraSlash";
 import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
 import { useEffect, useState } from "react";
@@ -24,6 +25,8 @@ export function QrScannerPanel({ onLinkScan }: QrScannerPanelProps) {
   const services = useServices();
   const styles = useStyles();
   const { status, requestPermission, openSettings } = usePermission("camera");
+  // A screen beneath another stays mounted, and would keep the camera on.
+  const isFocused = useIsFocused();
   const [error, setError] = useState<"cameraFailed" | "unrelatedCode">();
 
   useEffect(() => {
@@ -62,7 +65,7 @@ export function QrScannerPanel({ onLinkScan }: QrScannerPanelProps) {
   return (
     <View style={styles.panel}>
       <View style={styles.preview}>
-        {status === "granted" && (
+        {status === "granted" && isFocused && (
           <services.QrScanner
             onScan={handleScan}
             onError={() => setError("cameraFailed")}

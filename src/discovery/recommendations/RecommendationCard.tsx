@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import type { Schemas } from "../../api/types";
 import { useRelationshipAction } from "../../friends/useRelationshipAction";
@@ -15,6 +15,7 @@ import { Text } from "../../ui/Text";
 import { MIN_TOUCH_SIZE, spacing } from "../../ui/theme/tokens";
 import { UserText } from "../../ui/UserText";
 import { useRecommendationDismissal } from "./useRecommendations";
+import { MAX_FONT_SCALE } from "../../ui/text/typography";
 
 export const CARD_WIDTH = 136;
 export const CARD_HEIGHT = 172;
@@ -25,6 +26,8 @@ export function RecommendationCard({
   isContact,
 }: Schemas["Recommendation"]) {
   const { t } = useTranslation(["discovery", "friends"]);
+  const { fontScale } = useWindowDimensions();
+  const width = CARD_WIDTH * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
   const name = user.displayName;
   const dismissal = useRecommendationDismissal(user.id);
   const { runAction, pendingAction } = useRelationshipAction(user.id, () =>
@@ -38,7 +41,7 @@ export function RecommendationCard({
     return null;
   }
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, { width }]}>
       <ScalePressable onPress={() => router.navigate(`/users/${user.id}`)}>
         <UserAvatar
           userId={user.id}
@@ -79,7 +82,6 @@ export function RecommendationCard({
 
 const styles = StyleSheet.create({
   card: {
-    width: CARD_WIDTH,
     minHeight: CARD_HEIGHT,
     justifyContent: "space-between",
     gap: spacing.xs,

@@ -1,6 +1,6 @@
 import { i18n } from "../../i18n/i18n";
+import { ensurePermission } from "../../services/ensurePermission";
 import type { Permissions } from "../../services/Permissions";
-import { requestConfirmation } from "../../ui/overlays/dialogStore";
 
 const PERMISSION_NAMES_BY_KIND = {
   image: ["camera"],
@@ -13,24 +13,13 @@ export async function requestCameraAccess(
   kind: "image" | "video",
 ): Promise<boolean> {
   for (const name of PERMISSION_NAMES_BY_KIND[kind]) {
-    if ((await permissions.request(name)) !== "granted") {
-      await offerSettings(permissions, name);
+    const isGranted = await ensurePermission(permissions, name, {
+      title: i18n.t(`permissions.${name}.title`, { ns: "media" }),
+      message: i18n.t(`permissions.${name}.message`, { ns: "media" }),
+    });
+    if (!isGranted) {
       return false;
     }
   }
   return true;
-}
-
-async function offerSettings(
-  permissions: Permissions,
-  name: "camera" | "microphone",
-): Promise<void> {
-  const isConfirmed = await requestConfirmation({
-    title: i18n.t(`permissions.${name}.title`, { ns: "media" }),
-    message: i18n.t(`permissions.${name}.message`, { ns: "media" }),
-    confirmLabel: i18n.t("openSettings"),
-  });
-  if (isConfirmed) {
-    await permissions.openSettings();
-  }
 }

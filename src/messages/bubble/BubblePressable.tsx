@@ -14,26 +14,31 @@ const LONG_PRESS_DELAY_MS = 350;
 
 type BubblePressableProps = Omit<PressableProps, "style"> & {
   style?: StyleProp<ViewStyle>;
+  /** Screen reader actions for targets inside this element, which it hides. */
+  innerActions?: { label: string; onPress: () => void }[];
 };
 
 /** A part of a message. Long-press opens the menu, and screen readers get an action for each gesture. */
 export function BubblePressable({
   style,
   onPress,
+  innerActions = [],
   ...pressableProps
 }: BubblePressableProps) {
   const { t } = useTranslation("messages");
   const { openMenu, startReply } = useContext(BubbleContext);
+  const actions = [
+    ...innerActions.map((action) => ({ name: action.label, ...action })),
+    { name: "reply", label: t("actions.reply"), onPress: startReply },
+    { name: "longpress", label: t("actions.title"), onPress: openMenu },
+  ].filter((action) => action.onPress);
 
   return (
     <Pressable
       role={onPress ? "button" : undefined}
-      accessibilityActions={[
-        ...(startReply ? [{ name: "reply", label: t("actions.reply") }] : []),
-        { name: "longpress", label: t("actions.title") },
-      ]}
+      accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
       onAccessibilityAction={({ nativeEvent }) =>
-        nativeEvent.actionName === "reply" ? startReply?.() : openMenu?.()
+        actions.find(({ name }) => name === nativeEvent.actionName)?.onPress?.()
       }
       delayLongPress={LONG_PRESS_DELAY_MS}
       onLongPress={openMenu}

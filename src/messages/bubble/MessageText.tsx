@@ -9,6 +9,7 @@ import { spacing } from "../../ui/theme/tokens";
 import type { Message } from "../data/types";
 import { getCollapsedLength } from "../text/getCollapsedLength";
 import { LinkedText } from "../text/LinkedText";
+import { useLinkActions } from "../text/useLinkActions";
 import { BubbleContext } from "./BubbleContext";
 import { TEXT_PADDING } from "./bubbleLayout";
 import { BubblePressable } from "./BubblePressable";
@@ -35,6 +36,7 @@ export function MessageText({ message }: { message: Message }) {
   const [expandedMessageId, setExpandedMessageId] = useState<string>();
 
   const text = message.deletedForAll ? t("deleted") : (message.body ?? "");
+  const linkActions = useLinkActions(text);
   const visibleLength =
     expandedMessageId === message.id ? text.length : getCollapsedLength(text);
   const textProps = {
@@ -47,6 +49,7 @@ export function MessageText({ message }: { message: Message }) {
   if (visibleLength < text.length) {
     return (
       <BubblePressable
+        innerActions={linkActions}
         onPress={() => setExpandedMessageId(message.id)}
         style={TEXT_PADDING}
       >
@@ -63,14 +66,14 @@ export function MessageText({ message }: { message: Message }) {
   // Text of the other direction ends on the opposite side, so only a single line is shared.
   if (getTextDirection(text) !== layoutDirection) {
     return (
-      <BubblePressable style={styles.wrappingRow}>
+      <BubblePressable innerActions={linkActions} style={styles.wrappingRow}>
         <LinkedText {...textProps} style={styles.wrappingBody} />
         <MessageMetadata message={message} />
       </BubblePressable>
     );
   }
   return (
-    <BubblePressable style={TEXT_PADDING}>
+    <BubblePressable innerActions={linkActions} style={TEXT_PADDING}>
       <LinkedText {...textProps} aria-label={text}>
         <Text aria-hidden variant="caption" style={styles.spacer}>
           {buildMetadataSpacer(message, layoutDirection)}

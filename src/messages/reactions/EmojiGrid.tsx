@@ -9,7 +9,9 @@ import {
 } from "react-native-safe-area-context";
 
 import { IconButton } from "../../ui/IconButton";
+import { SearchField } from "../../ui/SearchField";
 import { SectionLabel } from "../../ui/SectionLabel";
+import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/theme/tokens";
 import { EmojiButton } from "./EmojiButton";
 import { EMOJI_CATEGORIES, listEmoji } from "./emojiCategories";
@@ -18,17 +20,26 @@ const MIN_CELL_WIDTH = 46;
 
 /** Every emoji by category, as the content of a full-height sheet. */
 export function EmojiGrid({ onSelect }: { onSelect: (emoji: string) => void }) {
-  const { t } = useTranslation("messages");
+  const { t } = useTranslation(["messages", "common"]);
   const [selectedSlug, setSelectedSlug] =
     useState<(typeof EMOJI_CATEGORIES)[number]["slug"]>("smileys_emotion");
+  const [searchText, setSearchText] = useState("");
+  const isSearching = searchText.trim() !== "";
   const insets = useSafeAreaInsets();
   const gridWidth = useSafeAreaFrame().width - 2 * spacing.sm;
   const columnCount = Math.max(1, Math.floor(gridWidth / MIN_CELL_WIDTH));
 
   return (
     <>
+      <SearchField
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={t("common:search")}
+        style={styles.search}
+      />
       <ScrollView
         horizontal
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         style={styles.categories}
         contentContainerStyle={styles.content}
@@ -38,15 +49,24 @@ export function EmojiGrid({ onSelect }: { onSelect: (emoji: string) => void }) {
             key={slug}
             icon={icon}
             label={t(`reactions.categories.${slug}`)}
-            hue={slug === selectedSlug ? "accent" : "neutral"}
-            isSelected={slug === selectedSlug}
-            onPress={() => setSelectedSlug(slug)}
+            hue={!isSearching && slug === selectedSlug ? "accent" : "neutral"}
+            isSelected={!isSearching && slug === selectedSlug}
+            onPress={() => {
+              setSelectedSlug(slug);
+              setSearchText("");
+            }}
           />
         ))}
       </ScrollView>
       <BottomSheetFlatList
         key={`${selectedSlug}:${columnCount}`}
-        data={listEmoji(selectedSlug)}
+        data={listEmoji(selectedSlug, searchText)}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={
+          <Text tone="muted" align="center" style={styles.empty}>
+            {t("reactions.noResults")}
+          </Text>
+        }
         numColumns={columnCount}
         keyExtractor={(emoji: string) => emoji}
         renderItem={({ item }: { item: string }) => (
@@ -55,10 +75,12 @@ export function EmojiGrid({ onSelect }: { onSelect: (emoji: string) => void }) {
           </View>
         )}
         ListHeaderComponent={
-          <SectionLabel
-            title={t(`reactions.categories.${selectedSlug}`)}
-            style={styles.label}
-          />
+          isSearching ? undefined : (
+            <SectionLabel
+              title={t(`reactions.categories.${selectedSlug}`)}
+              style={styles.label}
+            />
+          )
         }
         contentContainerStyle={[
           styles.content,
@@ -70,6 +92,8 @@ export function EmojiGrid({ onSelect }: { onSelect: (emoji: string) => void }) {
 }
 
 const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+  empty: { padding: spacing.xxxl },
   categories: { flexGrow: 0, flexShrink: 0, paddingBottom: spacing.xs },
   content: { paddingHorizontal: spacing.sm },
   label: { padding: spacing.sm },

@@ -24,10 +24,16 @@ export const EMOJI_CATEGORIES = [
   { slug: "flags", icon: FlagIcon },
 ] as const;
 
-export function listEmoji(categorySlug: string): string[] {
+/** Lists one category, or with `searchText` the emoji of every category whose English name contains it. */
+export function listEmoji(categorySlug: string, searchText: string): string[] {
+  const query = searchText.trim().toLowerCase();
   return emojiGroups
-    .filter((group) => group.slug === categorySlug)
+    .filter((group) => query !== "" || group.slug === categorySlug)
     .flatMap((group) => group.emojis)
     .filter((entry) => Number(entry.emoji_version) <= MAX_EMOJI_VERSION)
+    .filter(
+      ({ name, emoji }) =>
+        name.toLowerCase().includes(query) || emoji === query,
+    )
     .map((entry) => entry.emoji);
 }

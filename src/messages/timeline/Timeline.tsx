@@ -17,7 +17,13 @@ interface TimelineProps {
   history: MessageHistory;
   unreadCount: number;
   startsAtUnread: boolean;
+  /** Reports the highest sequence on screen. */
+  onVisibleSequenceChange: (sequence: number) => void;
   onLatestVisibilityChange: (isVisible: boolean) => void;
+}
+
+function getSequence(item: TimelineItem | undefined): number {
+  return item && "message" in item ? (item.message.sequence ?? 0) : 0;
 }
 
 /** Shows one window of history. Key it on `history.windowKey`. */
@@ -25,6 +31,7 @@ export function Timeline({
   history,
   unreadCount,
   startsAtUnread,
+  onVisibleSequenceChange,
   onLatestVisibilityChange,
 }: TimelineProps) {
   const { messages, hasOlder, hasNewer, firstUnreadSequence } = history;
@@ -113,6 +120,11 @@ export function Timeline({
         }}
         // Keeps the latest message visible when the composer grows.
         onLayout={() => isLatestVisible && showLatest()}
+        onViewableItemsChanged={({ viewableItems }) =>
+          onVisibleSequenceChange(
+            Math.max(0, ...viewableItems.map(({ item }) => getSequence(item))),
+          )
+        }
         onStartReached={history.loadOlder}
         onStartReachedThreshold={1}
         onEndReached={hasNewer ? history.loadNewer : undefined}

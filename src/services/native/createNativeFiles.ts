@@ -18,6 +18,7 @@ export function createNativeFiles(): Files {
     cache: createDirectoryFileStore(new Directory(Paths.cache, "media")),
     outbox: createDirectoryFileStore(new Directory(Paths.document, "outbox")),
     getFileSizeBytes: async (uri) => new File(uri).size,
+    deleteTemporaryFile: async (uri) => new File(uri).delete(),
     uploadFile,
     downloadFile,
     openFile,

@@ -1,5 +1,7 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
 
 import { normalizeSmsBody } from "../segmentation";
 
@@ -15,10 +17,13 @@ interface SmsDraftState {
   unconfirmedRequests: SmsRequest[];
 }
 
-const useSmsDraftStore = create<SmsDraftState>(() => ({
-  textsByPhone: {},
-  unconfirmedRequests: [],
-}));
+/** Persisted, so that drafts survive a restart and the reload after a change of layout direction. */
+const useSmsDraftStore = create<SmsDraftState>()(
+  persist(
+    (): SmsDraftState => ({ textsByPhone: {}, unconfirmedRequests: [] }),
+    { name: "smsDrafts", storage: createJSONStorage(() => AsyncStorage) },
+  ),
+);
 
 export function useSmsDraft(phone: string): string {
   return useSmsDraftStore((state) => state.textsByPhone[phone] ?? "");

@@ -62,7 +62,7 @@ export function RecordingReview({ recording, header }: RecordingReviewProps) {
         { kind: "voice", effect },
         { ...attachment, durationMs, waveform },
       );
-      void recording.discardRecording();
+      recording.closeReview();
     },
     onError: (error) => showErrorToast(error),
   });

@@ -34,6 +34,18 @@ test("releasing a held button keeps the recording and its levels for review", as
   });
 });
 
+test.each([
+  ["while recording", jest.fn()],
+  ["during the review", () => recording.finishRecording()],
+])("discarding %s deletes the file", async (_phase, advanceRecording) => {
+  await recording.startRecording();
+  await advanceRecording();
+
+  await recording.discardRecording();
+
+  expect(services.files.deleteTemporaryFile).toHaveBeenCalledWith(recorder.uri);
+});
+
 test("a tap records hands-free", async () => {
   const start = recording.startRecording();
 

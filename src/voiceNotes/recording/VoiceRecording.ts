@@ -1,6 +1,7 @@
 import { createStore } from "zustand";
 
 import { i18n } from "../../i18n/i18n";
+import { ensurePermission } from "../../services/ensurePermission";
 import type { Services } from "../../services/Services";
 import type { VoiceRecorder } from "../../services/VoiceAudio";
 import { triggerHaptic } from "../../ui/haptics";
@@ -8,7 +9,6 @@ import { showToast } from "../../ui/overlays/toastStore";
 import { acquireAudioSession, releaseAudioSession } from "../audioSession";
 import { convertDbfsToLevel } from "../levels";
 import { stopNote } from "../playback/playback";
-import { requestMicrophone } from "./requestMicrophone";
 
 export const MAX_DURATION_MS = 15 * 60 * 1000;
 /** A shorter press is a tap, and a shorter recording is discarded. */
@@ -41,7 +41,10 @@ export class VoiceRecording {
 
   constructor(
     private readonly recorder: VoiceRecorder,
-    private readonly services: Pick<Services, "permissions" | "voiceAudio">,
+    private readonly services: Pick<
+      Services,
+      "files" | "permissions" | "voiceAudio"
+    >,
   ) {}
 
   async startRecording(): Promise<void> {
@@ -53,10 +56,11 @@ export class VoiceRecording {
     stopNote();
     const { permissions, voiceAudio } = this.services;
     try {
-      if (
-        (await requestMicrophone(permissions)) &&
-        (await acquireAudioSession(voiceAudio, "recording"))
-      ) {
+      const isGranted = await ensurePermission(permissions, "microphone", {
+        title: i18n.t("permission.title", { ns: "voiceNotes" }),
+        message: i18n.t("permission.message", { ns: "voiceNotes" }),
+      });
+      if (isGranted && (await acquireAudioSession(voiceAudio, "recording"))) {
         await this.startRecorder();
       } else {
         this.resetState();
@@ -106,6 +110,7 @@ export class VoiceRecording {
       ) {
         this.store.setState({ phase: "review", uri: this.recorder.uri });
       } else {
+        this.deleteFile(this.recorder.uri);
         this.resetState();
       }
     } catch {
@@ -116,10 +121,24 @@ export class VoiceRecording {
   async discardRecording(): Promise<void> {
     this.requestedPhase = "idle";
     if (this.hasPhase("review")) {
-      stopNote();
-      this.resetState();
+      const { uri } = this.store.getState();
+      this.closeReview();
+      this.deleteFile(uri);
     }
     await this.finishRecording();
+  }
+
+  /** Ends the review and leaves the file to the caller. */
+  closeReview(): void {
+    stopNote();
+    this.resetState();
+  }
+
+  private deleteFile(uri: string | null): void {
+    if (uri) {
+      // After a failure the file stays in the cache directory, which the system clears.
+      this.services.files.deleteTemporaryFile(uri).catch(() => undefined);
+    }
   }
 
   private async startRecorder(): Promise<void> {
