@@ -24,6 +24,8 @@ export async function requestApi(
   const response = await fetch(`${process.env.E2E_SERVER_URL}${path}`, {
     method: method.toUpperCase(),
     headers: {
+      // gunicorn closes an idle connection sooner than Node stops reusing it.
+      Connection: "close",
       ...(body && { "Content-Type": "application/json" }),
       ...(session && { Authorization: `Bearer ${session.token}` }),
     },
