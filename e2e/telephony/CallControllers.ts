@@ -4,7 +4,7 @@ import path from "node:path";
 import { expect } from "@playwright/test";
 
 import { executeSql } from "../calls/phoneCallSetup";
-import { TestProcess } from "./TestProcess";
+import { TestProcess } from "../harness/TestProcess";
 
 const STARTUP_TIMEOUT_MS = 90_000;
 

@@ -5,7 +5,7 @@ import path from "node:path";
 import { expect, test } from "@playwright/test";
 
 import { createToneFile, SAMPLE_RATE_HZ } from "../calls/fixtures";
-import { connectWhenOpen, TestProcess } from "./TestProcess";
+import { connectWhenOpen, TestProcess } from "../harness/TestProcess";
 
 export const PHONE = "+61491570156";
 const CONTROL_PORT = 4444;

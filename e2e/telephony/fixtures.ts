@@ -3,7 +3,7 @@ import { test as baseTest } from "../calls/fixtures";
 import { disconnectSockets } from "../harness/api";
 import { CallControllers } from "./CallControllers";
 import { SipPhone } from "./SipPhone";
-import { connectWhenOpen, TestProcess } from "./TestProcess";
+import { connectWhenOpen, TestProcess } from "../harness/TestProcess";
 
 interface Fixtures {
   hasEarlyMedia: boolean;

@@ -25,7 +25,9 @@ export class TestProcess {
   start(): void {
     const [program, ...programArguments] = this.command;
     const log = openSync(
-      test.info().outputPath(`${path.basename(program)}.log`),
+      test
+        .info()
+        .outputPath(`${this.options.argv0 ?? path.basename(program)}.log`),
       "a",
     );
     this.child = spawn(program, programArguments, {
@@ -35,12 +37,20 @@ export class TestProcess {
     this.exit = once(this.child, "exit");
   }
 
+  /** A detached program's child processes get the signal too. */
   sendSignal(signal: NodeJS.Signals): void {
-    this.child.kill(signal);
+    const isRunning =
+      this.child.exitCode === null && this.child.signalCode === null;
+    if (isRunning) {
+      process.kill(
+        this.options.detached ? -this.child.pid : this.child.pid,
+        signal,
+      );
+    }
   }
 
   async kill(): Promise<void> {
-    this.sendSignal("SIGKILL");
+    this.sendSignal(this.options.killSignal ?? "SIGKILL");
     await this.exit;
   }
 }
