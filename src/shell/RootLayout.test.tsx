@@ -3,7 +3,7 @@ import { router } from "expo-router";
 
 import { ApiError } from "../api/ApiError";
 import { endSession } from "../auth/session";
-import { ChannelsScreen } from "../channels/ChannelsScreen";
+import { ChannelsScreen } from "../channels/feed/ChannelsScreen";
 import { serveConversations } from "../testing/chatFixtures";
 import { createTestServices } from "../testing/createTestServices";
 import { FakeConversation } from "../testing/FakeConversation";
@@ -12,7 +12,9 @@ import { renderApp } from "../testing/renderApp";
 import { startTestSession } from "../testing/startTestSession";
 
 // A screen that a test can make throw.
-jest.mock("../channels/ChannelsScreen", () => ({ ChannelsScreen: jest.fn() }));
+jest.mock("../channels/feed/ChannelsScreen", () => ({
+  ChannelsScreen: jest.fn(),
+}));
 
 function createConversation(displayName, messageFields = {}) {
   const conversation = new FakeConversation({ displayName });
