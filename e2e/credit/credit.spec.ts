@@ -89,3 +89,19 @@ test("dialing a paid mobile number with no credit is blocked by a prompt to buy"
   await expect(page.getByRole("button", { name: "Buy credit" })).toBeVisible();
   expect((await requestApi("get", "/calls", { session })).items).toEqual([]);
 });
+
+test("an SMS draft survives a restart", async ({ openApp }) => {
+  const page = await openApp({
+    session: await createUser("Jo"),
+    path: "/sms/61491570159",
+  });
+  const input = page.getByRole("textbox", { name: "Text message" });
+  await input.fill("See you at six");
+  await page.getByRole("button", { name: "Send SMS" }).click();
+  await page.getByRole("button", { name: "Buy credit" }).click();
+  await page.getByRole("button", { name: "Buy for $9.99" }).waitFor();
+
+  await page.reload();
+
+  await expect(input).toHaveValue("See you at six");
+});

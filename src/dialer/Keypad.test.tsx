@@ -191,13 +191,30 @@ describe("dialing", () => {
     const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue();
     await renderKeypad();
     refuseQuotes("emergency_number");
-    await enterText("Phone number", "112");
+    await enterText("Phone number", "113");
 
     await pressButton("Call");
     await pressButton("Open dialler");
 
-    await waitFor(() => expect(openUrl).toHaveBeenCalledWith("tel:112"));
+    await waitFor(() => expect(openUrl).toHaveBeenCalledWith("tel:113"));
   });
+
+  test.each([
+    ["112", true],
+    ["113", false],
+  ])(
+    "%s offers the system dialer without a request (online: %s)",
+    async (number, isReachable) => {
+      await renderKeypad();
+      await act(async () => fakeServer.setReachable(isReachable));
+      await enterText("Phone number", number);
+
+      await pressButton("Call");
+
+      expect(await screen.findByText("Emergency number")).toBeOnTheScreen();
+      expect(fakeServer.getRequests("get", "/rates/quote")).toEqual([]);
+    },
+  );
 
   test("dialing is disabled offline", async () => {
     await renderKeypad();

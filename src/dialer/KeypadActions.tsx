@@ -4,7 +4,6 @@ import { ChatTextIcon } from "phosphor-react-native/src/icons/ChatText";
 import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
 import { useTranslation } from "react-i18next";
 
-import { useIsOffline } from "../api/connectionStore";
 import type { Quote } from "../rates/useQuote";
 import { Icon } from "../ui/Icon";
 import { LtrView } from "../ui/LtrView";
@@ -34,8 +33,7 @@ export function KeypadActions({
   const { t } = useTranslation(["dialer", "sms"]);
   const styles = useStyles();
   const { onFill } = useTheme().colors.success;
-  const isOffline = useIsOffline();
-  const { dialNumber, isDialing, writeSms } = useKeypadActions(
+  const { canDial, dialNumber, isDialing, writeSms } = useKeypadActions(
     entry,
     quoteQuery,
   );
@@ -57,12 +55,12 @@ export function KeypadActions({
       <ScalePressable
         aria-label={t("call")}
         aria-busy={isDialing}
-        disabled={isOffline || isDialing}
+        disabled={!canDial || isDialing}
         onPress={dialNumber}
         style={[
           styles.callButton,
           { width: keySize, height: keySize, marginHorizontal },
-          isOffline && styles.disabled,
+          !canDial && styles.disabled,
         ]}
       >
         {isDialing ? (

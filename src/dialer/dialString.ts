@@ -12,6 +12,9 @@ const MAX_DIAL_STRING_LENGTH = 20;
 /** The last digit of a pasted number, and what follows it: " ext. 12" or ";12". */
 const EXTENSION_PATTERN = /(\d)\s*[\p{L},;].*/u;
 const SERVICE_KEY_PATTERN = /[*#]/;
+const SHORT_NUMBER_PATTERN = /^\d{2,4}$/;
+/** 3GPP TS 22.101 lists these for phones in any country. */
+const UNIVERSAL_EMERGENCY_PATTERN = /^(000|110|112|118|119|911|999)$/;
 
 /** The keys that were pressed, and the region in which they are interpreted. */
 export interface DialEntry {
@@ -33,6 +36,16 @@ export function resolvePhone({ dialString, region }: DialEntry) {
   return SERVICE_KEY_PATTERN.test(dialString)
     ? undefined
     : parsePhoneNumber(dialString, region)?.phone;
+}
+
+/** Only the server knows each country's emergency numbers, so offline any short number may be one. */
+export function isEmergencyNumber(
+  { dialString }: DialEntry,
+  isOffline: boolean,
+): boolean {
+  return (isOffline ? SHORT_NUMBER_PATTERN : UNIVERSAL_EMERGENCY_PATTERN).test(
+    dialString,
+  );
 }
 
 /** The destination as far as the keys determine it. */

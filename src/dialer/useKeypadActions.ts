@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { hasErrorCode } from "../api/ApiError";
 import { requestApi } from "../api/client";
+import { useIsOffline } from "../api/connectionStore";
 import { useStartPhoneCall } from "../calls/useStartPhoneCall";
 import { showErrorToast } from "../connection/showErrorToast";
 import { promptForCredit } from "../credit/purchase/buyCreditStore";
@@ -14,7 +15,7 @@ import { type Quote, refreshQuote } from "../rates/useQuote";
 import { openSmsThread } from "../sms/openSmsThread";
 import { requestConfirmation } from "../ui/overlays/dialogStore";
 import { showToast } from "../ui/overlays/toastStore";
-import { type DialEntry, resolvePhone } from "./dialString";
+import { type DialEntry, isEmergencyNumber, resolvePhone } from "./dialString";
 import { setDialString } from "./keypadStore";
 
 export function useKeypadActions(
@@ -24,6 +25,8 @@ export function useKeypadActions(
   const { t } = useTranslation(["dialer", "errors"]);
   const startPhoneCall = useStartPhoneCall();
   const { data: credit } = useCredit();
+  const isOffline = useIsOffline();
+  const isEmergency = isEmergencyNumber(entry, isOffline);
   const { dialString, region } = entry;
 
   /** Dials at the rate that the user has seen, and at no other. */
@@ -93,6 +96,8 @@ export function useKeypadActions(
   function dialNumber() {
     if (dialString === "") {
       showToast({ message: t("placeholder") });
+    } else if (isEmergency) {
+      void offerSystemDialer();
     } else {
       dialing.mutate();
     }
@@ -109,5 +114,10 @@ export function useKeypadActions(
     }
   }
 
-  return { dialNumber, isDialing: dialing.isPending, writeSms };
+  return {
+    canDial: !isOffline || isEmergency,
+    dialNumber,
+    isDialing: dialing.isPending,
+    writeSms,
+  };
 }
