@@ -14,12 +14,21 @@ function selectItems<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   fetchPage: FetchPage<Item>,
+  /** Items to show, as stale data, until the first page loads. */
+  getInitialItems?: () => Item[],
 ) {
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
+    initialData(): InfiniteData<Page<Item>, string | undefined> | undefined {
+      const items = getInitialItems?.() ?? [];
+      return items.length > 0
+        ? { pages: [{ items }], pageParams: [undefined] }
+        : undefined;
+    },
+    initialDataUpdatedAt: 0,
     select: selectItems<Item>,
   });
 

@@ -1,30 +1,24 @@
-import { type QueryKey, useInfiniteQuery } from "@tanstack/react-query";
+import type { QueryKey } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
 
 import { requestApi } from "../../api/client";
+import type { FetchPage } from "../../api/fetchAllPages";
+import { usePagedQuery } from "../../api/usePagedQuery";
 import { useRefetchOnFocus } from "../../connection/useRefetchOnFocus";
-import { discardOlderPages, flattenPosts, listCachedPosts } from "./postCache";
+import { discardOlderPages, listCachedPosts } from "./postCache";
 import { postKeys } from "./queryKeys";
-import type { PostPage, PostPages } from "./types";
+import type { Post } from "./types";
 
 export type PostQuery = ReturnType<typeof usePosts>;
 
 function usePosts(
   queryKey: QueryKey,
-  fetchPage: (cursor: string | null) => Promise<PostPage>,
-  initialData?: () => PostPages | undefined,
+  fetchPage: FetchPage<Post>,
+  getInitialPosts?: () => Post[],
 ) {
   // Declared first, so that it runs before the query's refetch on mount.
   useEffect(() => discardOlderPages(queryKey), [queryKey]);
-  const query = useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam }) => fetchPage(pageParam),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    initialData,
-    initialDataUpdatedAt: 0,
-    select: flattenPosts,
-  });
+  const query = usePagedQuery(queryKey, fetchPage, getInitialPosts);
   useRefetchOnFocus(query);
   return query;
 }
@@ -50,13 +44,9 @@ export function useChannelPosts(channelId: string): PostQuery {
         path: { channel_id: channelId },
         query: { cursor },
       }),
-    () => {
-      const items = listCachedPosts(postKeys.feed).filter(
+    () =>
+      listCachedPosts(postKeys.feed).filter(
         (post) => post.channelId === channelId,
-      );
-      return items.length > 0
-        ? { pages: [{ items, nextCursor: null }], pageParams: [null] }
-        : undefined;
-    },
+      ),
   );
 }

@@ -6,4 +6,4 @@ export type Channel = Schemas["ChannelResponse"];
 export type ChannelSummary = Schemas["ChannelSummary"];
 export type Post = Schemas["PostResponse"];
 export type PostPage = Schemas["PostPage"];
-export type PostPages = InfiniteData<PostPage, string | null>;
+export type PostPages = InfiniteData<PostPage>;

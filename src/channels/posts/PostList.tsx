@@ -64,12 +64,6 @@ export function PostList({
     listRef.current?.scrollToTop({ animated: false });
   }
 
-  function loadOlderPosts() {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
-      void query.fetchNextPage();
-    }
-  }
-
   function renderEmptyList() {
     if (query.data) {
       return emptyState;
@@ -100,14 +94,14 @@ export function PostList({
             {query.isFetchNextPageError && !query.isFetchingNextPage && (
               <RequestErrorBanner
                 error={query.error}
-                onRetry={loadOlderPosts}
+                onRetry={query.loadNextPage}
               />
             )}
           </View>
         }
         contentContainerStyle={{ paddingBottom: bottomInset }}
         maintainVisibleContentPosition={{ disabled: !isDeferring }}
-        onEndReached={loadOlderPosts}
+        onEndReached={query.loadNextPage}
         onEndReachedThreshold={2}
         onScroll={
           isRanked

@@ -41,12 +41,6 @@ export function SharedMediaList({
   const query = useSharedMedia(conversationId, category);
   const isGrid = category === "visual";
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) {
-      void query.fetchNextPage();
-    }
-  }
-
   if (!query.data && query.error) {
     return (
       <ErrorState
@@ -85,14 +79,14 @@ export function SharedMediaList({
           )
         }
         maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={loadNextPage}
+        onEndReached={query.loadNextPage}
         ListFooterComponent={
           query.isFetchingNextPage ? (
             <Spinner />
           ) : (
             <RequestErrorBanner
               error={query.isFetchNextPageError ? query.error : null}
-              onRetry={loadNextPage}
+              onRetry={query.loadNextPage}
             />
           )
         }

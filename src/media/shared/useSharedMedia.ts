@@ -1,6 +1,5 @@
-import { useInfiniteQuery } from "@tanstack/react-query";
-
 import { requestApi } from "../../api/client";
+import { usePagedQuery } from "../../api/usePagedQuery";
 import type { ServerMedia } from "../types";
 
 export const SHARED_MEDIA_CATEGORIES = ["visual", "files"] as const;
@@ -16,21 +15,24 @@ export function useSharedMedia(
   conversationId: string,
   category: SharedMediaCategory,
 ) {
-  return useInfiniteQuery({
-    queryKey: ["sharedMedia", conversationId, category],
-    queryFn: ({ pageParam: cursor }) =>
-      requestApi("get", "/conversations/{conversation_id}/media", {
-        path: { conversation_id: conversationId },
-        query: {
-          category,
-          beforeSequence: cursor ? Number(cursor) : undefined,
+  return usePagedQuery<SharedMediaItem>(
+    ["sharedMedia", conversationId, category],
+    async (cursor) => {
+      const page = await requestApi(
+        "get",
+        "/conversations/{conversation_id}/media",
+        {
+          path: { conversation_id: conversationId },
+          query: {
+            category,
+            beforeSequence: cursor ? Number(cursor) : undefined,
+          },
         },
-      }),
-    initialPageParam: "",
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }): SharedMediaItem[] =>
-      pages
-        .flatMap((page) => page.items)
-        .flatMap(({ id, media }) => (media ? [{ messageId: id, media }] : [])),
-  });
+      );
+      const items = page.items.flatMap(({ id, media }) =>
+        media ? [{ messageId: id, media }] : [],
+      );
+      return { ...page, items };
+    },
+  );
 }

@@ -30,13 +30,7 @@ export function BlockedUsersScreen() {
 function BlockedUserList() {
   const { t } = useTranslation("settings");
   const bottomInset = useBottomInset();
-  const {
-    data: users,
-    error,
-    refetch,
-    hasNextPage,
-    fetchNextPage,
-  } = useBlockedUsers();
+  const { data: users, error, refetch, loadNextPage } = useBlockedUsers();
 
   if (!users) {
     return error ? (
@@ -68,11 +62,7 @@ function BlockedUserList() {
       renderItem={({ item: user }) => (
         <UserRow user={user} actions={<UnblockButton user={user} />} />
       )}
-      onEndReached={
-        hasNextPage
-          ? () => void fetchNextPage({ cancelRefetch: false })
-          : undefined
-      }
+      onEndReached={loadNextPage}
       contentContainerStyle={{ paddingBottom: bottomInset }}
     />
   );

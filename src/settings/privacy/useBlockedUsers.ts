@@ -1,15 +1,9 @@
-import { useInfiniteQuery } from "@tanstack/react-query";
-
 import { requestApi } from "../../api/client";
+import { usePagedQuery } from "../../api/usePagedQuery";
 import { RELATIONSHIPS_QUERY_KEY } from "../../friends/queryKeys";
 
 export function useBlockedUsers() {
-  return useInfiniteQuery({
-    queryKey: [...RELATIONSHIPS_QUERY_KEY, "blocks"],
-    queryFn: ({ pageParam: cursor }) =>
-      requestApi("get", "/blocks", { query: { cursor: cursor || undefined } }),
-    initialPageParam: "",
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-  });
+  return usePagedQuery([...RELATIONSHIPS_QUERY_KEY, "blocks"], (cursor) =>
+    requestApi("get", "/blocks", { query: { cursor } }),
+  );
 }
