@@ -44,6 +44,8 @@ export function createToneFile(filePath: string, frequencyHz: number): void {
 
 /** Noise suppression would treat a constant tone as noise. */
 function disableAudioProcessing() {
+  // about:blank has no media devices.
+  if (!navigator.mediaDevices) return;
   const getUserMedia = navigator.mediaDevices.getUserMedia.bind(
     navigator.mediaDevices,
   );

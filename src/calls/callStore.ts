@@ -176,10 +176,16 @@ function storeCall(call: Call, storedCall: LiveCall | undefined): void {
     joinedAtMs: storedCall?.joinedAtMs ?? joinedAtMs,
     receivedAtMs: Date.now(),
   };
-  useCallStore.setState(({ calls }) =>
+  useCallStore.setState(({ calls, isMuted }) =>
     storedCall
       ? { calls: calls.map((item) => (item === storedCall ? liveCall : item)) }
-      : { calls: [...calls, liveCall], endedCall: null, isMinimized: false },
+      : {
+          calls: [...calls, liveCall],
+          endedCall: null,
+          isMinimized: false,
+          // A restarted app must not unmute the call that it rejoins.
+          isMuted: isMuted || call.ownParticipant.isMuted,
+        },
   );
 }
 

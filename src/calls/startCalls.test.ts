@@ -108,6 +108,14 @@ describe("media", () => {
     ]);
   });
 
+  test("a muted call stays muted when the app rejoins it", async () => {
+    const { webRtc } = await startTestCalls([
+      createActiveCall("Ana", { own: { isMuted: true } }),
+    ]);
+
+    expect(webRtc.microphone.track.enabled).toBe(false);
+  });
+
   test("only the peer that is not held receives the microphone", async () => {
     const { webRtc } = await startTestCalls([
       createActiveCall("Ana", { own: { isHeld: true } }),
