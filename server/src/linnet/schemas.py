@@ -1,6 +1,7 @@
 """Base classes and envelopes of every HTTP and Socket.IO payload."""
 
 from typing import Any, Generic, TypeVar
+from uuid import UUID
 
 from pydantic import BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
@@ -19,6 +20,12 @@ class Schema(BaseModel):
         hide_input_in_errors=True,
         json_schema_serialization_defaults_required=True,
     )
+
+
+class PageQuery(Schema):
+    """Continues a list after the item whose id is `cursor`."""
+
+    cursor: UUID | None = None
 
 
 class Page(Schema, Generic[ItemT]):

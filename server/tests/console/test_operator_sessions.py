@@ -4,6 +4,7 @@ import pytest
 import time_machine
 
 from linnet.clock import get_current_time
+from tests.commands import run_command
 from tests.factories.moderation import (
     OPERATOR_PASSWORD,
     create_console_client,
@@ -13,27 +14,26 @@ from tests.factories.moderation import (
 )
 
 
-def run_command(app, *arguments, password=OPERATOR_PASSWORD):
-    return app.test_cli_runner().invoke(
-        args=["operators", *arguments], input=f"{password}\n{password}\n"
-    )
+def run_operator_command(*arguments, password=OPERATOR_PASSWORD):
+    return run_command("operators", *arguments, stdin=f"{password}\n{password}\n")
 
 
 def is_signed_in(client):
     return client.get("/console").status_code == 200
 
 
-def test_operator_created_by_the_command_can_sign_in(app, anonymous_client):
-    run_command(app, "create", "Ada@Example.com")
+def test_operator_created_by_the_command_can_sign_in(anonymous_client):
+    run_operator_command("create", "Ada@Example.com")
 
     submit_sign_in(anonymous_client, "ada@example.COM")
 
     assert is_signed_in(anonymous_client)
 
 
-def test_short_password_is_refused(app):
+def test_short_password_is_refused():
     assert (
-        run_command(app, "create", "ada@example.com", password="short").exit_code == 1
+        run_operator_command("create", "ada@example.com", password="short").exit_code
+        == 1
     )
 
 
@@ -90,11 +90,11 @@ def test_idle_session_expires():
 
 
 @pytest.mark.parametrize("command", ["disable", "set-password"])
-def test_command_ends_the_session_and_the_old_password(app, command):
+def test_command_ends_the_session_and_the_old_password(command):
     operator = create_operator()
     client = create_console_client(operator)
 
-    run_command(app, command, operator.email, password="another long password")
+    run_operator_command(command, operator.email, password="another long password")
 
     assert not is_signed_in(client)
     assert submit_sign_in(client, operator.email).status_code == 401

@@ -1,15 +1,9 @@
 import pytest
 
 from tests.factories.friends import create_friend_request, create_friendship
+from tests.factories.groups import create_friends
 from tests.factories.users import create_client, create_user
 from tests.query_counts import count_queries
-
-
-def create_friends(user, friend_count):
-    friends = [create_user() for _ in range(friend_count)]
-    for friend in friends:
-        create_friendship(user, friend)
-    return friends
 
 
 @pytest.mark.parametrize(

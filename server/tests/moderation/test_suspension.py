@@ -6,6 +6,7 @@ from linnet.clock import get_current_time
 from linnet.extensions import db
 from linnet.moderation.enforcement import suspend_user
 from linnet.transactions import commit_transaction
+from tests.commands import run_command
 from tests.factories.calls import CallClient, create_active_call
 from tests.factories.users import connect_socket, create_client, create_user
 
@@ -82,11 +83,11 @@ def test_suspended_user_is_not_discoverable():
     )
 
 
-def test_existing_token_works_after_the_suspension_is_lifted(app):
+def test_existing_token_works_after_the_suspension_is_lifted():
     user = create_user()
     client = create_client(user)
     commit_suspension(user)
 
-    app.test_cli_runner().invoke(args=["users", "unsuspend", f"@{user.handle}"])
+    run_command("users", "unsuspend", f"@{user.handle}")
 
     assert client.get("/me").status_code == 200

@@ -1,19 +1,13 @@
 import pytest
-from flask import current_app
 
+from tests.commands import run_command
 from tests.factories.rates import create_rate
 
 HEADER = "prefix,line_type,per_minute_cents,sms_cents,free\n"
 
 
-def run_command(*arguments, content=None):
-    return current_app.test_cli_runner().invoke(
-        args=["rates", *arguments], input=content
-    )
-
-
 def list_exported_rows():
-    return run_command("export").output.splitlines()[1:]
+    return run_command("rates", "export").output.splitlines()[1:]
 
 
 @pytest.mark.parametrize(
@@ -31,7 +25,7 @@ def list_exported_rows():
     ids=["plain", "byte-order mark", "UTF-16 with tabs", "European spreadsheet"],
 )
 def test_import_reads_a_file_as_spreadsheets_save_it(content):
-    run_command("import", "-", content=content)
+    run_command("rates", "import", "-", stdin=content)
 
     assert list_exported_rows() == ["84,VN,mobile,12,6,False"]
 
@@ -50,7 +44,9 @@ def test_import_reports_each_bad_row_and_changes_nothing():
         "+84,mobile,9,6,no",
     ]
 
-    result = run_command("import", "--replace", "-", content=HEADER + "\n".join(rows))
+    result = run_command(
+        "rates", "import", "--replace", "-", stdin=HEADER + "\n".join(rows)
+    )
 
     reported_lines = [line.split(":")[0] for line in result.output.splitlines()[1:]]
     assert reported_lines == [f"line {number}" for number in (3, 5, 6, 7, 8, 9, 10)]
@@ -69,7 +65,7 @@ def test_import_reports_each_bad_row_and_changes_nothing():
     ids=["empty", "binary", "header only", "repeated column"],
 )
 def test_import_explains_an_unusable_file(content, expected_message):
-    assert expected_message in run_command("import", "-", content=content).output
+    assert expected_message in run_command("rates", "import", "-", stdin=content).output
 
 
 @pytest.mark.parametrize(
@@ -78,7 +74,7 @@ def test_import_explains_an_unusable_file(content, expected_message):
 def test_import_keeps_other_rates_unless_it_replaces_them(options, expected_row_count):
     create_rate("61")
 
-    run_command("import", *options, "-", content=f"{HEADER}84,mobile,12,6,no")
+    run_command("rates", "import", *options, "-", stdin=f"{HEADER}84,mobile,12,6,no")
 
     assert len(list_exported_rows()) == expected_row_count
 
@@ -86,26 +82,34 @@ def test_import_keeps_other_rates_unless_it_replaces_them(options, expected_row_
 def test_exported_file_imports_unchanged():
     create_rate("1", region="CA", free=True)
     create_rate("1")
-    content = run_command("export").output
+    content = run_command("rates", "export").output
 
-    result = run_command("import", "--replace", "-", content=content)
+    result = run_command("rates", "import", "--replace", "-", stdin=content)
 
-    assert (result.exit_code, run_command("export").output) == (0, content)
+    assert (result.exit_code, run_command("rates", "export").output) == (0, content)
 
 
 def test_set_updates_the_rate_that_list_prints():
     create_rate("61")
     create_rate("1876")
 
-    run_command("set", "+1 876", "mobile", "--per-minute-cents=22", "--sms-cents=8")
+    run_command(
+        "rates", "set", "+1 876", "mobile", "--per-minute-cents=22", "--sms-cents=8"
+    )
 
-    _, row = run_command("list", "jm").output.splitlines()
+    _, row = run_command("rates", "list", "jm").output.splitlines()
     assert row.split() == ["JM", "+1876", "mobile", "22", "8"]
 
 
 def test_set_refuses_a_region_with_another_calling_code():
     result = run_command(
-        "set", "44", "mobile", "--per-minute-cents=1", "--sms-cents=1", "--region=FR"
+        "rates",
+        "set",
+        "44",
+        "mobile",
+        "--per-minute-cents=1",
+        "--sms-cents=1",
+        "--region=FR",
     )
 
     assert "region='FR' does not use country_prefix=44" in result.output

@@ -6,19 +6,13 @@ import time_machine
 from linnet.clock import get_current_time
 from linnet.config import get_settings
 from linnet.media.tasks import delete_unreferenced_media
+from tests.commands import run_command
 from tests.factories.conversations import create_private_conversation
 from tests.factories.media import encode_image
 from tests.factories.messages import create_message
 from tests.factories.users import create_client, create_user
 
 IMAGE = encode_image(image_format="WEBP")
-
-
-@pytest.fixture
-def run_command(app):
-    return lambda *arguments: app.test_cli_runner().invoke(
-        args=["stickers", *map(str, arguments)]
-    )
 
 
 def create_directory(path, contents_by_name):
@@ -38,24 +32,26 @@ def list_sticker_ids():
     }
 
 
-def test_import_adds_the_images_of_a_directory_in_name_order(run_command, tmp_path):
+def test_import_adds_the_images_of_a_directory_in_name_order(tmp_path):
     directory = create_directory(
         tmp_path / "Birds",
         {"b.webp": IMAGE, "a.PNG": encode_image(image_format="PNG"), "LICENSE": b"MIT"},
     )
 
-    run_command("import", directory)
+    run_command("stickers", "import", directory)
 
     assert list_sticker_ids() == {"Birds": ["a", "b"]}
 
 
-def test_import_with_an_existing_name_replaces_the_pack(run_command, tmp_path):
+def test_import_with_an_existing_name_replaces_the_pack(tmp_path):
     run_command(
+        "stickers",
         "import",
         create_directory(tmp_path / "Birds", {"a.webp": IMAGE, "b.webp": IMAGE}),
     )
 
     run_command(
+        "stickers",
         "import",
         create_directory(tmp_path / "new", {"b.webp": IMAGE, "c.webp": IMAGE}),
         "--name",
@@ -74,13 +70,11 @@ def test_import_with_an_existing_name_replaces_the_pack(run_command, tmp_path):
         ({"a.webp": bytes(2_000_000)}, "MAX_STICKER_SIZE_BYTES"),
     ],
 )
-def test_invalid_directory_imports_nothing(
-    run_command, tmp_path, contents_by_name, expected_error
-):
+def test_invalid_directory_imports_nothing(tmp_path, contents_by_name, expected_error):
     expected_files = set(get_settings().media_directory.rglob("content"))
 
     result = run_command(
-        "import", create_directory(tmp_path / "Birds", contents_by_name)
+        "stickers", "import", create_directory(tmp_path / "Birds", contents_by_name)
     )
 
     assert expected_error in result.output
@@ -88,8 +82,10 @@ def test_invalid_directory_imports_nothing(
     assert set(get_settings().media_directory.rglob("content")) == expected_files
 
 
-def test_any_user_sends_a_sticker_long_after_its_import(run_command, tmp_path):
-    run_command("import", create_directory(tmp_path / "Birds", {"a.webp": IMAGE}))
+def test_any_user_sends_a_sticker_long_after_its_import(tmp_path):
+    run_command(
+        "stickers", "import", create_directory(tmp_path / "Birds", {"a.webp": IMAGE})
+    )
     media_key = fetch_packs()[0]["items"][0]["mediaKey"]
     with time_machine.travel(get_current_time() + timedelta(days=30)):
         delete_unreferenced_media.delay()
@@ -103,9 +99,11 @@ def test_any_user_sends_a_sticker_long_after_its_import(run_command, tmp_path):
     assert message.media.mime_type == "image/webp"
 
 
-def test_delete_removes_the_pack(run_command, tmp_path):
-    run_command("import", create_directory(tmp_path / "Birds", {"a.webp": IMAGE}))
+def test_delete_removes_the_pack(tmp_path):
+    run_command(
+        "stickers", "import", create_directory(tmp_path / "Birds", {"a.webp": IMAGE})
+    )
 
-    run_command("delete", "Birds")
+    run_command("stickers", "delete", "Birds")
 
     assert fetch_packs() == []

@@ -7,16 +7,16 @@ from linnet.blocks import queries, service
 from linnet.friends.profiles import get_user_profile
 from linnet.friends.schemas import UserProfile
 from linnet.http import validate_route
-from linnet.schemas import Page
+from linnet.schemas import Page, PageQuery
 from linnet.users.queries import list_users
-from linnet.users.schemas import PublicUser, UserPageQuery
+from linnet.users.schemas import PublicUser
 
 blueprint = Blueprint("blocks", __name__)
 
 
 @blueprint.get("/blocks")
 @validate_route
-def list_blocked_users(query: UserPageQuery) -> Page[PublicUser]:
+def list_blocked_users(query: PageQuery) -> Page[PublicUser]:
     return list_users(queries.select_blocked_ids(get_current_user_id()), query.cursor)
 
 

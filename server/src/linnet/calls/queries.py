@@ -2,10 +2,11 @@ from collections.abc import Iterable, Sequence
 from uuid import UUID
 
 import sqlalchemy as sa
-from sqlalchemy.orm import aliased, joinedload, selectinload
+from sqlalchemy.orm import joinedload, selectinload
 
 from linnet.calls.models import Bridge, Call, Participant
 from linnet.extensions import db
+from linnet.pagination import order_newest_first
 from linnet.users.queries import lock_users
 
 IS_LIVE = Participant.ended_at.is_(None)
@@ -65,21 +66,13 @@ def list_bridge_ids() -> Sequence[UUID]:
 def list_ended_participants(
     user_id: UUID, *, before_participant_id: UUID | None, limit: int
 ) -> Sequence[Participant]:
-    statement = (
-        _select_participants(user_id)
-        .where(~IS_LIVE)
-        .order_by(Participant.started_at.desc(), Participant.id.desc())
-        .limit(limit)
+    statement = order_newest_first(
+        _select_participants(user_id).where(~IS_LIVE),
+        Participant.started_at,
+        Participant.id,
+        before_participant_id,
     )
-    if before_participant_id is not None:
-        boundary = aliased(Participant)
-        statement = statement.where(
-            sa.tuple_(Participant.started_at, Participant.id)
-            < sa.select(boundary.started_at, boundary.id)
-            .where(boundary.id == before_participant_id, boundary.user_id == user_id)
-            .scalar_subquery()
-        )
-    return db.session.scalars(statement).all()
+    return db.session.scalars(statement.limit(limit)).all()
 
 
 def _select_participants(user_id: UUID) -> sa.Select[Participant]:

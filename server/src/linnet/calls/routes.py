@@ -9,7 +9,6 @@ from linnet.auth.authentication import (
 from linnet.calls import queries, service
 from linnet.calls.authorization import get_participant
 from linnet.calls.schemas import (
-    CallHistoryQuery,
     CallResponse,
     CurrentCallsResponse,
     UnseenCallsResponse,
@@ -17,7 +16,7 @@ from linnet.calls.schemas import (
 from linnet.calls.serialization import serialize_call
 from linnet.http import validate_route
 from linnet.pagination import split_page
-from linnet.schemas import Page
+from linnet.schemas import Page, PageQuery
 from linnet.transactions import begin_snapshot
 
 blueprint = Blueprint("calls", __name__)
@@ -27,7 +26,7 @@ HISTORY_PAGE_SIZE = 50
 
 @blueprint.get("/calls")
 @validate_route
-def list_call_history(query: CallHistoryQuery) -> Page[CallResponse]:
+def list_call_history(query: PageQuery) -> Page[CallResponse]:
     """Lists the user's ended calls, newest first."""
     participants = queries.list_ended_participants(
         get_current_user_id(),

@@ -71,10 +71,6 @@ class UnseenCallsResponse(Schema):
     count: int
 
 
-class CallHistoryQuery(Schema):
-    cursor: UUID | None = None
-
-
 class CallRequest(Schema):
     call_id: UUID
 

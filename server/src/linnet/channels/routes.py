@@ -13,7 +13,6 @@ from linnet.channels import (
     trending,
 )
 from linnet.channels.schemas import (
-    ChannelPageQuery,
     ChannelResponse,
     ChannelSearchQuery,
     CreateChannelRequest,
@@ -33,23 +32,21 @@ from linnet.rate_limits import (
     POSTS_PER_USER,
     enforce_rate_limit,
 )
-from linnet.schemas import Page
+from linnet.schemas import Page, PageQuery
 
 blueprint = Blueprint("channels", __name__)
 
 
 @blueprint.get("/channels")
 @validate_route
-def list_channels(query: ChannelPageQuery) -> Page[ChannelResponse]:
+def list_channels(query: PageQuery) -> Page[ChannelResponse]:
     """Lists the channels that the caller follows or owns."""
     return queries.list_user_channels(get_current_user_id(), query.cursor)
 
 
 @blueprint.get("/users/<uuid:user_id>/channels")
 @validate_route
-def list_owned_channels(
-    user_id: UUID, query: ChannelPageQuery
-) -> Page[ChannelResponse]:
+def list_owned_channels(user_id: UUID, query: PageQuery) -> Page[ChannelResponse]:
     return queries.list_owned_channels(
         viewer_id=get_current_user_id(), owner_id=user_id, cursor=query.cursor
     )

@@ -68,10 +68,6 @@ class UpdateFollowRequest(Schema):
     last_read_at: AwareDatetime | None = None
 
 
-class ChannelPageQuery(Schema):
-    cursor: UUID | None = None
-
-
 class ChannelSearchQuery(Schema):
     text: ChannelName
 

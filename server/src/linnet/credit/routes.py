@@ -2,10 +2,10 @@ from flask import Blueprint
 
 from linnet.auth.authentication import get_current_user_id
 from linnet.credit import queries
-from linnet.credit.schemas import Credit, LedgerEntryResponse, LedgerPageQuery
+from linnet.credit.schemas import Credit, LedgerEntryResponse
 from linnet.http import validate_route
 from linnet.pagination import split_page
-from linnet.schemas import Page
+from linnet.schemas import Page, PageQuery
 
 blueprint = Blueprint("credit", __name__)
 
@@ -24,7 +24,7 @@ def get_credit() -> Credit:
 
 @blueprint.get("/credit/entries")
 @validate_route
-def list_ledger_entries(query: LedgerPageQuery) -> Page[LedgerEntryResponse]:
+def list_ledger_entries(query: PageQuery) -> Page[LedgerEntryResponse]:
     """Lists the user's ledger entries, newest first."""
     entries = queries.list_entries(
         get_current_user_id(), before_entry_id=query.cursor, limit=ENTRY_PAGE_SIZE + 1

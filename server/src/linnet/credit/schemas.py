@@ -13,10 +13,6 @@ class Credit(Balance):
     usual_phone: str | None
 
 
-class LedgerPageQuery(Schema):
-    cursor: UUID | None = None
-
-
 class LedgerEntryResponse(Schema):
     id: UUID
     amount_cents: int

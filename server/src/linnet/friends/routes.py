@@ -12,9 +12,9 @@ from linnet.rate_limits import (
     PIN_LOOKUPS_PER_USER,
     enforce_rate_limit,
 )
-from linnet.schemas import Page
+from linnet.schemas import Page, PageQuery
 from linnet.users.queries import list_users
-from linnet.users.schemas import PublicUser, UserPageQuery
+from linnet.users.schemas import PublicUser
 
 blueprint = Blueprint("friends", __name__)
 
@@ -43,27 +43,27 @@ def get_user_profile_by_handle(handle: str) -> UserProfile:
 
 @blueprint.get("/users/<uuid:user_id>/mutual-friends")
 @validate_route
-def list_mutual_friends(user_id: UUID, query: UserPageQuery) -> Page[PublicUser]:
+def list_mutual_friends(user_id: UUID, query: PageQuery) -> Page[PublicUser]:
     mutual_ids = queries.select_mutual_friend_ids(get_current_user_id(), user_id)
     return list_users(mutual_ids, query.cursor)
 
 
 @blueprint.get("/friends")
 @validate_route
-def list_friends(query: UserPageQuery) -> Page[PublicUser]:
+def list_friends(query: PageQuery) -> Page[PublicUser]:
     return list_users(queries.select_friend_ids(get_current_user_id()), query.cursor)
 
 
 @blueprint.get("/friend-requests/received")
 @validate_route
-def list_request_senders(query: UserPageQuery) -> Page[PublicUser]:
+def list_request_senders(query: PageQuery) -> Page[PublicUser]:
     sender_ids = queries.select_request_sender_ids(get_current_user_id())
     return list_users(sender_ids, query.cursor)
 
 
 @blueprint.get("/friend-requests/sent")
 @validate_route
-def list_request_recipients(query: UserPageQuery) -> Page[PublicUser]:
+def list_request_recipients(query: PageQuery) -> Page[PublicUser]:
     recipient_ids = queries.select_request_recipient_ids(get_current_user_id())
     return list_users(recipient_ids, query.cursor)
 

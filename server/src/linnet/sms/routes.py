@@ -6,7 +6,7 @@ from linnet.auth.authentication import get_current_user_id
 from linnet.http import allow_anonymous, validate_route
 from linnet.phone_numbers import format_e164, parse_phone_number
 from linnet.rate_limits import SMS_PER_USER, enforce_rate_limit
-from linnet.schemas import EmptyResponse, Page
+from linnet.schemas import EmptyResponse, Page, PageQuery
 from linnet.sms import queries, service
 from linnet.sms.kannel_gateway import STATUSES_BY_REPORT_TYPE
 from linnet.sms.schemas import (
@@ -14,7 +14,6 @@ from linnet.sms.schemas import (
     SendSmsRequest,
     SmsRecordResponse,
     SmsRecordsQuery,
-    SmsThreadsQuery,
 )
 from linnet.sms.statuses import apply_delivery_report
 
@@ -41,7 +40,7 @@ def list_sms_records(query: SmsRecordsQuery) -> Page[SmsRecordResponse]:
 
 @blueprint.get("/sms/threads")
 @validate_route
-def list_sms_threads(query: SmsThreadsQuery) -> Page[SmsRecordResponse]:
+def list_sms_threads(query: PageQuery) -> Page[SmsRecordResponse]:
     """Lists the user's latest SMS to each number, newest first."""
     return queries.list_threads(get_current_user_id(), query.cursor)
 

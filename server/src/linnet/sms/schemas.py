@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from linnet.phone_numbers import PhoneInput, RegionCode
-from linnet.schemas import Schema
+from linnet.schemas import PageQuery, Schema
 from linnet.sms.models import SmsStatus
 from linnet.text import VisibleText
 
@@ -20,13 +20,8 @@ class SendSmsRequest(Schema):
     expected_cost_cents: int | None = None
 
 
-class SmsThreadsQuery(Schema):
-    cursor: UUID | None = None
-
-
-class SmsRecordsQuery(Schema):
+class SmsRecordsQuery(PageQuery):
     to: PhoneInput | None = None
-    cursor: UUID | None = None
 
 
 class SmsRecordResponse(Schema):

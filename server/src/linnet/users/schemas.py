@@ -40,10 +40,6 @@ class UpdateUserRequest(Schema):
     findable_by_phone: bool | None = None
 
 
-class UserPageQuery(Schema):
-    cursor: UUID | None = None
-
-
 class HandleSuggestionQuery(Schema):
     display_name: DisplayName
 
