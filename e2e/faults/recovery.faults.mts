@@ -10,11 +10,11 @@ import {
   disconnectSockets,
   emitEvent,
   requestApi,
-} from "../harness/api";
-import { Customer } from "./Customer";
-import { Device } from "./Device";
-import { expectConvergence } from "./expectConvergence";
-import { startFaultStack } from "./startFaultStack";
+} from "../harness/api.ts";
+import { Customer } from "./Customer.ts";
+import { Device } from "./Device.ts";
+import { expectConvergence } from "./expectConvergence.ts";
+import { startFaultStack } from "./startFaultStack.mts";
 
 const MESSAGE_COUNT = Number(process.env.MESSAGE_COUNT ?? 10_000);
 const KILLED_PROCESS_NAMES = [

@@ -13,7 +13,7 @@ import {
   SERVER_DIRECTORY,
 } from "../../scripts/stack/serverCommands.mts";
 import { loadSettings } from "../../scripts/stack/settings.mts";
-import { TestProcess } from "../harness/TestProcess";
+import { TestProcess } from "../harness/TestProcess.ts";
 
 const HOST = "127.0.0.1";
 // PostgreSQL refuses to run as root.
