@@ -1,8 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { router, useNavigation } from "expo-router";
 
-import { getErrorMessage } from "../api/getErrorMessage";
-import { showToast } from "../ui/overlays/toastStore";
+import { showErrorToast } from "../connection/showErrorToast";
 import { openPrivateConversation } from "./data/actions";
 
 const CONVERSATION_ROUTE_NAME = "conversations/[id]/index";
@@ -42,8 +41,7 @@ export function useOpenConversation(
     // Callbacks passed to `mutate` run only for the latest call, and not after unmount.
     mutate(userId, {
       onSuccess: showConversation,
-      onError: (error) =>
-        showToast({ message: getErrorMessage(error), kind: "error" }),
+      onError: showErrorToast,
     });
   }
 

@@ -10,14 +10,21 @@ const LETTER_EQUIVALENTS: Record<string, string> = {
   "\u06a9": "\u0643", // Persian kaf
 };
 
+const EQUIVALENT_LETTER_PATTERN = new RegExp(
+  Object.keys(LETTER_EQUIVALENTS).join("|"),
+  "g",
+);
+
 /** Folds case, width, diacritics and letter variants. */
 export function normalizeSearchText(text: string): string {
-  const baseText = text
+  return text
     .normalize("NFKD")
     .toLowerCase()
-    .replace(IGNORED_CHARACTER_PATTERN, "");
-  return Array.from(baseText, (letter) => LETTER_EQUIVALENTS[letter] ?? letter)
-    .join("")
+    .replace(IGNORED_CHARACTER_PATTERN, "")
+    .replace(
+      EQUIVALENT_LETTER_PATTERN,
+      (letter) => LETTER_EQUIVALENTS[letter] ?? letter,
+    )
     .normalize("NFC");
 }
 

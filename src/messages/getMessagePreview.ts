@@ -13,9 +13,7 @@ import { i18n } from "../i18n/i18n";
 import type { IconComponent } from "../ui/Icon";
 import type { Message } from "./data/types";
 import { describeSystemEvent } from "./describeSystemEvent";
-
-/** More code points than fit on one line; it bounds text layout and the screen reader label. */
-const MAX_PREVIEW_LENGTH = 140;
+import { truncatePreview } from "./text/truncatePreview";
 
 /** A message, or the quote of one. */
 export type PreviewSource = Pick<
@@ -79,9 +77,7 @@ export function getMessagePreview(message: PreviewSource): string {
   if (!message.body) {
     return KIND_PREVIEWS[message.kind]?.getLabel(message) ?? "";
   }
-  return Array.from(message.body.replace(/\s+/g, " "))
-    .slice(0, MAX_PREVIEW_LENGTH)
-    .join("");
+  return truncatePreview(message.body);
 }
 
 export function getMessageIcon(

@@ -4,11 +4,10 @@ import { subscribeToEvent } from "../api/socket";
 import { useFollowedAndOwnedChannels } from "../channels/data/channelQueries";
 import { useChannelSubscription } from "../channels/data/subscriptions";
 import { i18n } from "../i18n/i18n";
+import { truncatePreview } from "../messages/text/truncatePreview";
 import { useServices } from "../services/useServices";
 import { usePreferenceStore } from "./preferenceStore";
 import { presentNotification } from "./presentNotification";
-
-const MAX_BODY_LENGTH = 140;
 
 export function useChannelNotifications(): void {
   const services = useServices();
@@ -35,7 +34,7 @@ export function useChannelNotifications(): void {
           category: "channels",
           title: channel.name,
           body: hasPreview
-            ? Array.from(body).slice(0, MAX_BODY_LENGTH).join("")
+            ? truncatePreview(body)
             : i18n.t("newPost", { ns: "notifications" }),
         });
       }),

@@ -93,7 +93,7 @@ export function SearchResults({ searchText }: { searchText: string }) {
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      onEndReached={messageSearch.loadMore}
+      onEndReached={messageSearch.loadNextPage}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -37,7 +37,7 @@ test("results are newest first, a page at a time", async () => {
   const { result } = await searchBodies(Array(60).fill("hi"), "hi");
   expect(result.current.messages).toHaveLength(SEARCH_PAGE_SIZE);
 
-  await runAndFlush(result.current.loadMore);
+  await runAndFlush(result.current.loadNextPage);
   await advanceTime(1_000);
 
   expect(result.current.messages).toHaveLength(60);

@@ -19,7 +19,7 @@ interface SearchResult {
 }
 
 interface MessageSearch extends SearchResult {
-  loadMore: () => void;
+  loadNextPage: () => void;
   retrySearch: () => void;
 }
 
@@ -58,7 +58,7 @@ export function useMessageSearch(searchText: string): MessageSearch {
 
   return {
     ...result,
-    loadMore: () => {
+    loadNextPage: () => {
       if (result.messages.length === request.limit) {
         setRequest({ searchText, limit: request.limit + SEARCH_PAGE_SIZE });
       }

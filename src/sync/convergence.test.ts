@@ -95,7 +95,7 @@ const DEVICE_OPERATIONS = {
   addReaction: (_group, message) => setReaction(message, "🎉"),
   deleteForMe: (_group, message) => deleteMessage(message, "me"),
   markRead: ({ id }) => markConversationRead(id),
-  loadOlder: ({ id }) => fetchOlderPage(getSyncContext(), id),
+  loadOlderPage: ({ id }) => fetchOlderPage(getSyncContext(), id),
   archiveConversation: ({ id }) =>
     updateConversationSettings(id, { archived: true }),
   deleteConversation: ({ id }) => deleteConversation(id),

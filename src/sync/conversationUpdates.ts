@@ -1,14 +1,7 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 
 import { queryClient } from "../api/queryClient";
-import {
-  type ConversationRecord,
-  getPendingReceipt,
-  hasAllUnreadMessages,
-  hasOlderHistory,
-  hasPendingDeletion,
-  isOutdated,
-} from "../conversations/data/conversationRecord";
+import type { ConversationRecord } from "../conversations/data/conversationRecord";
 import { publishRecords } from "../conversations/data/conversationStore";
 import {
   insertRecords,
@@ -23,13 +16,13 @@ import { publishMessages } from "../messages/data/messageEvents";
 import {
   deleteMessagesBefore,
   saveMessages,
-  selectMessages,
-  selectUnreadSummary,
 } from "../messages/data/messageTable";
 import { removeOutboxEntries } from "../messages/data/outboxStore";
 import { deleteOutboxEntries } from "../messages/data/outboxTable";
 import type { ServerMessage } from "../messages/data/types";
 import { logUnexpectedError } from "./logUnexpectedError";
+import { schedulePendingTasks } from "./schedulePendingTasks";
+import { summarizeMessages } from "./summarizeMessages";
 import type { SyncContext } from "./syncContext";
 
 interface ReceivedMessages {
@@ -103,8 +96,7 @@ export function updateConversation(
 
     const record = replaceEqualDeep(storedRecord, {
       ...mergedRecord,
-      lastMessage: await selectLastMessage(transaction, conversationId),
-      unreadCount: await countUnread(transaction, mergedRecord),
+      ...(await summarizeMessages(transaction, mergedRecord)),
     });
     if (record !== storedRecord) {
       await updateRecord(transaction, record);
@@ -124,27 +116,6 @@ export function markReadOnly(
     ...record,
     isReadOnly: true,
   }));
-}
-
-export function schedulePendingTasks(
-  context: SyncContext,
-  record: ConversationRecord,
-): void {
-  if (record.isReadOnly) {
-    return;
-  }
-  if (isOutdated(record)) {
-    context.changesQueue.schedule(record.id);
-  }
-  if (getPendingReceipt(record)) {
-    context.receiptQueue.schedule(record.id);
-  }
-  if (record.pendingSettings || hasPendingDeletion(record)) {
-    context.settingsQueue.schedule(record.id);
-  }
-  if (!record.lastMessage && hasOlderHistory(record)) {
-    context.historyQueue.schedule();
-  }
 }
 
 /** The server's copy proves that a message was sent, even if its acknowledgement was lost. */
@@ -189,33 +160,4 @@ async function storeMessages(
     user.id,
   );
   transaction.runAfterCommit(() => publishMessages(savedMessages));
-}
-
-async function selectLastMessage(
-  transaction: Transaction,
-  conversationId: string,
-): Promise<ServerMessage | null> {
-  const [message] = await selectMessages(transaction, {
-    conversationId,
-    order: "DESC",
-    limit: 1,
-  });
-  return message ?? null;
-}
-
-/** When unread messages lie below the stored range, counting continues from the server's count. */
-async function countUnread(
-  transaction: Transaction,
-  record: ConversationRecord,
-): Promise<number> {
-  const { snapshot } = record;
-  const baseline = hasAllUnreadMessages(record)
-    ? { count: 0, sequence: record.lastReadSequence }
-    : { count: snapshot.unreadCount, sequence: snapshot.lastSequence };
-  const { count } = await selectUnreadSummary(transaction, {
-    conversationId: record.id,
-    minSequence: baseline.sequence + 1,
-    maxSequence: record.newestSequence,
-  });
-  return baseline.count + count;
 }

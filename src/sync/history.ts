@@ -16,7 +16,7 @@ export const MESSAGE_PAGE_SIZE = 50;
 /** The server's limit. */
 const MAX_PAGE_SIZE = 200;
 /** With more unread messages than this, a conversation opens at the oldest stored one. */
-export const MAX_PREFETCHED_UNREAD_COUNT = 1_000;
+const MAX_PREFETCHED_UNREAD_COUNT = 1_000;
 
 /** Extends the stored range downward by one page. */
 export async function fetchOlderPage(

@@ -19,10 +19,10 @@ import { applyAccountRevision, selectAccountRevision } from "./accountRevision";
 import {
   addConversations,
   markReadOnly,
-  schedulePendingTasks,
   updateConversation,
 } from "./conversationUpdates";
 import { logUnexpectedError } from "./logUnexpectedError";
+import { schedulePendingTasks } from "./schedulePendingTasks";
 import type { SyncContext } from "./syncContext";
 
 /** The server's limit for the `ids` parameter of `GET /conversations`. */

@@ -1,10 +1,9 @@
 import { create } from "zustand";
 
 import type { Transaction } from "../../database/Database";
+import { truncatePreview } from "../../messages/text/truncatePreview";
 import { getSyncContext, type SyncContext } from "../../sync/syncContext";
 import { getRecord } from "./conversationStore";
-
-const PREVIEW_LENGTH = 140;
 
 /** Unsent composer text by conversation id. */
 const useDraftStore = create<Record<string, string>>(() => ({}));
@@ -13,13 +12,9 @@ export function getDraft(conversationId: string): string {
   return useDraftStore.getState()[conversationId] ?? "";
 }
 
-/** The start of the draft, on one line. */
 export function useDraftPreview(conversationId: string): string {
   return useDraftStore((drafts) =>
-    (drafts[conversationId] ?? "")
-      .slice(0, PREVIEW_LENGTH)
-      .replace(/\s+/g, " ")
-      .trim(),
+    truncatePreview(drafts[conversationId] ?? ""),
   );
 }
 

@@ -6,7 +6,7 @@ import type { Schemas } from "../../api/types";
 import { logUnexpectedError } from "../../sync/logUnexpectedError";
 
 const REPORT_INTERVAL_MS = 3_000;
-export const TYPING_EXPIRY_MS = 5_000;
+const TYPING_EXPIRY_MS = 5_000;
 
 interface TypingEntry {
   conversationId: string;

@@ -28,7 +28,7 @@ export function ConversationHistory({
   }
   if (history.loadState === "error") {
     return (
-      <ErrorState message={t("detail.error")} onRetry={history.loadOlder} />
+      <ErrorState message={t("detail.error")} onRetry={history.loadOlderPage} />
     );
   }
   return <EmptyConversation conversation={conversation} />;

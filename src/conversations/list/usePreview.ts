@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { hasStatusIcon } from "../../messages/bubble/MessageMetadata";
 import type { Message, MessageStatus } from "../../messages/data/types";
 import {
   getMessageIcon,
@@ -48,7 +49,7 @@ function describeMessage(
   { type, unreadCount }: Conversation,
   message: Message,
 ): Preview {
-  const { kind, isOutgoing, deletedForAll } = message;
+  const { kind, isOutgoing } = message;
   const preview: Preview = {
     text: getMessagePreview(message),
     icon: getMessageIcon(message),
@@ -60,7 +61,7 @@ function describeMessage(
   }
   return {
     ...preview,
-    status: isOutgoing && !deletedForAll ? message.status : undefined,
+    status: hasStatusIcon(message) ? message.status : undefined,
     prefix:
       type === "group" && !isOutgoing ? getSenderPrefix(message) : undefined,
   };

@@ -58,7 +58,7 @@ export class MessageWindow {
     return subscribeToMessages((messages) => this.applyChanges(messages));
   }
 
-  readonly loadOlder = (): void => {
+  readonly loadOlderPage = (): void => {
     const { loadState, olderLoadState } = this.store.getState();
     if (loadState === "error") {
       this.loadInitialMessages();
@@ -74,7 +74,7 @@ export class MessageWindow {
     }
   };
 
-  readonly loadNewer = (): void => {
+  readonly loadNewerPage = (): void => {
     this.extendUpward(getSyncContext()).catch(logUnexpectedError);
   };
 
@@ -127,7 +127,7 @@ export class MessageWindow {
       );
     });
     if (this.store.getState().messages.length < MESSAGE_PAGE_SIZE) {
-      this.loadOlder();
+      this.loadOlderPage();
     }
   }
 

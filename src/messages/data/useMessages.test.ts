@@ -53,7 +53,7 @@ test("a window opened at a message leaves out arrivals until it is paged to the 
   await runAndFlush(() => conversation.publishMessage());
   expect(getBounds(result)).toEqual([1, 59]);
 
-  await runAndFlush(result.current.loadNewer);
+  await runAndFlush(result.current.loadNewerPage);
 
   expect(result.current.messages).toMatchObject(conversation.messages);
   expect(result.current.hasNewer).toBe(false);
@@ -82,9 +82,9 @@ test("history loads a page at a time, down to the first message", async () => {
   const { conversation, result } = await openConversation(120);
   expect(result.current.messages).toHaveLength(50);
 
-  await runAndFlush(result.current.loadOlder);
+  await runAndFlush(result.current.loadOlderPage);
   expect(result.current.hasOlder).toBe(true);
-  await runAndFlush(result.current.loadOlder);
+  await runAndFlush(result.current.loadOlderPage);
 
   expect(result.current.messages).toMatchObject(conversation.messages);
   expect(result.current.hasOlder).toBe(false);
@@ -104,21 +104,21 @@ test("a conversation that was never opened is readable offline", async () => {
 test("a failed history request keeps the messages and can be retried", async () => {
   const { result } = await openConversation(60);
   fakeServer.setReachable(false);
-  await runAndFlush(result.current.loadOlder);
+  await runAndFlush(result.current.loadOlderPage);
   expect(result.current).toMatchObject({
     loadState: "ready",
     olderLoadState: "error",
   });
   await runAndFlush(() => fakeServer.setReachable(true));
 
-  await runAndFlush(result.current.loadOlder);
+  await runAndFlush(result.current.loadOlderPage);
 
   expect(result.current.messages).toHaveLength(60);
 });
 
 test("a change below the stored range is ignored", async () => {
   const { conversation, result } = await openConversation(200);
-  await runAndFlush(result.current.loadOlder);
+  await runAndFlush(result.current.loadOlderPage);
 
   conversation.changeMessage(1, { body: "changed" });
   await advanceTime(30_000);
@@ -131,7 +131,7 @@ test("a message that changes while its history page is in transit is refetched",
   const stalePage = conversation.getHistoryPage(10, 50);
   const response = Promise.withResolvers();
   fakeServer.onRequest("get", HISTORY_PATH, () => response.promise);
-  await runAndFlush(result.current.loadOlder);
+  await runAndFlush(result.current.loadOlderPage);
   conversation.changeMessage(1, { body: "changed" });
   await advanceTime(30_000);
 

@@ -23,9 +23,9 @@ export interface MessageHistory {
   hasOlder: boolean;
   olderLoadState: LoadState;
   /** Reads the next page from the database, or else from the server. Also retries either error state. */
-  loadOlder: () => void;
+  loadOlderPage: () => void;
   hasNewer: boolean;
-  loadNewer: () => void;
+  loadNewerPage: () => void;
   /** Resolves once the window covers `sequence`. Rejects if the history could not be fetched. */
   jumpToMessage: (sequence: number) => Promise<void>;
   jumpToLatest: () => Promise<void>;
@@ -91,8 +91,8 @@ export function useMessages(
       windowState.loadState === "ready" &&
       (minSequence > 0 || hasOlderHistory(record)),
     hasNewer,
-    loadOlder: messageWindow.loadOlder,
-    loadNewer: messageWindow.loadNewer,
+    loadOlderPage: messageWindow.loadOlderPage,
+    loadNewerPage: messageWindow.loadNewerPage,
     jumpToMessage: messageWindow.jumpToMessage,
     jumpToLatest: messageWindow.jumpToLatest,
   };

@@ -13,7 +13,7 @@ import { showActionSheet } from "../../ui/overlays/actionSheetStore";
 import { showToast } from "../../ui/overlays/toastStore";
 import { copyText } from "./copyText";
 
-export function openLink(url: string): void {
+function openLink(url: string): void {
   Linking.openURL(url).catch(() =>
     showToast({
       message: i18n.t("links.cannotOpen", { ns: "messages" }),

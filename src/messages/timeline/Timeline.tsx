@@ -125,15 +125,15 @@ export function Timeline({
             Math.max(0, ...viewableItems.map(({ item }) => getSequence(item))),
           )
         }
-        onStartReached={history.loadOlder}
+        onStartReached={history.loadOlderPage}
         onStartReachedThreshold={1}
-        onEndReached={hasNewer ? history.loadNewer : undefined}
+        onEndReached={hasNewer ? history.loadNewerPage : undefined}
         onEndReachedThreshold={1}
         ListHeaderComponent={
           <HistoryStatus
             hasOlder={hasOlder}
             hasError={history.olderLoadState === "error"}
-            onRetry={history.loadOlder}
+            onRetry={history.loadOlderPage}
           />
         }
         {...scrollProps}
