@@ -5,7 +5,7 @@ import pytest
 import time_machine
 from sqlalchemy import delete, func, select
 
-from linnet.conversations.models import Member
+from linnet.conversations.models import Conversation, Member
 from linnet.extensions import db
 from linnet.messages.models import Message
 from tests.factories.blocks import create_block
@@ -203,8 +203,19 @@ def test_creation_time_never_decreases_when_server_clocks_differ(
     assert answer.created_at >= question.created_at
 
 
-def test_send_runs_three_statements(conversation, sender):
+def test_send_runs_two_statements(conversation, sender):
     socket = connect_socket(sender)
     payload = build_message_payload(conversation)
 
-    assert count_queries(lambda: socket.emit("message:send", payload)) == 3
+    assert count_queries(lambda: socket.emit("message:send", payload)) == 2
+
+
+def test_send_changes_only_the_counters_of_the_conversation(conversation, sender):
+    statement = select(Conversation.__table__)
+    previous = db.session.execute(statement).mappings().one()
+
+    create_message(conversation, sender)
+
+    current = db.session.execute(statement).mappings().one()
+    changed_names = {name for name in current if current[name] != previous[name]}
+    assert changed_names == {"last_sequence", "revision", "last_message_at"}

@@ -1,6 +1,6 @@
 """Device sessions. A token only names one; its row decides whether it is valid."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from flask_jwt_extended import create_access_token, decode_token
@@ -24,7 +24,7 @@ ACTIVITY_WRITE_INTERVAL = timedelta(hours=1)
 
 def build_validity_condition() -> ColumnElement[bool]:
     # The callable runs at each execution, so a statement can be built in advance.
-    idle_cutoff = bindparam(
+    idle_cutoff: ColumnElement[datetime] = bindparam(
         "idle_cutoff", callable_=lambda: get_current_time() - IDLE_TIMEOUT, unique=True
     )
     return and_(

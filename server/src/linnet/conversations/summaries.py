@@ -5,10 +5,9 @@ Read them in a snapshot, so that counters, last message and unread count agree.
 
 from collections import defaultdict
 from collections.abc import Sequence
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, func, select, true
+from sqlalchemy import bindparam, func, select, true
 from sqlalchemy.orm import aliased
 
 from linnet.conversations.models import Conversation, Member
@@ -52,12 +51,45 @@ UNREAD_COUNT = (
     )
     .label("unread_count")
 )
+# Built once, because every device in the foreground runs it twice a minute.
+SELECT_STATES = (
+    select(
+        Conversation.id,
+        Conversation.revision,
+        Conversation.last_sequence,
+        Member.last_delivered_sequence,
+        Member.last_read_sequence,
+        Member.first_visible_sequence,
+        Member.settings_revision,
+        Member.pinned_at,
+        Member.muted,
+        Member.archived,
+        # Without peers, any lower value would make these counters decrease.
+        func.coalesce(
+            PEER_AGGREGATES.c.delivered_sequence, Conversation.last_sequence
+        ).label("delivered_to_all_sequence"),
+        func.coalesce(
+            PEER_AGGREGATES.c.read_sequence, Conversation.last_sequence
+        ).label("read_by_all_sequence"),
+    )
+    .join_from(Member, Conversation)
+    .join(PEER_AGGREGATES, true())
+    .where(
+        Member.user_id == bindparam("user_id"),
+        Member.conversation_id > bindparam("after_id"),
+    )
+    # Unlike last_message_at, the id cannot move a row between two page requests.
+    .order_by(Member.conversation_id)
+    .limit(bindparam("limit"))
+)
 
 
 def list_conversation_states(
     *, user_id: UUID, after_id: UUID | None, limit: int
 ) -> list[ConversationState]:
-    rows = db.session.execute(_select_states(user_id, after_id).limit(limit))
+    rows = db.session.execute(
+        SELECT_STATES, _build_parameters(user_id, after_id, limit)
+    )
     return [ConversationState(**row) for row in rows.mappings()]
 
 
@@ -68,7 +100,7 @@ def list_conversations(
     after_id: UUID | None = None,
     limit: int,
 ) -> list[ConversationResponse]:
-    statement = _select_states(user_id, after_id).add_columns(
+    statement = SELECT_STATES.add_columns(
         Conversation.type,
         Conversation.title,
         Conversation.avatar_url.label("avatar_url"),
@@ -83,7 +115,9 @@ def list_conversations(
     )
     if conversation_ids is not None:
         statement = statement.where(Member.conversation_id.in_(conversation_ids))
-    rows = db.session.execute(statement.limit(limit)).all()
+    rows = db.session.execute(
+        statement, _build_parameters(user_id, after_id, limit)
+    ).all()
 
     peers = _get_peers_by_conversation_id(user_id, [row.id for row in rows])
     messages = get_messages_by_id(
@@ -114,36 +148,10 @@ def read_conversation_snapshot(
     return conversations[0]
 
 
-def _select_states(user_id: UUID, after_id: UUID | None) -> Select[*tuple[Any, ...]]:
-    statement = (
-        select(
-            Conversation.id,
-            Conversation.revision,
-            Conversation.last_sequence,
-            Member.last_delivered_sequence,
-            Member.last_read_sequence,
-            Member.first_visible_sequence,
-            Member.settings_revision,
-            Member.pinned_at,
-            Member.muted,
-            Member.archived,
-            # Without peers, any lower value would make these counters decrease.
-            func.coalesce(
-                PEER_AGGREGATES.c.delivered_sequence, Conversation.last_sequence
-            ).label("delivered_to_all_sequence"),
-            func.coalesce(
-                PEER_AGGREGATES.c.read_sequence, Conversation.last_sequence
-            ).label("read_by_all_sequence"),
-        )
-        .join_from(Member, Conversation)
-        .join(PEER_AGGREGATES, true())
-        .where(Member.user_id == user_id)
-        # Unlike last_message_at, the id cannot move a row between two page requests.
-        .order_by(Member.conversation_id)
-    )
-    if after_id is None:
-        return statement
-    return statement.where(Member.conversation_id > after_id)
+def _build_parameters(
+    user_id: UUID, after_id: UUID | None, limit: int
+) -> dict[str, object]:
+    return {"user_id": user_id, "after_id": after_id or UUID(int=0), "limit": limit}
 
 
 def _get_peers_by_conversation_id(

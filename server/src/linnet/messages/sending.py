@@ -1,17 +1,19 @@
 """Stores a user's message and publishes it.
 
-This is the server's busiest path. A plain text message takes three statements that are
+This is the server's busiest path. A plain text message takes two statements that are
 built at import and run on the connection, because ORM objects would triple its CPU time.
 """
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
+from linnet.clock import get_current_time
 from linnet.conversations.authorization import authorize_sender
-from linnet.conversations.counters import allocate_sequence
+from linnet.conversations.counters import ALLOCATE_SEQUENCE
 from linnet.conversations.models import Member
+from linnet.conversations.queries import ConversationNotFoundError
 from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
 from linnet.media.access import attach_media
@@ -29,7 +31,36 @@ from linnet.notifications.tasks import (
 from linnet.realtime.publishing import publish_event
 from linnet.voice_notes.tasks import schedule_voice_effect
 
-INSERT_MESSAGE = insert(Message).on_conflict_do_nothing(index_elements=[Message.id])
+REQUEST_COLUMNS = [
+    Message.conversation_id,
+    Message.sender_id,
+    Message.kind,
+    Message.body,
+    Message.media_key,
+    Message.effect,
+    Message.reply_to,
+    Message.is_forwarded,
+]
+ALLOCATION = ALLOCATE_SEQUENCE.cte()
+INSERTION = (
+    insert(Message)
+    .from_select(
+        ["id", "sequence", "revision", "created_at", *REQUEST_COLUMNS],
+        select(
+            # SQLAlchemy would also assign a parameter named "id" to the conversation.
+            bindparam("message_id", type_=Message.id.type),
+            ALLOCATION.c.last_sequence,
+            ALLOCATION.c.revision,
+            ALLOCATION.c.last_message_at,
+            *(bindparam(column.key, type_=column.type) for column in REQUEST_COLUMNS),
+        ),
+    )
+    .on_conflict_do_nothing(index_elements=[Message.id])
+    .returning(Message.id)
+    .cte()
+)
+# Locks, allocates and inserts in one round trip. An unknown conversation has no row.
+STORE_MESSAGE = select(ALLOCATION, select(INSERTION).exists().label("is_inserted"))
 
 
 def send_message(*, sender_id: UUID, request: SendMessageRequest) -> MessageResponse:
@@ -42,13 +73,9 @@ def send_message(*, sender_id: UUID, request: SendMessageRequest) -> MessageResp
         )
 
     has_effect = request.effect is not VoiceEffect.NONE
-    allocation = allocate_sequence(request.conversation_id)
     columns = {
-        "id": request.id,
         "conversation_id": request.conversation_id,
         "sender_id": sender_id,
-        "sequence": allocation.sequence,
-        "revision": allocation.revision,
         "kind": request.kind,
         "body": request.body,
         # Recipients must never be able to read the recording without its effect.
@@ -56,10 +83,12 @@ def send_message(*, sender_id: UUID, request: SendMessageRequest) -> MessageResp
         "effect": request.effect,
         "reply_to": request.reply_to,
         "is_forwarded": request.is_forwarded,
-        "counts_as_unread": True,
-        "created_at": allocation.created_at,
     }
-    if db.session.connection().execute(INSERT_MESSAGE, columns).rowcount == 0:
+    parameters = {**columns, "message_id": request.id, "now": get_current_time()}
+    allocation = db.session.connection().execute(STORE_MESSAGE, parameters).first()
+    if allocation is None:
+        raise ConversationNotFoundError(request.conversation_id)
+    if not allocation.is_inserted:
         db.session.rollback()
         return _get_stored_message(sender_id, request)
 
@@ -68,14 +97,24 @@ def send_message(*, sender_id: UUID, request: SendMessageRequest) -> MessageResp
     sender, member_ids = authorize_sender(
         sender_id=sender_id,
         conversation_id=request.conversation_id,
-        conversation_type=allocation.conversation_type,
+        conversation_type=allocation.type,
     )
     if has_effect:
         schedule_voice_effect(request)
     schedule_push(push_message, request.id, delay_seconds=DELIVERY_TIMEOUT_SECONDS)
     if request.reply_to or request.media_key:
         return publish_message(MESSAGE_NEW, request.id)[sender_id]
-    message = MessageResponse.model_validate({**columns, "sender": sender})
+    message = MessageResponse.model_validate(
+        {
+            **columns,
+            "id": request.id,
+            "sender": sender,
+            "sequence": allocation.last_sequence,
+            "revision": allocation.revision,
+            "created_at": allocation.last_message_at,
+            "counts_as_unread": True,
+        }
+    )
     publish_event(MESSAGE_NEW, message, member_ids)
     return message
 

@@ -1,4 +1,4 @@
-"""The reads that bring a device up to date. Each response comes from one snapshot.
+"""The reads that bring a device up to date. Each page comes from one snapshot.
 
 With separate snapshots, a cursor could pass a change that its page does not contain.
 """
@@ -15,14 +15,13 @@ from linnet.extensions import db
 from linnet.messages.queries import list_changes, list_history
 from linnet.pagination import split_page
 from linnet.sync.schemas import ChangesResponse, HistoryResponse, SyncResponse
-from linnet.transactions import begin_snapshot
 from linnet.users.models import User
 
 SYNC_PAGE_SIZE = 1000
 
 
 def get_sync_state(*, user_id: UUID, after_id: UUID | None) -> SyncResponse:
-    begin_snapshot()
+    """Needs no snapshot: the states come from one statement."""
     account_revision = db.session.scalars(
         select(User.account_revision).where(User.id == user_id)
     ).one()
