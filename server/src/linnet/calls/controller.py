@@ -1,15 +1,16 @@
 """The call controller's loop. An advisory lock keeps further instances on standby."""
 
-import select
 import signal
 import time
+from select import select as wait_for_io
 from typing import Any
 from uuid import UUID
 
 import psycopg2
-import sqlalchemy as sa
 import structlog
 from flask import Flask
+from sqlalchemy import Connection, func, select, text
+from sqlalchemy.exc import SQLAlchemyError
 
 from linnet.calls.deadlines import enforce_deadlines, list_due_call_ids
 from linnet.calls.pstn.bridge_queue import NOTIFICATION_CHANNEL
@@ -36,15 +37,13 @@ def run_controller(app: Flask) -> None:
                 # Closing a detached connection ends its session and releases the lock.
                 lock_connection.detach()
                 _control_calls(app, lock_connection, workers)
-        except (sa.exc.SQLAlchemyError, psycopg2.Error):
+        except (SQLAlchemyError, psycopg2.Error):
             logger.exception("call_controller_database_unavailable")
             time.sleep(POLL_INTERVAL_SECONDS)
 
 
-def acquire_controller_lock(connection: sa.Connection) -> bool:
-    return bool(
-        connection.scalar(sa.select(sa.func.pg_try_advisory_lock(ADVISORY_LOCK_KEY)))
-    )
+def acquire_controller_lock(connection: Connection) -> bool:
+    return bool(connection.scalar(select(func.pg_try_advisory_lock(ADVISORY_LOCK_KEY))))
 
 
 def reconcile_calls() -> None:
@@ -58,16 +57,14 @@ def reconcile_calls() -> None:
             db.session.rollback()
 
 
-def _control_calls(
-    app: Flask, connection: sa.Connection, workers: BridgeWorkers
-) -> None:
+def _control_calls(app: Flask, connection: Connection, workers: BridgeWorkers) -> None:
     while not acquire_controller_lock(connection):
         time.sleep(POLL_INTERVAL_SECONDS)
-    connection.execute(sa.text(f"LISTEN {NOTIFICATION_CHANNEL}"))
+    connection.execute(text(f"LISTEN {NOTIFICATION_CHANNEL}"))
     while True:
         next_poll_time = time.monotonic() + POLL_INTERVAL_SECONDS
         # Raises if the connection, and the lock with it, has been lost.
-        connection.execute(sa.select(1))
+        connection.execute(select(1))
         with app.app_context():
             reconcile_calls()
             for bridge_id in list_bridge_ids():
@@ -78,11 +75,11 @@ def _control_calls(
 
 
 def _wait_for_notifications(
-    connection: sa.Connection, timeout_seconds: float
+    connection: Connection, timeout_seconds: float
 ) -> set[UUID]:
     driver_connection: Any = connection.connection.dbapi_connection
     if not driver_connection.notifies:
-        select.select([driver_connection], [], [], timeout_seconds)
+        wait_for_io([driver_connection], [], [], timeout_seconds)
         driver_connection.poll()
     bridge_ids = {
         UUID(notification.payload) for notification in driver_connection.notifies

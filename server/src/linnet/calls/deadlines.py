@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-import sqlalchemy as sa
+from sqlalchemy import ColumnElement, and_, or_, select, update
 
 from linnet.auth.models import DeviceSession
 from linnet.calls.events import publish_call_change
@@ -32,7 +32,7 @@ def record_heartbeat() -> None:
         connection.device_session_id for connection in list_local_connections()
     }
     rows = db.session.execute(
-        sa.select(Participant.id, Participant.device_session_id).where(IS_LIVE)
+        select(Participant.id, Participant.device_session_id).where(IS_LIVE)
     )
     participant_ids = [
         participant_id
@@ -43,27 +43,27 @@ def record_heartbeat() -> None:
         return
     # Waiting for a row without holding its call's lock could deadlock.
     unlocked_ids = (
-        sa.select(Participant.id)
+        select(Participant.id)
         .where(Participant.id.in_(participant_ids))
         .with_for_update(skip_locked=True)
     )
     db.session.execute(
-        sa.update(Participant)
+        update(Participant)
         .where(Participant.id.in_(unlocked_ids))
         .values(last_seen_at=get_current_time())
     )
 
 
 def list_due_call_ids() -> Sequence[UUID]:
-    is_due = sa.or_(*_build_due_conditions().values(), _build_reconnecting_mismatch())
+    is_due = or_(*_build_due_conditions().values(), _build_reconnecting_mismatch())
     return db.session.scalars(
-        sa.select(Participant.call_id).where(IS_LIVE, is_due).distinct()
+        select(Participant.call_id).where(IS_LIVE, is_due).distinct()
     ).all()
 
 
 def enforce_deadlines(call_id: UUID) -> None:
     lock_call(call_id)
-    live_participants = sa.select(Participant).where(
+    live_participants = select(Participant).where(
         Participant.call_id == call_id, IS_LIVE
     )
     for event, is_due in _build_due_conditions().items():
@@ -76,10 +76,10 @@ def enforce_deadlines(call_id: UUID) -> None:
         publish_call_change(participant.call)
 
 
-def _build_due_conditions() -> dict[ParticipantEvent, sa.ColumnElement[bool]]:
+def _build_due_conditions() -> dict[ParticipantEvent, ColumnElement[bool]]:
     now = get_current_time()
     return {
-        ParticipantEvent.TIMEOUT: sa.and_(
+        ParticipantEvent.TIMEOUT: and_(
             Participant.state == ParticipantState.RINGING,
             Participant.started_at <= now - RING_TIMEOUT,
         ),
@@ -90,6 +90,6 @@ def _build_due_conditions() -> dict[ParticipantEvent, sa.ColumnElement[bool]]:
     }
 
 
-def _build_reconnecting_mismatch() -> sa.ColumnElement[bool]:
+def _build_reconnecting_mismatch() -> ColumnElement[bool]:
     is_unseen = Participant.last_seen_at <= get_current_time() - RECONNECTING_DELAY
     return Participant.is_reconnecting != is_unseen

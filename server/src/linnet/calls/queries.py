@@ -1,7 +1,7 @@
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-import sqlalchemy as sa
+from sqlalchemy import Select, func, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from linnet.calls.models import Bridge, Call, Participant
@@ -14,7 +14,7 @@ IS_LIVE = Participant.ended_at.is_(None)
 
 def find_call(call_id: UUID) -> Call | None:
     return db.session.scalar(
-        sa.select(Call)
+        select(Call)
         .where(Call.id == call_id)
         .options(selectinload(Call.participants).joinedload(Participant.user))
         .execution_options(populate_existing=True)
@@ -27,17 +27,17 @@ def lock_call(call_id: UUID, user_ids: Iterable[UUID] = ()) -> Call | None:
     A change to one call can hold or resume another call of the same user.
     """
     participant_user_ids = db.session.scalars(
-        sa.select(Participant.user_id).where(Participant.call_id == call_id, IS_LIVE)
+        select(Participant.user_id).where(Participant.call_id == call_id, IS_LIVE)
     )
     locked_user_ids = {*filter(None, participant_user_ids), *user_ids}
     lock_users(locked_user_ids)
     live_call_ids = db.session.scalars(
-        sa.select(Participant.call_id).where(
+        select(Participant.call_id).where(
             Participant.user_id.in_(locked_user_ids), IS_LIVE
         )
     )
     db.session.execute(
-        sa.select(Call.id)
+        select(Call.id)
         .where(Call.id.in_({call_id, *live_call_ids}))
         .order_by(Call.id)
         .with_for_update()
@@ -53,14 +53,14 @@ def list_live_participants(user_id: UUID) -> Sequence[Participant]:
 
 def count_unseen_calls(user_id: UUID) -> int:
     return db.session.execute(
-        sa.select(sa.func.count()).where(
+        select(func.count()).where(
             Participant.user_id == user_id, Participant.is_unseen
         )
     ).scalar_one()
 
 
 def list_bridge_ids() -> Sequence[UUID]:
-    return db.session.scalars(sa.select(Bridge.id)).all()
+    return db.session.scalars(select(Bridge.id)).all()
 
 
 def list_ended_participants(
@@ -75,9 +75,9 @@ def list_ended_participants(
     return db.session.scalars(statement.limit(limit)).all()
 
 
-def _select_participants(user_id: UUID) -> sa.Select[Participant]:
+def _select_participants(user_id: UUID) -> Select[Participant]:
     return (
-        sa.select(Participant)
+        select(Participant)
         .where(Participant.user_id == user_id)
         .options(
             joinedload(Participant.call)

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-import sqlalchemy as sa
+from sqlalchemy import update
 
 from linnet.calls.authorization import (
     get_bound_participant,
@@ -100,7 +100,7 @@ def send_tone(connection: SocketConnection, request: CallToneRequest) -> None:
 def mark_calls_seen(user_id: UUID) -> None:
     increment_account_revision([user_id])
     db.session.execute(
-        sa.update(Participant)
+        update(Participant)
         .where(Participant.user_id == user_id, Participant.is_unseen)
         .values(is_unseen=False)
     )

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-import sqlalchemy as sa
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from linnet.clock import get_current_time
@@ -21,12 +21,12 @@ class LedgerEntry(Base):
 
     __tablename__ = "ledger_entries"
     __table_args__ = (
-        sa.UniqueConstraint("reason", "ref_id"),
-        sa.Index(None, "user_id", "created_at", postgresql_include=["amount_cents"]),
+        UniqueConstraint("reason", "ref_id"),
+        Index(None, "user_id", "created_at", postgresql_include=["amount_cents"]),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    user_id: Mapped[UUID] = mapped_column(sa.ForeignKey("users.id"))
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     amount_cents: Mapped[int]
     reason: Mapped[LedgerReason]
     # Starts with its source: "sms:", "participant:", "app_store:" or "google_play:".
@@ -46,7 +46,7 @@ class Reservation(Base):
     __tablename__ = "reservations"
 
     participant_id: Mapped[UUID] = mapped_column(primary_key=True)
-    user_id: Mapped[UUID] = mapped_column(sa.ForeignKey("users.id"), index=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     phone: Mapped[str]
     # Zero for a free destination.
     rate_cents: Mapped[int]

@@ -2,7 +2,18 @@
 
 from uuid import UUID
 
-import sqlalchemy as sa
+from sqlalchemy import (
+    ARRAY,
+    CompoundSelect,
+    Subquery,
+    Uuid,
+    cast,
+    func,
+    literal,
+    select,
+    true,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import insert
 
 from linnet.blocks.queries import select_blocked_ids, select_blocker_ids
@@ -29,11 +40,11 @@ def list_recommendations(
     user_id: UUID, contact_user_ids: set[UUID]
 ) -> list[Recommendation]:
     candidates = _select_candidates(user_id, contact_user_ids)
-    score = sa.func.sum(candidates.c.weight).label("score")
+    score = func.sum(candidates.c.weight).label("score")
     top_candidates = (
-        sa.select(
+        select(
             candidates.c.id,
-            sa.func.sum(candidates.c.mutual_count).label("mutual_count"),
+            func.sum(candidates.c.mutual_count).label("mutual_count"),
             score,
         )
         .where(
@@ -46,7 +57,7 @@ def list_recommendations(
         .subquery()
     )
     rows = db.session.execute(
-        sa.select(User, top_candidates.c.mutual_count)
+        select(User, top_candidates.c.mutual_count)
         .join(top_candidates, top_candidates.c.id == User.id)
         .where(User.is_profile_complete, IS_ACTIVE_USER)
         .order_by(top_candidates.c.score.desc(), User.id)
@@ -69,29 +80,29 @@ def dismiss_recommendation(*, user_id: UUID, dismissed_id: UUID) -> None:
     )
 
 
-def _select_candidates(user_id: UUID, contact_user_ids: set[UUID]) -> sa.Subquery:
+def _select_candidates(user_id: UUID, contact_user_ids: set[UUID]) -> Subquery:
     """A candidate has one row for each mutual friend, and one more if a contact."""
     friends = select_friend_ids(user_id).limit(FRIEND_SAMPLE_SIZE).subquery()
     friends_of_friend = (
         select_friend_ids(friends.c.friend_id).limit(FRIEND_SAMPLE_SIZE).lateral()
     )
-    contact_id = sa.func.unnest(sa.cast(list(contact_user_ids), sa.ARRAY(sa.Uuid)))
-    return sa.union_all(
-        sa.select(
+    contact_id = func.unnest(cast(list(contact_user_ids), ARRAY(Uuid)))
+    return union_all(
+        select(
             friends_of_friend.c.friend_id.label("id"),
-            sa.literal(1).label("mutual_count"),
-            sa.literal(1).label("weight"),
-        ).select_from(friends.join(friends_of_friend, sa.true())),
-        sa.select(contact_id, sa.literal(0), sa.literal(CONTACT_WEIGHT)),
+            literal(1).label("mutual_count"),
+            literal(1).label("weight"),
+        ).select_from(friends.join(friends_of_friend, true())),
+        select(contact_id, literal(0), literal(CONTACT_WEIGHT)),
     ).subquery()
 
 
-def _select_excluded_ids(user_id: UUID) -> sa.CompoundSelect[UUID]:
-    return sa.union_all(
+def _select_excluded_ids(user_id: UUID) -> CompoundSelect[UUID]:
+    return union_all(
         select_friend_ids(user_id),
         select_request_recipient_ids(user_id),
         select_request_sender_ids(user_id),
         select_blocked_ids(user_id),
         select_blocker_ids(user_id),
-        sa.select(RecommendationDismissal.dismissed_id).filter_by(user_id=user_id),
+        select(RecommendationDismissal.dismissed_id).filter_by(user_id=user_id),
     )

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-import sqlalchemy as sa
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from linnet.extensions import Base
@@ -18,17 +18,17 @@ class Purchase(Base):
 
     __tablename__ = "purchases"
     __table_args__ = (
-        sa.Index(
+        Index(
             "ix_purchases_unconsumed",
             "store",
-            postgresql_where=sa.text("needs_consumption"),
+            postgresql_where=text("needs_consumption"),
         ),
     )
 
     store: Mapped[Store] = mapped_column(primary_key=True)
     # The App Store's transactionId, or Google Play's purchaseToken.
     transaction_id: Mapped[str] = mapped_column(primary_key=True)
-    user_id: Mapped[UUID | None] = mapped_column(sa.ForeignKey("users.id"), index=True)
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     pack_id: Mapped[str | None]
     credit_cents: Mapped[int] = mapped_column(default=0)
     needs_consumption: Mapped[bool] = mapped_column(default=False)

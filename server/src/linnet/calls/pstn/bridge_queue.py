@@ -2,8 +2,8 @@
 
 from uuid import UUID
 
-import sqlalchemy as sa
 from pydantic import TypeAdapter
+from sqlalchemy import delete, func, select
 
 from linnet.calls.models import BridgeCommand
 from linnet.calls.signals import Signal, ToneSignal
@@ -18,9 +18,7 @@ _signal_adapter: TypeAdapter[BridgeSignal] = TypeAdapter(BridgeSignal)
 
 def notify_controller(bridge_id: UUID) -> None:
     """PostgreSQL delivers the notification when the transaction commits."""
-    db.session.execute(
-        sa.select(sa.func.pg_notify(NOTIFICATION_CHANNEL, str(bridge_id)))
-    )
+    db.session.execute(select(func.pg_notify(NOTIFICATION_CHANNEL, str(bridge_id))))
 
 
 def enqueue_signal(bridge_id: UUID, participant_id: UUID, signal: BridgeSignal) -> None:
@@ -37,7 +35,7 @@ def enqueue_signal(bridge_id: UUID, participant_id: UUID, signal: BridgeSignal) 
 def dequeue_signals(bridge_id: UUID) -> list[tuple[UUID, BridgeSignal]]:
     """Returns each waiting signal with its participant's id, oldest first."""
     rows = db.session.execute(
-        sa.delete(BridgeCommand)
+        delete(BridgeCommand)
         .where(BridgeCommand.bridge_id == bridge_id)
         .returning(BridgeCommand.id, BridgeCommand.participant_id, BridgeCommand.signal)
     )

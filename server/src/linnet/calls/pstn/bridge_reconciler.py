@@ -6,8 +6,8 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-import sqlalchemy as sa
 import structlog
+from sqlalchemy import delete
 
 from linnet.calls.events import CALL_SIGNAL
 from linnet.calls.models import Bridge, Participant, PhoneLeg
@@ -122,7 +122,7 @@ class BridgeReconciler:
         # A gateway that cannot be reached ends its abandoned sessions by itself.
         with suppress(CarrierError):
             self._get_session(bridge).close()
-        db.session.execute(sa.delete(Bridge).where(Bridge.id == bridge.id))
+        db.session.execute(delete(Bridge).where(Bridge.id == bridge.id))
         self.is_closed = True
 
 
