@@ -19,6 +19,7 @@ import { useAppearanceStore } from "./theme/appearanceStore";
 import { paperThemes } from "./theme/paperThemes";
 import { type ColorScheme, themes } from "./theme/themes";
 import { ThemeContext } from "./theme/useTheme";
+import { OverlayBackground } from "./overlays/OverlayBackground";
 
 function usePreferredScheme(): ColorScheme {
   const appearance = useAppearanceStore((state) => state.appearance);
@@ -52,7 +53,7 @@ export function UiProvider({ children }: { children: ReactNode }) {
               <PaperProvider theme={paperThemes[scheme]}>
                 <StatusBar style={scheme === "dark" ? "light" : "dark"} />
                 <BottomSheetModalProvider>
-                  {children}
+                  <OverlayBackground>{children}</OverlayBackground>
                   <ActionSheetHost />
                 </BottomSheetModalProvider>
                 <DialogHost />

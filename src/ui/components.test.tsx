@@ -5,9 +5,9 @@ import {
   screen,
   waitFor,
 } from "@testing-library/react-native";
-import { BackHandler } from "react-native";
 
 import { setLanguage } from "../i18n/languageStore";
+import { pressAndroidBack } from "../testing/androidBack";
 import { Badge } from "./Badge";
 import { Button } from "./Button";
 import {
@@ -30,19 +30,8 @@ import { durations } from "./theme/tokens";
 import { UiProvider } from "./UiProvider";
 import { UserText } from "./UserText";
 
-let backHandlers = [];
-
 function renderUi(element = <></>) {
   return render(element, { wrapper: UiProvider });
-}
-
-/** Calls the handlers as Android does, newest first, and returns whether one consumed the event. */
-async function pressAndroidBack() {
-  let isHandled;
-  await act(() => {
-    isHandled = backHandlers.toReversed().some((handler) => handler());
-  });
-  return isHandled;
 }
 
 async function openDialog() {
@@ -57,17 +46,6 @@ async function openDialog() {
 }
 
 beforeEach(() => {
-  backHandlers = [];
-  jest
-    .spyOn(BackHandler, "addEventListener")
-    .mockImplementation((_eventName, handler) => {
-      backHandlers.push(handler);
-      return {
-        remove: () => {
-          backHandlers = backHandlers.filter((other) => other !== handler);
-        },
-      };
-    });
   setLanguage("en");
   useAppearanceStore.getState().setAppearance("system");
   closeActionSheet();
@@ -118,6 +96,17 @@ describe("Android back", () => {
 });
 
 describe("overlays", () => {
+  test("an open sheet hides the screen from screen readers", async () => {
+    await renderUi(
+      <>
+        <Text>Screen</Text>
+        <Sheet isOpen onClose={jest.fn()} />
+      </>,
+    );
+
+    expect(screen.queryByText("Screen")).toBeNull();
+  });
+
   test("a confirmed dialog resolves with true", async () => {
     await renderUi();
     const onResult = await openDialog();

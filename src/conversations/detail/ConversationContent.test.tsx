@@ -104,9 +104,13 @@ describe("replies", () => {
     async (actionName, expectedButton) => {
       await renderConversation(createConversation());
 
-      await fireEvent(screen.getByText("Door 4411"), "accessibilityAction", {
-        nativeEvent: { actionName },
-      });
+      await fireEvent(
+        screen.getByLabelText("Door 4411").parent,
+        "accessibilityAction",
+        {
+          nativeEvent: { actionName },
+        },
+      );
 
       expect(
         await screen.findByRole("button", { name: expectedButton }),

@@ -14,6 +14,7 @@ import { useTheme } from "../theme/useTheme";
 import { UserText } from "../UserText";
 import { SheetBackdrop } from "./SheetBackdrop";
 import { useAndroidBack } from "./useAndroidBack";
+import { registerOpenSheet } from "./openSheetStore";
 
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
 const TIMING = {
@@ -50,6 +51,7 @@ export function Sheet({
   // dismiss() on a modal that is not presented makes it ignore the next present().
   const isPresentedRef = useRef(false);
 
+  useEffect(() => (isOpen ? registerOpenSheet() : undefined), [isOpen]);
   useAndroidBack(isOpen, onClose);
 
   useEffect(() => {
