@@ -1,7 +1,12 @@
 from datetime import timedelta
+from io import BytesIO
+
+import pytest
 
 from linnet.clock import get_current_time
-from linnet.media import cleanup
+from linnet.extensions import db
+from linnet.media import cleanup, service
+from linnet.media.models import MediaKind
 from linnet.media.storage import create_staging_directory, get_media_directory
 from linnet.media.tasks import delete_interrupted_uploads, delete_unreferenced_media
 from tests.factories.media import create_media
@@ -62,3 +67,20 @@ def test_interrupted_upload_is_deleted(time_machine):
         delete_interrupted_uploads()
 
         assert not directory.exists()
+
+
+@pytest.mark.parametrize(
+    ("method_name", "is_kept"), [("rollback", False), ("commit", True)]
+)
+def test_files_outlive_a_crash_only_if_their_row_was_committed(
+    user, time_machine, method_name, is_kept
+):
+    media_key = service.create_media(
+        BytesIO(b"text"), kind=MediaKind.FILE, uploader_id=user.id
+    ).key
+    getattr(db.session, method_name)()
+    time_machine.move_to(get_current_time() + timedelta(days=1))
+
+    delete_interrupted_uploads()
+
+    assert get_media_directory(media_key).exists() == is_kept

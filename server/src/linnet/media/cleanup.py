@@ -1,11 +1,12 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, exists, or_, select
 
 from linnet.clock import get_current_time
 from linnet.extensions import db
 from linnet.media.models import Media
-from linnet.media.storage import delete_media_directory
+from linnet.media.storage import delete_media_directory, list_marker_paths
 
 BATCH_SIZE = 500
 # A failed message that is retried within this time can reuse its upload.
@@ -29,6 +30,14 @@ def delete_unreferenced_batch() -> int:
     for media_key in deleted_keys:
         delete_media_directory(media_key)
     return len(deleted_keys)
+
+
+def delete_uncommitted_directories(*, modified_before: datetime) -> None:
+    for marker_path in list_marker_paths(modified_before=modified_before):
+        media_key = UUID(marker_path.name)
+        if db.session.get(Media, media_key) is None:
+            delete_media_directory(media_key)
+        marker_path.unlink(missing_ok=True)
 
 
 def _build_unreferenced_conditions() -> list[ColumnElement[bool]]:

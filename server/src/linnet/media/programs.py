@@ -1,4 +1,4 @@
-"""Runs the programs that decode uploads. Waiting for one does not block other greenlets."""
+"""Runs the programs that decode uploads."""
 
 import json
 import subprocess
@@ -12,6 +12,7 @@ from pydantic import AliasPath, BaseModel, Field
 from linnet.errors import ApiError, ErrorCode
 from linnet.media import image_converter
 from linnet.media.conversion_output import MediaProperties
+from linnet.media.processes import run_process
 
 TIMEOUT_SECONDS = 60
 MAX_CONCURRENT_PROGRAM_COUNT = 2
@@ -81,13 +82,6 @@ def run_image_converter(
 
 
 def _run_program(*arguments: str | Path) -> bytes:
-    """Returns standard output. Raises SubprocessError on a failure or a timeout."""
     with _program_semaphore:
-        return subprocess.run(
-            # A low priority leaves the CPU to the web processes.
-            ("nice", *arguments),
-            stdin=subprocess.DEVNULL,
-            capture_output=True,
-            check=True,
-            timeout=TIMEOUT_SECONDS,
-        ).stdout
+        # A low priority leaves the CPU to the web processes.
+        return run_process(("nice", *arguments), timeout_seconds=TIMEOUT_SECONDS)

@@ -1,4 +1,5 @@
 from http import HTTPStatus
+from typing import IO, cast
 from uuid import UUID
 
 from flask import Blueprint, Response, request, send_from_directory
@@ -10,6 +11,7 @@ from linnet.http import validate_route
 from linnet.media import service
 from linnet.media.access import get_readable_media
 from linnet.media.conversion_output import THUMBNAIL_FILE_NAME
+from linnet.media.cooperative_reader import CooperativeReader
 from linnet.media.downloads import DOWNLOAD_HEADERS, send_content
 from linnet.media.models import MediaKind
 from linnet.media.schemas import MediaResponse, UploadMediaForm
@@ -36,6 +38,7 @@ def prepare_upload() -> None:
         get_current_user_id(),
         cost=1 + body_size_bytes // BYTES_PER_MEGABYTE,
     )
+    request.stream = cast(IO[bytes], CooperativeReader(request.stream))
     # A slow upload must not hold the connection that authentication took from the pool.
     commit_transaction()
 

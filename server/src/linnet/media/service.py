@@ -1,5 +1,4 @@
 import mimetypes
-import time
 from collections.abc import Callable
 from dataclasses import asdict
 from functools import partial
@@ -14,6 +13,7 @@ from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
 from linnet.media.audio_conversion import convert_voice_note
 from linnet.media.conversion_output import CONTENT_FILE_NAME, MediaProperties
+from linnet.media.cooperative_reader import CooperativeReader
 from linnet.media.file_names import EXTENSION_BY_MIME_TYPE, sanitize_file_name
 from linnet.media.models import Media, MediaKind
 from linnet.media.programs import run_image_converter
@@ -83,12 +83,11 @@ def require_allowed_size(size_bytes: int) -> None:
 
 
 def _write_file(file: IO[bytes], path: Path) -> None:
+    reader = CooperativeReader(file)
     with path.open("wb") as output:
-        while chunk := file.read(COPY_CHUNK_SIZE_BYTES):
+        while chunk := reader.read(COPY_CHUNK_SIZE_BYTES):
             output.write(chunk)
             require_allowed_size(output.tell())
-            # Disk I/O never yields to other greenlets by itself.
-            time.sleep(0)
         if output.tell() == 0:
             raise ApiError(ErrorCode.INVALID_MEDIA, "file is empty")
 

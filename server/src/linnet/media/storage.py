@@ -9,6 +9,7 @@ from tempfile import TemporaryDirectory
 from uuid import UUID
 
 from linnet.config import get_settings
+from linnet.transactions import run_after_commit
 
 
 def get_media_directory(media_key: UUID) -> Path:
@@ -26,6 +27,12 @@ def create_staging_directory() -> Iterator[Path]:
 
 
 def store_media_directory(media_key: UUID, source_directory: Path) -> None:
+    """Until the transaction commits, a marker file lets cleanup find the directory."""
+    marker_path = _get_marker_root() / str(media_key)
+    marker_path.parent.mkdir(exist_ok=True)
+    marker_path.touch()
+    run_after_commit(marker_path.unlink)
+
     directory = get_media_directory(media_key)
     directory.parent.mkdir(exist_ok=True)
     source_directory.rename(directory)
@@ -37,10 +44,26 @@ def delete_media_directory(media_key: UUID) -> None:
 
 
 def delete_staging_directories(*, modified_before: datetime) -> None:
-    for directory in _get_staging_root().glob("*"):
+    for directory in _list_old_paths(_get_staging_root(), modified_before):
+        shutil.rmtree(directory, ignore_errors=True)
+
+
+def list_marker_paths(*, modified_before: datetime) -> list[Path]:
+    """Each is named by the key of a directory whose row may never have been committed."""
+    return _list_old_paths(_get_marker_root(), modified_before)
+
+
+def _list_old_paths(directory: Path, modified_before: datetime) -> list[Path]:
+    paths = []
+    for path in directory.glob("*"):
         with suppress(FileNotFoundError):
-            if directory.stat().st_mtime < modified_before.timestamp():
-                shutil.rmtree(directory)
+            if path.stat().st_mtime < modified_before.timestamp():
+                paths.append(path)
+    return paths
+
+
+def _get_marker_root() -> Path:
+    return get_settings().media_directory / "uncommitted"
 
 
 def _get_staging_root() -> Path:

@@ -18,8 +18,10 @@ def delete_unreferenced_media() -> None:
 
 @celery.task
 def delete_interrupted_uploads() -> None:
-    """Removes the files of web processes that were killed during a conversion."""
-    delete_staging_directories(modified_before=get_current_time() - STAGING_LIFETIME)
+    """Removes the files of web processes that were killed during an upload."""
+    expiry_time = get_current_time() - STAGING_LIFETIME
+    delete_staging_directories(modified_before=expiry_time)
+    cleanup.delete_uncommitted_directories(modified_before=expiry_time)
 
 
 celery.add_periodic_task(CLEANUP_INTERVAL_SECONDS, delete_unreferenced_media.s())
