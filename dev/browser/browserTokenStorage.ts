@@ -1,9 +1,3 @@
-import type { TokenStorage } from "../../src/services/TokenStorage";
+import { createTokenStorage } from "../../src/services/TokenStorage";
 
-const TOKEN_KEY = "token";
-
-export const browserTokenStorage: TokenStorage = {
-  getToken: async () => localStorage.getItem(TOKEN_KEY),
-  setToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
-  deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
-};
+export const browserTokenStorage = createTokenStorage(localStorage);

@@ -77,17 +77,6 @@ test("a 401 response ends the session", async () => {
   expect(getSessionStatus()).toBe("signed-out");
 });
 
-test("signing out revokes the token", async () => {
-  const { token } = getSession();
-  const revocation = new Promise((resolve) =>
-    fakeServer.onRequest("delete", "/auth/session", resolve),
-  );
-
-  await signOut(services);
-
-  await expect(revocation).resolves.toMatchObject({ token });
-});
-
 test("signing out offline removes the token and the user", async () => {
   fakeServer.setReachable(false);
 

@@ -63,3 +63,8 @@ export function useCurrentUser(): CurrentUser {
   }
   return user;
 }
+
+/** Tells a stopping session task whether its user has signed out, or the app is only stopping. */
+export function hasSignedOut(userId: string): boolean {
+  return useSessionStore.getState().session?.user.id !== userId;
+}

@@ -1,13 +1,17 @@
-import { requestApi } from "../api/client";
 import type { Services } from "../services/Services";
 import { endSession } from "./session";
 import { getSession } from "./sessionStore";
 
-/** Ends the session at once. Offline, the token is deleted from the device without being revoked. */
+/** Ends the session without waiting for the server. `startTokenRevocation` then revokes its token. */
 export async function signOut(services: Services): Promise<void> {
+  const { tokenStorage } = services;
   const { token } = getSession();
-  requestApi("delete", "/auth/session", { authorization: { token } }).catch(
-    () => undefined,
-  );
-  await endSession(services);
+  try {
+    await tokenStorage.setUnrevokedTokens([
+      ...(await tokenStorage.getUnrevokedTokens()),
+      token,
+    ]);
+  } finally {
+    await endSession(services);
+  }
 }

@@ -14,6 +14,7 @@ import {
 } from "./downloads/downloadSettingsStore";
 import { resetFileStatuses } from "./downloads/fileStatusStore";
 import { AutoDownloadScreen } from "./settings/AutoDownloadScreen";
+import { startMedia } from "./startMedia";
 
 const PICKED_PHOTO = {
   kind: "image",
@@ -236,6 +237,28 @@ describe("receiving", () => {
       expect.objectContaining({ fileName: "見積書.pdf" }),
     );
     expect(getDownloadRequests()).toEqual([]);
+  });
+
+  test("the file of a message deleted for all leaves the cache", async () => {
+    const conversation = new FakeConversation();
+    const message = conversation.addMessage({
+      kind: "file",
+      media: DOCUMENT,
+      mediaKey: DOCUMENT.mediaKey,
+    });
+    await services.files.cache.copyFile(PICKED_DOCUMENT, DOCUMENT.mediaKey);
+    await startTestSync([conversation], services);
+    const stopMedia = startMedia(services);
+
+    fakeServer.publishEvent(
+      "message:updated",
+      conversation.deleteMessage(message.sequence, "all"),
+    );
+
+    await waitFor(async () =>
+      expect(await services.files.cache.findFile(DOCUMENT.mediaKey)).toBeNull(),
+    );
+    stopMedia();
   });
 
   test("a failed download can be repeated", async () => {

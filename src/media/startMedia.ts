@@ -1,6 +1,9 @@
 import { subscribeToConnect } from "../api/connectionStore";
-import { getSession, useSessionStore } from "../auth/sessionStore";
+import { getSession, hasSignedOut } from "../auth/sessionStore";
+import { subscribeToMediaDeletion } from "../messages/data/mediaDeletion";
+import { combineCleanups } from "../services/combineCleanups";
 import type { Services } from "../services/Services";
+import { deleteCachedMedia } from "./downloads/downloads";
 import { resetDownloadSettings } from "./downloads/downloadSettingsStore";
 import {
   resetFailedDownloads,
@@ -8,16 +11,21 @@ import {
 } from "./downloads/fileStatusStore";
 import { useMediaViewerStore } from "./viewer/mediaViewerStore";
 
-/** The session task that retries downloads on reconnect, and deletes the account's files on sign-out. */
+/** The session task that retries downloads on reconnect, and deletes files with their message or account. */
 export function startMedia({ files }: Services): () => void {
   const userId = getSession().user.id;
-  const unsubscribe = subscribeToConnect(resetFailedDownloads);
+  const unsubscribe = combineCleanups([
+    subscribeToConnect(resetFailedDownloads),
+    subscribeToMediaDeletion(
+      (mediaKey) => void deleteCachedMedia(files, mediaKey),
+    ),
+  ]);
 
   return () => {
     unsubscribe();
     resetFileStatuses();
     useMediaViewerStore.setState({ media: null });
-    if (useSessionStore.getState().session?.user.id !== userId) {
+    if (hasSignedOut(userId)) {
       resetDownloadSettings();
       void files.cache.deleteAllFiles();
       void files.outbox.deleteAllFiles();

@@ -6,7 +6,7 @@ export const POLICY_NETWORKS = ["wifi", "cellular", "roaming"] as const;
 export const MEDIA_CATEGORIES = ["photos", "video", "audio", "files"] as const;
 
 export type PolicyNetwork = (typeof POLICY_NETWORKS)[number];
-export type MediaCategory = (typeof MEDIA_CATEGORIES)[number];
+type MediaCategory = (typeof MEDIA_CATEGORIES)[number];
 
 export type DownloadPolicy = Record<MediaCategory, boolean> & { maxMb: number };
 

@@ -2,7 +2,12 @@ import { Semaphore } from "async-mutex";
 
 import { transferFile } from "../../api/transferFile";
 import type { Files } from "../../services/Files";
-import { type FileSource, getDownloadPath, getFileId } from "./fileSources";
+import {
+  type FileReference,
+  type FileSource,
+  getDownloadPath,
+  getFileId,
+} from "./fileSources";
 import {
   getFileStatus,
   resetFileStatuses,
@@ -69,12 +74,24 @@ export async function downloadFile(
   }
 }
 
-export function cancelDownload(source: FileSource): void {
+export function cancelDownload(source: FileReference): void {
   const fileId = getFileId(source);
   const status = getFileStatus(fileId);
   if (status?.name === "downloading") {
     status.abortController.abort();
     setFileStatus(fileId, { name: "canceled" });
+  }
+}
+
+export async function deleteCachedMedia(
+  files: Files,
+  key: string,
+): Promise<void> {
+  for (const type of ["content", "thumbnail"] as const) {
+    const fileId = getFileId({ type, key });
+    cancelDownload({ type, key });
+    await files.cache.deleteFile(fileId);
+    setFileUri(fileId, null);
   }
 }
 

@@ -8,6 +8,8 @@ export interface FileSource {
   fileName: string;
 }
 
+export type FileReference = Pick<FileSource, "type" | "key">;
+
 const MEDIA_URL_PREFIX = "/media/";
 
 /** Returns the form that `avatarUrl` has. */
@@ -30,7 +32,7 @@ export function getThumbnailSource(mediaKey: string): FileSource {
   return { type: "thumbnail", key: mediaKey, fileName: "thumbnail.webp" };
 }
 
-export function getFileId({ type, key }: FileSource): string {
+export function getFileId({ type, key }: FileReference): string {
   return type === "thumbnail" ? `${key}-thumbnail` : key;
 }
 

@@ -1,16 +1,14 @@
 import * as SecureStore from "expo-secure-store";
 
-import type { TokenStorage } from "../TokenStorage";
+import { createTokenStorage } from "../TokenStorage";
 
-const TOKEN_KEY = "sessionToken";
 // Readable while the phone is locked, for incoming calls, and never restored to another device.
 const STORE_OPTIONS = {
   keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
 };
 
-export const secureTokenStorage: TokenStorage = {
-  getToken: () => SecureStore.getItemAsync(TOKEN_KEY, STORE_OPTIONS),
-  setToken: (token) =>
-    SecureStore.setItemAsync(TOKEN_KEY, token, STORE_OPTIONS),
-  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, STORE_OPTIONS),
-};
+export const secureTokenStorage = createTokenStorage({
+  getItem: (key) => SecureStore.getItemAsync(key, STORE_OPTIONS),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, STORE_OPTIONS),
+  removeItem: (key) => SecureStore.deleteItemAsync(key, STORE_OPTIONS),
+});

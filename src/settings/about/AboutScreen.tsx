@@ -12,16 +12,21 @@ import { SettingsRow } from "../../ui/settings/SettingsRow";
 import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/theme/tokens";
 
+/** As the license file of each package names them. */
 const ASSET_CREDITS = [
   {
     name: "Atkinson Hyperlegible",
-    author: "Braille Institute of America",
+    author: "The Atkinson Hyperlegible Next and Mono Project Authors",
     license: "OFL-1.1",
   },
-  { name: "Vazirmatn", author: "Saber Rastikerdar", license: "OFL-1.1" },
   {
-    name: "Phosphor Icons",
-    author: "Helena Zhang, Tobias Fried",
+    name: "Vazirmatn",
+    author: "The Vazirmatn Project Authors",
+    license: "OFL-1.1",
+  },
+  {
+    name: "Phosphor",
+    author: "Phosphor Icons",
     license: "MIT",
   },
   { name: "Thumbs, Planets", author: "DiceBear", license: "CC0-1.0" },

@@ -1,0 +1,4 @@
+/** Returns one function that calls each of `cleanupFunctions`, in order. */
+export function combineCleanups(cleanupFunctions: (() => void)[]): () => void {
+  return () => cleanupFunctions.forEach((cleanUp) => cleanUp());
+}
