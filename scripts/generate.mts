@@ -30,4 +30,6 @@ generateFile("src/api/generated/schema.d.ts", "openapi-typescript", [
   OPENAPI_PATH,
   "--default-non-nullable=false",
 ]);
-generateFile("src/settings/about/generated/licenses.json", process.execPath, ["scripts/listLicenses.mts"]);
+generateFile("src/settings/about/generated/licenses.json", process.execPath, [
+  "scripts/listLicenses.mts",
+]);

@@ -12,7 +12,9 @@ interface Manifest {
 }
 
 function readManifest(directory: string): Manifest {
-  return JSON.parse(readFileSync(path.join(directory, "package.json"), "utf8")) as Manifest;
+  return JSON.parse(
+    readFileSync(path.join(directory, "package.json"), "utf8"),
+  ) as Manifest;
 }
 
 function describePackage(name: string) {
@@ -22,7 +24,11 @@ function describePackage(name: string) {
     .sort()
     .map((fileName) => readFileSync(path.join(directory, fileName), "utf8"))
     .join("\n\n");
-  return { name, license: readManifest(directory).license ?? "", text: unwrapParagraphs(text) };
+  return {
+    name,
+    license: readManifest(directory).license ?? "",
+    text: unwrapParagraphs(text),
+  };
 }
 
 /** Lines that were wrapped at 80 columns would wrap twice on a phone. */
@@ -34,5 +40,7 @@ function unwrapParagraphs(text: string): string {
     .join("\n\n");
 }
 
-const packageNames = Object.keys(readManifest(ROOT_DIRECTORY).dependencies ?? {});
+const packageNames = Object.keys(
+  readManifest(ROOT_DIRECTORY).dependencies ?? {},
+);
 console.log(JSON.stringify(packageNames.map(describePackage), null, 2));

@@ -5,13 +5,14 @@ import {
   reconnectSocket,
   subscribeToEvent,
 } from "../api/socket";
+import { combineCleanups } from "../services/combineCleanups";
 import type { Services } from "../services/Services";
 import { endSession, updateSession } from "./session";
 import { getSession } from "./sessionStore";
 
 /** The session task that keeps the socket connected and the user's own record current. */
 export function startConnection(services: Services): () => void {
-  const cleanupFunctions = [
+  return combineCleanups([
     subscribeToConnect(refreshCurrentUser),
     subscribeToEvent("account:changed", refreshCurrentUser),
     // The open connection is bound to the previous network interface.
@@ -26,8 +27,7 @@ export function startConnection(services: Services): () => void {
       token: getSession().token,
       onUnauthorized: () => void endSession(services),
     }),
-  ];
-  return () => cleanupFunctions.forEach((cleanUp) => cleanUp());
+  ]);
 }
 
 function refreshCurrentUser(): void {

@@ -4,12 +4,11 @@ import type { ComponentType } from "react";
 import { useTranslation } from "react-i18next";
 
 import { hasErrorCode } from "../api/ApiError";
-import { getErrorMessage } from "../api/getErrorMessage";
 import { useCurrentUser } from "../auth/sessionStore";
+import { QueryPlaceholder } from "../connection/QueryPlaceholder";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { EmptyState } from "../ui/states/EmptyState";
-import { ErrorState } from "../ui/states/ErrorState";
 import { useChannel } from "./data/channelQueries";
 import type { Channel } from "./data/types";
 import { PostListSkeleton } from "./posts/PostListSkeleton";
@@ -47,14 +46,13 @@ export function ChannelLoader({
   if (!channel) {
     return (
       <Screen header={<ScreenHeader />}>
-        {error ? (
-          <ErrorState
-            message={getErrorMessage(error)}
-            onRetry={() => void refetch()}
+        {
+          <QueryPlaceholder
+            error={error}
+            onRetry={refetch}
+            skeleton={<PostListSkeleton />}
           />
-        ) : (
-          <PostListSkeleton />
-        )}
+        }
       </Screen>
     );
   }

@@ -1,5 +1,4 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -13,7 +12,7 @@ import { ListRow } from "../ui/ListRow";
 import { LtrText } from "../ui/LtrText";
 import { SearchField } from "../ui/SearchField";
 import { SectionLabel } from "../ui/SectionLabel";
-import { EmptyState } from "../ui/states/EmptyState";
+import { NoResultsState } from "../ui/states/NoResultsState";
 import { spacing } from "../ui/theme/tokens";
 import { useBottomInset } from "../ui/useBottomInset";
 import { searchContacts } from "./buildContacts";
@@ -36,7 +35,7 @@ export function ContactList({
   renderActions,
   renderScrollComponent,
 }: ContactListProps) {
-  const { t } = useTranslation(["contacts", "common"]);
+  const { t } = useTranslation("contacts");
   const { contacts, matchError } = useContacts();
   const bottomInset = useBottomInset();
   const [searchText, setSearchText] = useState("");
@@ -65,11 +64,7 @@ export function ContactList({
         />
       )}
       {items.length === 0 ? (
-        <EmptyState
-          icon={MagnifyingGlassIcon}
-          title={t("common:noResults")}
-          message={t("noResults")}
-        />
+        <NoResultsState message={t("noResults")} />
       ) : (
         <FlashList
           data={items}

@@ -2,6 +2,7 @@ import { create } from "zustand";
 
 import { getSession } from "../auth/sessionStore";
 import { getHomeRegion } from "../phone/getHomeRegion";
+import { subscribeToForeground } from "../services/AppLifecycle";
 import type { Services } from "../services/Services";
 import { buildContacts, type Contact } from "./buildContacts";
 
@@ -64,11 +65,10 @@ export async function requestContacts(services: ContactServices) {
 /** The session task that reloads contacts on foreground, when they or the permission may have changed. */
 export function startContacts(services: Services): () => void {
   void loadContacts(services);
-  const unsubscribe = services.appLifecycle.subscribe((isForeground) => {
-    if (isForeground) {
-      void loadContacts(services);
-    }
-  });
+  const unsubscribe = subscribeToForeground(
+    services.appLifecycle,
+    () => void loadContacts(services),
+  );
   return () => {
     unsubscribe();
     latestLoadId++;

@@ -1,6 +1,8 @@
 import { subscribeToConnect } from "../api/connectionStore";
 import { subscribeToEvent } from "../api/socket";
 import { i18n } from "../i18n/i18n";
+import { subscribeToForeground } from "../services/AppLifecycle";
+import { combineCleanups } from "../services/combineCleanups";
 import type { Services } from "../services/Services";
 import { showToast } from "../ui/overlays/toastStore";
 import { closeBuyCredit } from "./purchase/buyCreditStore";
@@ -15,20 +17,15 @@ export function startCredit({ billing, appLifecycle }: Services): () => void {
   const resubmitPurchases = () =>
     void restorePurchases(billing).catch(ignoreFailure);
 
-  const cleanupFunctions = [
+  return combineCleanups([
     subscribeToEvent("balance:update", applyBalance),
     subscribeToConnect(resubmitPurchases),
-    appLifecycle.subscribe((isForeground) => {
-      if (isForeground) {
-        resubmitPurchases();
-      }
-    }),
+    subscribeToForeground(appLifecycle, resubmitPurchases),
     billing.subscribe((purchase) => {
       submitPurchase(billing, purchase).then(announceCredit, ignoreFailure);
     }),
     closeBuyCredit,
-  ];
-  return () => cleanupFunctions.forEach((cleanUp) => cleanUp());
+  ]);
 }
 
 function announceCredit(): void {

@@ -1,17 +1,16 @@
 import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
-import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { UserPlusIcon } from "phosphor-react-native/src/icons/UserPlus";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { getErrorMessage } from "../api/getErrorMessage";
+import { QueryPlaceholder } from "../connection/QueryPlaceholder";
 import { IconCircle } from "../ui/IconCircle";
 import { ListRow } from "../ui/ListRow";
 import { SectionLabel } from "../ui/SectionLabel";
 import { EmptyState } from "../ui/states/EmptyState";
-import { ErrorState } from "../ui/states/ErrorState";
 import { ListSkeleton } from "../ui/states/ListSkeleton";
+import { NoResultsState } from "../ui/states/NoResultsState";
 import { spacing } from "../ui/theme/tokens";
 import { useBottomInset } from "../ui/useBottomInset";
 import { buildFriendListItems } from "./friendListItems";
@@ -26,7 +25,7 @@ function openFindByPin() {
 
 /** The Friends segment of Chats: received requests, friends and sent requests. */
 export function FriendList({ searchText }: { searchText: string }) {
-  const { t } = useTranslation(["friends", "common"]);
+  const { t } = useTranslation("friends");
   const friendsQuery = useFriends();
   const requestsQuery = useFriendRequests();
   const bottomInset = useBottomInset();
@@ -38,10 +37,12 @@ export function FriendList({ searchText }: { searchText: string }) {
 
   if (!friendsQuery.data || !requestsQuery.data) {
     const error = friendsQuery.error ?? requestsQuery.error;
-    return error ? (
-      <ErrorState message={getErrorMessage(error)} onRetry={refetchLists} />
-    ) : (
-      <ListSkeleton rowCount={6} />
+    return (
+      <QueryPlaceholder
+        error={error}
+        onRetry={refetchLists}
+        skeleton={<ListSkeleton rowCount={6} />}
+      />
     );
   }
 
@@ -51,11 +52,7 @@ export function FriendList({ searchText }: { searchText: string }) {
   );
   if (items.length === 0) {
     return searchText.trim() ? (
-      <EmptyState
-        icon={MagnifyingGlassIcon}
-        title={t("common:noResults")}
-        message={t("list.noResults")}
-      />
+      <NoResultsState message={t("list.noResults")} />
     ) : (
       <EmptyState
         hasAvatars

@@ -1,16 +1,16 @@
 import { UserIcon } from "phosphor-react-native/src/icons/User";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { hasErrorCode } from "../api/ApiError";
-import { getErrorMessage } from "../api/getErrorMessage";
 import { OwnedChannelsSection } from "../channels/discovery/OwnedChannelsSection";
 import { ConnectionBanner } from "../connection/ConnectionBanner";
+import { QueryPlaceholder } from "../connection/QueryPlaceholder";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { EmptyState } from "../ui/states/EmptyState";
-import { ErrorState } from "../ui/states/ErrorState";
 import { Skeleton } from "../ui/states/Skeleton";
+import { SkeletonGroup } from "../ui/states/SkeletonGroup";
 import { radii, spacing } from "../ui/theme/tokens";
 import { useBottomInset } from "../ui/useBottomInset";
 import { canContactUser } from "./canContactUser";
@@ -46,13 +46,12 @@ function UserProfileContent({ userId }: { userId: string }) {
     );
   }
   if (!profile) {
-    return error ? (
-      <ErrorState
-        message={getErrorMessage(error)}
-        onRetry={() => void refetch()}
+    return (
+      <QueryPlaceholder
+        error={error}
+        onRetry={refetch}
+        skeleton={<UserProfileSkeleton />}
       />
-    ) : (
-      <UserProfileSkeleton />
     );
   }
 
@@ -76,14 +75,8 @@ function UserProfileContent({ userId }: { userId: string }) {
 }
 
 function UserProfileSkeleton() {
-  const { t } = useTranslation("common");
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t("loading")}
-      style={styles.content}
-    >
+    <SkeletonGroup style={styles.content}>
       <Skeleton
         width="100%"
         height={PROFILE_CARD_HEIGHT}
@@ -91,7 +84,7 @@ function UserProfileSkeleton() {
       />
       <Skeleton width="100%" height={74} radius={radii.card} />
       <Skeleton width="100%" height={106} radius={radii.card} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

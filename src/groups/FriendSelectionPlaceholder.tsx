@@ -1,13 +1,12 @@
 import { router } from "expo-router";
-import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { UsersIcon } from "phosphor-react-native/src/icons/Users";
 import { useTranslation } from "react-i18next";
 
-import { getErrorMessage } from "../api/getErrorMessage";
+import { QueryPlaceholder } from "../connection/QueryPlaceholder";
 import { useFriends } from "../friends/useFriends";
 import { EmptyState } from "../ui/states/EmptyState";
-import { ErrorState } from "../ui/states/ErrorState";
 import { ListSkeleton } from "../ui/states/ListSkeleton";
+import { NoResultsState } from "../ui/states/NoResultsState";
 
 /** Explains why no friend is listed. */
 export function FriendSelectionPlaceholder({
@@ -15,27 +14,20 @@ export function FriendSelectionPlaceholder({
 }: {
   isSearching: boolean;
 }) {
-  const { t } = useTranslation(["groups", "conversations", "common"]);
+  const { t } = useTranslation(["groups", "conversations"]);
   const { data: friends, error, refetch } = useFriends();
 
   if (!friends) {
-    return error ? (
-      <ErrorState
-        message={getErrorMessage(error)}
-        onRetry={() => void refetch()}
+    return (
+      <QueryPlaceholder
+        error={error}
+        onRetry={refetch}
+        skeleton={<ListSkeleton rowCount={6} />}
       />
-    ) : (
-      <ListSkeleton rowCount={6} />
     );
   }
   if (isSearching) {
-    return (
-      <EmptyState
-        icon={MagnifyingGlassIcon}
-        title={t("common:noResults")}
-        message={t("picker.noResults")}
-      />
-    );
+    return <NoResultsState message={t("picker.noResults")} />;
   }
   return (
     <EmptyState

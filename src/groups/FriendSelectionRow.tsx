@@ -1,10 +1,7 @@
-import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
-import { CircleIcon } from "phosphor-react-native/src/icons/Circle";
-
 import type { PublicUser } from "../friends/types";
 import { UserAvatar } from "../ui/avatar/UserAvatar";
-import { Icon } from "../ui/Icon";
 import { ListRow } from "../ui/ListRow";
+import { SelectionIcon } from "../ui/SelectionIcon";
 
 interface FriendSelectionRowProps {
   friend: PublicUser;
@@ -26,13 +23,7 @@ export function FriendSelectionRow({
       }
       title={friend.displayName}
       subtitle={`@${friend.handle}`}
-      trailing={
-        isSelected ? (
-          <Icon icon={CheckCircleIcon} size={24} tone="accent" weight="fill" />
-        ) : (
-          <Icon icon={CircleIcon} size={24} tone="muted" />
-        )
-      }
+      trailing={<SelectionIcon isSelected={isSelected} />}
       onPress={onPress}
     />
   );

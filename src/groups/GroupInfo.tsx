@@ -1,14 +1,13 @@
 import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
-import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { UserPlusIcon } from "phosphor-react-native/src/icons/UserPlus";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { getErrorMessage } from "../api/getErrorMessage";
 import { useCurrentUser } from "../auth/sessionStore";
+import { QueryPlaceholder } from "../connection/QueryPlaceholder";
 import { showErrorToast } from "../connection/showErrorToast";
 import type { Conversation } from "../conversations/data/types";
 import { useMembers } from "../conversations/data/useMembers";
@@ -20,9 +19,8 @@ import { SearchField } from "../ui/SearchField";
 import { SectionLabel } from "../ui/SectionLabel";
 import { SettingsGroup } from "../ui/settings/SettingsGroup";
 import { SettingsRow } from "../ui/settings/SettingsRow";
-import { EmptyState } from "../ui/states/EmptyState";
-import { ErrorState } from "../ui/states/ErrorState";
 import { ListSkeleton } from "../ui/states/ListSkeleton";
+import { NoResultsState } from "../ui/states/NoResultsState";
 import { spacing } from "../ui/theme/tokens";
 import { useBottomInset } from "../ui/useBottomInset";
 import { canManageGroup } from "./groupRules";
@@ -104,7 +102,7 @@ function MemberList({ group }: { group: Conversation }) {
               title={t("members.add")}
               titleTone="accent"
               onPress={() =>
-                router.push(`/conversations/${group.id}/add-members`)
+                router.navigate(`/conversations/${group.id}/add-members`)
               }
             />
           )}
@@ -119,24 +117,17 @@ function MemberList({ group }: { group: Conversation }) {
 }
 
 function MemberListPlaceholder({ groupId }: { groupId: string }) {
-  const { t } = useTranslation(["groups", "common"]);
+  const { t } = useTranslation("groups");
   const { data: members, error, refetch } = useMembers(groupId);
   if (members) {
-    return (
-      <EmptyState
-        icon={MagnifyingGlassIcon}
-        title={t("common:noResults")}
-        message={t("members.noResults")}
-      />
-    );
+    return <NoResultsState message={t("members.noResults")} />;
   }
-  return error ? (
-    <ErrorState
-      message={getErrorMessage(error)}
-      onRetry={() => void refetch()}
+  return (
+    <QueryPlaceholder
+      error={error}
+      onRetry={refetch}
+      skeleton={<ListSkeleton rowCount={4} />}
     />
-  ) : (
-    <ListSkeleton rowCount={4} />
   );
 }
 

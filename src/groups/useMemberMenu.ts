@@ -57,7 +57,7 @@ export function useMemberMenu(
 
   return (member) => {
     const { user, isCurrentUser } = member;
-    const openProfile = () => router.push(`/users/${user.id}`);
+    const openProfile = () => router.navigate(`/users/${user.id}`);
     if (isCurrentUser) {
       openProfile();
       return;

@@ -10,7 +10,7 @@ export function NotificationsRow() {
     <SettingsRow
       icon={BellIcon}
       label={t("settings.title")}
-      onPress={() => router.push("/settings/notifications")}
+      onPress={() => router.navigate("/settings/notifications")}
     />
   );
 }

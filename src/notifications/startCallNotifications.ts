@@ -2,6 +2,7 @@ import { getParties } from "../calls/call";
 import { selectIncomingCall, useCallStore } from "../calls/callStore";
 import { formatPartyName } from "../calls/partyNames";
 import { i18n } from "../i18n/i18n";
+import { combineCleanups } from "../services/combineCleanups";
 import type { Services } from "../services/Services";
 import { presentNotification } from "./presentNotification";
 
@@ -34,9 +35,8 @@ export function startCallNotifications(services: Services): () => void {
     });
   }
 
-  const unsubscribeFunctions = [
+  return combineCleanups([
     useCallStore.subscribe(updateNotification),
     appLifecycle.subscribe(updateNotification),
-  ];
-  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  ]);
 }

@@ -4,6 +4,7 @@ import {
   useConversationStore,
 } from "../conversations/data/conversationStore";
 import { countUnreadConversations } from "../conversations/data/useUnreadConversationCount";
+import { combineCleanups } from "../services/combineCleanups";
 import type { Services } from "../services/Services";
 import {
   createMessageNotification,
@@ -21,7 +22,7 @@ export function startMessageNotifications(services: Services): () => void {
   const dismissConversation = (conversationId: string) =>
     void pushGateway.dismissNotification(getConversationPath(conversationId));
 
-  const unsubscribeFunctions = [
+  return combineCleanups([
     subscribeToEvent("message:new", (message) => {
       const { conversationId, sequence } = message;
       const notification = createMessageNotification(
@@ -59,6 +60,5 @@ export function startMessageNotifications(services: Services): () => void {
         void pushGateway.setBadgeCount(count);
       }
     }),
-  ];
-  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  ]);
 }

@@ -1,4 +1,5 @@
 import { i18n } from "../i18n/i18n";
+import { combineCleanups } from "../services/combineCleanups";
 import type { Services } from "../services/Services";
 import { NOTIFICATION_CATEGORIES } from "./preferenceStore";
 import { presentNotification } from "./presentNotification";
@@ -7,7 +8,7 @@ import { startMessageNotifications } from "./startMessageNotifications";
 import { startPushRegistration } from "./startPushRegistration";
 
 export function startNotifications(services: Services): () => void {
-  const stopFunctions = [
+  return combineCleanups([
     startCategoryNaming(services),
     startMessageNotifications(services),
     startCallNotifications(services),
@@ -15,8 +16,7 @@ export function startNotifications(services: Services): () => void {
       (notification) => void presentNotification(services, notification),
     ),
     startPushRegistration(services),
-  ];
-  return () => stopFunctions.forEach((stopTask) => stopTask());
+  ]);
 }
 
 function startCategoryNaming({ pushGateway }: Services): () => void {

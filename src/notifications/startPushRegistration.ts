@@ -1,3 +1,4 @@
+import { combineCleanups } from "../services/combineCleanups";
 import type { Services } from "../services/Services";
 import { TaskQueue } from "../sync/TaskQueue";
 import { usePreferenceStore } from "./preferenceStore";
@@ -21,15 +22,11 @@ export function startPushRegistration({
   }, abortController.signal);
 
   const scheduleRegistration = () => registrationQueue.schedule();
-  const unsubscribeFunctions = [
+  scheduleRegistration();
+  return combineCleanups([
+    () => abortController.abort(),
     usePreferenceStore.subscribe(scheduleRegistration),
     appLifecycle.subscribe(scheduleRegistration),
-  ];
-  scheduleRegistration();
-
-  return () => {
-    abortController.abort();
-    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
-    void pushGateway.unregister();
-  };
+    () => void pushGateway.unregister(),
+  ]);
 }

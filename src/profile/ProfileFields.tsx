@@ -1,10 +1,9 @@
-import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { type ComponentRef, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextInput, View } from "react-native";
 
 import { RequestErrorBanner } from "../connection/RequestErrorBanner";
-import { Icon } from "../ui/Icon";
+import { SlugField } from "../ui/SlugField";
 import { TextField } from "../ui/TextField";
 import { spacing } from "../ui/theme/tokens";
 import {
@@ -35,7 +34,7 @@ export function ProfileFields({ form }: { form: ProfileForm }) {
         submitBehavior="submit"
         onSubmitEditing={() => handleInputRef.current?.focus()}
       />
-      <TextField
+      <SlugField
         ref={handleInputRef}
         label={t("form.handle")}
         prefix="@"
@@ -49,22 +48,10 @@ export function ProfileFields({ form }: { form: ProfileForm }) {
             max: MAX_HANDLE_LENGTH,
           })
         }
-        trailing={
-          form.isHandleAvailable && (
-            <Icon
-              icon={CheckCircleIcon}
-              size={20}
-              tone="success"
-              weight="fill"
-            />
-          )
-        }
+        isAvailable={form.isHandleAvailable}
         value={form.handleText}
         onChangeText={form.changeHandle}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        keyboardType="ascii-capable"
+
         enterKeyHint="done"
         onSubmitEditing={form.submitForm}
       />

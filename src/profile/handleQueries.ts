@@ -1,9 +1,7 @@
 import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
-import { useDebounce } from "use-debounce";
 
+import { useDebouncedInput } from "../api/useDebouncedInput";
 import { fetchHandleAvailability, fetchHandleSuggestion } from "./requests";
-
-const DEBOUNCE_DELAY_MS = 300;
 
 interface HandleSuggestion {
   value: string;
@@ -14,7 +12,7 @@ interface HandleSuggestion {
 export function useHandleSuggestion(
   displayName: string | null,
 ): HandleSuggestion {
-  const [debouncedName] = useDebounce(displayName, DEBOUNCE_DELAY_MS);
+  const debouncedName = useDebouncedInput(displayName);
   const { data: handle, isPlaceholderData } = useQuery({
     queryKey: ["handleSuggestion", debouncedName],
     queryFn: debouncedName
@@ -37,7 +35,7 @@ export function useHandleSuggestion(
 export function useHandleAvailability(
   handle: string | null,
 ): boolean | undefined {
-  const [debouncedHandle] = useDebounce(handle, DEBOUNCE_DELAY_MS);
+  const debouncedHandle = useDebouncedInput(handle);
   const { data: isAvailable } = useQuery({
     queryKey: ["handleAvailability", debouncedHandle],
     queryFn: debouncedHandle

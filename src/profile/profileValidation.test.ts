@@ -1,5 +1,5 @@
+import { normalizeText } from "../i18n/userInput";
 import {
-  normalizeDisplayName,
   normalizeHandle,
   validateDisplayName,
   validateHandle,
@@ -13,7 +13,7 @@ test.each([
   ["spaces", "  ", "nameMissing"],
   ["invisible characters", "\u200d\u3164\u2800", "nameMissing"],
 ])("validates a display name of %s", (_name, text, expectedError) => {
-  expect(validateDisplayName(normalizeDisplayName(text))).toBe(expectedError);
+  expect(validateDisplayName(normalizeText(text))).toBe(expectedError);
 });
 
 test.each([

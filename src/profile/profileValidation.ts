@@ -11,10 +11,6 @@ export type DisplayNameError = "nameMissing" | "nameTooLong";
 export type HandleError =
   "handleCharacters" | "handleLength" | "handleUnderscore" | "handleTaken";
 
-export function normalizeDisplayName(text: string): string {
-  return text.normalize("NFC").trim();
-}
-
 export function normalizeHandle(text: string): string {
   return normalizeDigits(text).trim().replace(/^@/, "").toLowerCase();
 }

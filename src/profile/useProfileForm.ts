@@ -3,10 +3,10 @@ import { useState } from "react";
 
 import { hasErrorCode } from "../api/ApiError";
 import { useCurrentUser } from "../auth/sessionStore";
+import { normalizeText } from "../i18n/userInput";
 import { useHandleAvailability, useHandleSuggestion } from "./handleQueries";
 import {
   type HandleError,
-  normalizeDisplayName,
   normalizeHandle,
   validateDisplayName,
   validateHandle,
@@ -26,7 +26,7 @@ export function useProfileForm({ onSaved }: { onSaved: () => void }) {
   );
   const [isSubmitted, setIsSubmitted] = useState(false);
 
-  const displayName = normalizeDisplayName(nameText);
+  const displayName = normalizeText(nameText);
   const nameError = validateDisplayName(displayName);
   const customHandle =
     customHandleText === null ? null : normalizeHandle(customHandleText);

@@ -6,11 +6,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { requestApi } from "../api/client";
-import { getErrorMessage } from "../api/getErrorMessage";
+import { QueryPlaceholder } from "../connection/QueryPlaceholder";
 import { useLanguage } from "../i18n/languageStore";
 import { listCountries, searchCountries } from "../phone/countries";
 import { EmptyState } from "../ui/states/EmptyState";
-import { ErrorState } from "../ui/states/ErrorState";
 import { ListSkeleton } from "../ui/states/ListSkeleton";
 import { Text } from "../ui/Text";
 import { spacing } from "../ui/theme/tokens";
@@ -28,13 +27,12 @@ export function RateList({ searchText }: { searchText: string }) {
   });
 
   if (!data) {
-    return error ? (
-      <ErrorState
-        message={getErrorMessage(error)}
-        onRetry={() => void refetch()}
+    return (
+      <QueryPlaceholder
+        error={error}
+        onRetry={refetch}
+        skeleton={<ListSkeleton avatarSize={32} />}
       />
-    ) : (
-      <ListSkeleton avatarSize={32} />
     );
   }
 

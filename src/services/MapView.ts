@@ -2,7 +2,7 @@ import type { ComponentType, ReactElement } from "react";
 
 import type { Coordinates } from "./Geolocation";
 
-export interface MapMarker {
+interface MapMarker {
   id: string;
   coordinates: Coordinates;
   content: ReactElement;

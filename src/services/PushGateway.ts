@@ -1,10 +1,7 @@
 import type { Schemas } from "../api/types";
 
 export type NotificationCategory = Schemas["NotificationCategory"];
-export type PushToken = Pick<
-  Schemas["PushRegistrationRequest"],
-  "platform" | "token"
->;
+type PushToken = Pick<Schemas["PushRegistrationRequest"], "platform" | "token">;
 export type NotificationPreferences = Omit<
   Schemas["PushRegistrationRequest"],
   keyof PushToken

@@ -1,4 +1,4 @@
-export interface QuickAction {
+interface QuickAction {
   id: string;
   title: string;
   /** An SF Symbol for iOS. Android uses the icon that app.config.ts lists under `id`. */

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from "react";
 
+import { subscribeToForeground } from "./AppLifecycle";
 import type { PermissionName, PermissionStatus } from "./Permissions";
 import { useServices } from "./useServices";
 
@@ -18,11 +19,7 @@ export function usePermission(name: PermissionName): Permission {
   useEffect(() => {
     const checkPermission = () => void permissions.get(name).then(setStatus);
     checkPermission();
-    return appLifecycle.subscribe((isForeground) => {
-      if (isForeground) {
-        checkPermission();
-      }
-    });
+    return subscribeToForeground(appLifecycle, checkPermission);
   }, [appLifecycle, name, permissions]);
 
   const requestPermission = useCallback(async () => {

@@ -20,13 +20,22 @@ export function MeScreen() {
   const { t } = useTranslation("settings");
 
   return (
-    <Screen isScrollable isPadded header={<ConnectionBanner />} style={styles.content}>
+    <Screen
+      isScrollable
+      isPadded
+      header={<ConnectionBanner />}
+      style={styles.content}
+    >
       <ProfileHeader />
       <CreditCard />
       <PinCard />
       <CreditLinks />
       <SettingsGroup>
-        <SettingsRow icon={GearSixIcon} label={t("title")} onPress={() => router.navigate("/settings")} />
+        <SettingsRow
+          icon={GearSixIcon}
+          label={t("title")}
+          onPress={() => router.navigate("/settings")}
+        />
         <LanguageRow />
         <AutoDownloadRow />
         <DevicesRow />
@@ -35,4 +44,6 @@ export function MeScreen() {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.md, paddingTop: spacing.lg } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingTop: spacing.lg },
+});

@@ -8,6 +8,7 @@ import { serveConversations } from "../testing/chatFixtures";
 import { createTestServices } from "../testing/createTestServices";
 import { FakeConversation } from "../testing/FakeConversation";
 import { fakeServer } from "../testing/fakeServer";
+import { pressButton } from "../testing/interactions";
 import { renderApp } from "../testing/renderApp";
 import { startTestSession } from "../testing/startTestSession";
 
@@ -26,10 +27,6 @@ async function launchSignedIn(url = "/") {
   const services = createTestServices();
   await startTestSession(services);
   return renderApp({ services, url });
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 beforeEach(() => serveConversations([]));

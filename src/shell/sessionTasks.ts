@@ -8,6 +8,7 @@ import { startKeypad } from "../dialer/keypadStore";
 import { startLocationSharing } from "../discovery/nearby/locationSharing";
 import { startMedia } from "../media/startMedia";
 import { startNotifications } from "../notifications/startNotifications";
+import { combineCleanups } from "../services/combineCleanups";
 import type { Services } from "../services/Services";
 import { startLanguageSync } from "../settings/startLanguageSync";
 import { startSmsDrafts } from "../sms/composer/smsDraftStore";
@@ -40,8 +41,7 @@ const SESSION_TASKS: SessionTask[] = [
 ];
 
 export function startSessionTasks(services: Services): () => void {
-  const stopFunctions = SESSION_TASKS.map((startTask) =>
-    startTask(services),
-  ).reverse();
-  return () => stopFunctions.forEach((stopTask) => stopTask());
+  return combineCleanups(
+    SESSION_TASKS.map((startTask) => startTask(services)).reverse(),
+  );
 }

@@ -1,6 +1,8 @@
 import { restoreSession } from "../auth/session";
 import { useSessionStore } from "../auth/sessionStore";
+import { startTokenRevocation } from "../auth/startTokenRevocation";
 import { startLinkDeferral } from "../links/deferredLink";
+import { combineCleanups } from "../services/combineCleanups";
 import type { Services } from "../services/Services";
 import { startSessionTasks } from "./sessionTasks";
 
@@ -19,11 +21,11 @@ export function startApp(services: Services): () => void {
       }
     },
   );
-  const stopLinkDeferral = startLinkDeferral(restoreSession(services));
 
-  return () => {
-    unsubscribe();
-    stopLinkDeferral();
-    stopSessionTasks?.();
-  };
+  return combineCleanups([
+    unsubscribe,
+    startTokenRevocation(services),
+    startLinkDeferral(restoreSession(services)),
+    () => stopSessionTasks?.(),
+  ]);
 }

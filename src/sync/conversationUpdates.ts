@@ -12,6 +12,7 @@ import { createRecord } from "../conversations/data/recordMerging";
 import type { ServerConversation } from "../conversations/data/types";
 import { createMembersQuery } from "../conversations/data/useMembers";
 import type { Transaction } from "../database/Database";
+import { publishMediaDeletions } from "../messages/data/mediaDeletion";
 import { publishMessages } from "../messages/data/messageEvents";
 import {
   deleteMessagesBefore,
@@ -154,6 +155,7 @@ async function storeMessages(
         ? { ...message, quote: null }
         : message,
     );
+  await publishMediaDeletions(transaction, messagesInRange);
   const savedMessages = await saveMessages(
     transaction,
     messagesInRange,

@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
 
-import { getSession, useSessionStore } from "../auth/sessionStore";
+import { getSession, hasSignedOut } from "../auth/sessionStore";
 import { Database } from "../database/Database";
 import { startQueryPersistence } from "../database/startQueryPersistence";
 import { createAttachmentUploader } from "../media/outboxUploads";
@@ -31,7 +31,7 @@ export function startSync({
     stopSyncEngine();
     stopQueryPersistence();
     // Stopping the app with the session intact keeps the cache and the outbox.
-    const isSignedOut = useSessionStore.getState().session?.user.id !== user.id;
+    const isSignedOut = hasSignedOut(user.id);
     database.close({ shouldDelete: isSignedOut }).catch(logUnexpectedError);
   };
 }

@@ -9,7 +9,10 @@ import { createFakeBilling } from "../credit/testing/createFakeBilling";
 import type { NetworkType } from "../services/Network";
 import type { PermissionName, PermissionStatus } from "../services/Permissions";
 import type { Services } from "../services/Services";
-import type { TokenStorage } from "../services/TokenStorage";
+import {
+  createTokenStorage,
+  type TokenStorage,
+} from "../services/TokenStorage";
 import { createFakeFiles, createFakeMediaPicker } from "./createFakeFiles";
 import { createMemoryDatabaseStorage } from "./createMemoryDatabaseStorage";
 import { createFakeVoiceAudio } from "./createFakeVoiceAudio";
@@ -49,15 +52,13 @@ export function createTestServices() {
   } satisfies Services;
 }
 
-export type TestServices = ReturnType<typeof createTestServices>;
-
 function createFakeTokenStorage(): TokenStorage {
-  const tokenStore = createStore<string | null>(() => null);
-  return {
-    getToken: async () => tokenStore.getState(),
-    setToken: async (token) => tokenStore.setState(token),
-    deleteToken: async () => tokenStore.setState(null),
-  };
+  const values = new Map<string, string>();
+  return createTokenStorage({
+    getItem: (key) => values.get(key) ?? null,
+    setItem: (key, value) => void values.set(key, value),
+    removeItem: (key) => void values.delete(key),
+  });
 }
 
 /** Every permission starts granted, and a prompt for an undetermined one is accepted. */

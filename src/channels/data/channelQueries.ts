@@ -1,13 +1,11 @@
 import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
-import { useDebounce } from "use-debounce";
 
 import { requestApi } from "../../api/client";
 import { fetchAllPages } from "../../api/fetchAllPages";
+import { useDebouncedInput } from "../../api/useDebouncedInput";
 import { findCachedChannel } from "./channelCache";
 import { channelKeys } from "./queryKeys";
 import type { Channel } from "./types";
-
-const DEBOUNCE_DELAY_MS = 300;
 
 function sortByActivity(channels: Channel[]): Channel[] {
   return [...channels].sort(
@@ -59,7 +57,7 @@ export function useChannel(slug: string) {
 }
 
 export function useChannelSearch(searchText: string) {
-  const [text] = useDebounce(searchText, DEBOUNCE_DELAY_MS);
+  const text = useDebouncedInput(searchText);
   const {
     data = [],
     isFetching,
@@ -88,7 +86,7 @@ export function useSlugAvailability(
   slug: string | null,
   channelId: string | undefined,
 ): boolean | undefined {
-  const [debouncedSlug] = useDebounce(slug, DEBOUNCE_DELAY_MS);
+  const debouncedSlug = useDebouncedInput(slug);
   const { data } = useQuery({
     queryKey: ["slugAvailability", debouncedSlug, channelId],
     queryFn: debouncedSlug

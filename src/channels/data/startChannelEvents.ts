@@ -1,6 +1,7 @@
 import { subscribeToConnect } from "../../api/connectionStore";
 import { queryClient } from "../../api/queryClient";
 import { subscribeToEvent } from "../../api/socket";
+import { combineCleanups } from "../../services/combineCleanups";
 import {
   applyChannelChange,
   applyChannelDeletion,
@@ -21,13 +22,12 @@ async function restoreSubscriptions() {
 }
 
 export function startChannelEvents(): () => void {
-  const unsubscribeFunctions = [
+  return combineCleanups([
     subscribeToConnect(() => void restoreSubscriptions()),
     subscribeToEvent("channel:changed", applyChannelChange),
     subscribeToEvent("channel:deleted", applyChannelDeletion),
     subscribeToEvent("post:new", applyNewPost),
     subscribeToEvent("post:edited", applyPostEdit),
     subscribeToEvent("post:deleted", applyPostDeletion),
-  ];
-  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  ]);
 }

@@ -1,4 +1,3 @@
-import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { type ComponentRef, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
@@ -7,7 +6,7 @@ import {
   MAX_HANDLE_LENGTH,
   MIN_HANDLE_LENGTH,
 } from "../../profile/profileValidation";
-import { Icon } from "../../ui/Icon";
+import { SlugField } from "../../ui/SlugField";
 import { TextField } from "../../ui/TextField";
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from "./channelValidation";
 import type { ChannelForm } from "./useChannelForm";
@@ -34,7 +33,7 @@ export function ChannelFields({ form }: { form: ChannelForm }) {
         submitBehavior="submit"
         onSubmitEditing={() => slugInputRef.current?.focus()}
       />
-      <TextField
+      <SlugField
         ref={slugInputRef}
         label={t("form.slug")}
         prefix={LINK_PREFIX}
@@ -46,22 +45,10 @@ export function ChannelFields({ form }: { form: ChannelForm }) {
             max: MAX_HANDLE_LENGTH,
           })
         }
-        trailing={
-          form.isSlugAvailable && (
-            <Icon
-              icon={CheckCircleIcon}
-              size={20}
-              tone="success"
-              weight="fill"
-            />
-          )
-        }
+        isAvailable={form.isSlugAvailable}
         value={form.slugText}
         onChangeText={form.setSlugText}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        keyboardType="ascii-capable"
+
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => descriptionInputRef.current?.focus()}

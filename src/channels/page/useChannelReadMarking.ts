@@ -1,8 +1,8 @@
 import { useIsFocused } from "expo-router";
-import { useEffect, useSyncExternalStore } from "react";
+import { useEffect } from "react";
 
 import { useIsOffline } from "../../api/connectionStore";
-import { useServices } from "../../services/useServices";
+import { useIsForeground } from "../../services/useIsForeground";
 import { updateFollow } from "../data/actions";
 import type { Channel, Post } from "../data/types";
 
@@ -11,11 +11,7 @@ export function useChannelReadMarking(
   { id, unreadCount }: Channel,
   newestPost: Post | undefined,
 ): void {
-  const { appLifecycle } = useServices();
-  const isForeground = useSyncExternalStore(
-    appLifecycle.subscribe,
-    appLifecycle.isForeground,
-  );
+  const isForeground = useIsForeground();
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
   const shouldMark = unreadCount > 0 && isFocused && isForeground && !isOffline;

@@ -4,11 +4,10 @@ import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { getErrorMessage } from "../../api/getErrorMessage";
+import { QueryPlaceholder } from "../../connection/QueryPlaceholder";
 import { RequestErrorBanner } from "../../connection/RequestErrorBanner";
 import { Button } from "../../ui/Button";
 import { Spinner } from "../../ui/Spinner";
-import { ErrorState } from "../../ui/states/ErrorState";
 import { spacing } from "../../ui/theme/tokens";
 import { useBottomInset } from "../../ui/useBottomInset";
 import type { PostQuery } from "../data/postQueries";
@@ -68,13 +67,12 @@ export function PostList({
     if (query.data) {
       return emptyState;
     }
-    return query.error ? (
-      <ErrorState
-        message={getErrorMessage(query.error)}
-        onRetry={() => void refreshList()}
+    return (
+      <QueryPlaceholder
+        error={query.error}
+        onRetry={refreshList}
+        skeleton={<PostListSkeleton />}
       />
-    ) : (
-      <PostListSkeleton />
     );
   }
 

@@ -1,21 +1,15 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "../../ui/Card";
 import { Skeleton } from "../../ui/states/Skeleton";
+import { SkeletonGroup } from "../../ui/states/SkeletonGroup";
 import { radii, spacing } from "../../ui/theme/tokens";
 
 const CARD_COUNT = 2;
 
 export function PostListSkeleton() {
-  const { t } = useTranslation("common");
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t("loading")}
-      style={styles.list}
-    >
+    <SkeletonGroup style={styles.list}>
       {Array.from({ length: CARD_COUNT }, (_, index) => (
         <Card key={index} style={styles.card}>
           <View style={styles.header}>
@@ -27,7 +21,7 @@ export function PostListSkeleton() {
           <Skeleton height={150} radius={radii.field} />
         </Card>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

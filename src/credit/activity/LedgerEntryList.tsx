@@ -4,14 +4,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { requestApi } from "../../api/client";
-import { getErrorMessage } from "../../api/getErrorMessage";
 import { usePagedQuery } from "../../api/usePagedQuery";
+import { QueryPlaceholder } from "../../connection/QueryPlaceholder";
 import { formatDayLabel } from "../../i18n/formatting";
 import { isFirstOfDay } from "../../i18n/isFirstOfDay";
 import { useCurrentDay } from "../../i18n/useCurrentDay";
 import { SectionLabel } from "../../ui/SectionLabel";
 import { EmptyState } from "../../ui/states/EmptyState";
-import { ErrorState } from "../../ui/states/ErrorState";
 import { ListSkeleton } from "../../ui/states/ListSkeleton";
 import { spacing } from "../../ui/theme/tokens";
 import { useBottomInset } from "../../ui/useBottomInset";
@@ -28,13 +27,12 @@ export function LedgerEntryList() {
   const entries = query.data;
 
   if (!entries) {
-    return query.error ? (
-      <ErrorState
-        message={getErrorMessage(query.error)}
-        onRetry={() => void query.refetch()}
+    return (
+      <QueryPlaceholder
+        error={query.error}
+        onRetry={query.refetch}
+        skeleton={<ListSkeleton avatarSize={48} />}
       />
-    ) : (
-      <ListSkeleton avatarSize={48} />
     );
   }
   if (entries.length === 0) {

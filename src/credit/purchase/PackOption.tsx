@@ -1,12 +1,10 @@
-import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
-import { CircleIcon } from "phosphor-react-native/src/icons/Circle";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { formatCents } from "../../i18n/formatting";
-import { Icon } from "../../ui/Icon";
 import { ScalePressable } from "../../ui/ScalePressable";
+import { SelectionIcon } from "../../ui/SelectionIcon";
 import { Skeleton } from "../../ui/states/Skeleton";
+import { SkeletonGroup } from "../../ui/states/SkeletonGroup";
 import { Text } from "../../ui/Text";
 import { createThemedStyles } from "../../ui/theme/createThemedStyles";
 import { radii, spacing } from "../../ui/theme/tokens";
@@ -47,31 +45,21 @@ export function PackOption({
           </Text>
         )}
       </View>
-      {isSelected ? (
-        <Icon icon={CheckCircleIcon} tone="paid" weight="fill" />
-      ) : (
-        <Icon icon={CircleIcon} tone="muted" />
-      )}
+      <SelectionIcon isSelected={isSelected} hue="paid" />
     </ScalePressable>
   );
 }
 
 export function PackOptionsSkeleton() {
-  const { t } = useTranslation();
   const styles = useStyles();
   const option = <Skeleton height={OPTION_HEIGHT} radius={radii.card} />;
 
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t("loading")}
-      style={styles.skeleton}
-    >
+    <SkeletonGroup style={styles.skeleton}>
       {option}
       {option}
       {option}
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -1,6 +1,7 @@
 import { subscribeToConnect } from "../../api/connectionStore";
 import { emitEvent } from "../../api/socket";
 import { getSession } from "../../auth/sessionStore";
+import { combineCleanups } from "../../services/combineCleanups";
 import type { Geolocation } from "../../services/Geolocation";
 import type { Services } from "../../services/Services";
 import { encodeGeohash } from "./geohash";
@@ -45,9 +46,8 @@ export function startLocationSharing({
   // The Nearby screen reports failures; here, the next connection or foreground retries.
   const refreshLocation = () => void shareIfAllowed().catch(() => undefined);
 
-  const cleanupFunctions = [
+  return combineCleanups([
     subscribeToConnect(refreshLocation),
     appLifecycle.subscribe(refreshLocation),
-  ];
-  return () => cleanupFunctions.forEach((cleanUp) => cleanUp());
+  ]);
 }

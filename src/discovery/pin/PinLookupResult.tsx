@@ -1,18 +1,17 @@
 import { useQuery } from "@tanstack/react-query";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
-import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
 import { hasErrorCode } from "../../api/ApiError";
 import { requestApi } from "../../api/client";
-import { getErrorMessage } from "../../api/getErrorMessage";
+import { RequestErrorBanner } from "../../connection/RequestErrorBanner";
 import { Banner } from "../../ui/Banner";
 import { PinOwnerCard, PinOwnerSkeleton } from "./PinOwnerCard";
 
 export function PinLookupResult({ pin }: { pin: string }) {
-  const { t } = useTranslation(["discovery", "common"]);
+  const { t } = useTranslation("discovery");
   const {
     data: profile,
     error,
@@ -45,14 +44,7 @@ export function PinLookupResult({ pin }: { pin: string }) {
     return <PinOwnerCard initialProfile={profile} />;
   }
   if (error) {
-    return (
-      <Banner
-        hue={hasErrorCode(error, "offline") ? "warning" : "danger"}
-        icon={WarningCircleIcon}
-        message={getErrorMessage(error)}
-        action={{ label: t("common:retry"), onPress: () => void refetch() }}
-      />
-    );
+    return <RequestErrorBanner error={error} onRetry={() => void refetch()} />;
   }
   return <PinOwnerSkeleton />;
 }

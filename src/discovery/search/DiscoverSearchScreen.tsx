@@ -16,6 +16,7 @@ import { SectionLabel } from "../../ui/SectionLabel";
 import { EmptyState } from "../../ui/states/EmptyState";
 import { ErrorState } from "../../ui/states/ErrorState";
 import { ListSkeleton } from "../../ui/states/ListSkeleton";
+import { NoResultsState } from "../../ui/states/NoResultsState";
 import { spacing } from "../../ui/theme/tokens";
 import { useBottomInset } from "../../ui/useBottomInset";
 import { useHandleSearch } from "./useHandleSearch";
@@ -61,13 +62,7 @@ function SearchResults({ searchText }: { searchText: string }) {
       />
     );
   }
-  return (
-    <EmptyState
-      icon={MagnifyingGlassIcon}
-      title={t("common:noResults")}
-      message={t("search.noResults")}
-    />
-  );
+  return <NoResultsState message={t("search.noResults")} />;
 }
 
 export function DiscoverSearchScreen() {

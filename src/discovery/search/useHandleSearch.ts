@@ -1,19 +1,17 @@
 import { useQuery } from "@tanstack/react-query";
-import { useDebounce } from "use-debounce";
 
 import { hasErrorCode } from "../../api/ApiError";
 import { requestApi } from "../../api/client";
+import { useDebouncedInput } from "../../api/useDebouncedInput";
 import {
   normalizeHandle,
   validateHandle,
 } from "../../profile/profileValidation";
 
-const DEBOUNCE_DELAY_MS = 300;
-
 /** Finds the user whose whole handle is `searchText`, with or without the "@". */
 export function useHandleSearch(searchText: string) {
   const typedHandle = normalizeHandle(searchText);
-  const [debouncedHandle] = useDebounce(typedHandle, DEBOUNCE_DELAY_MS);
+  const debouncedHandle = useDebouncedInput(typedHandle);
   const isValid = validateHandle(typedHandle) === null;
   const {
     data: user,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { ScalePressable } from "../../ui/ScalePressable";
 import { Skeleton } from "../../ui/states/Skeleton";
+import { SkeletonGroup } from "../../ui/states/SkeletonGroup";
 import { radii, spacing } from "../../ui/theme/tokens";
 import { MediaBadge } from "../MediaBadge";
 import { MediaThumbnail } from "../MediaImage";
@@ -31,20 +32,14 @@ export function MediaTile({ media }: { media: ServerMedia }) {
 }
 
 export function MediaGridSkeleton() {
-  const { t } = useTranslation("common");
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t("loading")}
-      style={styles.skeleton}
-    >
+    <SkeletonGroup style={styles.skeleton}>
       {SKELETON_TILE_INDEXES.map((tileIndex) => (
         <View key={tileIndex} style={styles.skeletonTile}>
           <Skeleton height={115} radius={radii.field} />
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

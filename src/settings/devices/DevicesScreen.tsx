@@ -1,12 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { getErrorMessage } from "../../api/getErrorMessage";
 import { ConnectionBanner } from "../../connection/ConnectionBanner";
+import { QueryPlaceholder } from "../../connection/QueryPlaceholder";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { SettingsGroup } from "../../ui/settings/SettingsGroup";
-import { ErrorState } from "../../ui/states/ErrorState";
 import { ListSkeleton } from "../../ui/states/ListSkeleton";
 import { spacing } from "../../ui/theme/tokens";
 import { DeviceSessionRow } from "./DeviceSessionRow";
@@ -37,13 +36,12 @@ function DeviceSessionGroups() {
   const { data: sessions, error, refetch } = useDeviceSessions();
 
   if (!sessions) {
-    return error ? (
-      <ErrorState
-        message={getErrorMessage(error)}
-        onRetry={() => void refetch()}
+    return (
+      <QueryPlaceholder
+        error={error}
+        onRetry={refetch}
+        skeleton={<ListSkeleton rowCount={2} />}
       />
-    ) : (
-      <ListSkeleton rowCount={2} />
     );
   }
   const otherSessions = sessions.filter((session) => !session.isCurrent);

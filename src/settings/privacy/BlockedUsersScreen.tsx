@@ -3,8 +3,8 @@ import { router } from "expo-router";
 import { ProhibitIcon } from "phosphor-react-native/src/icons/Prohibit";
 import { useTranslation } from "react-i18next";
 
-import { getErrorMessage } from "../../api/getErrorMessage";
 import { ConnectionBanner } from "../../connection/ConnectionBanner";
+import { QueryPlaceholder } from "../../connection/QueryPlaceholder";
 import type { PublicUser } from "../../friends/types";
 import { useRelationshipAction } from "../../friends/useRelationshipAction";
 import { UserRow } from "../../friends/UserRow";
@@ -12,7 +12,6 @@ import { Button } from "../../ui/Button";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { EmptyState } from "../../ui/states/EmptyState";
-import { ErrorState } from "../../ui/states/ErrorState";
 import { ListSkeleton } from "../../ui/states/ListSkeleton";
 import { useBottomInset } from "../../ui/useBottomInset";
 import { useBlockedUsers } from "./useBlockedUsers";
@@ -33,13 +32,12 @@ function BlockedUserList() {
   const { data: users, error, refetch, loadNextPage } = useBlockedUsers();
 
   if (!users) {
-    return error ? (
-      <ErrorState
-        message={getErrorMessage(error)}
-        onRetry={() => void refetch()}
+    return (
+      <QueryPlaceholder
+        error={error}
+        onRetry={refetch}
+        skeleton={<ListSkeleton rowCount={3} />}
       />
-    ) : (
-      <ListSkeleton rowCount={3} />
     );
   }
   if (users.length === 0) {

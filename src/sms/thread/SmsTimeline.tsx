@@ -7,13 +7,12 @@ import {
   useRef,
 } from "react";
 
-import { getErrorMessage } from "../../api/getErrorMessage";
+import { QueryPlaceholder } from "../../connection/QueryPlaceholder";
 import { isFirstOfDay } from "../../i18n/isFirstOfDay";
 import { ComposerScrollView } from "../../messages/composer/ComposerScrollView";
 import { DateSeparator } from "../../messages/timeline/DateSeparator";
 import { HistoryStatus } from "../../messages/timeline/HistoryStatus";
 import { TimelineSkeleton } from "../../messages/timeline/TimelineSkeleton";
-import { ErrorState } from "../../ui/states/ErrorState";
 import type { SmsRecord, useSmsRecords } from "../smsQueries";
 import { SmsBubble } from "./SmsBubble";
 
@@ -47,13 +46,12 @@ export function SmsTimeline({
   useEffect(scrollToLatest, [latestId, scrollToLatest]);
 
   if (!records) {
-    return error ? (
-      <ErrorState
-        message={getErrorMessage(error)}
-        onRetry={() => void refetch()}
+    return (
+      <QueryPlaceholder
+        error={error}
+        onRetry={refetch}
+        skeleton={<TimelineSkeleton />}
       />
-    ) : (
-      <TimelineSkeleton />
     );
   }
   return (

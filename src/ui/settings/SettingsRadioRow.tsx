@@ -1,7 +1,4 @@
-import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
-import { CircleIcon } from "phosphor-react-native/src/icons/Circle";
-
-import { Icon } from "../Icon";
+import { SelectionIcon } from "../SelectionIcon";
 import {
   type SettingsRowContent,
   SettingsRowLayout,
@@ -22,11 +19,7 @@ export function SettingsRadioRow({
       aria-checked={isSelected}
       {...rowProps}
     >
-      {isSelected ? (
-        <Icon icon={CheckCircleIcon} tone="accent" weight="fill" />
-      ) : (
-        <Icon icon={CircleIcon} tone="muted" />
-      )}
+      <SelectionIcon isSelected={isSelected} />
     </SettingsRowLayout>
   );
 }

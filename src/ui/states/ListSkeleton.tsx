@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { radii, spacing } from "../theme/tokens";
 import { Skeleton } from "./Skeleton";
+import { SkeletonGroup } from "./SkeletonGroup";
 
 interface ListSkeletonProps {
   rowCount?: number;
@@ -13,14 +13,8 @@ export function ListSkeleton({
   rowCount = 8,
   avatarSize = 52,
 }: ListSkeletonProps) {
-  const { t } = useTranslation("common");
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t("loading")}
-      style={styles.list}
-    >
+    <SkeletonGroup style={styles.list}>
       {Array.from({ length: rowCount }, (_, index) => (
         <View
           key={index}
@@ -37,7 +31,7 @@ export function ListSkeleton({
           </View>
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

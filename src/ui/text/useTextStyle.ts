@@ -9,7 +9,7 @@ import type { TextVariant } from "./typography";
 import { useInterfaceScript } from "./useInterfaceScript";
 
 /** `start` and `end` follow the layout; `content` follows the text's own direction. */
-export type TextAlignment = "start" | "center" | "end" | "content";
+type TextAlignment = "start" | "center" | "end" | "content";
 
 export interface TextStyleOptions {
   variant?: TextVariant;

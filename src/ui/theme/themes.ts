@@ -5,7 +5,7 @@ export const HUES = ["accent", "paid", "success", "danger", "warning"] as const;
 export type Hue = (typeof HUES)[number];
 export type ControlHue = Hue | "neutral";
 
-export interface HueColors {
+interface HueColors {
   fill: string;
   /** Text and icons on `fill`. */
   onFill: string;
