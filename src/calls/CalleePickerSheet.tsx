@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { getErrorMessage } from "../api/getErrorMessage";
+import { QueryPlaceholder } from "../connection/QueryPlaceholder";
 import { filterUsers } from "../friends/filterUsers";
 import type { PublicUser } from "../friends/types";
 import { useFriends } from "../friends/useFriends";
@@ -13,7 +13,6 @@ import { ListRow } from "../ui/ListRow";
 import { Sheet } from "../ui/overlays/Sheet";
 import { SearchField } from "../ui/SearchField";
 import { EmptyState } from "../ui/states/EmptyState";
-import { ErrorState } from "../ui/states/ErrorState";
 import { ListSkeleton } from "../ui/states/ListSkeleton";
 import { spacing } from "../ui/theme/tokens";
 import { useBottomInset } from "../ui/useBottomInset";
@@ -78,13 +77,12 @@ function CalleeList({
   const numbers = useMatchingNumbers(onSelectNumber ? searchText : "");
 
   if (!friends.data) {
-    return friends.error ? (
-      <ErrorState
-        message={getErrorMessage(friends.error)}
-        onRetry={() => void friends.refetch()}
+    return (
+      <QueryPlaceholder
+        error={friends.error}
+        onRetry={friends.refetch}
+        skeleton={<ListSkeleton avatarSize={48} />}
       />
-    ) : (
-      <ListSkeleton avatarSize={48} />
     );
   }
   return (

@@ -51,7 +51,6 @@ export function ProfileFields({ form }: { form: ProfileForm }) {
         isAvailable={form.isHandleAvailable}
         value={form.handleText}
         onChangeText={form.changeHandle}
-
         enterKeyHint="done"
         onSubmitEditing={form.submitForm}
       />

@@ -1,5 +1,4 @@
 import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
-import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -11,9 +10,9 @@ import { UserRow } from "../friends/UserRow";
 import { SmsThreadRow } from "../sms/SmsThreadRow";
 import { useSmsThreadSearch } from "../sms/useSmsThreadSearch";
 import { SectionLabel } from "../ui/SectionLabel";
-import { EmptyState } from "../ui/states/EmptyState";
 import { ErrorState } from "../ui/states/ErrorState";
 import { ListSkeleton } from "../ui/states/ListSkeleton";
+import { NoResultsState } from "../ui/states/NoResultsState";
 import { spacing } from "../ui/theme/tokens";
 import { useBottomInset } from "../ui/useBottomInset";
 import { buildSearchItems, type SearchItem } from "./buildSearchItems";
@@ -23,7 +22,7 @@ import { useMessageSearch } from "./useMessageSearch";
 
 /** Chats, friends and messages that match `searchText`, from the data on this device. */
 export function SearchResults({ searchText }: { searchText: string }) {
-  const { t } = useTranslation(["chats", "common"]);
+  const { t } = useTranslation("chats");
   const bottomInset = useBottomInset();
   const { conversations } = useConversations();
   const { data: friends } = useFriends();
@@ -80,11 +79,7 @@ export function SearchResults({ searchText }: { searchText: string }) {
     return loadState === "loading" ? (
       <ListSkeleton rowCount={3} />
     ) : (
-      <EmptyState
-        icon={MagnifyingGlassIcon}
-        title={t("common:noResults")}
-        message={t("search.noResults")}
-      />
+      <NoResultsState message={t("search.noResults")} />
     );
   }
   return (

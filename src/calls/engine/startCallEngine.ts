@@ -1,5 +1,6 @@
 import { subscribeToConnect } from "../../api/connectionStore";
 import { subscribeToEvent } from "../../api/socket";
+import { combineCleanups } from "../../services/combineCleanups";
 import type { Services } from "../../services/Services";
 import { selectCurrentCall, useCallStore } from "../callStore";
 import { useMediaStore } from "../mediaStore";
@@ -20,13 +21,12 @@ export function startCallEngine(services: Services): () => void {
     }
   }
 
-  const stopFunctions = [
+  return combineCleanups([
     useCallStore.subscribe(updateEngine),
     useMediaStore.subscribe(updateEngine),
     services.appLifecycle.subscribe(updateEngine),
     subscribeToEvent("call:signal", (payload) => engine?.handleSignal(payload)),
     // The socket reconnects after a network change, which also invalidates the ICE candidates.
     subscribeToConnect(() => engine?.restartIce()),
-  ];
-  return () => stopFunctions.forEach((stop) => stop());
+  ]);
 }

@@ -1,4 +1,5 @@
 import { emitEvent } from "../../api/socket";
+import { combineCleanups } from "../../services/combineCleanups";
 import {
   applyCall,
   selectBoundCalls,
@@ -31,9 +32,8 @@ export function startMediaStatePublishing(): () => void {
     }
   }
 
-  const stopFunctions = [
+  return combineCleanups([
     useCallStore.subscribe(publishMediaState),
     useMediaStore.subscribe(publishMediaState),
-  ];
-  return () => stopFunctions.forEach((stop) => stop());
+  ]);
 }

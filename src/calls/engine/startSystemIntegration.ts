@@ -1,4 +1,5 @@
 import { i18n } from "../../i18n/i18n";
+import { combineCleanups } from "../../services/combineCleanups";
 import type { Services } from "../../services/Services";
 import {
   selectCurrentCall,
@@ -63,12 +64,11 @@ export function startSystemIntegration({
     if (current.isRinging && !previous.isRinging) callAudio.startRingtone();
   }
 
-  const stopFunctions = [
+  return combineCleanups([
     useCallStore.subscribe(updateSystem),
     useMediaStore.subscribe(updateSystem),
     backgroundCall.subscribeToPictureInPicture((isInPictureInPicture) =>
       useCallStore.setState({ isInPictureInPicture }),
     ),
-  ];
-  return () => stopFunctions.forEach((stop) => stop());
+  ]);
 }

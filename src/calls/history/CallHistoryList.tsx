@@ -5,12 +5,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { requestApi } from "../../api/client";
-import { getErrorMessage } from "../../api/getErrorMessage";
 import { usePagedQuery } from "../../api/usePagedQuery";
+import { QueryPlaceholder } from "../../connection/QueryPlaceholder";
 import { formatDayLabel } from "../../i18n/formatting";
 import { SectionLabel } from "../../ui/SectionLabel";
 import { EmptyState } from "../../ui/states/EmptyState";
-import { ErrorState } from "../../ui/states/ErrorState";
 import { ListSkeleton } from "../../ui/states/ListSkeleton";
 import { spacing } from "../../ui/theme/tokens";
 import { useBottomInset } from "../../ui/useBottomInset";
@@ -32,13 +31,12 @@ export function CallHistoryList({ onNewCall }: { onNewCall: () => void }) {
   useSeenCallMarking();
 
   if (!history.data) {
-    return history.error ? (
-      <ErrorState
-        message={getErrorMessage(history.error)}
-        onRetry={() => void history.refetch()}
+    return (
+      <QueryPlaceholder
+        error={history.error}
+        onRetry={history.refetch}
+        skeleton={<ListSkeleton avatarSize={48} />}
       />
-    ) : (
-      <ListSkeleton avatarSize={48} />
     );
   }
   if (history.data.length === 0) {

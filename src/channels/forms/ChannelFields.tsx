@@ -48,7 +48,6 @@ export function ChannelFields({ form }: { form: ChannelForm }) {
         isAvailable={form.isSlugAvailable}
         value={form.slugText}
         onChangeText={form.setSlugText}
-
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => descriptionInputRef.current?.focus()}

@@ -1,8 +1,8 @@
 import { useIsFocused } from "expo-router";
-import { useEffect, useSyncExternalStore } from "react";
+import { useEffect } from "react";
 
 import { selectIsFullScreen, useCallStore } from "../../calls/callStore";
-import { useServices } from "../../services/useServices";
+import { useIsForeground } from "../../services/useIsForeground";
 import { markConversationRead } from "../data/actions";
 import type { Conversation } from "../data/types";
 
@@ -11,11 +11,7 @@ export function useReadMarking(
   conversation: Conversation,
   visibleSequence: number,
 ): void {
-  const { appLifecycle } = useServices();
-  const isForeground = useSyncExternalStore(
-    appLifecycle.subscribe,
-    appLifecycle.isForeground,
-  );
+  const isForeground = useIsForeground();
   const isFocused = useIsFocused();
   const isCoveredByCall = useCallStore(selectIsFullScreen);
   const isVisible = isForeground && isFocused && !isCoveredByCall;

@@ -1,10 +1,9 @@
 import { FlashList } from "@shopify/flash-list";
-import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { UsersIcon } from "phosphor-react-native/src/icons/Users";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { getErrorMessage } from "../../api/getErrorMessage";
+import { QueryPlaceholder } from "../../connection/QueryPlaceholder";
 import { filterUsers } from "../../friends/filterUsers";
 import { useFriends } from "../../friends/useFriends";
 import { UserAvatar } from "../../ui/avatar/UserAvatar";
@@ -12,26 +11,25 @@ import { ListRow } from "../../ui/ListRow";
 import { SectionLabel } from "../../ui/SectionLabel";
 import { Spinner } from "../../ui/Spinner";
 import { EmptyState } from "../../ui/states/EmptyState";
-import { ErrorState } from "../../ui/states/ErrorState";
 import { ListSkeleton } from "../../ui/states/ListSkeleton";
+import { NoResultsState } from "../../ui/states/NoResultsState";
 import { spacing } from "../../ui/theme/tokens";
 import { useBottomInset } from "../../ui/useBottomInset";
 import { useOpenConversation } from "../useOpenConversation";
 
 export function RecipientList({ searchText }: { searchText: string }) {
-  const { t } = useTranslation(["conversations", "common"]);
+  const { t } = useTranslation("conversations");
   const { data: friends, error, refetch } = useFriends();
   const { openConversation, openingUserId } = useOpenConversation("replace");
   const bottomInset = useBottomInset();
 
   if (!friends) {
-    return error ? (
-      <ErrorState
-        message={getErrorMessage(error)}
-        onRetry={() => void refetch()}
+    return (
+      <QueryPlaceholder
+        error={error}
+        onRetry={refetch}
+        skeleton={<ListSkeleton rowCount={6} />}
       />
-    ) : (
-      <ListSkeleton rowCount={6} />
     );
   }
   if (friends.length === 0) {
@@ -46,13 +44,7 @@ export function RecipientList({ searchText }: { searchText: string }) {
 
   const matchingFriends = filterUsers(friends, searchText);
   if (matchingFriends.length === 0) {
-    return (
-      <EmptyState
-        icon={MagnifyingGlassIcon}
-        title={t("common:noResults")}
-        message={t("new.noResults")}
-      />
-    );
+    return <NoResultsState message={t("new.noResults")} />;
   }
   return (
     <FlashList

@@ -3,13 +3,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { getErrorMessage } from "../../api/getErrorMessage";
+import { QueryPlaceholder } from "../../connection/QueryPlaceholder";
 import { useMembers } from "../../conversations/data/useMembers";
 import { formatCount } from "../../i18n/formatting";
 import { UserAvatar } from "../../ui/avatar/UserAvatar";
 import { ListRow } from "../../ui/ListRow";
 import { SectionLabel } from "../../ui/SectionLabel";
-import { ErrorState } from "../../ui/states/ErrorState";
 import { ListSkeleton } from "../../ui/states/ListSkeleton";
 import { spacing } from "../../ui/theme/tokens";
 import type { Message } from "../data/types";
@@ -30,13 +29,12 @@ export function MessageMemberList({
   const { data: members, error, refetch } = useMembers(message.conversationId);
 
   if (!members) {
-    return error ? (
-      <ErrorState
-        message={getErrorMessage(error)}
-        onRetry={() => void refetch()}
+    return (
+      <QueryPlaceholder
+        error={error}
+        onRetry={refetch}
+        skeleton={<ListSkeleton rowCount={4} />}
       />
-    ) : (
-      <ListSkeleton rowCount={4} />
     );
   }
   const sections =

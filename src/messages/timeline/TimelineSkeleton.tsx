@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Skeleton } from "../../ui/states/Skeleton";
+import { SkeletonGroup } from "../../ui/states/SkeletonGroup";
 import { radii, spacing } from "../../ui/theme/tokens";
 
 const BUBBLES = [
@@ -14,20 +14,14 @@ const BUBBLES = [
 ];
 
 export function TimelineSkeleton() {
-  const { t } = useTranslation();
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t("loading")}
-      style={styles.skeleton}
-    >
+    <SkeletonGroup style={styles.skeleton}>
       {BUBBLES.map(({ width, height, isOutgoing }) => (
         <View key={width} style={isOutgoing && styles.outgoing}>
           <Skeleton width={width} height={height} radius={radii.bubble} />
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 
