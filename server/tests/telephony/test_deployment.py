@@ -10,6 +10,7 @@ from string import Template
 from uuid import uuid4
 
 import pytest
+import requests
 from dotenv import dotenv_values
 
 from dev.api_client import ApiClient
@@ -25,6 +26,8 @@ INSTALL_DIRECTORY = os.environ.get("LINNET_INSTALL_DIRECTORY", sys.prefix)
 SERVER_URL = "https://localhost"
 WEB_PORT = 8000
 TLS_PORT = 443
+# All the processes start at once, which is slow on a busy machine.
+STARTUP_TIMEOUT_SECONDS = 300
 
 
 @pytest.fixture
@@ -34,6 +37,7 @@ def environment(tmp_path):
     create_database_if_absent(settings.sqlalchemy_url)
     return dotenv_values(DEPLOY_DIRECTORY / "linnet.env.example") | {
         "PATH": os.environ["PATH"],
+        "GUNICORN_CMD_ARGS": f"--timeout={STARTUP_TIMEOUT_SECONDS}",
         "DATABASE_URL": settings.database_url,
         "REDIS_URL": settings.redis_url,
         "MEDIA_DIRECTORY": str(tmp_path / "media"),
@@ -66,6 +70,9 @@ def service_processes(environment, tmp_path):
             stack.callback(process.terminate)
             processes.append(process)
         wait_until(lambda: is_port_open(WEB_PORT))
+        requests.get(
+            f"http://127.0.0.1:{WEB_PORT}/health", timeout=STARTUP_TIMEOUT_SECONDS
+        ).raise_for_status()
         yield processes
 
 
