@@ -25,7 +25,7 @@ def post_worker_init(worker: "Worker") -> None:
     patch_psycopg()
     # A debugging aid that would copy a stack trace for each greenlet of each socket.
     gevent.config.track_greenlet_tree = False
-    # A full collection pauses every socket. Exempt the loaded code, and collect rarely.
+    # A collection pauses every socket. Exempt the loaded code, and collect less often.
     gc.freeze()
-    gc.set_threshold(10_000, 10, 100)
+    gc.set_threshold(2_000)
     start_periodic_jobs(worker.wsgi)
