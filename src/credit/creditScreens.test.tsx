@@ -163,7 +163,7 @@ describe("Credit activity", () => {
       { reason: "sms", amountCents: -10, rateCents: 5, segments: 2 },
       "MumSMS · 2 segments at $0.05−$0.10",
     ],
-    [{ reason: "refund", amountCents: 5 }, "SMS not delivered+$0.05"],
+    [{ reason: "refund", amountCents: 5 }, "Refund+$0.05"],
     [{ reason: "purchase", amountCents: 999, phone: null }, "Purchase+$9.99"],
     [
       { reason: "refund", amountCents: -999, phone: null },

@@ -39,7 +39,7 @@ function describeEntry(entry: LedgerEntry, t: TFunction<"credit">): string {
     case "purchase":
       return t("activity.purchase");
     case "refund":
-      return t(entry.phone ? "activity.smsRefund" : "activity.storeRefund");
+      return t(entry.phone ? "activity.chargeRefund" : "activity.storeRefund");
   }
 }
 
