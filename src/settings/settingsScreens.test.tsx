@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { getSession, useSessionStore } from "../auth/sessionStore";
+import { setLanguage } from "../i18n/languageStore";
 import { createTestServices } from "../testing/createTestServices";
 import { fakeServer } from "../testing/fakeServer";
 import { pressButton } from "../testing/interactions";
@@ -126,4 +127,14 @@ test("a deletion that fails keeps the session", async () => {
 
   await screen.findByText(/^Offline\./);
   expect(useSessionStore.getState().session).not.toBeNull();
+});
+
+test("the Persian interface keeps a phone number left-to-right", async () => {
+  setLanguage("fa");
+  const services = createTestServices();
+  await startTestSession(services, { phone: "+982123456789" });
+
+  await renderScreen(<SettingsScreen />, { services });
+
+  expect(screen.getByText("\u2066+98 21 2345 6789\u2069")).toBeOnTheScreen();
 });

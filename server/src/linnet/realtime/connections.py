@@ -62,7 +62,7 @@ def list_local_connections() -> list[SocketConnection]:
 
 def disconnect_local_socket(connection: SocketConnection) -> None:
     """Bypasses the message queue, so it also works while Redis is down."""
-    socketio.server.disconnect(connection.socket_id, ignore_queue=True)  # type: ignore[attr-defined]
+    socketio.server.disconnect(connection.socket_id, ignore_queue=True)
 
 
 @socketio.on("disconnect")

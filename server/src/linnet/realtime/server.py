@@ -107,7 +107,7 @@ def configure_socketio(app: Flask, client_manager: Manager) -> None:
         max_http_buffer_size=MAX_FRAME_SIZE_BYTES,
         serializer=JsonPacket,
     )
-    socketio.server.on("*", partial(dispatch_event, app))  # type: ignore[attr-defined]
+    socketio.server.on("*", partial(dispatch_event, app))
     app.wsgi_app = _decline_compression(app.wsgi_app)  # type: ignore[method-assign, assignment]
 
 
