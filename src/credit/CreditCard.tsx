@@ -14,6 +14,8 @@ import { openBuyCredit } from "./purchase/buyCreditStore";
 import { useCredit } from "./useCredit";
 import { useCreditEstimate } from "./useCreditEstimate";
 
+const UNKNOWN_BALANCE = "—";
+
 /** The balance, what it buys, and Buy credit. Its gradient is light in both themes. */
 export function CreditCard() {
   const { t } = useTranslation("credit");
@@ -32,7 +34,7 @@ export function CreditCard() {
             <Skeleton width={104} height={32} />
           ) : (
             <Text variant="display" tone="onAccent">
-              {credit && formatCents(credit.balanceCents)}
+              {credit ? formatCents(credit.balanceCents) : UNKNOWN_BALANCE}
             </Text>
           )}
           <Button
@@ -77,6 +79,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: spacing.md,
-    marginBottom: spacing.xs,
+    rowGap: spacing.sm,
+    marginBottom: spacing.sm,
   },
 });

@@ -63,7 +63,12 @@ export function DestinationControls({
         style={styles.countryButton}
       >
         <View style={styles.country}>
-          <Text variant="label" numberOfLines={1} style={styles.label}>
+          <Text
+            variant="label"
+            align="center"
+            numberOfLines={2}
+            style={styles.label}
+          >
             {label}
           </Text>
           <Icon icon={CaretDownIcon} size={16} tone="muted" weight="bold" />

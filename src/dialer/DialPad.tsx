@@ -58,7 +58,11 @@ export function DialPad({
           onPress={() => pressKey(key)}
           longPressLabel={isPlusKey ? "+" : undefined}
           onLongPress={isPlusKey ? () => pressKey("+") : undefined}
-          style={[styles.key, { width: keySize, height: keySize }]}
+          style={[
+            styles.key,
+            !hasLetters && styles.compactKey,
+            { width: keySize, height: keySize },
+          ]}
         >
           <Text variant="key" allowFontScaling={false}>
             {key}
@@ -101,5 +105,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  compactKey: { flexDirection: "row" },
   caption: { marginTop: -3, letterSpacing: 1 },
 }));

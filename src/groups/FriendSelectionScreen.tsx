@@ -8,6 +8,7 @@ import { filterUsers } from "../friends/filterUsers";
 import type { PublicUser } from "../friends/types";
 import { useFriends } from "../friends/useFriends";
 import { showToast } from "../ui/overlays/toastStore";
+import { Divider } from "../ui/Divider";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { SearchField } from "../ui/SearchField";
@@ -111,6 +112,7 @@ export function FriendSelectionScreen({
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />
+      {hasSelection && <Divider />}
     </Screen>
   );
 }

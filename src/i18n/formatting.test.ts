@@ -47,6 +47,12 @@ test("cents are formatted as US dollars", () => {
   expect([999, -6].map(formatCents)).toEqual(["$9.99", "-$0.06"]);
 });
 
+test("an Arabic amount has no Latin letter to reverse its sentence", () => {
+  setLanguage("ar");
+
+  expect(formatCents(150)).toMatch(/^\P{L}+\$$/u);
+});
+
 test("Arabic uses the same digits in durations and translations", () => {
   setLanguage("ar");
 

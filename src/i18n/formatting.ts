@@ -32,7 +32,9 @@ function formatDay(timestamp: Timestamp, width: "short" | "long"): string {
     return i18n.t("yesterday");
   }
   if (elapsedDayCount > 1 && elapsedDayCount < DAYS_PER_WEEK) {
-    return formatTimestamp(timestamp, { weekday: width });
+    const weekday = formatTimestamp(timestamp, { weekday: width });
+    // A label starts with a capital, also where weekdays otherwise do not.
+    return weekday.charAt(0).toUpperCase() + weekday.slice(1);
   }
   // Compares formatted years, because the Persian year starts in March.
   const isCurrentYear = formatYear(timestamp) === formatYear(Date.now());
@@ -86,9 +88,8 @@ export function formatDuration(durationSeconds: number): string {
 export function formatCents(cents: number): string {
   // "US$" would read "$US" from right to left. Elsewhere it sets US dollars apart from local dollars and pesos.
   const isRtl = LANGUAGES[getLanguage()].direction === "rtl";
-  return getNumberFormat({
-    style: "currency",
-    currency: "USD",
-    currencyDisplay: isRtl ? "narrowSymbol" : "symbol",
-  }).format(cents / 100);
+  const amount = getNumberFormat({ style: "currency", currency: "USD" }).format(
+    cents / 100,
+  );
+  return isRtl ? amount.replace("US$", "$") : amount;
 }

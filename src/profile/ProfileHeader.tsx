@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { useCurrentUser } from "../auth/sessionStore";
 import { UserAvatar } from "../ui/avatar/UserAvatar";
@@ -10,9 +11,13 @@ import { LtrText } from "../ui/LtrText";
 import { spacing } from "../ui/theme/tokens";
 import { UserText } from "../ui/UserText";
 
+const MAX_TITLE_LENGTH = 14;
+const MIN_TITLE_SCREEN_WIDTH = 360;
+
 export function ProfileHeader() {
   const { t } = useTranslation("profile");
   const user = useCurrentUser();
+  const isNarrow = useSafeAreaFrame().width < MIN_TITLE_SCREEN_WIDTH;
 
   return (
     <View style={styles.header}>
@@ -21,7 +26,11 @@ export function ProfileHeader() {
         <UserText
           role="heading"
           text={user.displayName}
-          variant="title"
+          variant={
+            user.displayName.length > MAX_TITLE_LENGTH || isNarrow
+              ? "heading"
+              : "title"
+          }
           numberOfLines={2}
         />
         <LtrText variant="secondary" tone="muted" numberOfLines={1}>

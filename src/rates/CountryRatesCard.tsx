@@ -32,7 +32,7 @@ export function CountryRatesCard({ country, rates }: CountryRatesCardProps) {
       </View>
       <View style={styles.prices}>
         {COLUMNS.map((column) => (
-          <View accessible key={column} style={styles.fill}>
+          <View accessible key={column} style={styles.price}>
             <Text variant="caption" tone="muted">
               {t(`columns.${column}`)}
             </Text>
@@ -72,5 +72,6 @@ const styles = StyleSheet.create({
   },
   heading: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   prices: { flexDirection: "row", gap: spacing.sm },
+  price: { flex: 1, justifyContent: "space-between" },
   fill: { flex: 1 },
 });

@@ -1,5 +1,9 @@
 import { useTranslation } from "react-i18next";
 
+const SORTED_LANGUAGES = [...LANGUAGE_CODES].sort((first, second) =>
+  LANGUAGES[first].nativeName.localeCompare(LANGUAGES[second].nativeName, "en"),
+);
+
 import { LANGUAGE_CODES, LANGUAGES } from "../i18n/languages";
 import { setLanguage, useLanguage } from "../i18n/languageStore";
 import { SettingsGroup } from "../ui/settings/SettingsGroup";
@@ -12,7 +16,7 @@ export function LanguageList({ onSelect }: { onSelect?: () => void }) {
 
   return (
     <SettingsGroup footnote={t("languageRestartNotice")}>
-      {LANGUAGE_CODES.map((language) => (
+      {SORTED_LANGUAGES.map((language) => (
         <SettingsRadioRow
           key={language}
           label={LANGUAGES[language].nativeName}

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { LinkBreakIcon } from "phosphor-react-native/src/icons/LinkBreak";
+import { SignpostIcon } from "phosphor-react-native/src/icons/Signpost";
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "../ui/Screen";
@@ -10,7 +10,7 @@ export function NotFoundScreen() {
   return (
     <Screen>
       <EmptyState
-        icon={LinkBreakIcon}
+        icon={SignpostIcon}
         title={t("notFound.title")}
         message={t("notFound.message")}
         action={{

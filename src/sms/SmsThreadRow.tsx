@@ -51,6 +51,7 @@ export function SmsThreadRow({ latestRecord }: { latestRecord: SmsRecord }) {
           <Text
             variant="secondary"
             tone={status === "failed" ? "danger" : "muted"}
+            style={styles.status}
           >
             {`${statusLabel} ·`}
           </Text>
@@ -76,5 +77,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.paid.soft,
   },
   preview: { flexDirection: "row", gap: spacing.xs },
+  status: { flexShrink: 0 },
   truncated: { flexShrink: 1 },
 }));

@@ -17,7 +17,7 @@ import { useTheme } from "./theme/useTheme";
 const SIZES = {
   large: {
     minHeight: 52,
-    paddingHorizontal: spacing.xxl,
+    paddingHorizontal: spacing.lg,
     iconSize: 20,
     textVariant: "bodyStrong",
   },

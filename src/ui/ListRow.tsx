@@ -14,6 +14,7 @@ type ListRowProps = Omit<HighlightPressableProps, "children" | "style"> & {
   title: string;
   titleTone?: Tone;
   subtitle?: ReactNode;
+  subtitleLineCount?: number;
   /** Text or icons at the end of the pressable area. */
   trailing?: ReactNode;
   /** Buttons, placed outside the pressable area so that screen readers reach each one. */
@@ -26,6 +27,7 @@ export function ListRow({
   title,
   titleTone,
   subtitle,
+  subtitleLineCount = 1,
   trailing,
   actions,
   style,
@@ -34,7 +36,14 @@ export function ListRow({
   return (
     <View style={styles.row}>
       <View style={styles.fill}>
-        <HighlightPressable style={[styles.content, style]} {...pressableProps}>
+        <HighlightPressable
+          style={[
+            styles.content,
+            Boolean(actions) && styles.contentBeforeActions,
+            style,
+          ]}
+          {...pressableProps}
+        >
           {leading}
           <View style={styles.texts}>
             <UserText
@@ -48,7 +57,7 @@ export function ListRow({
                 text={subtitle}
                 variant="secondary"
                 tone="muted"
-                numberOfLines={1}
+                numberOfLines={subtitleLineCount}
               />
             ) : (
               subtitle
@@ -73,6 +82,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: 10,
   },
+  contentBeforeActions: { paddingEnd: spacing.xs },
   texts: { flex: 1, gap: spacing.xxs },
   actions: {
     flexDirection: "row",

@@ -53,7 +53,8 @@ export function SegmentedControl<Value extends string>({
           <Text
             variant="secondaryStrong"
             tone={index === selectedIndex ? "default" : "muted"}
-            numberOfLines={1}
+            align="center"
+            numberOfLines={2}
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.label}
           >
@@ -82,6 +83,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: "center",
     gap: 6,
     paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.sm,
   },
   label: { flexShrink: 1 },
 }));

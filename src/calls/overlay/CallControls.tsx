@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
   controls: { gap: spacing.md, paddingTop: 6 },
   row: { flexDirection: "row" },
   endColumn: { flex: 2 },
-  endButton: { minHeight: 56, marginHorizontal: spacing.lg },
+  endButton: { minHeight: 56, marginHorizontal: spacing.xxs },
 });

@@ -37,12 +37,14 @@ export function NewConversationScreen() {
             icon={UsersThreeIcon}
             title={t("groups:new.title")}
             subtitle={t("groups:new.hint")}
+            subtitleLineCount={2}
             onPress={() => router.navigate("/conversations/new-group")}
           />
           <ShortcutRow
             icon={QrCodeIcon}
             title={t("new.findByPin")}
             subtitle={t("new.findByPinHint")}
+            subtitleLineCount={2}
             onPress={() => router.navigate("/find-by-pin")}
           />
           <ShortcutRow
@@ -50,6 +52,7 @@ export function NewConversationScreen() {
             hue="paid"
             title={t("sms:new.title")}
             subtitle={t("sms:new.hint")}
+            subtitleLineCount={2}
             onPress={() => router.navigate("/sms/new")}
           />
         </>

@@ -21,6 +21,7 @@ export async function promptForCredit(message: string): Promise<void> {
     title: t("insufficientTitle"),
     message,
     confirmLabel: t("buy.title"),
+    isPaid: true,
   });
   if (isConfirmed) {
     openBuyCredit();

@@ -24,7 +24,7 @@ const DIRECTION_MARKS = { ltr: "\u200e", rtl: "\u200f" };
 /** Returns unbreakable text as wide as the metadata. Zeros reserve the gap and the status icon. */
 function buildMetadataSpacer(message: Message, direction: Direction): string {
   const time = formatMessageTime(message).replace(/\s/g, "\u00a0");
-  return ` ${DIRECTION_MARKS[direction]}${"0".repeat(hasStatusIcon(message) ? 3 : 1)}${time}`;
+  return ` ${DIRECTION_MARKS[direction]}${"0".repeat(hasStatusIcon(message) ? 4 : 1)}${time}`;
 }
 
 /** A message's body, with its time and status at the end of the last line when they fit. */

@@ -50,9 +50,11 @@ const styles = StyleSheet.create({
   notice: {
     flexDirection: "row",
     alignItems: "center",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
     alignSelf: "stretch",
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingVertical: 6,
   },
-  reason: { flex: 1 },
+  reason: { flexGrow: 1, flexBasis: 150 },
 });

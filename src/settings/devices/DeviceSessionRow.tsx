@@ -74,10 +74,12 @@ export function DeviceSessionRow({ session }: { session: DeviceSession }) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
     alignItems: "center",
-    gap: spacing.md,
+    columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  texts: { flex: 1 },
+  texts: { flexGrow: 1, flexBasis: 120 },
 });

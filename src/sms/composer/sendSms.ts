@@ -31,6 +31,7 @@ export async function sendSms({
       title: t(`confirmations.${confirmation}.title`),
       message: t(`confirmations.${confirmation}.message`, { cost }),
       confirmLabel: t("confirmations.submit", { cost }),
+      isPaid: true,
     }));
   if (!isConfirmed) {
     return;

@@ -22,6 +22,7 @@ export function DialogHost() {
   const styles = useStyles();
   const { options, resolve } = useDialogStore();
   const isOpen = resolve !== null;
+  const defaultHue = options?.isPaid ? "paid" : "accent";
 
   useEffect(() => {
     if (isOpen) {
@@ -56,7 +57,7 @@ export function DialogHost() {
           <View style={styles.actions}>
             <Button
               label={options.confirmLabel}
-              hue={options.isDestructive ? "danger" : "accent"}
+              hue={options.isDestructive ? "danger" : defaultHue}
               onPress={confirmDialog}
             />
             <Button

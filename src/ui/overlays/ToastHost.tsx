@@ -9,7 +9,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
 import { createThemedStyles } from "../theme/createThemedStyles";
+import { ThemeScope } from "../theme/ThemeScope";
 import { durations, radii, spacing } from "../theme/tokens";
+import { useTheme } from "../theme/useTheme";
 import { dismissToast, useToastStore } from "./toastStore";
 
 const ICON_PROPS_BY_KIND = {
@@ -20,6 +22,7 @@ const ICON_PROPS_BY_KIND = {
 
 export function ToastHost() {
   const styles = useStyles();
+  const { scheme } = useTheme();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
 
@@ -46,10 +49,16 @@ export function ToastHost() {
           style={styles.bounds}
         >
           <Pressable role="alert" onPress={dismissToast} style={styles.toast}>
-            <Icon {...ICON_PROPS_BY_KIND[toast.kind]} size={20} weight="fill" />
-            <Text variant="secondaryStrong" style={styles.message}>
-              {toast.message}
-            </Text>
+            <ThemeScope scheme={scheme === "dark" ? "light" : "dark"}>
+              <Icon
+                {...ICON_PROPS_BY_KIND[toast.kind]}
+                size={20}
+                weight="fill"
+              />
+              <Text variant="secondaryStrong" style={styles.message}>
+                {toast.message}
+              </Text>
+            </ThemeScope>
           </Pressable>
         </Animated.View>
       )}
@@ -57,7 +66,7 @@ export function ToastHost() {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, scheme }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   host: {
     position: "absolute",
     start: spacing.gutter,
@@ -72,9 +81,8 @@ const useStyles = createThemedStyles(({ colors, scheme }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.bubble,
-    borderWidth: 1,
-    borderColor: scheme === "dark" ? colors.pressed : colors.border,
-    backgroundColor: scheme === "dark" ? colors.raised : colors.surface,
+    // Inverted, to stand out from the header that it covers.
+    backgroundColor: colors.neutral.fill,
   },
   message: { flexShrink: 1 },
 }));

@@ -6,6 +6,8 @@ interface ConfirmationOptions {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** The action costs or buys credit. */
+  isPaid?: boolean;
 }
 
 interface DialogState {

@@ -86,7 +86,7 @@ const lightColors: ThemeColors = {
   outgoingBubble: "#dbdcff",
   indicator: "#1f212914",
   glass: "#ffffffe6",
-  scrim: "#11131880",
+  scrim: "#11131899",
   onMedia: "#ffffff",
   neutral: {
     fill: "#1f2129",
