@@ -37,14 +37,12 @@ export function NewConversationScreen() {
             icon={UsersThreeIcon}
             title={t("groups:new.title")}
             subtitle={t("groups:new.hint")}
-            subtitleLineCount={2}
             onPress={() => router.navigate("/conversations/new-group")}
           />
           <ShortcutRow
             icon={QrCodeIcon}
             title={t("new.findByPin")}
             subtitle={t("new.findByPinHint")}
-            subtitleLineCount={2}
             onPress={() => router.navigate("/find-by-pin")}
           />
           <ShortcutRow
@@ -52,7 +50,6 @@ export function NewConversationScreen() {
             hue="paid"
             title={t("sms:new.title")}
             subtitle={t("sms:new.hint")}
-            subtitleLineCount={2}
             onPress={() => router.navigate("/sms/new")}
           />
         </>
@@ -73,6 +70,7 @@ interface ShortcutRowProps {
 function ShortcutRow({ icon, hue, ...rowProps }: ShortcutRowProps) {
   return (
     <ListRow
+      subtitleLineCount={2}
       leading={<IconCircle icon={icon} hue={hue} size={48} />}
       trailing={
         <Icon
