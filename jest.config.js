@@ -31,8 +31,6 @@ module.exports = {
   moduleNameMapper: {
     // The build that the phone preset selects returns no response body in Node.
     "^axios$": "<rootDir>/node_modules/axios/dist/node/axios.cjs",
-    // expo-router's testing library installs this mock, which breaks bottom sheets.
-    "^react-native-reanimated/mock$": "react-native-reanimated",
   },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED_PACKAGES.join("|")})`,

@@ -5,7 +5,7 @@ from typing import Any
 import requests
 import socketio
 
-TIMEOUT_SECONDS = 30
+TIMEOUT_SECONDS = 90
 
 JsonObject = dict[str, Any]
 

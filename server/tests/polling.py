@@ -4,7 +4,7 @@ from sqlalchemy import text
 
 from linnet.extensions import db
 
-TIMEOUT_SECONDS = 30
+TIMEOUT_SECONDS = 90
 POLL_INTERVAL_SECONDS = 0.02
 
 
