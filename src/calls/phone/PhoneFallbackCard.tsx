@@ -23,7 +23,7 @@ export function PhoneFallbackCard({ userId }: { userId: string }) {
       <SettingsRow
         icon={DeviceMobileIcon}
         label={t("fallback.call")}
-        value={formatRate(quote.perMinuteCents)}
+        description={formatRate(quote.perMinuteCents)}
         onPress={() => {
           dismissEndedCall();
           openKeypad(quote.phone);
@@ -32,7 +32,7 @@ export function PhoneFallbackCard({ userId }: { userId: string }) {
       <SettingsRow
         icon={ChatTextIcon}
         label={t("fallback.sms")}
-        value={formatCents(quote.smsCents)}
+        description={formatCents(quote.smsCents)}
         onPress={() => {
           dismissEndedCall();
           openSmsThread(quote.phone);

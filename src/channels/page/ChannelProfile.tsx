@@ -121,5 +121,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginTop: spacing.xs,
   },
-  action: { flexGrow: 1, flexBasis: 132 },
+  action: { flexGrow: 1, minWidth: 132, maxWidth: "100%" },
 });
