@@ -13,6 +13,10 @@ import { SystemMessageRow } from "./SystemMessageRow";
 import { UnreadSeparator } from "./UnreadSeparator";
 import { END_THRESHOLD, useTimelineScroll } from "./useTimelineScroll";
 
+// A header with a height would be replaced by a prepended row that is not measured yet.
+// FlashList would anchor on that row, and its real height would then move the others.
+const OVERLAID_HEADER_STYLE = { height: 0, marginBottom: -1, zIndex: 1 };
+
 interface TimelineProps {
   history: MessageHistory;
   unreadCount: number;
@@ -136,6 +140,7 @@ export function Timeline({
             onRetry={history.loadOlderPage}
           />
         }
+        ListHeaderComponentStyle={OVERLAID_HEADER_STYLE}
         {...scrollProps}
       />
       {isLoaded && !isLatestVisible && (
