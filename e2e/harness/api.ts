@@ -14,6 +14,8 @@ const AREA_CODES = [
 ];
 
 const socketsByToken = new Map<string, Socket>();
+/** Keeps concurrent sign-ups apart before the server has sent either an SMS. */
+const generatedPhones = new Set<string>();
 
 /** Resolves with the response body, and throws on an error status. */
 export async function requestApi(
@@ -76,7 +78,9 @@ async function listSentSms(phone: string): Promise<{ body: string }[]> {
 export async function generatePhone(): Promise<string> {
   const areaCode = AREA_CODES[randomInt(AREA_CODES.length)];
   const phone = `+1${areaCode}5550${randomInt(100, 200)}`;
-  const isUsed = (await listSentSms(phone)).length > 0;
+  const isGenerated = generatedPhones.has(phone);
+  generatedPhones.add(phone);
+  const isUsed = isGenerated || (await listSentSms(phone)).length > 0;
   return isUsed ? generatePhone() : phone;
 }
 

@@ -24,7 +24,8 @@ export function createPythonCommand(
 export function createServerCommands(settings: StackSettings) {
   const address = `${settings.SERVER_HOST}:${settings.SERVER_PORT}`;
   return Object.entries({
-    web: `gunicorn -c python:linnet.gunicorn_config --bind ${address} dev.wsgi:app`,
+    // gunicorn kills a worker that has not booted within the timeout, which is 30 s by default.
+    web: `gunicorn -c python:linnet.gunicorn_config --timeout 300 --bind ${address} dev.wsgi:app`,
     worker:
       "celery --quiet -A dev.worker worker --pool threads --without-gossip --without-mingle",
     calls: "dev.call_controller",
