@@ -4,6 +4,7 @@ import pytest
 from pydantic import SecretStr
 
 from linnet.config import get_settings
+from linnet.moderation.enforcement import suspend_user
 from linnet.notifications import tasks
 from linnet.notifications.texts import TEXTS
 from linnet.users.models import Language
@@ -82,6 +83,15 @@ def test_message_is_pushed_to_the_recipient_only(
             "body": "hi",
         }
     ]
+
+
+def test_suspended_user_gets_no_push(webhook, conversation, sender, recipient):
+    register_device(recipient)
+    suspend_user(recipient.id)
+
+    create_message(conversation, sender)
+
+    assert list_pushes(webhook) == []
 
 
 def test_no_task_is_scheduled_without_a_webhook(monkeypatch, conversation, sender):

@@ -8,7 +8,7 @@ from linnet.auth.device_sessions import build_validity_condition
 from linnet.auth.models import DeviceSession
 from linnet.extensions import db
 from linnet.notifications.models import NotificationCategory, PushRegistration
-from linnet.users.models import Language, User
+from linnet.users.models import IS_ACTIVE_USER, Language, User
 
 
 @dataclass(frozen=True)
@@ -39,6 +39,7 @@ def list_push_devices(
         .where(
             DeviceSession.user_id.in_(user_ids),
             build_validity_condition(),
+            IS_ACTIVE_USER,
             ~PushRegistration.disabled_categories.contains([category.value]),
         )
     )
