@@ -6,6 +6,7 @@ from sqlalchemy import select
 from dev.fake_sms_gateway import list_sent_texts
 from linnet.credit.queries import get_balance_cents
 from linnet.extensions import db
+from linnet.messages.models import Message
 from tests.factories.blocks import create_block
 from tests.factories.calls import CallClient, create_active_call
 from tests.factories.channels import (
@@ -136,6 +137,17 @@ def test_private_conversation_stays_readable_and_refuses_messages(user):
         "message:send", build_message_payload(conversation)
     )
     assert acknowledgement["error"]["code"] == "recipient_unavailable"
+
+
+def test_private_conversation_is_deleted_with_its_last_member(user):
+    peer = create_user()
+    create_message(create_private_conversation(user, peer), user)
+    create_message(create_private_conversation(user, create_user()), user, body="kept")
+
+    delete_account(peer)
+    delete_account(user)
+
+    assert db.session.scalars(select(Message.body)).all() == ["kept"]
 
 
 def test_admin_role_passes_on_and_reactions_are_withdrawn(user):

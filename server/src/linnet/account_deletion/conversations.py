@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import delete, exists, func, select, update
 
 from linnet.conversations.models import Conversation, ConversationType, Member
 from linnet.extensions import db
@@ -17,6 +17,10 @@ def leave_all_conversations(user_id: UUID) -> None:
     is_member = Conversation.id.in_(
         select(Member.conversation_id).filter_by(user_id=user_id)
     )
+    has_other_member = exists().where(
+        Member.conversation_id == Conversation.id, Member.user_id != user_id
+    )
+    db.session.execute(delete(Conversation).where(is_member, ~has_other_member))
     # The new revision makes the peer's devices refetch the conversation's members.
     db.session.execute(
         update(Conversation)
