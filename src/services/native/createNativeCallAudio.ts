@@ -1,4 +1,4 @@
-import { type AudioPlayer, createAudioPlayer } from "expo-audio";
+import { createAudioPlayer, setIsAudioActiveAsync } from "expo-audio";
 import { PermissionsAndroid, Platform, Vibration } from "react-native";
 import InCallManager from "react-native-incall-manager";
 
@@ -10,18 +10,27 @@ const NO_VIBRATION = 0;
 const RING_UNTIL_STOPPED = -1;
 const ANDROID_12_API_LEVEL = 31;
 
-function playSound(source: number, { loop }: { loop: boolean }): AudioPlayer {
+/** Returns a function that stops the sound. */
+function playSound(source: number, { loop }: { loop: boolean }): () => void {
   // By default, a player that stops would deactivate the call's audio session.
   const player = createAudioPlayer(source, { keepAudioSessionActive: true });
   player.loop = loop;
-  player.play();
-  return player;
+  let isStopped = false;
+  // The end of a voice note disables every expo-audio player until audio is enabled again.
+  setIsAudioActiveAsync(true)
+    .then(() => (isStopped ? undefined : player.play()))
+    .catch((error: unknown) => console.warn("A call sound failed", error));
+  return () => {
+    isStopped = true;
+    player.pause();
+    player.remove();
+  };
 }
 
 export function createNativeCallAudio(): CallAudio {
   let isSpeakerDefault = false;
-  let ringbackPlayer: AudioPlayer | undefined;
-  let alertPlayer: AudioPlayer | undefined;
+  let stopRingbackSound: (() => void) | undefined;
+  let stopAlertSound: (() => void) | undefined;
 
   return {
     async requestHeadsetAccess() {
@@ -62,7 +71,7 @@ export function createNativeCallAudio(): CallAudio {
       if (Platform.OS === "android") {
         InCallManager.startRingback("_DTMF_");
       } else {
-        ringbackPlayer = playSound(
+        stopRingbackSound = playSound(
           require("../../../assets/sounds/ringback.mp3"),
           { loop: true },
         );
@@ -70,13 +79,12 @@ export function createNativeCallAudio(): CallAudio {
     },
     stopRingback() {
       InCallManager.stopRingback();
-      ringbackPlayer?.pause();
-      ringbackPlayer?.remove();
-      ringbackPlayer = undefined;
+      stopRingbackSound?.();
+      stopRingbackSound = undefined;
     },
     playAlert() {
-      alertPlayer?.remove();
-      alertPlayer = playSound(
+      stopAlertSound?.();
+      stopAlertSound = playSound(
         require("../../../assets/sounds/call-alert.mp3"),
         { loop: false },
       );

@@ -1,5 +1,5 @@
-import { render, screen } from "@testing-library/react-native";
-import { createAudioPlayer } from "expo-audio";
+import { render, screen, waitFor } from "@testing-library/react-native";
+import { createAudioPlayer, setIsAudioActiveAsync } from "expo-audio";
 import {
   AppRegistry,
   NativeModules,
@@ -30,6 +30,7 @@ jest.mock("react-native-webrtc", () => ({
   RTCView: "RTCView",
 }));
 jest.mock("expo-audio", () => ({
+  setIsAudioActiveAsync: jest.fn(async () => undefined),
   createAudioPlayer: jest.fn(() => ({
     play: jest.fn(),
     pause: jest.fn(),
@@ -77,6 +78,17 @@ describe("call audio", () => {
     expect(createAudioPlayer).toHaveBeenCalledWith(expect.anything(), {
       keepAudioSessionActive: true,
     });
+  });
+
+  test("an alert first enables the audio that a voice note disabled", async () => {
+    setIsAudioActiveAsync.mockClear();
+
+    createNativeCallAudio().playAlert();
+
+    const player = createAudioPlayer.mock.results.at(-1).value;
+    expect(setIsAudioActiveAsync).toHaveBeenCalledWith(true);
+    expect(player.play).not.toHaveBeenCalled();
+    await waitFor(() => expect(player.play).toHaveBeenCalled());
   });
 
   test("Android 12 is asked for Bluetooth access", async () => {
