@@ -1,9 +1,11 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { ConversationScreen } from "../conversations/detail/ConversationScreen";
 import { startTestSync } from "./chatFixtures";
 import { createTestServices } from "./createTestServices";
-import type { FakeConversation } from "./FakeConversation";
+import { FakeConversation } from "./FakeConversation";
+import { fakeServer } from "./fakeServer";
+import { createUserProfile, serveUserProfiles } from "./friendFixtures";
 import { renderScreen } from "./renderScreen";
 
 /** Opens `conversation` on the real data layer. */
@@ -21,4 +23,22 @@ export async function renderConversation(
     ? screen.findAllByTestId("message")
     : screen.findByText(/No messages yet/));
   return result;
+}
+
+export function createFriendConversation(
+  messageFields = {},
+  group = undefined,
+) {
+  const conversation = new FakeConversation({ displayName: "Ana" }, group);
+  conversation.addMessage({ body: "Door 4411", ...messageFields });
+  serveUserProfiles([
+    { ...createUserProfile("Ana", "friend"), ...conversation.peer },
+  ]);
+  return conversation;
+}
+
+export async function expectSentMessage(fields) {
+  await waitFor(() =>
+    expect(fakeServer.getEvents("message:send")).toMatchObject([fields]),
+  );
 }
