@@ -4,7 +4,7 @@ import { test } from "../harness/fixtures";
 test("sticker-picker", async ({ openApp, captureScreen, t }) => {
   const page = await openApp({ session: await signInDemoUser("sam") });
   await page.getByRole("button", { name: /^Leila Karimi/ }).click();
-  await page.getByTestId("message").first().waitFor();
+  await page.getByText("Tickets are booked").waitFor();
   await page
     .getByRole("button", { name: t("stickers:title"), exact: true })
     .click();

@@ -94,7 +94,9 @@ function Rate({ quote }: { quote: Quote }) {
             ? t("rates:free")
             : t("perMinute", { price: formatCents(perMinuteCents) })}
         </Text>
-        {credit && ` · ${describeBalance(credit.balanceCents)}`}
+        {credit &&
+          t("separator", { ns: "common" }) +
+            describeBalance(credit.balanceCents)}
       </Text>
     </>
   );

@@ -1,15 +1,15 @@
 import { useMutation } from "@tanstack/react-query";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
-import { useState } from "react";
+import { type ComponentRef, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type TextInput } from "react-native";
 
 import { showErrorToast } from "../connection/showErrorToast";
 import type { Conversation } from "../conversations/data/types";
 import { Button } from "../ui/Button";
 import { IconButton } from "../ui/IconButton";
 import { Sheet } from "../ui/overlays/Sheet";
-import { spacing } from "../ui/theme/tokens";
+import { durations, spacing } from "../ui/theme/tokens";
 import { validateGroupTitle } from "./groupRules";
 import { GroupTitleField } from "./GroupTitleField";
 import { updateGroup } from "./requests";
@@ -50,6 +50,16 @@ function RenameForm({
     onError: showErrorToast,
   });
 
+  // Focusing the field while the sheet is still off screen would scroll the sheet's container.
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => inputRef.current?.focus(),
+      durations.sheetMs,
+    );
+    return () => clearTimeout(timer);
+  }, []);
+
   function submitForm() {
     setIsSubmitted(true);
     if (!validateGroupTitle(title)) {
@@ -60,7 +70,7 @@ function RenameForm({
   return (
     <>
       <GroupTitleField
-        autoFocus
+        ref={inputRef}
         value={title}
         onChangeText={setTitle}
         onSubmitEditing={submitForm}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 
 import { showErrorToast } from "../connection/showErrorToast";
+import { joinDetails } from "../i18n/joinDetails";
 import { useServices } from "../services/useServices";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
@@ -84,7 +85,7 @@ export function FileCard({ media, style }: FileCardProps) {
         >
           {file.status === "failed"
             ? t("downloadFailed")
-            : details.filter(Boolean).join(t("separator"))}
+            : joinDetails(details)}
         </Text>
       </View>
     </Pressable>

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { formatDuration } from "../i18n/formatting";
+import { joinDetails } from "../i18n/joinDetails";
 import { Text } from "../ui/Text";
 import { MAX_COMPACT_FONT_SCALE } from "../ui/text/typography";
 import { createThemedStyles } from "../ui/theme/createThemedStyles";
@@ -35,7 +36,7 @@ export function MediaBadge({
         tone="onMedia"
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
-        {labels.join(t("separator"))}
+        {joinDetails(labels)}
       </Text>
     </View>
   );

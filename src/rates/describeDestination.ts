@@ -1,6 +1,7 @@
 import { isSupportedCountry } from "libphonenumber-js/max";
 
 import { i18n } from "../i18n/i18n";
+import { joinDetails } from "../i18n/joinDetails";
 import { getLanguage } from "../i18n/languageStore";
 import { type Country, getCountry } from "../phone/countries";
 import type { Quote } from "./useQuote";
@@ -18,5 +19,5 @@ export function getQuoteCountry({
 export function describeDestination(quote: Quote): string {
   const { flag, name } = getQuoteCountry(quote);
   const lineType = i18n.t(`lineTypes.${quote.lineType}`, { ns: "rates" });
-  return `${flag} ${name} · ${lineType}`;
+  return joinDetails([`${flag} ${name}`, lineType]);
 }

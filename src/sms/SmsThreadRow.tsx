@@ -53,7 +53,7 @@ export function SmsThreadRow({ latestRecord }: { latestRecord: SmsRecord }) {
             tone={status === "failed" ? "danger" : "muted"}
             style={styles.status}
           >
-            {`${statusLabel} ·`}
+            {statusLabel + t("separator", { ns: "common" }).trimEnd()}
           </Text>
           <UserText
             text={body}

@@ -12,6 +12,7 @@ import { UserText } from "./UserText";
 type ListRowProps = Omit<HighlightPressableProps, "children" | "style"> & {
   leading?: ReactNode;
   title: string;
+  titleLineCount?: number;
   titleTone?: Tone;
   subtitle?: ReactNode;
   subtitleLineCount?: number;
@@ -25,6 +26,7 @@ type ListRowProps = Omit<HighlightPressableProps, "children" | "style"> & {
 export function ListRow({
   leading,
   title,
+  titleLineCount = 1,
   titleTone,
   subtitle,
   subtitleLineCount = 1,
@@ -50,7 +52,7 @@ export function ListRow({
               text={title}
               variant="bodyStrong"
               tone={titleTone}
-              numberOfLines={1}
+              numberOfLines={titleLineCount}
             />
             {typeof subtitle === "string" ? (
               <UserText

@@ -53,7 +53,7 @@ export function ScreenHeader({
             role="heading"
             text={title}
             variant="header"
-            numberOfLines={1}
+            numberOfLines={subtitle ? 1 : 2}
           />
         ) : null}
         {subtitle ? (

@@ -52,6 +52,7 @@ export function CallGroupRow({
         aria-expanded={isExpanded}
         leading={<CallAvatar parties={parties} size={AVATAR_SIZE} />}
         title={isMissed ? t("history.missed", { title }) : title}
+        titleLineCount={isMissed ? 2 : 1}
         titleTone={isMissed ? "danger" : "default"}
         subtitle={
           <View aria-label={describeCall(newestCall, t)} style={styles.summary}>

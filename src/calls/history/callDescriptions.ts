@@ -1,9 +1,9 @@
 import type { TFunction } from "i18next";
 
 import { formatCents } from "../../i18n/formatting";
+import { joinDetails } from "../../i18n/joinDetails";
 import { type Call, isStartedByViewer } from "../call";
 import { getCallOutcome } from "../callOutcome";
-import { joinDetails } from "../joinDetails";
 import type { CallGroup } from "./groupCalls";
 
 type Translate = TFunction<"calls">;

@@ -48,7 +48,7 @@ export function CallHeader({ call }: { call: LiveCall }) {
             <CallTimer joinedAtMs={call.joinedAtMs} />
           )}
           <Text aria-hidden variant="caption" tone="muted">
-            ·
+            {t("separator", { ns: "common" }).trim()}
           </Text>
           <Text
             aria-live="polite"

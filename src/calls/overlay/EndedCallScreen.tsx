@@ -4,11 +4,11 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { formatCents, formatDuration } from "../../i18n/formatting";
+import { joinDetails } from "../../i18n/joinDetails";
 import { useAndroidBack } from "../../ui/overlays/useAndroidBack";
 import { type Call, getParties } from "../call";
 import { dismissEndedCall } from "../callActions";
 import { getCallOutcome } from "../callOutcome";
-import { joinDetails } from "../joinDetails";
 import { PhoneFallbackCard } from "../phone/PhoneFallbackCard";
 import { useRedial } from "../useRedial";
 import { CallButton } from "./CallButton";

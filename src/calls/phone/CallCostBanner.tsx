@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
     columnGap: 10,
     paddingVertical: 10,
   },
-  texts: { flexGrow: 1, flexShrink: 1 },
+  texts: { flexGrow: 1, flexBasis: 96 },
 });

@@ -2,13 +2,13 @@ import { useTranslation } from "react-i18next";
 
 import { getErrorMessage } from "../../api/getErrorMessage";
 import { isolateLeftToRight } from "../../i18n/direction";
+import { joinDetails } from "../../i18n/joinDetails";
 import { formatPhoneNumber } from "../../phone/phoneNumbers";
 import { useQuote } from "../../rates/useQuote";
 import { PhoneAvatar } from "../../ui/avatar/PhoneAvatar";
 import { ListRow } from "../../ui/ListRow";
 import { Text } from "../../ui/Text";
 import type { RatedNumber } from "../call";
-import { joinDetails } from "../joinDetails";
 import { formatRate } from "./formatRate";
 
 interface NumberRowProps {

@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { GpsSlashIcon } from "phosphor-react-native/src/icons/GpsSlash";
 import { UsersIcon } from "phosphor-react-native/src/icons/Users";
+import { useTransition } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -33,11 +34,16 @@ export function NearbyResults() {
 
 function NearbyList() {
   const { t } = useTranslation(["discovery", "common"]);
-  const { data, error, isFetching, refetch } = useNearbyUsers();
+  const { data, error, refetch } = useNearbyUsers();
   const bottomInset = useBottomInset();
-  const searchAgain = () => void refetch();
+  // Only a search that the user starts shows the skeleton again.
+  const [isSearching, startSearch] = useTransition();
+  const searchAgain = () =>
+    startSearch(async () => {
+      await refetch();
+    });
 
-  if (error instanceof LocationError && !isFetching) {
+  if (error instanceof LocationError && !isSearching) {
     return (
       <EmptyState
         icon={GpsSlashIcon}
@@ -70,12 +76,12 @@ function NearbyList() {
       />
     );
   }
-  if (error && !isFetching) {
+  if (error && !isSearching) {
     return (
       <ErrorState message={getErrorMessage(error)} onRetry={searchAgain} />
     );
   }
-  if (data && !isFetching) {
+  if (data && !isSearching) {
     return (
       <EmptyState
         icon={UsersIcon}

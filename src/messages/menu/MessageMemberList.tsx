@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { QueryPlaceholder } from "../../connection/QueryPlaceholder";
 import { useMembers } from "../../conversations/data/useMembers";
 import { formatCount } from "../../i18n/formatting";
+import { joinDetails } from "../../i18n/joinDetails";
 import { UserAvatar } from "../../ui/avatar/UserAvatar";
 import { ListRow } from "../../ui/ListRow";
 import { SectionLabel } from "../../ui/SectionLabel";
@@ -55,7 +56,7 @@ export function MessageMemberList({
       stickySectionHeadersEnabled={false}
       renderSectionHeader={({ section }) => (
         <SectionLabel
-          title={`${section.title} · ${formatCount(section.data.length)}`}
+          title={joinDetails([section.title, formatCount(section.data.length)])}
           style={styles.label}
         />
       )}

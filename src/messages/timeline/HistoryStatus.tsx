@@ -5,6 +5,10 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "../../ui/Button";
 import { Spinner } from "../../ui/Spinner";
 
+// A header with a height would be replaced by a prepended row that is not measured yet.
+// FlashList would anchor on that row, and its real height would then move the others.
+export const OVERLAID_HEADER_STYLE = { height: 0, marginBottom: -1, zIndex: 1 };
+
 interface HistoryStatusProps {
   hasOlder: boolean;
   hasError: boolean;

@@ -28,20 +28,22 @@ export function SendFailureNotice({ message }: { message: Message }) {
       >
         {reason}
       </Text>
-      <IconButton
-        icon={TrashIcon}
-        label={t("failure.delete")}
-        variant="soft"
-        size="small"
-        onPress={() => void requestDiscard(message)}
-      />
-      <Button
-        label={t("common:retry")}
-        icon={ArrowClockwiseIcon}
-        variant="soft"
-        size="small"
-        onPress={() => retryMessage(message.id)}
-      />
+      <View style={styles.actions}>
+        <IconButton
+          icon={TrashIcon}
+          label={t("failure.delete")}
+          variant="soft"
+          size="small"
+          onPress={() => void requestDiscard(message)}
+        />
+        <Button
+          label={t("common:retry")}
+          icon={ArrowClockwiseIcon}
+          variant="soft"
+          size="small"
+          onPress={() => retryMessage(message.id)}
+        />
+      </View>
     </View>
   );
 }
@@ -56,5 +58,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingVertical: 6,
   },
+  actions: { flexDirection: "row", gap: spacing.sm },
   reason: { flexGrow: 1, flexBasis: 150 },
 });

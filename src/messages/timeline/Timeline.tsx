@@ -6,16 +6,12 @@ import type { MessageHistory } from "../data/useMessages";
 import { showErrorToast } from "../../connection/showErrorToast";
 import { buildTimeline, type TimelineItem } from "./buildTimeline";
 import { DateSeparator } from "./DateSeparator";
-import { HistoryStatus } from "./HistoryStatus";
+import { HistoryStatus, OVERLAID_HEADER_STYLE } from "./HistoryStatus";
 import { JumpToLatestButton } from "./JumpToLatestButton";
 import { MessageRow } from "./MessageRow";
 import { SystemMessageRow } from "./SystemMessageRow";
 import { UnreadSeparator } from "./UnreadSeparator";
 import { END_THRESHOLD, useTimelineScroll } from "./useTimelineScroll";
-
-// A header with a height would be replaced by a prepended row that is not measured yet.
-// FlashList would anchor on that row, and its real height would then move the others.
-const OVERLAID_HEADER_STYLE = { height: 0, marginBottom: -1, zIndex: 1 };
 
 interface TimelineProps {
   history: MessageHistory;

@@ -9,6 +9,7 @@ import { MAX_COMPACT_FONT_SCALE } from "../../ui/text/typography";
 import { useTheme } from "../../ui/theme/useTheme";
 
 const ICON_SIZE = 24;
+const MAX_REGULAR_LABEL_LENGTH = 9;
 
 interface TabBarItemProps {
   options: BottomTabNavigationOptions;
@@ -45,7 +46,10 @@ export function TabBarItem({ options, isSelected, onPress }: TabBarItemProps) {
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        style={{ color }}
+        style={[
+          { color },
+          title.length > MAX_REGULAR_LABEL_LENGTH && styles.longLabel,
+        ]}
       >
         {title}
       </Text>
@@ -55,6 +59,7 @@ export function TabBarItem({ options, isSelected, onPress }: TabBarItemProps) {
 
 const styles = StyleSheet.create({
   item: { flex: 1, alignItems: "center", justifyContent: "center" },
+  longLabel: { letterSpacing: -0.5 },
   // Wider than the icon, which would otherwise wrap "99+".
   badgeAnchor: {
     position: "absolute",

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useCredit } from "../../credit/useCredit";
 import { formatCents } from "../../i18n/formatting";
+import { joinDetails } from "../../i18n/joinDetails";
 import { ComposerCard } from "../../messages/composer/ComposerCard";
 import type { Quote } from "../../rates/useQuote";
 import { Chip } from "../../ui/Chip";
@@ -66,7 +67,7 @@ export function SmsComposer({
       <View style={styles.footer}>
         <View style={styles.summary}>
           <Chip
-            label={quote ? `${segments} · ${formatCents(costCents)}` : segments}
+            label={joinDetails([segments, quote && formatCents(costCents)])}
             hue={isTooLong ? "danger" : "paid"}
           />
           <Text variant="caption" tone="muted">
@@ -75,7 +76,7 @@ export function SmsComposer({
               <TextSpan
                 tone={credit.balanceCents < costCents ? "danger" : "muted"}
               >
-                {" · "}
+                {t("separator", { ns: "common" })}
                 {t("composer.balance", {
                   balance: formatCents(credit.balanceCents),
                 })}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useContactName } from "../../contacts/useContactName";
 import { openKeypad } from "../../dialer/openKeypad";
 import { isolateLeftToRight } from "../../i18n/direction";
+import { joinDetails } from "../../i18n/joinDetails";
 import { formatPhoneNumber } from "../../phone/phoneNumbers";
 import { PhoneAvatar } from "../../ui/avatar/PhoneAvatar";
 import { IconButton } from "../../ui/IconButton";
@@ -19,7 +20,7 @@ export function SmsThreadHeader({ phone }: { phone: string }) {
       hasDivider
       leading={<PhoneAvatar size={40} />}
       title={contactName ?? number}
-      subtitle={contactName ? `${number} · ${t("label")}` : t("label")}
+      subtitle={joinDetails([contactName && number, t("label")])}
       actions={
         <IconButton
           icon={PhoneIcon}

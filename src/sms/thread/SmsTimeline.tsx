@@ -11,7 +11,10 @@ import { QueryPlaceholder } from "../../connection/QueryPlaceholder";
 import { isFirstOfDay } from "../../i18n/isFirstOfDay";
 import { ComposerScrollView } from "../../messages/composer/ComposerScrollView";
 import { DateSeparator } from "../../messages/timeline/DateSeparator";
-import { HistoryStatus } from "../../messages/timeline/HistoryStatus";
+import {
+  HistoryStatus,
+  OVERLAID_HEADER_STYLE,
+} from "../../messages/timeline/HistoryStatus";
 import { TimelineSkeleton } from "../../messages/timeline/TimelineSkeleton";
 import type { SmsRecord, useSmsRecords } from "../smsQueries";
 import { SmsBubble } from "./SmsBubble";
@@ -34,7 +37,7 @@ export function SmsTimeline({
   recordsQuery,
   onResend,
 }: SmsTimelineProps) {
-  const { data, error, refetch, loadNextPage } = recordsQuery;
+  const { data, error, refetch, hasNextPage, loadNextPage } = recordsQuery;
   const listRef = useRef<FlashListRef<SmsRecord>>(null);
   const records = useMemo(() => data && [...data].reverse(), [data]);
   const latestId = data?.[0]?.id;
@@ -61,9 +64,11 @@ export function SmsTimeline({
       keyExtractor={(record) => record.id}
       renderItem={({ item, index }) => (
         <>
-          {isFirstOfDay(item, records[index - 1]) && (
-            <DateSeparator timestamp={item.createdAt} />
-          )}
+          {index === 0 && !hasNextPage && header}
+          {(index > 0 || !hasNextPage) &&
+            isFirstOfDay(item, records[index - 1]) && (
+              <DateSeparator timestamp={item.createdAt} />
+            )}
           <SmsBubble record={item} onResend={onResend} />
         </>
       )}
@@ -73,17 +78,17 @@ export function SmsTimeline({
       onLayout={scrollToLatest}
       onStartReached={loadNextPage}
       onStartReachedThreshold={1}
+      ListEmptyComponent={header}
       ListHeaderComponent={
-        recordsQuery.hasNextPage ? (
+        hasNextPage ? (
           <HistoryStatus
             hasOlder
             hasError={recordsQuery.isFetchNextPageError}
             onRetry={loadNextPage}
           />
-        ) : (
-          header
-        )
+        ) : null
       }
+      ListHeaderComponentStyle={OVERLAID_HEADER_STYLE}
     />
   );
 }
