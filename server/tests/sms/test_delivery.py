@@ -1,12 +1,13 @@
 from dataclasses import replace
+from datetime import timedelta
 from uuid import UUID
 
 import pytest
 
 from linnet.credit.queries import get_balance_cents
+from linnet.sms.delivery import QUEUE_TIMEOUT
 from linnet.sms.gateway import SmsGatewayError, SmsOutcomeUnknownError
 from linnet.sms.tasks import (
-    QUEUE_TIMEOUT,
     RETRY_INTERVAL,
     deliver_sms,
     reconcile_queued_sms,
@@ -132,3 +133,18 @@ def test_sent_sms_without_a_final_report_is_not_refunded(
     reconcile_queued_sms.delay()
 
     assert (get_sms_status(sender, sms), get_balance_cents(sender.id)) == ("sent", 90)
+
+
+@pytest.mark.parametrize(("delay_minutes", "expected"), [(10.5, [19]), (29.5, [])])
+def test_retried_segment_expires_before_the_refund(
+    sender, sms_gateway, time_machine, delay_minutes, expected
+):
+    sms_gateway.errors = [SmsGatewayError()]
+    send_sms(sender)
+
+    time_machine.move_to(timedelta(minutes=delay_minutes))
+    reconcile_queued_sms()
+
+    assert [
+        segment.validity_minutes for segment in sms_gateway.segments[1:]
+    ] == expected

@@ -67,6 +67,12 @@ def test_ucs2_segment_uses_coding_2(gateway, kannel):
     assert (kannel.parameters["text"], kannel.parameters["coding"]) == ("مرحبا", "2")
 
 
+def test_validity_is_sent_in_minutes(gateway, kannel):
+    gateway.send_segment(replace(SEGMENT, validity_minutes=29))
+
+    assert kannel.parameters["validity"] == "29"
+
+
 def test_rejected_segment_can_be_retried(gateway, kannel):
     kannel.status = 503
 

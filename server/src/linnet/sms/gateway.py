@@ -32,6 +32,8 @@ class SmsSegment:
     concatenation: Concatenation | None = None
     # Requests delivery reports, each of which returns this token.
     report_token: str | None = None
+    # The gateway and the carrier discard the segment if it is undelivered for this long.
+    validity_minutes: int | None = None
 
 
 class SmsGateway(Protocol):

@@ -69,6 +69,8 @@ class KannelSmsGateway:
             parameters["udh"] = CONCATENATION_HEADER_PREFIX + bytes(
                 [part.reference, part.segment_count, part.position]
             )
+        if segment.validity_minutes is not None:
+            parameters["validity"] = str(segment.validity_minutes)
         if segment.report_token:
             server_url = str(self._settings.kannel_report_server_url).rstrip("/")
             # Kannel replaces %d with the report type.

@@ -5,7 +5,7 @@ import structlog
 
 from linnet.clock import get_current_time
 from linnet.gateways import get_gateways
-from linnet.sms.delivery import claim_next_segment, release_segment
+from linnet.sms.delivery import QUEUE_TIMEOUT, claim_next_segment, release_segment
 from linnet.sms.gateway import SmsGatewayError, SmsOutcomeUnknownError
 from linnet.sms.queries import list_queued_ids
 from linnet.sms.statuses import fail_queued_sms
@@ -15,7 +15,6 @@ from linnet.transactions import commit_transaction, run_after_commit
 logger = structlog.get_logger()
 
 RETRY_INTERVAL = timedelta(seconds=30)
-QUEUE_TIMEOUT = timedelta(minutes=30)
 RECONCILIATION_BATCH_SIZE = 1000
 
 
