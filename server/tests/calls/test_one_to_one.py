@@ -126,6 +126,16 @@ def test_turning_a_camera_on_makes_it_a_video_call(caller, callee):
     assert callee.get_call(call_id)["kind"] == "app_video"
 
 
+def test_voice_call_keeps_its_kind_while_it_rings(caller, callee):
+    call_id = caller.invite(callee)["id"]
+
+    caller.socket.emit(
+        "call:media", {"callId": call_id, "isMuted": False, "isCameraOn": True}
+    )
+
+    assert callee.get_call(call_id)["kind"] == "app_voice"
+
+
 def test_blocked_user_cannot_call_the_blocker(caller, callee):
     create_block(callee.user, caller.user)
 

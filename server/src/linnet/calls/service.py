@@ -77,9 +77,14 @@ def update_media_state(
     participant = get_bound_participant(lock_call(request.call_id), connection)
     participant.is_muted = request.is_muted
     participant.is_camera_on = request.is_camera_on
-    if request.is_camera_on and participant.call.kind is CallKind.APP_VOICE:
-        participant.call.kind = CallKind.APP_VIDEO
-    publish_call_change(participant.call)
+    call = participant.call
+    # Answering a video call starts the camera, so an invitation must keep its kind.
+    is_ringing = any(
+        item.state is ParticipantState.RINGING for item in call.participants
+    )
+    if request.is_camera_on and call.kind is CallKind.APP_VOICE and not is_ringing:
+        call.kind = CallKind.APP_VIDEO
+    publish_call_change(call)
     return participant
 
 
