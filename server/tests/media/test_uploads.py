@@ -1,7 +1,9 @@
+from threading import Semaphore
+
 import pytest
 
 from linnet.extensions import db
-from linnet.media import service
+from linnet.media import programs, service
 from linnet.media.file_names import sanitize_file_name
 from linnet.rate_limits import UPLOADED_MEGABYTES_PER_USER, enforce_rate_limit
 from tests.factories.media import encode_image, upload_file
@@ -100,3 +102,15 @@ def test_upload_holds_no_database_connection(client, monkeypatch):
 )
 def test_file_name_is_sanitized(text, expected_name):
     assert sanitize_file_name(text) == expected_name
+
+
+def test_upload_is_refused_while_every_converter_is_busy(
+    client, media_directory, monkeypatch
+):
+    monkeypatch.setattr(programs, "_program_semaphore", Semaphore(0))
+    monkeypatch.setattr(programs, "QUEUE_TIMEOUT_SECONDS", 0)
+
+    response = upload_file(client, encode_image(), "image")
+
+    assert response.json["error"]["code"] == "server_busy"
+    assert list_files(media_directory) == []

@@ -16,6 +16,7 @@ from linnet.media.processes import run_process
 
 TIMEOUT_SECONDS = 60
 MAX_CONCURRENT_PROGRAM_COUNT = 2
+QUEUE_TIMEOUT_SECONDS = 20
 # Without the allowlists, an uploaded playlist could make FFmpeg read other files or URLs.
 FFMPEG_INPUT_OPTIONS = (
     *("-loglevel", "error"),
@@ -82,6 +83,13 @@ def run_image_converter(
 
 
 def _run_program(*arguments: str | Path) -> bytes:
-    with _program_semaphore:
+    if not _program_semaphore.acquire(timeout=QUEUE_TIMEOUT_SECONDS):
+        raise ApiError(
+            ErrorCode.SERVER_BUSY,
+            f"No converter was free within QUEUE_TIMEOUT_SECONDS={QUEUE_TIMEOUT_SECONDS}",
+        )
+    try:
         # A low priority leaves the CPU to the web processes.
         return run_process(("nice", *arguments), timeout_seconds=TIMEOUT_SECONDS)
+    finally:
+        _program_semaphore.release()
