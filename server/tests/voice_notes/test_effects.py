@@ -1,4 +1,5 @@
 from datetime import timedelta
+from subprocess import SubprocessError
 from unittest.mock import patch
 
 import pytest
@@ -166,6 +167,21 @@ def test_message_deleted_before_processing_stays_empty(context):
     apply_voice_effect.delay(str(message_id))
 
     assert context.fetch_received_message()["mediaKey"] is None
+
+
+@pytest.mark.parametrize(("age_hours", "is_deleted"), [(23, False), (25, True)])
+def test_failing_effect_deletes_its_message_after_24_hours(
+    context, age_hours, is_deleted
+):
+    context.send_tone_without_task("deep")
+
+    with (
+        patch("linnet.voice_notes.effects.run_ffmpeg", side_effect=SubprocessError),
+        time_machine.travel(get_current_time() + timedelta(hours=age_hours)),
+    ):
+        retry_voice_effects.delay()
+
+    assert context.fetch_received_message()["deletedForAll"] == is_deleted
 
 
 def request_preview(client, media_key):

@@ -1,20 +1,26 @@
 from datetime import timedelta
+from subprocess import SubprocessError
 from uuid import UUID
 
+import structlog
 from sqlalchemy import delete, insert, update
 
 from linnet.clock import get_current_time
+from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
 from linnet.messages.models import Message
 from linnet.messages.schemas import SendMessageRequest
-from linnet.messages.service import set_processed_media
+from linnet.messages.service import erase_message, lock_message, set_processed_media
 from linnet.task_queue import celery
 from linnet.transactions import commit_transaction, run_after_commit
 from linnet.voice_notes.effects import create_processed_media
 from linnet.voice_notes.models import VoiceEffectJob
 
+logger = structlog.get_logger()
+
 RETRY_CHECK_INTERVAL_SECONDS = 60
 RETRY_DELAY = timedelta(minutes=5)
+RETRY_WINDOW = timedelta(hours=24)
 
 
 def schedule_voice_effect(request: SendMessageRequest) -> None:
@@ -34,11 +40,7 @@ def apply_voice_effect(message_id: str) -> None:
     message = db.session.get_one(Message, job.message_id)
     if not message.deleted_for_all:
         commit_transaction()
-        media = create_processed_media(
-            job.source_key, message.effect, uploader_id=message.sender_id
-        )
-        media.was_attached = True
-        set_processed_media(message_id=message.id, media_key=media.key)
+        _process_message(message, job.source_key)
     db.session.execute(delete(VoiceEffectJob).filter_by(message_id=message.id))
 
 
@@ -54,6 +56,26 @@ def retry_voice_effects() -> None:
     )
     for message_id in message_ids:
         _enqueue_job(message_id)
+
+
+def _process_message(message: Message, source_key: UUID) -> None:
+    """Deletes a message whose conversion still fails after RETRY_WINDOW.
+
+    Delivering the original instead would reveal the voice that the effect disguises.
+    """
+    try:
+        media = create_processed_media(
+            source_key, message.effect, uploader_id=message.sender_id
+        )
+    except (ApiError, SubprocessError) as error:
+        is_busy = isinstance(error, ApiError) and error.code is ErrorCode.SERVER_BUSY
+        if is_busy or get_current_time() - message.created_at < RETRY_WINDOW:
+            raise
+        logger.exception("voice_effect_expired", message_id=str(message.id))
+        erase_message(lock_message(message.id))
+    else:
+        media.was_attached = True
+        set_processed_media(message_id=message.id, media_key=media.key)
 
 
 def _enqueue_job(message_id: UUID) -> None:
