@@ -1,4 +1,4 @@
-import { configure, render } from "@testing-library/react-native";
+import { render } from "@testing-library/react-native";
 import { ExpoRoot, usePathname } from "expo-router";
 import type { ComponentType } from "react";
 
@@ -8,15 +8,6 @@ import { ServicesContext } from "../services/ServicesContext";
 import { closeActionSheet } from "../ui/overlays/actionSheetStore";
 import { resolveConfirmation } from "../ui/overlays/dialogStore";
 import { dismissToast } from "../ui/overlays/toastStore";
-
-configure({ asyncUtilTimeout: 10_000 });
-
-// A finite gcTime starts timers that keep Jest from exiting.
-const { queries, mutations } = queryClient.getDefaultOptions();
-queryClient.setDefaultOptions({
-  queries: { ...queries, gcTime: Infinity },
-  mutations: { ...mutations, gcTime: Infinity },
-});
 
 beforeEach(() => {
   queryClient.clear();
