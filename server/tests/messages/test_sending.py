@@ -10,8 +10,9 @@ from linnet.extensions import db
 from linnet.messages.models import Message
 from tests.factories.blocks import create_block
 from tests.factories.conversations import create_private_conversation
+from tests.factories.groups import create_group
 from tests.factories.messages import build_message_payload, create_message
-from tests.factories.users import connect_socket, create_user
+from tests.factories.users import connect_socket, create_client, create_user
 from tests.query_counts import count_queries
 
 
@@ -219,3 +220,16 @@ def test_send_changes_only_the_counters_of_the_conversation(conversation, sender
     current = db.session.execute(statement).mappings().one()
     changed_names = {name for name in current if current[name] != previous[name]}
     assert changed_names == {"last_sequence", "revision", "last_message_at"}
+
+
+def test_resend_after_removal_returns_the_message_without_later_reactions():
+    admin, member = create_user(), create_user()
+    group = create_group(admin, [member])
+    message = create_message(group, member)
+    admin_client = create_client(admin)
+    admin_client.delete(f"/conversations/{group.id}/members/{member.id}")
+    admin_client.put(f"/messages/{message.id}/reaction", json={"emoji": "👍"})
+
+    resent = create_message(group, member, id=str(message.id))
+
+    assert resent == message.model_copy(update={"revision": resent.revision})

@@ -8,11 +8,12 @@ from linnet.conversations.models import Conversation, ConversationType, Member
 from linnet.extensions import db
 from linnet.groups.membership import leave_group
 from linnet.messages.models import Message, Reaction
-from linnet.messages.service import stamp_messages
+from linnet.messages.service import stamp_messages, stamp_messages_naming_user
 
 
 def leave_all_conversations(user_id: UUID) -> None:
     """The caller deletes the user's reactions and private memberships afterwards."""
+    stamp_messages_naming_user(user_id)
     _stamp_reacted_messages(user_id)
     is_member = Conversation.id.in_(
         select(Member.conversation_id).filter_by(user_id=user_id)

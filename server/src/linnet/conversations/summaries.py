@@ -64,13 +64,11 @@ SELECT_STATES = (
         Member.pinned_at,
         Member.muted,
         Member.archived,
-        # Without peers, any lower value would make these counters decrease.
-        func.coalesce(
-            PEER_AGGREGATES.c.delivered_sequence, Conversation.last_sequence
-        ).label("delivered_to_all_sequence"),
-        func.coalesce(
-            PEER_AGGREGATES.c.read_sequence, Conversation.last_sequence
-        ).label("read_by_all_sequence"),
+        # Without peers nothing is confirmed. A device keeps the highest value it has seen.
+        func.coalesce(PEER_AGGREGATES.c.delivered_sequence, 0).label(
+            "delivered_to_all_sequence"
+        ),
+        func.coalesce(PEER_AGGREGATES.c.read_sequence, 0).label("read_by_all_sequence"),
     )
     .join_from(Member, Conversation)
     .join(PEER_AGGREGATES, true())

@@ -13,6 +13,7 @@ from linnet.friends.queries import select_friend_ids
 from linnet.groups.queries import lock_group, lock_group_as_admin
 from linnet.messages.schemas import SystemEventType
 from linnet.messages.timeline import append_system_event
+from linnet.users.queries import lock_users
 
 MAX_MEMBER_COUNT = 256
 EVENT_TYPE_BY_ROLE = {
@@ -24,6 +25,7 @@ EVENT_TYPE_BY_ROLE = {
 def add_members(
     *, conversation_id: UUID, admin_id: UUID, user_ids: Sequence[UUID]
 ) -> None:
+    lock_users([admin_id])
     group = lock_group_as_admin(conversation_id=conversation_id, admin_id=admin_id)
     added_ids = insert_members(group, admin_id=admin_id, user_ids=user_ids)
     if added_ids:
@@ -38,7 +40,10 @@ def add_members(
 def insert_members(
     group: Conversation, *, admin_id: UUID, user_ids: Sequence[UUID]
 ) -> list[UUID]:
-    """Returns the ids that were not yet members. They read from the next message on."""
+    """Returns the ids that were not yet members. They read from the next message on.
+
+    The caller locks the admin, which excludes the deletion of any friend's account.
+    """
     member_ids = set(
         db.session.scalars(select(Member.user_id).filter_by(conversation_id=group.id))
     )

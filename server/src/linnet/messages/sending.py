@@ -22,7 +22,7 @@ from linnet.messages.events import MESSAGE_NEW, publish_message
 from linnet.messages.models import SERVER_KINDS, Message, VoiceEffect
 from linnet.messages.queries import find_message
 from linnet.messages.schemas import MessageResponse, SendMessageRequest
-from linnet.messages.serialization import serialize_tombstone
+from linnet.messages.serialization import serialize_messages
 from linnet.notifications.tasks import (
     DELIVERY_TIMEOUT_SECONDS,
     push_message,
@@ -151,6 +151,8 @@ def _get_stored_message(
             ErrorCode.MESSAGE_ID_CONFLICT,
             f"id={request.id} belongs to another sender or conversation",
         )
-    # A sender who has since cleared or left the conversation gets a tombstone.
-    message = find_message(message_id=request.id, user_id=sender_id)
-    return message or serialize_tombstone(stored_message, stored_message.revision)
+    if message := find_message(message_id=request.id, user_id=sender_id):
+        return message
+    # A sender who has since cleared or left the conversation gets only their own part.
+    [message] = serialize_messages([stored_message])
+    return message.model_copy(update={"quote": None, "reactions": []})

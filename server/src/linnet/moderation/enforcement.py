@@ -10,7 +10,11 @@ from linnet.channels.service import delete_channel
 from linnet.clock import get_current_time
 from linnet.extensions import db
 from linnet.messages.models import Message
-from linnet.messages.service import erase_message, lock_message
+from linnet.messages.service import (
+    erase_message,
+    lock_message,
+    stamp_messages_naming_user,
+)
 from linnet.moderation.models import ReportTargetType
 from linnet.users.account_revision import increment_account_revision
 from linnet.users.handles import generate_handle
@@ -47,3 +51,4 @@ def _reset_profile(user_id: UUID) -> None:
         user.display_name = user.handle = generate_handle()
         user.avatar_key = None
         increment_account_revision([user_id])
+        stamp_messages_naming_user(user_id)
