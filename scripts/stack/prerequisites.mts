@@ -8,7 +8,7 @@ import { PYTHON_PATH } from "./serverCommands.mts";
 export function requirePrerequisites(): void {
   if (!existsSync(PYTHON_PATH)) {
     exitWithError(
-      "The server's packages are not installed: run `poetry -C server install`.",
+      "The server's packages are not installed: run `(cd server && poetry install)`.",
     );
   }
   if (!which.sync("ffmpeg", { nothrow: true })) {
