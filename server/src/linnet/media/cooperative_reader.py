@@ -2,6 +2,9 @@ import time
 from io import RawIOBase
 from typing import IO
 
+# After sleep(0), gevent may not poll the other sockets for 5 ms. A timer makes it poll.
+READ_DELAY_SECONDS = 0.0001
+
 
 class CooperativeReader(RawIOBase):
     """Lets other greenlets run before each read.
@@ -14,5 +17,5 @@ class CooperativeReader(RawIOBase):
         self._stream = stream
 
     def read(self, size: int = -1) -> bytes:
-        time.sleep(0)
+        time.sleep(READ_DELAY_SECONDS)
         return self._stream.read(size)
