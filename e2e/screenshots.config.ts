@@ -3,9 +3,8 @@ import { defineConfig } from "@playwright/test";
 import baseConfig from "../playwright.config";
 
 // Set by scripts/screenshots.mts.
-const { themes, languages, widths, extraVariants, scale } = JSON.parse(
-  process.env.SCREENSHOT_OPTIONS,
-);
+const { themes, languages, widths, fontScale, extraVariants, scale } =
+  JSON.parse(process.env.SCREENSHOT_OPTIONS);
 
 export default defineConfig(baseConfig, {
   testDir: "screenshots",
@@ -18,7 +17,7 @@ export default defineConfig(baseConfig, {
         deviceScaleFactor: scale,
         language,
         variants: [
-          ...themes.map((theme) => ({ theme, language, width })),
+          ...themes.map((theme) => ({ theme, language, width, fontScale })),
           ...extraVariants,
         ],
         viewport: { ...baseConfig.use.viewport, width },

@@ -8,6 +8,7 @@ export interface Variant {
   theme: "dark" | "light";
   language: Language;
   width: number;
+  fontScale: number;
 }
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
@@ -46,18 +47,27 @@ function waitForIdlePage(page: Page): Promise<void> {
   );
 }
 
-async function applyVariant(page: Page, { theme, language, width }: Variant) {
+async function applyVariant(
+  page: Page,
+  { theme, language, width, fontScale }: Variant,
+) {
   await page.emulateMedia({ colorScheme: theme });
   await page.setViewportSize({ ...page.viewportSize(), width });
   await page.evaluate(
-    ([languageCode, direction]) => {
+    ([languageCode, direction, scale]) => {
       // The app reloads unless it has already requested this direction.
       localStorage.setItem("requestedDirection", direction);
-      // The server's own pages have no such function.
+      // The server's own pages have no such functions.
       globalThis.setLanguage?.(languageCode);
+      globalThis.emulateFontScale?.(scale);
     },
-    [language, LANGUAGES[language].direction],
+    [language, LANGUAGES[language].direction, fontScale],
   );
+}
+
+function formatVariant({ theme, language, width, fontScale }: Variant): string {
+  const fontSuffix = fontScale === 1 ? "" : `-font${fontScale}`;
+  return `${theme}-${language}-${width}${fontSuffix}`;
 }
 
 /** Captures each of `variants`, and leaves the page in the first. */
@@ -75,7 +85,7 @@ export async function captureScreen(
   for (const variant of variants) {
     await applyVariant(page, { ...variant, ...sizeOverride });
     await waitForIdlePage(page);
-    const fileName = `${name}-${variant.theme}-${variant.language}-${variant.width}.png`;
+    const fileName = `${name}-${formatVariant(variant)}.png`;
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
   }
   await applyVariant(page, { ...variants[0], ...sizeOverride });

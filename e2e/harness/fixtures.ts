@@ -31,7 +31,7 @@ interface Fixtures {
   t: TFunction;
   /** Opens the app on a new device, which is a browser context of its own. */
   openApp: (options?: OpenAppOptions) => Promise<Page>;
-  /** Saves screenshots/<name>-<theme>-<language>-<width>.png for each variant of the run. */
+  /** Saves screenshots/<name>-<theme>-<language>-<width>[-font<scale>].png for each variant of the run. */
   captureScreen: (page: Page, name: string) => Promise<void>;
 }
 
