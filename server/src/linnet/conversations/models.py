@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, ForeignKey, Identity, Index, Sequence
-from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from linnet.clock import get_current_time
 from linnet.extensions import Base
@@ -69,5 +69,3 @@ class Member(Base):
     pinned_at: Mapped[datetime | None]
     muted: Mapped[bool] = mapped_column(default=False)
     archived: Mapped[bool] = mapped_column(default=False)
-
-    user: Mapped[User] = relationship(lazy="raise")

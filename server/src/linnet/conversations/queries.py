@@ -1,12 +1,14 @@
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import Bundle
 
 from linnet.conversations.models import Conversation, Member
+from linnet.conversations.schemas import MemberResponse
 from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
+from linnet.users.models import User
+from linnet.users.queries import PUBLIC_USER_COLUMNS
 
 
 class ConversationNotFoundError(ApiError):
@@ -38,11 +40,21 @@ def require_member(*, conversation_id: UUID, user_id: UUID) -> Member:
     return member
 
 
-def list_members(*, conversation_id: UUID, user_id: UUID) -> Sequence[Member]:
+def list_members(*, conversation_id: UUID, user_id: UUID) -> list[MemberResponse]:
     require_member(conversation_id=conversation_id, user_id=user_id)
-    return db.session.scalars(
-        select(Member)
-        .options(joinedload(Member.user))
+    rows = db.session.execute(
+        select(
+            Bundle("user", *PUBLIC_USER_COLUMNS),
+            Member.role,
+            Member.joined_sequence,
+            Member.last_delivered_sequence,
+            Member.last_read_sequence,
+        )
+        .join_from(Member, User)
         .where(Member.conversation_id == conversation_id)
         .order_by(Member.join_order)
-    ).all()
+    )
+    return [
+        MemberResponse.model_validate({**row._asdict(), "user": row.user._asdict()})
+        for row in rows
+    ]

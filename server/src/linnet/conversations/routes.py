@@ -70,9 +70,7 @@ def list_members(conversation_id: UUID) -> Page[MemberResponse]:
     members = queries.list_members(
         conversation_id=conversation_id, user_id=get_current_user_id()
     )
-    return Page[MemberResponse](
-        items=[MemberResponse.model_validate(member) for member in members]
-    )
+    return Page[MemberResponse](items=members)
 
 
 @blueprint.patch("/conversations/<uuid:conversation_id>/settings")

@@ -3,11 +3,10 @@
 Read them in a snapshot, so that counters, last message and unread count agree.
 """
 
-from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select, true
+from sqlalchemy import ARRAY, Uuid, bindparam, func, select, true
 from sqlalchemy.orm import aliased
 
 from linnet.conversations.models import Conversation, Member
@@ -17,7 +16,7 @@ from linnet.extensions import db
 from linnet.messages.models import Message
 from linnet.messages.queries import IS_READABLE_BY_MEMBER, get_messages_by_id
 from linnet.transactions import begin_snapshot
-from linnet.users.models import User
+from linnet.users.queries import get_public_users_by_id
 
 MAX_PEER_COUNT = 4
 
@@ -34,6 +33,15 @@ PEER_AGGREGATES = (
     .where(IS_PEER_OF_MEMBER)
     .lateral()
 )
+FIRST_PEER_IDS = func.array(
+    select(Peer.user_id)
+    .where(IS_PEER_OF_MEMBER)
+    .order_by(Peer.join_order)
+    .limit(MAX_PEER_COUNT)
+    .scalar_subquery(),
+    type_=ARRAY(Uuid),
+).label("peer_ids")
+
 LAST_MESSAGE_ID = (
     select(Message.id)
     .where(IS_READABLE_BY_MEMBER)
@@ -81,6 +89,21 @@ SELECT_STATES = (
     .limit(bindparam("limit"))
 )
 
+SELECT_CONVERSATIONS = SELECT_STATES.add_columns(
+    Conversation.type,
+    Conversation.title,
+    Conversation.avatar_url.label("avatar_url"),
+    Conversation.created_by,
+    Conversation.created_at,
+    Conversation.last_message_at,
+    Member.joined_sequence,
+    Member.role,
+    (PEER_AGGREGATES.c.peer_count + 1).label("member_count"),
+    FIRST_PEER_IDS,
+    LAST_MESSAGE_ID,
+    UNREAD_COUNT,
+)
+
 
 def list_conversation_states(
     *, user_id: UUID, after_id: UUID | None, limit: int
@@ -98,26 +121,15 @@ def list_conversations(
     after_id: UUID | None = None,
     limit: int,
 ) -> list[ConversationResponse]:
-    statement = SELECT_STATES.add_columns(
-        Conversation.type,
-        Conversation.title,
-        Conversation.avatar_url.label("avatar_url"),
-        Conversation.created_by,
-        Conversation.created_at,
-        Conversation.last_message_at,
-        Member.joined_sequence,
-        Member.role,
-        (PEER_AGGREGATES.c.peer_count + 1).label("member_count"),
-        LAST_MESSAGE_ID,
-        UNREAD_COUNT,
-    )
+    statement = SELECT_CONVERSATIONS
     if conversation_ids is not None:
         statement = statement.where(Member.conversation_id.in_(conversation_ids))
     rows = db.session.execute(
         statement, _build_parameters(user_id, after_id, limit)
     ).all()
-
-    peers = _get_peers_by_conversation_id(user_id, [row.id for row in rows])
+    peers = get_public_users_by_id(
+        {peer_id for row in rows for peer_id in row.peer_ids}
+    )
     messages = get_messages_by_id(
         message_ids=[row.last_message_id for row in rows], user_id=user_id
     )
@@ -125,7 +137,7 @@ def list_conversations(
         ConversationResponse.model_validate(
             {
                 **row._asdict(),
-                "peers": peers[row.id],
+                "peers": [peers[peer_id] for peer_id in row.peer_ids],
                 "last_message": messages.get(row.last_message_id),
             }
         )
@@ -150,26 +162,3 @@ def _build_parameters(
     user_id: UUID, after_id: UUID | None, limit: int
 ) -> dict[str, object]:
     return {"user_id": user_id, "after_id": after_id or UUID(int=0), "limit": limit}
-
-
-def _get_peers_by_conversation_id(
-    user_id: UUID, conversation_ids: Sequence[UUID]
-) -> defaultdict[UUID, list[User]]:
-    first_peers = (
-        select(Peer.user_id, Peer.join_order)
-        .where(IS_PEER_OF_MEMBER)
-        .order_by(Peer.join_order)
-        .limit(MAX_PEER_COUNT)
-        .lateral()
-    )
-    rows = db.session.execute(
-        select(Member.conversation_id, User)
-        .join_from(Member, first_peers, true())
-        .join(User, User.id == first_peers.c.user_id)
-        .where(Member.user_id == user_id, Member.conversation_id.in_(conversation_ids))
-        .order_by(first_peers.c.join_order)
-    )
-    peers: defaultdict[UUID, list[User]] = defaultdict(list)
-    for conversation_id, user in rows:
-        peers[conversation_id].append(user)
-    return peers

@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import Select, SQLColumnExpression, func, select
@@ -38,6 +39,15 @@ def count_friendships(user_id: UUID) -> int:
     """Counts the friends and sent requests of `user_id`."""
     return db.session.scalars(
         select(func.count()).where(Friendship.user_id == user_id)
+    ).one()
+
+
+def count_friends_among(user_id: UUID, other_user_ids: Collection[UUID]) -> int:
+    friend_ids = select_friend_ids(user_id).where(
+        Friendship.friend_id.in_(other_user_ids)
+    )
+    return db.session.scalars(
+        select(func.count()).select_from(friend_ids.subquery())
     ).one()
 
 

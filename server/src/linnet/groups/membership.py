@@ -3,13 +3,13 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import insert, select
 
 from linnet.conversations.events import publish_conversation_change
 from linnet.conversations.models import Conversation, Member, MemberRole
 from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
-from linnet.friends.queries import select_friend_ids
+from linnet.friends.queries import count_friends_among
 from linnet.groups.queries import lock_group, lock_group_as_admin
 from linnet.messages.schemas import SystemEventType
 from linnet.messages.timeline import append_system_event
@@ -50,6 +50,8 @@ def insert_members(
     added_ids = [
         user_id for user_id in dict.fromkeys(user_ids) if user_id not in member_ids
     ]
+    if not added_ids:
+        return []
     member_count = len(member_ids) + len(added_ids)
     if member_count > MAX_MEMBER_COUNT:
         raise ApiError(
@@ -57,21 +59,19 @@ def insert_members(
             f"member_count={member_count} exceeds MAX_MEMBER_COUNT={MAX_MEMBER_COUNT}",
         )
     # A block ends the friendship, so this also refuses blocked users.
-    friend_ids = set(db.session.scalars(select_friend_ids(admin_id)))
-    if not friend_ids.issuperset(added_ids):
+    if count_friends_among(admin_id, added_ids) < len(added_ids):
         raise ApiError(ErrorCode.NOT_FRIENDS, "user_ids contains a non-friend")
 
-    db.session.add_all(
-        Member(
-            conversation_id=group.id,
-            user_id=user_id,
-            joined_sequence=group.last_sequence + 1,
-            first_visible_sequence=group.last_sequence + 1,
-            # Lower receipts would revert the status of earlier messages.
-            last_delivered_sequence=group.last_sequence,
-            last_read_sequence=group.last_sequence,
-        )
-        for user_id in added_ids
+    columns = {
+        "conversation_id": group.id,
+        "joined_sequence": group.last_sequence + 1,
+        "first_visible_sequence": group.last_sequence + 1,
+        # Lower receipts would revert the status of earlier messages.
+        "last_delivered_sequence": group.last_sequence,
+        "last_read_sequence": group.last_sequence,
+    }
+    db.session.execute(
+        insert(Member), [{**columns, "user_id": user_id} for user_id in added_ids]
     )
     return added_ids
 

@@ -5,12 +5,10 @@ from sqlalchemy import select
 from linnet.conversations.models import Member
 from linnet.extensions import db
 from linnet.messages.models import Message
-from linnet.messages.queries import IS_READABLE_BY_MEMBER
+from linnet.messages.queries import IS_READABLE_BY_MEMBER, get_message
 from linnet.messages.schemas import MessageResponse
 from linnet.messages.serialization import (
-    MESSAGE_LOAD_OPTIONS,
     restrict_quote,
-    serialize_messages,
 )
 from linnet.realtime.publishing import ServerEvent, declare_event, publish_event
 
@@ -22,10 +20,7 @@ def publish_message(
     event: ServerEvent[MessageResponse], message_id: UUID
 ) -> dict[UUID, MessageResponse]:
     """Publishes to the members who may read the message. Returns payloads by user id."""
-    stored_message = db.session.get_one(
-        Message, message_id, options=MESSAGE_LOAD_OPTIONS, populate_existing=True
-    )
-    [message] = serialize_messages([stored_message])
+    message = get_message(message_id)
     readers = db.session.execute(
         select(Member.user_id, Member.first_visible_sequence)
         .join(Message, IS_READABLE_BY_MEMBER)

@@ -1,9 +1,10 @@
 """Reads messages as one member sees them."""
 
 from collections.abc import Collection, Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, exists, select
+from sqlalchemy import Select, bindparam, exists, select
 from sqlalchemy.orm import joinedload
 
 from linnet.conversations.models import Member
@@ -11,7 +12,7 @@ from linnet.extensions import db
 from linnet.messages.models import HiddenMessage, Message, MessageKind
 from linnet.messages.schemas import MessageResponse
 from linnet.messages.serialization import (
-    MESSAGE_LOAD_OPTIONS,
+    SELECT_MESSAGES,
     restrict_quote,
     serialize_messages,
     serialize_tombstone,
@@ -30,14 +31,29 @@ IS_READABLE_BY_MEMBER = (
     & ~IS_HIDDEN_BY_MEMBER
 )
 
+SELECT_MESSAGE = SELECT_MESSAGES.where(Message.id == bindparam("message_id"))
+
+SELECT_READABLE_MESSAGES = (
+    SELECT_MESSAGES.add_columns(Member.first_visible_sequence)
+    .join(Member, IS_READABLE_BY_MEMBER)
+    .where(Member.user_id == bindparam("user_id"))
+)
+
+MessageSelect = Select[*tuple[Any, ...]]
+
+
+def get_message(message_id: UUID) -> MessageResponse:
+    """Neither authorizes a reader nor restricts the quote."""
+    row = db.session.execute(SELECT_MESSAGE, {"message_id": message_id}).one()
+    return serialize_messages([row])[0]
+
 
 def list_history(
     *, conversation_id: UUID, user_id: UUID, before_sequence: int | None, limit: int
 ) -> list[MessageResponse]:
     """Returns the newest messages first."""
-    return _load_messages(
-        _select_history(conversation_id, user_id, before_sequence).limit(limit)
-    )
+    statement = _select_history(conversation_id, before_sequence)
+    return _load_messages(statement.limit(limit), user_id)
 
 
 def list_shared_media(
@@ -49,26 +65,20 @@ def list_shared_media(
     limit: int,
 ) -> list[MessageResponse]:
     """Returns the newest messages first."""
-    return _load_messages(
-        _select_history(conversation_id, user_id, before_sequence)
-        .where(Message.media_key.is_not(None), Message.kind.in_(kinds))
-        .limit(limit)
+    statement = _select_history(conversation_id, before_sequence).where(
+        Message.media_key.is_not(None), Message.kind.in_(kinds)
     )
+    return _load_messages(statement.limit(limit), user_id)
 
 
 def list_changes(
     *, conversation_id: UUID, user_id: UUID, after_revision: int, limit: int
 ) -> list[MessageResponse]:
     """Returns changed messages and the user's delete-for-me tombstones, by revision."""
-    messages = _load_messages(
-        _select_readable(user_id)
-        .where(
-            Message.conversation_id == conversation_id,
-            Message.revision > after_revision,
-        )
-        .order_by(Message.revision)
-        .limit(limit)
-    )
+    statement = SELECT_READABLE_MESSAGES.where(
+        Message.conversation_id == conversation_id, Message.revision > after_revision
+    ).order_by(Message.revision)
+    messages = _load_messages(statement.limit(limit), user_id)
     hidden_messages = db.session.scalars(
         select(HiddenMessage)
         .options(joinedload(HiddenMessage.message).joinedload(Message.sender))
@@ -90,10 +100,8 @@ def get_messages_by_id(
     *, message_ids: Sequence[UUID], user_id: UUID
 ) -> dict[UUID, MessageResponse]:
     """Omits the messages that `user_id` may not read."""
-    messages = _load_messages(
-        _select_readable(user_id).where(Message.id.in_(message_ids))
-    )
-    return {message.id: message for message in messages}
+    statement = SELECT_READABLE_MESSAGES.where(Message.id.in_(message_ids))
+    return {message.id: message for message in _load_messages(statement, user_id)}
 
 
 def find_message(*, message_id: UUID, user_id: UUID) -> MessageResponse | None:
@@ -104,35 +112,20 @@ def find_message(*, message_id: UUID, user_id: UUID) -> MessageResponse | None:
     return get_messages_by_id(message_ids=[message_id], user_id=user_id).get(message_id)
 
 
-def _select_readable(user_id: UUID) -> Select[Message, int]:
-    return (
-        select(Message, Member.first_visible_sequence)
-        .join_from(Message, Member, IS_READABLE_BY_MEMBER)
-        .where(Member.user_id == user_id)
-    )
-
-
 def _select_history(
-    conversation_id: UUID, user_id: UUID, before_sequence: int | None
-) -> Select[Message, int]:
-    statement = (
-        _select_readable(user_id)
-        .where(Message.conversation_id == conversation_id)
-        .order_by(Message.sequence.desc())
-    )
+    conversation_id: UUID, before_sequence: int | None
+) -> MessageSelect:
+    statement = SELECT_READABLE_MESSAGES.where(
+        Message.conversation_id == conversation_id
+    ).order_by(Message.sequence.desc())
     if before_sequence is None:
         return statement
     return statement.where(Message.sequence < before_sequence)
 
 
-def _load_messages(statement: Select[Message, int]) -> list[MessageResponse]:
-    rows = db.session.execute(
-        statement.options(*MESSAGE_LOAD_OPTIONS).execution_options(
-            populate_existing=True
-        )
-    ).all()
-    messages = serialize_messages([row.Message for row in rows])
+def _load_messages(statement: MessageSelect, user_id: UUID) -> list[MessageResponse]:
+    rows = db.session.execute(statement, {"user_id": user_id}).all()
     return [
         restrict_quote(message, row.first_visible_sequence)
-        for message, row in zip(messages, rows, strict=True)
+        for message, row in zip(serialize_messages(rows), rows, strict=True)
     ]

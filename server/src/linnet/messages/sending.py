@@ -20,9 +20,8 @@ from linnet.media.access import attach_media
 from linnet.media.models import MediaKind
 from linnet.messages.events import MESSAGE_NEW, publish_message
 from linnet.messages.models import SERVER_KINDS, Message, VoiceEffect
-from linnet.messages.queries import find_message
+from linnet.messages.queries import find_message, get_message
 from linnet.messages.schemas import MessageResponse, SendMessageRequest
-from linnet.messages.serialization import serialize_messages
 from linnet.notifications.tasks import (
     DELIVERY_TIMEOUT_SECONDS,
     push_message,
@@ -154,5 +153,4 @@ def _get_stored_message(
     if message := find_message(message_id=request.id, user_id=sender_id):
         return message
     # A sender who has since cleared or left the conversation gets only their own part.
-    [message] = serialize_messages([stored_message])
-    return message.model_copy(update={"quote": None, "reactions": []})
+    return get_message(request.id).model_copy(update={"quote": None, "reactions": []})

@@ -1,43 +1,67 @@
 from collections import defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy import Row, func, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.orm import Bundle, aliased
 
-from linnet.extensions import db
-from linnet.media.schemas import MediaResponse
+from linnet.media.models import Media
 from linnet.messages.models import Message, Reaction
 from linnet.messages.schemas import (
-    CallEntry,
     MessageResponse,
     QuotedMessage,
     ReactionResponse,
     SystemEvent,
 )
-from linnet.users.models import User
+from linnet.users.queries import get_public_users_by_id
 from linnet.users.schemas import PublicUser
 
 MAX_QUOTE_LENGTH = 200
 
-# Loads what serialize_messages reads, so that it runs no statement for each row.
-MESSAGE_LOAD_OPTIONS = (
-    joinedload(Message.media),
-    joinedload(Message.quoted_message),
-    selectinload(Message.reactions),
+Original = aliased(Message, name="original")
+
+EMOJI_BY_USER_ID = (
+    select(
+        func.json_object_agg(
+            Reaction.user_id, aggregate_order_by(Reaction.emoji, Reaction.created_at)
+        )
+    )
+    .where(Reaction.message_id == Message.id)
+    .label("emoji_by_user_id")
 )
 
+# Reads columns, because ORM objects would double the time of a page.
+SELECT_MESSAGES = (
+    select(
+        Message.__table__,
+        Bundle("media", *Media.__table__.columns),
+        Bundle(
+            "quote",
+            Original.id,
+            Original.sequence,
+            Original.sender_id,
+            Original.kind,
+            func.left(Original.body, MAX_QUOTE_LENGTH).label("body"),
+            Original.deleted_for_all,
+        ),
+        EMOJI_BY_USER_ID,
+    )
+    .outerjoin_from(Message, Media)
+    .outerjoin(Original, Original.id == Message.reply_to)
+)
+
+MessageRow = Row[*tuple[Any, ...]]
 UsersById = dict[UUID, PublicUser]
 
 
-def serialize_messages(messages: Sequence[Message]) -> list[MessageResponse]:
-    """Includes every quote. Apply restrict_quote before a member receives one."""
-    user_ids = {user_id for message in messages for user_id in _list_user_ids(message)}
-    users = {
-        user.id: PublicUser.model_validate(user)
-        for user in db.session.scalars(select(User).where(User.id.in_(user_ids)))
-    }
-    return [_serialize_message(message, users) for message in messages]
+def serialize_messages(rows: Sequence[MessageRow]) -> list[MessageResponse]:
+    """Takes rows of SELECT_MESSAGES. Apply restrict_quote before a member gets one."""
+    users = get_public_users_by_id(
+        {user_id for row in rows for user_id in _list_user_ids(row)}
+    )
+    return [_serialize_message(row, users) for row in rows]
 
 
 def restrict_quote(
@@ -64,74 +88,56 @@ def serialize_tombstone(message: Message, revision: int) -> MessageResponse:
     )
 
 
-def _serialize_message(message: Message, users: UsersById) -> MessageResponse:
-    return MessageResponse(
-        id=message.id,
-        conversation_id=message.conversation_id,
-        sender_id=message.sender_id,
-        sender=users[message.sender_id],
-        sequence=message.sequence,
-        revision=message.revision,
-        kind=message.kind,
-        created_at=message.created_at,
-        counts_as_unread=message.counts_as_unread,
-        body=message.body,
-        media_key=message.media_key,
-        media_size=message.media.size_bytes if message.media else 0,
-        media=MediaResponse.model_validate(message.media) if message.media else None,
-        effect=message.effect,
-        reply_to=message.reply_to,
-        quote=_serialize_quote(message.quoted_message, users),
-        is_forwarded=message.is_forwarded,
-        reactions=_group_reactions(message.reactions),
-        system_event=_serialize_system_event(message, users),
-        call=CallEntry.model_validate(message.call) if message.call else None,
-        edited_at=message.edited_at,
-        deleted_for_all=message.deleted_for_all,
+def _serialize_message(row: MessageRow, users: UsersById) -> MessageResponse:
+    return MessageResponse.model_validate(
+        {
+            **row._asdict(),
+            "sender": users[row.sender_id],
+            "media": row.media._asdict() if row.media_key else None,
+            "media_size": row.media.size_bytes or 0,
+            "quote": _serialize_quote(row, users),
+            "reactions": _group_reactions(row.emoji_by_user_id or {}),
+            "system_event": _serialize_system_event(row, users),
+        }
     )
 
 
-def _serialize_quote(message: Message | None, users: UsersById) -> QuotedMessage | None:
-    if message is None:
+def _serialize_quote(row: MessageRow, users: UsersById) -> QuotedMessage | None:
+    if row.reply_to is None:
         return None
-    return QuotedMessage(
-        id=message.id,
-        sequence=message.sequence,
-        sender=users[message.sender_id],
-        kind=message.kind,
-        body=message.body and message.body[:MAX_QUOTE_LENGTH],
-        deleted_for_all=message.deleted_for_all,
+    return QuotedMessage.model_validate(
+        {**row.quote._asdict(), "sender": users[row.quote.sender_id]}
     )
 
 
-def _serialize_system_event(message: Message, users: UsersById) -> SystemEvent | None:
-    if message.system_event is None:
+def _serialize_system_event(row: MessageRow, users: UsersById) -> SystemEvent | None:
+    if row.system_event is None:
         return None
     return SystemEvent(
-        type=message.system_event["type"],
-        users=[users[user_id] for user_id in _list_affected_user_ids(message)],
-        title=message.system_event["title"],
+        type=row.system_event["type"],
+        users=[users[user_id] for user_id in _list_affected_user_ids(row)],
+        title=row.system_event["title"],
     )
 
 
-def _group_reactions(reactions: Iterable[Reaction]) -> list[ReactionResponse]:
+def _group_reactions(emoji_by_user_id: dict[str, str]) -> list[ReactionResponse]:
     user_ids_by_emoji = defaultdict(list)
-    for reaction in reactions:
-        user_ids_by_emoji[reaction.emoji].append(reaction.user_id)
+    for user_id, emoji in emoji_by_user_id.items():
+        user_ids_by_emoji[emoji].append(user_id)
     return [
         ReactionResponse(emoji=emoji, user_ids=user_ids)
         for emoji, user_ids in user_ids_by_emoji.items()
     ]
 
 
-def _list_user_ids(message: Message) -> list[UUID]:
-    user_ids = [message.sender_id, *_list_affected_user_ids(message)]
-    if message.quoted_message is not None:
-        user_ids.append(message.quoted_message.sender_id)
+def _list_user_ids(row: MessageRow) -> list[UUID]:
+    user_ids = [row.sender_id, *_list_affected_user_ids(row)]
+    if row.reply_to is not None:
+        user_ids.append(row.quote.sender_id)
     return user_ids
 
 
-def _list_affected_user_ids(message: Message) -> list[UUID]:
-    if message.system_event is None:
+def _list_affected_user_ids(row: MessageRow) -> list[UUID]:
+    if row.system_event is None:
         return []
-    return [UUID(user_id) for user_id in message.system_event["user_ids"]]
+    return [UUID(user_id) for user_id in row.system_event["user_ids"]]

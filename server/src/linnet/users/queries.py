@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 
 from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
@@ -11,6 +11,17 @@ from linnet.users.models import User
 from linnet.users.schemas import PublicUser
 
 USER_PAGE_SIZE = 500
+
+# Lists read columns, because loading a User object takes several times as long.
+PUBLIC_USER_COLUMNS = (
+    User.id,
+    User.display_name,
+    User.handle,
+    User.avatar_url.label("avatar_url"),
+)
+SELECT_PUBLIC_USERS = select(*PUBLIC_USER_COLUMNS).where(
+    User.id.in_(bindparam("user_ids"))
+)
 
 
 def get_user(user_id: UUID) -> User:
@@ -40,14 +51,19 @@ def lock_users(user_ids: Collection[UUID]) -> list[User]:
     )
 
 
+def get_public_users_by_id(user_ids: Collection[UUID]) -> dict[UUID, PublicUser]:
+    rows = db.session.execute(SELECT_PUBLIC_USERS, {"user_ids": list(user_ids)})
+    return {row.id: PublicUser.model_validate(row._asdict()) for row in rows}
+
+
 def list_users(user_ids: Select[UUID], cursor: UUID | None) -> Page[PublicUser]:
     """Returns the page of `user_ids` that follows `cursor`, in id order."""
-    statement = select(User).where(User.id.in_(user_ids)).order_by(User.id)
+    statement = select(*PUBLIC_USER_COLUMNS).where(User.id.in_(user_ids))
     if cursor is not None:
         statement = statement.where(User.id > cursor)
-    users = db.session.scalars(statement.limit(USER_PAGE_SIZE + 1)).all()
-    page, next_cursor = split_page(users, USER_PAGE_SIZE, lambda user: user.id)
+    rows = db.session.execute(statement.order_by(User.id).limit(USER_PAGE_SIZE + 1))
+    page, next_cursor = split_page(rows.all(), USER_PAGE_SIZE, lambda row: row.id)
     return Page[PublicUser](
-        items=[PublicUser.model_validate(user) for user in page],
+        items=[PublicUser.model_validate(row._asdict()) for row in page],
         next_cursor=next_cursor,
     )
