@@ -2,15 +2,18 @@ import { useQuery } from "@tanstack/react-query";
 
 import { requestApi } from "../api/client";
 import { fetchAllPages } from "../api/fetchAllPages";
+import { updateProfiles } from "../conversations/data/profiles";
 import { RELATIONSHIPS_QUERY_KEY } from "./queryKeys";
 import { sortUsersByName } from "./sortUsersByName";
 import type { PublicUser } from "./types";
 
 /** Reads every page; the server limits a user to 5,000 friends. */
-function fetchFriends(): Promise<PublicUser[]> {
-  return fetchAllPages((cursor) =>
+async function fetchFriends(): Promise<PublicUser[]> {
+  const friends = await fetchAllPages((cursor) =>
     requestApi("get", "/friends", { query: { cursor } }),
   );
+  updateProfiles(friends);
+  return friends;
 }
 
 export function useFriends() {

@@ -1,8 +1,13 @@
 import { useEffect, useState } from "react";
 
+import {
+  applyLatestProfiles,
+  subscribeToProfiles,
+} from "../conversations/data/profiles";
 import { subscribeToMessages } from "../messages/data/messageEvents";
 import { searchMessages } from "../messages/data/messageTable";
 import type { ServerMessage } from "../messages/data/types";
+import { combineCleanups } from "../services/combineCleanups";
 import type { LoadState } from "../sync/LoadState";
 import { logUnexpectedError } from "../sync/logUnexpectedError";
 import { getSyncContext } from "../sync/syncContext";
@@ -23,7 +28,7 @@ interface MessageSearch extends SearchResult {
   retrySearch: () => void;
 }
 
-/** Searches the stored messages, newest first, and again whenever a result is edited or deleted. */
+/** Searches the stored messages, newest first, and again whenever a result or a profile changes. */
 export function useMessageSearch(searchText: string): MessageSearch {
   const [request, setRequest] = useState({
     searchText,
@@ -49,11 +54,16 @@ export function useMessageSearch(searchText: string): MessageSearch {
 
   useEffect(() => {
     const resultIds = new Set(result.messages.map((message) => message.id));
-    return subscribeToMessages((changedMessages) => {
-      if (changedMessages.some((message) => resultIds.has(message.id))) {
-        setRequest((currentRequest) => ({ ...currentRequest }));
-      }
-    });
+    const repeatSearch = () =>
+      setRequest((currentRequest) => ({ ...currentRequest }));
+    return combineCleanups([
+      subscribeToProfiles(repeatSearch),
+      subscribeToMessages((changedMessages) => {
+        if (changedMessages.some((message) => resultIds.has(message.id))) {
+          repeatSearch();
+        }
+      }),
+    ]);
   }, [result]);
 
   return {
@@ -76,7 +86,11 @@ async function runSearch(
       (transaction) =>
         searchMessages(transaction, getSearchTerms(searchText), limit),
     );
-    return { searchText, messages, loadState: "ready" };
+    return {
+      searchText,
+      messages: messages.map(applyLatestProfiles),
+      loadState: "ready",
+    };
   } catch (error) {
     logUnexpectedError(error);
     return { searchText, messages: [], loadState: "error" };

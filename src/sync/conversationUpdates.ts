@@ -8,6 +8,10 @@ import {
   selectRecord,
   updateRecord,
 } from "../conversations/data/conversationTable";
+import {
+  listMessageProfiles,
+  updateProfiles,
+} from "../conversations/data/profiles";
 import { createRecord } from "../conversations/data/recordMerging";
 import type { ServerConversation } from "../conversations/data/types";
 import { createMembersQuery } from "../conversations/data/useMembers";
@@ -41,12 +45,16 @@ export function addConversations(
       transaction,
       conversations.map(createRecord),
     );
-    await saveMessages(
+    const savedMessages = await saveMessages(
       transaction,
       records.flatMap((record) => record.lastMessage ?? []),
       context.user.id,
     );
     transaction.runAfterCommit(() => {
+      updateProfiles([
+        ...savedMessages.flatMap(listMessageProfiles),
+        ...records.flatMap(({ snapshot }) => snapshot.peers),
+      ]);
       publishRecords(records);
       records.forEach((record) => schedulePendingTasks(context, record));
     });
@@ -88,6 +96,11 @@ export function updateConversation(
       ...newChanges,
       ...history,
     ]);
+    if (mergedRecord.snapshot !== storedRecord.snapshot) {
+      transaction.runAfterCommit(() =>
+        updateProfiles(mergedRecord.snapshot.peers),
+      );
+    }
     if (newChanges.some(({ kind }) => kind === "system")) {
       const { queryKey } = createMembersQuery(conversationId);
       transaction.runAfterCommit(
@@ -161,5 +174,8 @@ async function storeMessages(
     messagesInRange,
     user.id,
   );
-  transaction.runAfterCommit(() => publishMessages(savedMessages));
+  transaction.runAfterCommit(() => {
+    updateProfiles(savedMessages.flatMap(listMessageProfiles));
+    publishMessages(savedMessages);
+  });
 }

@@ -1,14 +1,24 @@
 import { subscribeToConnect } from "../api/connectionStore";
-import { resetConversationStore } from "../conversations/data/conversationStore";
+import {
+  refreshRecordProfiles,
+  resetConversationStore,
+} from "../conversations/data/conversationStore";
 import { persistDraft, resetDraftStore } from "../conversations/data/drafts";
 import { resetPresenceStore } from "../conversations/data/presence";
+import {
+  resetProfiles,
+  saveProfiles,
+  subscribeToProfiles,
+} from "../conversations/data/profiles";
 import { resetTypingStore } from "../conversations/data/typing";
 import { abortAllUploads } from "../messages/data/attachments";
 import { drainOutbox } from "../messages/data/outbox";
 import { resetOutboxStore } from "../messages/data/outboxStore";
 import type { AppLifecycle } from "../services/AppLifecycle";
+import { combineCleanups } from "../services/combineCleanups";
 import { fetchChanges } from "./changes";
 import { prefetchHistory } from "./history";
+import { logUnexpectedError } from "./logUnexpectedError";
 import { sendReceipt } from "./receipts";
 import { subscribeToServerEvents } from "./serverEvents";
 import { sendPendingSettings } from "./settings";
@@ -38,14 +48,20 @@ export function startSyncEngine(
     }
   };
   const syncInterval = setInterval(syncIfForeground, SYNC_INTERVAL_MS);
-  const unsubscribeFunctions = [
+  const unsubscribe = combineCleanups([
     ...subscribeToServerEvents(context),
     appLifecycle.subscribe(syncIfForeground),
     subscribeToConnect(() => {
       context.outboxQueue.retryFailedTasks();
       context.accountQueue.schedule();
     }),
-  ];
+    subscribeToProfiles((profiles) => {
+      refreshRecordProfiles();
+      context.database
+        .runTransaction((transaction) => saveProfiles(transaction, profiles))
+        .catch(logUnexpectedError);
+    }),
+  ]);
 
   setSyncContext(context);
   context.accountQueue.schedule();
@@ -54,11 +70,12 @@ export function startSyncEngine(
     abortController.abort();
     abortAllUploads();
     clearInterval(syncInterval);
-    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    unsubscribe();
     resetConversationStore();
     resetDraftStore();
     resetOutboxStore();
     resetPresenceStore();
+    resetProfiles();
     resetTypingStore();
     setSyncContext(null);
   };

@@ -13,6 +13,7 @@ import {
 } from "../conversations/data/conversationTable";
 import { restoreDrafts } from "../conversations/data/drafts";
 import { fetchPresence } from "../conversations/data/presence";
+import { restoreProfiles } from "../conversations/data/profiles";
 import { mergeState } from "../conversations/data/recordMerging";
 import { restoreOutbox } from "../messages/data/outbox";
 import { applyAccountRevision, selectAccountRevision } from "./accountRevision";
@@ -53,6 +54,7 @@ async function restoreStores(context: SyncContext): Promise<void> {
   await context.database.runTransaction(async (transaction) => {
     await restoreOutbox(context, transaction);
     await restoreDrafts(transaction);
+    await restoreProfiles(transaction);
     const topRecords = await selectTopRecords(transaction);
     transaction.runAfterCommit(() => publishRecords(topRecords));
   });

@@ -10,6 +10,8 @@ import { createCurrentUser } from "./startTestSession";
 type Receipt = Schemas["ReceiptResponse"];
 type PublicUser = Schemas["PublicUser"];
 
+const MAX_SNAPSHOT_PEER_COUNT = 4;
+
 function createPublicUser({
   id = randomUUID(),
   displayName = "Ana Souza",
@@ -147,7 +149,7 @@ export class FakeConversation extends FakeTimeline {
       lastMessageAt: this.messages.at(-1)?.createdAt ?? createdAt,
       joinedSequence: 1,
       memberCount: this.users.length,
-      peers: this.peers.map(createPublicUser),
+      peers: this.peers.slice(0, MAX_SNAPSHOT_PEER_COUNT).map(createPublicUser),
       lastMessage: history.at(-1) ?? null,
       unreadCount: history.filter(
         ({ countsAsUnread, senderId, sequence }) =>

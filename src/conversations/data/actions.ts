@@ -12,6 +12,7 @@ import { getRecord, useConversationStore } from "./conversationStore";
 import { saveDraft } from "./drafts";
 import { mergeSnapshot, truncateRange } from "./recordMerging";
 import type { ConversationSettings, ServerConversation } from "./types";
+import { createMembersQuery } from "./useMembers";
 
 /** Works offline: the receipt is sent once the server is reachable. */
 export function markConversationRead(
@@ -78,6 +79,16 @@ export function storeConversation(snapshot: ServerConversation): Promise<void> {
 /** Fetches a conversation's changes without waiting for their event. */
 export function syncConversation(conversationId: string): void {
   getSyncContext().changesQueue.schedule(conversationId);
+}
+
+/** Fetches the members' profiles and receipts, which have no revision. */
+export function refreshMembers(conversationId: string): void {
+  syncConversation(conversationId);
+  const snapshot = getRecord(conversationId)?.snapshot;
+  // A snapshot names only the first few peers.
+  if (snapshot && snapshot.memberCount > snapshot.peers.length + 1) {
+    void queryClient.prefetchQuery(createMembersQuery(conversationId));
+  }
 }
 
 /** Resolves with the conversation's id. One that is already stored needs no request. */

@@ -3,13 +3,14 @@ import { create } from "zustand";
 
 import type { LoadState } from "../../sync/LoadState";
 import type { ConversationRecord } from "./conversationRecord";
+import { applyLatestProfiles, getLatestProfile } from "./profiles";
 
 interface ConversationStoreState {
   records: ReadonlyMap<string, ConversationRecord>;
   loadState: LoadState;
 }
 
-/** Mirrors the committed rows of the `conversations` table. */
+/** Mirrors the committed rows of the `conversations` table, with the latest profiles. */
 export const useConversationStore = create<ConversationStoreState>(() => ({
   records: new Map(),
   loadState: "loading",
@@ -25,9 +26,21 @@ export function getRecord(
 export function publishRecords(changedRecords: ConversationRecord[]): void {
   const records = new Map(useConversationStore.getState().records);
   for (const record of changedRecords) {
-    records.set(record.id, replaceEqualDeep(records.get(record.id), record));
+    const { id, snapshot, lastMessage } = record;
+    records.set(
+      id,
+      replaceEqualDeep(records.get(id), {
+        ...record,
+        snapshot: { ...snapshot, peers: snapshot.peers.map(getLatestProfile) },
+        lastMessage: lastMessage && applyLatestProfiles(lastMessage),
+      }),
+    );
   }
   useConversationStore.setState({ records });
+}
+
+export function refreshRecordProfiles(): void {
+  publishRecords([...useConversationStore.getState().records.values()]);
 }
 
 export function resetConversationStore(): void {

@@ -1,6 +1,7 @@
 import { queryOptions, useQuery } from "@tanstack/react-query";
 
 import { requestApi } from "../../api/client";
+import { updateProfiles } from "./profiles";
 
 /** Synchronization invalidates this query on a membership change, and patches its receipts. */
 export function createMembersQuery(conversationId: string) {
@@ -10,10 +11,9 @@ export function createMembersQuery(conversationId: string) {
       const page = await requestApi(
         "get",
         "/conversations/{conversation_id}/members",
-        {
-          path: { conversation_id: conversationId },
-        },
+        { path: { conversation_id: conversationId } },
       );
+      updateProfiles(page.items.map(({ user }) => user));
       return page.items;
     },
   });

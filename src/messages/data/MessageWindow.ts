@@ -1,7 +1,14 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { createStore } from "zustand";
 
+import { refreshMembers } from "../../conversations/data/actions";
 import { getRecord } from "../../conversations/data/conversationStore";
+import {
+  applyLatestProfiles,
+  subscribeToProfiles,
+} from "../../conversations/data/profiles";
 import type { Transaction } from "../../database/Database";
+import { combineCleanups } from "../../services/combineCleanups";
 import {
   fetchHistoryFrom,
   fetchOlderPage,
@@ -52,10 +59,12 @@ export class MessageWindow {
 
   /** Loads the first messages, and follows the database until the returned function is called. */
   open(): () => void {
-    // The response also refreshes the members' profiles and receipts, which have no revision.
-    getSyncContext().changesQueue.schedule(this.conversationId);
+    refreshMembers(this.conversationId);
     this.loadInitialMessages();
-    return subscribeToMessages((messages) => this.applyChanges(messages));
+    return combineCleanups([
+      subscribeToMessages((messages) => this.applyChanges(messages)),
+      subscribeToProfiles(() => this.refreshProfiles()),
+    ]);
   }
 
   readonly loadOlderPage = (): void => {
@@ -147,7 +156,10 @@ export class MessageWindow {
     );
     transaction.runAfterCommit(() =>
       this.store.setState(({ windowKey }) => ({
-        messages: mergeMessages(olderPage.messages, newerPage.messages),
+        messages: mergeMessages(
+          [],
+          [...olderPage.messages, ...newerPage.messages],
+        ),
         minSequence: olderPage.minSequence,
         maxSequence: newerPage.maxSequence,
         windowKey: windowKey + 1,
@@ -199,6 +211,17 @@ export class MessageWindow {
     }
   }
 
+  private refreshProfiles(): void {
+    const { messages } = this.store.getState();
+    const latestMessages = replaceEqualDeep(
+      messages,
+      messages.map(applyLatestProfiles),
+    );
+    if (latestMessages !== messages) {
+      this.store.setState({ messages: latestMessages });
+    }
+  }
+
   private addPage(
     page: Partial<MessageWindowState> & { messages: ServerMessage[] },
   ): void {
@@ -219,8 +242,11 @@ function mergeMessages(
   changedMessages: ServerMessage[],
 ): ServerMessage[] {
   const changedIds = new Set(changedMessages.map((message) => message.id));
+  const visibleChanges = changedMessages
+    .filter((message) => !message.deletedForMe)
+    .map(applyLatestProfiles);
   return messages
     .filter((message) => !changedIds.has(message.id))
-    .concat(changedMessages.filter((message) => !message.deletedForMe))
+    .concat(visibleChanges)
     .sort((first, second) => first.sequence - second.sequence);
 }

@@ -1,0 +1,6 @@
+export const CREATE_PROFILES = `
+  CREATE TABLE profiles (
+    id TEXT PRIMARY KEY,
+    data TEXT NOT NULL
+  );
+`;
