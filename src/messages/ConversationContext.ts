@@ -10,6 +10,8 @@ export interface ConversationContextValue {
   isGroup: boolean;
   isAdmin: boolean;
   isReadOnly: boolean;
+  /** The user has blocked the other member of this private conversation. */
+  isPeerBlocked: boolean;
   allowsAutoDownload: boolean;
   interactionStore: InteractionStore;
   /** Scrolls to a message and highlights it, loading it first if necessary. */

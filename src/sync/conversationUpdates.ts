@@ -16,7 +16,10 @@ import { createRecord } from "../conversations/data/recordMerging";
 import type { ServerConversation } from "../conversations/data/types";
 import { createMembersQuery } from "../conversations/data/useMembers";
 import type { Transaction } from "../database/Database";
-import { publishMediaDeletions } from "../messages/data/mediaDeletion";
+import {
+  publishMediaDeletions,
+  publishMediaDeletionsBefore,
+} from "../messages/data/mediaDeletion";
 import { publishMessages } from "../messages/data/messageEvents";
 import {
   deleteMessagesBefore,
@@ -82,6 +85,11 @@ export function updateConversation(
     const mergedRecord = mergeUpdate(storedRecord);
     const { firstVisibleSequence } = mergedRecord;
     if (firstVisibleSequence > storedRecord.firstVisibleSequence) {
+      await publishMediaDeletionsBefore(
+        transaction,
+        conversationId,
+        firstVisibleSequence,
+      );
       await deleteMessagesBefore(
         transaction,
         conversationId,

@@ -3,6 +3,7 @@ import {
   updateConversationSettings,
 } from "../conversations/data/actions";
 import { getDraft, saveDraft } from "../conversations/data/drafts";
+import { subscribeToMediaDeletion } from "../messages/data/mediaDeletion";
 import {
   serveConversations,
   startTestSync,
@@ -106,6 +107,20 @@ test("a conversation that the user has left can be deleted", async () => {
   await restartOnline();
 
   expect(list.current.conversations).toEqual([]);
+});
+
+test("deleting a conversation deletes its attachments, but not its stickers", async () => {
+  await runAndFlush(() => {
+    conversation.publishMessage({ kind: "image", mediaKey: "photo" });
+    conversation.publishMessage({ kind: "sticker", mediaKey: "sticker" });
+  });
+  const listener = jest.fn();
+  const unsubscribe = subscribeToMediaDeletion(listener);
+
+  await runAndFlush(() => deleteConversation(conversation.id));
+
+  unsubscribe();
+  expect(listener.mock.calls).toEqual([["photo"]]);
 });
 
 test("a draft survives a restart", async () => {

@@ -18,15 +18,16 @@ export function toConversation(
   }
 
   const { snapshot } = record;
+  const isPrivate = snapshot.type === "private";
   const conversation: Conversation = {
     ...snapshot,
     ...getSettings(record),
-    peer: snapshot.type === "private" ? (snapshot.peers[0] ?? null) : null,
+    peer: isPrivate ? (snapshot.peers[0] ?? null) : null,
     lastMessage,
     lastActivityAt: lastMessage?.createdAt ?? snapshot.lastMessageAt,
     unreadCount: record.unreadCount,
     lastReadSequence: record.lastReadSequence,
-    isReadOnly: record.isReadOnly,
+    isReadOnly: record.isReadOnly || (isPrivate && snapshot.peers.length === 0),
   };
   conversationsByRecord.set(record, conversation);
   return conversation;

@@ -23,5 +23,6 @@ export interface Conversation
   lastMessage: Message | null;
   lastActivityAt: string;
   lastReadSequence: number;
+  /** The user is no longer a member, or the peer has deleted their account. */
   isReadOnly: boolean;
 }

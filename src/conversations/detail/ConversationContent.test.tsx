@@ -84,3 +84,26 @@ test("a non-friend's conversation offers to add them", async () => {
 
   expect(await screen.findByText(/waiting for an answer/)).toBeOnTheScreen();
 });
+
+test("a notice replaces the composer until the user unblocks the peer", async () => {
+  const conversation = createFriendConversation();
+  serveUserProfiles([
+    { ...createUserProfile("Ana", "blocked"), ...conversation.peer },
+  ]);
+  await renderConversation(conversation);
+  await screen.findByText(/Unblock this person to/);
+  expect(screen.queryByLabelText("Message")).toBeNull();
+
+  await pressButton("Unblock");
+
+  expect(await screen.findByLabelText("Message")).toBeOnTheScreen();
+});
+
+test("a notice replaces the composer after the peer has deleted their account", async () => {
+  const conversation = createFriendConversation();
+  conversation.peers.pop();
+
+  await renderConversation(conversation);
+
+  expect(screen.getByText(/no longer send messages/)).toBeOnTheScreen();
+});

@@ -33,6 +33,7 @@ export function ConversationContent({
     history,
     initialSequence,
   );
+  const { isReadOnly, isPeerBlocked } = contextValue;
   const isMenuOpen = useStore(
     contextValue.interactionStore,
     ({ overlayType, selectedMessageId }) =>
@@ -57,8 +58,10 @@ export function ConversationContent({
               history={history}
             />
           </View>
-          {conversation.isReadOnly ? (
-            <ComposerNotice message={t("detail.readOnly")} />
+          {isReadOnly || isPeerBlocked ? (
+            <ComposerNotice
+              message={t(isReadOnly ? "detail.readOnly" : "detail.blocked")}
+            />
           ) : (
             <MessageComposer />
           )}

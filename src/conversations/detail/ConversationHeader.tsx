@@ -1,8 +1,10 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { StartCallButtons } from "../../calls/StartCallButtons";
 import { isolateLeftToRight } from "../../i18n/direction";
+import { useConversationContext } from "../../messages/ConversationContext";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import type { Tone } from "../../ui/theme/tones";
 import { ConversationAvatar } from "../ConversationAvatar";
@@ -11,11 +13,14 @@ import type { Conversation } from "../data/types";
 import { getConversationTitle } from "../getConversationTitle";
 import { useTypingLabel } from "../useTypingLabel";
 
+/** In points at the default text size. A narrower header has room for the name or the avatar, not both. */
+const MIN_AVATAR_HEADER_WIDTH = 340;
+
 function useSubtitle(conversation: Conversation): {
   subtitle?: string;
   subtitleTone?: Tone;
 } {
-  const { t } = useTranslation("messages");
+  const { t } = useTranslation(["messages", "groups"]);
   const { peer, type, memberCount, isReadOnly } = conversation;
   const typingLabel = useTypingLabel(conversation);
   const isOnline = useIsOnline(peer?.id);
@@ -30,7 +35,7 @@ function useSubtitle(conversation: Conversation): {
     return { subtitle: isolateLeftToRight(`@${peer.handle}`) };
   }
   return type === "group" && !isReadOnly
-    ? { subtitle: t("header.memberCount", { count: memberCount }) }
+    ? { subtitle: t("groups:members.count", { count: memberCount }) }
     : {};
 }
 
@@ -40,15 +45,21 @@ export function ConversationHeader({
   conversation: Conversation;
 }) {
   const subtitleProps = useSubtitle(conversation);
+  const { isPeerBlocked } = useConversationContext();
+  const { width, fontScale } = useWindowDimensions();
+  const callee = isPeerBlocked ? null : conversation.peer;
+  const hasAvatar = !callee || width / fontScale >= MIN_AVATAR_HEADER_WIDTH;
   return (
     <ScreenHeader
       hasDivider
       title={getConversationTitle(conversation)}
       {...subtitleProps}
-      leading={<ConversationAvatar conversation={conversation} size={40} />}
-      actions={
-        conversation.peer && <StartCallButtons user={conversation.peer} />
+      leading={
+        hasAvatar && (
+          <ConversationAvatar conversation={conversation} size={40} />
+        )
       }
+      actions={callee && <StartCallButtons user={callee} />}
       onTitlePress={() =>
         router.navigate(`/conversations/${conversation.id}/info`)
       }

@@ -26,12 +26,16 @@ export function ConversationHistory({
   if (history.messages.length > 0) {
     return <LoadedHistory conversation={conversation} history={history} />;
   }
-  if (history.loadState === "error") {
+  if (history.loadState === "error" || history.olderLoadState === "error") {
     return (
       <ErrorState message={t("detail.error")} onRetry={history.loadOlderPage} />
     );
   }
-  return <EmptyConversation conversation={conversation} />;
+  return history.hasOlder ? (
+    <TimelineSkeleton />
+  ) : (
+    <EmptyConversation conversation={conversation} />
+  );
 }
 
 function LoadedHistory({ conversation, history }: ConversationHistoryProps) {

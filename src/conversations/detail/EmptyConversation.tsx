@@ -1,9 +1,9 @@
+import { HandWavingIcon } from "phosphor-react-native/src/icons/HandWaving";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { sendMessage } from "../../messages/data/actions";
+import { useConversationContext } from "../../messages/ConversationContext";
 import { Button } from "../../ui/Button";
-import { HandWavingIcon } from "phosphor-react-native/src/icons/HandWaving";
 import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/theme/tokens";
 import { UserText } from "../../ui/UserText";
@@ -20,6 +20,7 @@ export function EmptyConversation({
   conversation: Conversation;
 }) {
   const { t } = useTranslation("conversations");
+  const { isReadOnly, isPeerBlocked, sendContent } = useConversationContext();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -36,15 +37,13 @@ export function EmptyConversation({
           {t("detail.empty")}
         </Text>
       </View>
-      {!conversation.isReadOnly && (
+      {!isReadOnly && !isPeerBlocked && (
         <Button
           label={t("detail.sayHello")}
           icon={HandWavingIcon}
           variant="soft"
           size="medium"
-          onPress={() =>
-            sendMessage(conversation.id, { kind: "text", body: GREETING_BODY })
-          }
+          onPress={() => sendContent({ kind: "text", body: GREETING_BODY })}
         />
       )}
     </ScrollView>

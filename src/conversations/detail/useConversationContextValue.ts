@@ -5,8 +5,10 @@ import { sendMessage } from "../../messages/data/actions";
 import type { MessageHistory } from "../../messages/data/useMessages";
 import { createInteractionStore } from "../../messages/interactionStore";
 import { showErrorToast } from "../../connection/showErrorToast";
+import { i18n } from "../../i18n/i18n";
+import { showToast } from "../../ui/overlays/toastStore";
 import type { Conversation } from "../data/types";
-import { useAllowsAutoDownload } from "./useAllowsAutoDownload";
+import { usePeerRelationship } from "./usePeerRelationship";
 
 export function useConversationContextValue(
   conversation: Conversation,
@@ -14,7 +16,7 @@ export function useConversationContextValue(
   initialSequence: number | undefined,
 ): ConversationContextValue {
   const { id, type, role, isReadOnly } = conversation;
-  const allowsAutoDownload = useAllowsAutoDownload(conversation);
+  const relationship = usePeerRelationship(conversation);
   const [interactionStore] = useState(() =>
     createInteractionStore(initialSequence ?? null),
   );
@@ -37,21 +39,35 @@ export function useConversationContextValue(
       isGroup: type === "group",
       isAdmin: role === "admin",
       isReadOnly,
-      allowsAutoDownload,
+      isPeerBlocked: relationship === "blocked",
+      allowsAutoDownload: type === "group" || relationship === "friend",
       interactionStore,
       showMessage(sequence) {
         interactionStore.setState({ highlightedSequence: sequence });
-        jumpToMessage(sequence).catch((error: unknown) => {
-          interactionStore.setState({ highlightedSequence: null });
-          showErrorToast(error);
-        });
+        jumpToMessage(sequence).then(
+          (isFound) => {
+            if (!isFound) {
+              interactionStore.setState({ highlightedSequence: null });
+              showToast({
+                message: i18n.t("quoteUnavailable", { ns: "messages" }),
+                kind: "info",
+              });
+            }
+          },
+          (error: unknown) => {
+            interactionStore.setState({ highlightedSequence: null });
+            showErrorToast(error);
+          },
+        );
       },
       sendContent(content, attachment) {
         const { composerMode } = interactionStore.getState();
         const quotedMessage =
           composerMode?.type === "reply" ? composerMode.message : undefined;
         sendMessage(id, content, { quotedMessage, attachment });
-        interactionStore.setState({ composerMode: null });
+        if (quotedMessage) {
+          interactionStore.setState({ composerMode: null });
+        }
         jumpToLatest().catch(showErrorToast);
       },
     }),
@@ -60,7 +76,7 @@ export function useConversationContextValue(
       type,
       role,
       isReadOnly,
-      allowsAutoDownload,
+      relationship,
       interactionStore,
       jumpToMessage,
       jumpToLatest,

@@ -7,7 +7,7 @@ test("a body is trimmed and normalized to NFC", () => {
   });
 });
 
-test.each(["", " \n", "\u200b\u200d", "\u3164"])(
+test.each(["", " \n", "\u200b\u200d", "\u3164", "\u2800", "\u0301"])(
   "%j has no visible character and is invalid",
   (text) => {
     expect(validateMessageBody(text).isValid).toBe(false);

@@ -1,7 +1,10 @@
-export const MAX_MESSAGE_LENGTH = 8000;
+import {
+  countCodePoints,
+  hasVisibleCharacter,
+  normalizeText,
+} from "../../i18n/userInput";
 
-const VISIBLE_CHARACTER_PATTERN =
-  /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
+export const MAX_MESSAGE_LENGTH = 8000;
 
 interface MessageBodyValidation {
   body: string;
@@ -12,14 +15,11 @@ interface MessageBodyValidation {
 
 /** Normalizes and measures `text` as the server does, so that a draft is refused before it is cleared. */
 export function validateMessageBody(text: string): MessageBodyValidation {
-  const body = text.normalize("NFC").trim();
-  const excessLength = Math.max(
-    0,
-    Array.from(body).length - MAX_MESSAGE_LENGTH,
-  );
+  const body = normalizeText(text);
+  const excessLength = Math.max(0, countCodePoints(body) - MAX_MESSAGE_LENGTH);
   return {
     body,
     excessLength,
-    isValid: excessLength === 0 && VISIBLE_CHARACTER_PATTERN.test(body),
+    isValid: excessLength === 0 && hasVisibleCharacter(body),
   };
 }

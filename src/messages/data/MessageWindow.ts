@@ -24,7 +24,7 @@ import {
   selectNewerPage,
   selectOlderPage,
 } from "./messagePages";
-import { selectUnreadSummary } from "./messageTable";
+import { selectMessage, selectUnreadSummary } from "./messageTable";
 import type { ServerMessage } from "./types";
 
 interface MessageWindowState {
@@ -87,22 +87,33 @@ export class MessageWindow {
     this.extendUpward(getSyncContext()).catch(logUnexpectedError);
   };
 
-  readonly jumpToMessage = async (sequence: number): Promise<void> => {
+  readonly jumpToMessage = async (sequence: number): Promise<boolean> => {
+    const { messages } = this.store.getState();
+    if (messages.some((message) => message.sequence === sequence)) {
+      return true;
+    }
     const context = getSyncContext();
-    // Decided first: a window that reaches the oldest stored message absorbs fetched history.
-    const isInWindow =
-      this.includesSequence(sequence) &&
-      sequence >= (getRecord(this.conversationId)?.oldestSequence ?? 0);
-    if (!isInWindow) {
-      await fetchHistoryFrom(context, this.conversationId, sequence);
-      await context.database.runTransaction((transaction) =>
-        this.centerOnSequence(transaction, sequence),
+    await fetchHistoryFrom(context, this.conversationId, sequence);
+    return context.database.runTransaction(async (transaction) => {
+      const message = await selectMessage(
+        transaction,
+        this.conversationId,
+        sequence,
+      );
+      if (message) {
+        await this.centerOnSequence(transaction, sequence);
+      }
+      return message !== undefined;
+    });
+  };
+
+  readonly jumpToLatest = async (): Promise<void> => {
+    if (!this.includesSequence(LATEST_SEQUENCE)) {
+      await getSyncContext().database.runTransaction((transaction) =>
+        this.centerOnSequence(transaction, LATEST_SEQUENCE),
       );
     }
   };
-
-  readonly jumpToLatest = (): Promise<void> =>
-    this.jumpToMessage(LATEST_SEQUENCE);
 
   private loadInitialMessages(): void {
     this.store.setState({ loadState: "loading" });

@@ -1,4 +1,5 @@
 import { ApiError } from "../../api/ApiError";
+import { syncConversation } from "../../conversations/data/actions";
 import { startTestSync } from "../../testing/chatFixtures";
 import { FakeConversation } from "../../testing/FakeConversation";
 import { fakeServer } from "../../testing/fakeServer";
@@ -93,6 +94,16 @@ test("a message deleted for me is not restored by a late event", async () => {
   await runAndFlush(() => deleteMessage(message, "me"));
 
   await runAndFlush(() => fakeServer.publishEvent("message:new", lateMessage));
+
+  expect(result.current.messages).toEqual([]);
+});
+
+test("a former member deletes a message without a request", async () => {
+  const { conversation, result, message } = await openConversation();
+  conversation.isMember = false;
+  await runAndFlush(() => syncConversation(conversation.id));
+
+  await runAndFlush(() => deleteMessage(message, "me"));
 
   expect(result.current.messages).toEqual([]);
 });

@@ -1,7 +1,11 @@
 import { requestApi } from "../../api/client";
+import { getRecord } from "../../conversations/data/conversationStore";
+import { applyLatestProfiles } from "../../conversations/data/profiles";
+import { updateConversation } from "../../sync/conversationUpdates";
 import { logUnexpectedError } from "../../sync/logUnexpectedError";
 import { getSyncContext } from "../../sync/syncContext";
 import { abortUpload, type OutboxAttachment } from "./attachments";
+import { selectMessage } from "./messageTable";
 import { enqueueMessage } from "./outbox";
 import { getOutboxEntry, removeOutboxEntries } from "./outboxStore";
 import { deleteOutboxEntries } from "./outboxTable";
@@ -125,15 +129,45 @@ export function setReaction(
 }
 
 export function deleteMessage(
-  { id }: Message,
+  { id, conversationId, sequence }: Message,
   scope: "me" | "all",
 ): Promise<void> {
+  if (
+    scope === "me" &&
+    sequence !== null &&
+    getRecord(conversationId)?.isReadOnly
+  ) {
+    return deleteStoredMessage(conversationId, sequence);
+  }
   return submitChange({ messageId: id, fields: TOMBSTONE_FIELDS[scope] }, () =>
     requestApi("delete", "/messages/{message_id}", {
       path: { message_id: id },
       query: { scope },
     }),
   );
+}
+
+/** The server refuses a former member's requests, so the tombstone exists on this device only. */
+async function deleteStoredMessage(
+  conversationId: string,
+  sequence: number,
+): Promise<void> {
+  const context = getSyncContext();
+  const message = await context.database.runTransaction((transaction) =>
+    selectMessage(transaction, conversationId, sequence),
+  );
+  if (message) {
+    const tombstone = {
+      ...message,
+      ...DEFAULT_MESSAGE_FIELDS,
+      revision: message.revision + 1,
+      countsAsUnread: false,
+      deletedForMe: true,
+    };
+    await updateConversation(context, conversationId, (record) => record, {
+      history: [applyLatestProfiles(tombstone)],
+    });
+  }
 }
 
 function createQuote({

@@ -37,6 +37,21 @@ export function selectMessages(
   );
 }
 
+export async function selectMessage(
+  transaction: Transaction,
+  conversationId: string,
+  sequence: number,
+): Promise<ServerMessage | undefined> {
+  const [message] = await selectMessages(transaction, {
+    conversationId,
+    minSequence: sequence,
+    maxSequence: sequence,
+    order: "ASC",
+    limit: 1,
+  });
+  return message;
+}
+
 export async function selectUnreadSummary(
   transaction: Transaction,
   range: MessageRange,

@@ -26,8 +26,8 @@ export interface MessageHistory {
   loadOlderPage: () => void;
   hasNewer: boolean;
   loadNewerPage: () => void;
-  /** Resolves once the window covers `sequence`. Rejects if the history could not be fetched. */
-  jumpToMessage: (sequence: number) => Promise<void>;
+  /** Resolves with false if the user has deleted the message. Rejects if the history could not be fetched. */
+  jumpToMessage: (sequence: number) => Promise<boolean>;
   jumpToLatest: () => Promise<void>;
 }
 

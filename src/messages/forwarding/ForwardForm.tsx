@@ -1,6 +1,4 @@
 import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
-import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
-import { CircleIcon } from "phosphor-react-native/src/icons/Circle";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -11,11 +9,11 @@ import { useConversations } from "../../conversations/data/useConversations";
 import { getConversationTitle } from "../../conversations/getConversationTitle";
 import { matchesSearch } from "../../i18n/search";
 import { Button } from "../../ui/Button";
-import { Icon } from "../../ui/Icon";
 import { ListRow } from "../../ui/ListRow";
 import { showToast } from "../../ui/overlays/toastStore";
 import { SearchField } from "../../ui/SearchField";
-import { Text } from "../../ui/Text";
+import { SelectionIcon } from "../../ui/SelectionIcon";
+import { NoResultsState } from "../../ui/states/NoResultsState";
 import { spacing } from "../../ui/theme/tokens";
 import { Quote } from "../bubble/Quote";
 import { forwardMessage } from "../data/actions";
@@ -52,7 +50,7 @@ export function ForwardForm({ message, onForwarded }: ForwardFormProps) {
   function submitSelection(): void {
     forwardMessage(message, selectedIds);
     setSelectedIds([]);
-    showToast({ message: t("forwarded"), kind: "success" });
+    showToast({ message: t("forwarding.done"), kind: "success" });
     onForwarded();
   }
 
@@ -79,19 +77,13 @@ export function ForwardForm({ message, onForwarded }: ForwardFormProps) {
             leading={<ConversationAvatar conversation={item} size={44} />}
             title={getConversationTitle(item)}
             trailing={
-              selectedIds.includes(item.id) ? (
-                <Icon icon={CheckCircleIcon} tone="accent" weight="fill" />
-              ) : (
-                <Icon icon={CircleIcon} tone="muted" />
-              )
+              <SelectionIcon isSelected={selectedIds.includes(item.id)} />
             }
             onPress={() => toggleSelection(item.id)}
           />
         )}
         ListEmptyComponent={
-          <Text tone="muted" align="center" style={styles.empty}>
-            {t("common:noResults")}
-          </Text>
+          <NoResultsState message={t("forwarding.noResults")} />
         }
       />
       <View
@@ -117,7 +109,6 @@ export function ForwardForm({ message, onForwarded }: ForwardFormProps) {
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
-  empty: { padding: spacing.xxxl },
   footer: {
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,

@@ -51,6 +51,12 @@ test.each([
     { isReadOnly: true },
     "copy forward delete",
   ],
+  [
+    "a blocked user's message",
+    {},
+    { isPeerBlocked: true },
+    "copy forward report delete",
+  ],
 ])("the menu of %s lists its actions", (_subject, fields, access, expected) => {
   const actions = listMessageActions(createMessage(fields), {
     ...PRIVATE_ACCESS,

@@ -16,6 +16,7 @@ interface MemberAccess {
   isGroup: boolean;
   isAdmin: boolean;
   isReadOnly: boolean;
+  isPeerBlocked: boolean;
 }
 
 /** Whether a user wrote the message, the server has it, and it is not deleted. */
@@ -29,12 +30,14 @@ function isEditableBySender({ isOutgoing, createdAt }: Message): boolean {
   return isOutgoing && Date.now() - Date.parse(createdAt) < EDIT_WINDOW_MS;
 }
 
-/** Returns whether the user may reply or react to `message`. */
-export function canRespond(
-  message: Message,
-  { isReadOnly }: MemberAccess,
-): boolean {
+/** Whether the server accepts a report or a deletion of `message` from the user. */
+function canModerate(message: Message, { isReadOnly }: MemberAccess): boolean {
   return !isReadOnly && hasSentContent(message);
+}
+
+/** Returns whether the user may reply or react to `message`. */
+export function canRespond(message: Message, access: MemberAccess): boolean {
+  return !access.isPeerBlocked && canModerate(message, access);
 }
 
 export function canDeleteForAll(
@@ -42,7 +45,7 @@ export function canDeleteForAll(
   access: MemberAccess,
 ): boolean {
   return (
-    canRespond(message, access) &&
+    canModerate(message, access) &&
     (isEditableBySender(message) || (access.isGroup && access.isAdmin))
   );
 }
@@ -71,7 +74,7 @@ export function listMessageActions(
       isRespondable && access.isGroup && message.reactions.length > 0,
     ],
     ["readBy", isRespondable && access.isGroup && message.isOutgoing],
-    ["report", isRespondable && !message.isOutgoing],
+    ["report", canModerate(message, access) && !message.isOutgoing],
     // A message that is being sent may already have reached the server.
     ["delete", message.status !== "sending"],
   ];

@@ -11,6 +11,7 @@ import { JumpToLatestButton } from "./JumpToLatestButton";
 import { MessageRow } from "./MessageRow";
 import { SystemMessageRow } from "./SystemMessageRow";
 import { UnreadSeparator } from "./UnreadSeparator";
+import { useOlderPageLoading } from "./useOlderPageLoading";
 import { END_THRESHOLD, useTimelineScroll } from "./useTimelineScroll";
 
 interface TimelineProps {
@@ -49,6 +50,7 @@ export function Timeline({
     items,
     startsAtUnread,
   );
+  const olderPageProps = useOlderPageLoading(listRef, isLoaded, history);
 
   const isLatestVisible = isLoaded && isAtEnd && !hasNewer;
   useEffect(
@@ -125,8 +127,6 @@ export function Timeline({
             Math.max(0, ...viewableItems.map(({ item }) => getSequence(item))),
           )
         }
-        onStartReached={history.loadOlderPage}
-        onStartReachedThreshold={1}
         onEndReached={hasNewer ? history.loadNewerPage : undefined}
         onEndReachedThreshold={1}
         ListHeaderComponent={
@@ -137,6 +137,7 @@ export function Timeline({
           />
         }
         ListHeaderComponentStyle={OVERLAID_HEADER_STYLE}
+        {...olderPageProps}
         {...scrollProps}
       />
       {isLoaded && !isLatestVisible && (

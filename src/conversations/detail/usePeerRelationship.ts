@@ -1,13 +1,16 @@
 import { useQuery } from "@tanstack/react-query";
 
+import type { UserProfile } from "../../friends/types";
 import { getUserProfileOptions } from "../../friends/useUserProfile";
 import type { Conversation } from "../data/types";
 
-/** A private conversation downloads nothing by itself until its other user is known to be a friend. */
-export function useAllowsAutoDownload({ type, peer }: Conversation): boolean {
+/** Undefined in a group, and until the peer's profile has loaded. */
+export function usePeerRelationship({
+  peer,
+}: Conversation): UserProfile["relationship"] | undefined {
   const { data: profile } = useQuery({
     ...getUserProfileOptions(peer?.id ?? ""),
     enabled: Boolean(peer),
   });
-  return type === "group" || profile?.relationship === "friend";
+  return profile?.relationship;
 }
