@@ -1,7 +1,15 @@
+import { LANGUAGES } from "../../src/i18n/languages";
 import { createConversation, emitEvent, signInDemoUser } from "../harness/api";
 import { test } from "../harness/fixtures";
+import {
+  getButton,
+  getComposerInput,
+  getConversationRow,
+  LONG_PRESS,
+} from "../messages/conversationPage";
 
 async function dragRow(page, row, distance) {
+  await row.scrollIntoViewIfNeeded();
   const { x, y, width, height } = await row.boundingBox();
   const startX = x + width / 2 - distance / 2;
   await page.mouse.move(startX, y + height / 2);
@@ -10,36 +18,101 @@ async function dragRow(page, row, distance) {
   await page.mouse.up();
 }
 
-test("chat-list", async ({ openApp, captureScreen, t, language }) => {
+test("chats", async ({ openApp, captureScreen, t }) => {
   const session = await signInDemoUser("sam");
   const anaSession = await signInDemoUser("ana");
   const page = await openApp({ session });
-  const getRow = (name) =>
-    page.getByRole("button", { name: new RegExp(`^${name}`) });
-  const getAction = (key) =>
-    page
-      .getByRole("button", { name: t(`chats:actions.${key}`), exact: true })
-      .last();
-  await getRow("Ana Ribeiro").waitFor();
+  await getConversationRow(page, "Ana Ribeiro").waitFor();
   const { id: conversationId } = await createConversation(session, anaSession);
   await emitEvent(anaSession, "conversation:typing", { conversationId });
   await page.getByText(t("chats:typing.peer")).waitFor();
-  await captureScreen(page, "chat-list");
+  await captureScreen(page, "chats");
 
-  await dragRow(page, getRow("Kenji Mori"), language === "ar" ? 260 : -260);
+  const searchField = page.getByPlaceholder(t("conversations:search.chats"));
+  await searchField.fill("lunch");
+  await page.getByText(t("chats:search.messages"), { exact: true }).waitFor();
+  await captureScreen(page, "chats-search");
+
+  await searchField.fill("Zoe");
+  await page.getByText(t("noResults"), { exact: true }).waitFor();
+  await captureScreen(page, "chats-no-results");
+
+  await getButton(page, t("conversations:list.new")).click();
+  await page.getByText("@ana", { exact: true }).waitFor();
+  await captureScreen(page, "chats-new");
+});
+
+test("chats-actions", async ({ openApp, captureScreen, t, language }) => {
+  const page = await openApp({ session: await signInDemoUser("sam") });
+  const row = getConversationRow(page, "Sunday lunch");
+  const getAction = (key) => getButton(page, t(`chats:actions.${key}`));
+  await row.click(LONG_PRESS);
+  await getAction("delete").waitFor();
+  await captureScreen(page, "chats-menu");
+
+  await getAction("delete").click();
+  await page.getByText(t("chats:deletion.title")).waitFor();
+  await captureScreen(page, "chats-delete");
+
+  await getButton(page, t("cancel")).click();
+  await row.hover();
+  await dragRow(
+    page,
+    row,
+    LANGUAGES[language].direction === "rtl" ? 260 : -260,
+  );
   await getAction("archive").waitFor();
-  await captureScreen(page, "chat-list-swipe");
+  await captureScreen(page, "chats-swipe");
 
   await getAction("archive").click();
-  await getRow(t("chats:archive.title")).click();
-  await getRow("Kenji Mori").click({ delay: 1_000 });
+  await getConversationRow(page, "Ana Ribeiro").click();
+  await getComposerInput(page, t).fill("See you at eight");
+  await getButton(page, t("back")).click();
+  await page.getByText(t("chats:preview.draftPrefix")).waitFor();
+  await captureScreen(page, "chats-draft");
+
+  await getConversationRow(page, t("chats:archive.title")).click();
+  await row.click(LONG_PRESS);
   await getAction("unarchive").waitFor();
-  await captureScreen(page, "chat-list-archived-menu");
+  await captureScreen(page, "chats-archived");
 
   await getAction("unarchive").click();
   await getAction("unarchive").waitFor({ state: "hidden" });
-  await page.getByRole("button", { name: t("back"), exact: true }).click();
-  await page.getByPlaceholder(t("conversations:search.chats")).fill("lunch");
-  await page.getByText(t("chats:search.messages"), { exact: true }).waitFor();
-  await captureScreen(page, "chat-list-search");
+  await captureScreen(page, "chats-archived-empty");
+});
+
+test("chats-empty", async ({ openApp, captureScreen, t }) => {
+  const syncResponse = Promise.withResolvers();
+  const page = await openApp({
+    session: await signInDemoUser("noor"),
+    preparePage: (newPage) =>
+      newPage.route(/\/sync$/, async (route) => {
+        await syncResponse.promise;
+        await route.continue();
+      }),
+  });
+  await getButton(page, t("conversations:list.new")).waitFor();
+  await captureScreen(page, "chats-loading");
+
+  syncResponse.resolve();
+  await page.getByText(t("conversations:list.emptyTitle")).waitFor();
+  await captureScreen(page, "chats-empty");
+
+  await getButton(page, t("conversations:list.new")).click();
+  await page.getByText(t("conversations:new.emptyTitle")).waitFor();
+  await captureScreen(page, "chats-new-empty");
+});
+
+test("chats-error", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({
+    session: await signInDemoUser("sam"),
+    devSettings: { networkType: "none" },
+    path: `/conversations/${crypto.randomUUID()}`,
+  });
+  await page.getByText(t("conversations:detail.error")).waitFor();
+  await captureScreen(page, "conversation-error");
+
+  await getButton(page, t("back")).click();
+  await page.getByText(t("conversations:list.error")).waitFor();
+  await captureScreen(page, "chats-error");
 });

@@ -7,17 +7,15 @@ import {
   signInDemoUser,
 } from "../harness/api";
 import { test } from "../harness/fixtures";
-
-async function openConversation(page, displayName) {
-  await page.getByRole("button", { name: displayName }).click();
-  await page.getByTestId("message").first().waitFor();
-}
+import {
+  getButton,
+  getComposerInput,
+  openConversation,
+} from "../messages/conversationPage";
 
 async function sendText(page, t, text) {
-  await page
-    .getByPlaceholder(t("messages:composer.placeholder"), { exact: true })
-    .fill(text);
-  await page.getByRole("button", { name: t("send"), exact: true }).click();
+  await getComposerInput(page, t).fill(text);
+  await getButton(page, t("send")).click();
 }
 
 async function createFriendConversation(peerName) {
@@ -28,51 +26,25 @@ async function createFriendConversation(peerName) {
   return { session, peerSession, id, path: `/conversations/${id}` };
 }
 
-test("chats", async ({ openApp, captureScreen, t }) => {
-  const page = await openApp({ session: await signInDemoUser("sam") });
-  await page.getByText("Ana Ribeiro").waitFor();
-  await captureScreen(page, "chats");
-
-  await page.getByPlaceholder(t("conversations:search.chats")).fill("Zoe");
-  await page.getByText(t("noResults")).waitFor();
-  await captureScreen(page, "chats-no-results");
-
-  await page
-    .getByRole("button", { name: t("conversations:list.new"), exact: true })
-    .click();
-  await page.getByText("Ana Ribeiro").waitFor();
-  await captureScreen(page, "chats-new");
-});
-
-test("chats-empty", async ({ openApp, captureScreen, t }) => {
-  const page = await openApp({ session: await signInDemoUser("noor") });
-  await page.getByText(t("conversations:list.emptyTitle")).waitFor();
-  await captureScreen(page, "chats-empty");
-
-  await page
-    .getByRole("button", { name: t("conversations:list.new"), exact: true })
-    .click();
-  await page.getByText(t("conversations:new.emptyTitle")).waitFor();
-  await captureScreen(page, "chats-new-empty");
-});
-
-test("chats-error", async ({ openApp, captureScreen, t }) => {
+test("conversation", async ({ openApp, captureScreen, t }) => {
   const page = await openApp({
     session: await signInDemoUser("sam"),
-    devSettings: { networkType: "none" },
+    path: `/conversations/${crypto.randomUUID()}`,
   });
-  await page.getByText(t("conversations:list.error")).waitFor();
-  await captureScreen(page, "chats-error");
-});
+  await page.getByText(t("conversations:detail.notFoundMessage")).waitFor();
+  await captureScreen(page, "conversation-not-found");
 
-test("conversation", async ({ openApp, captureScreen, t }) => {
-  const page = await openApp({ session: await signInDemoUser("sam") });
+  await getButton(page, t("conversations:detail.goToChats")).click();
   await openConversation(page, "Ana Ribeiro");
   await captureScreen(page, "conversation");
 
-  await page.getByRole("button", { name: t("back"), exact: true }).click();
+  await getButton(page, t("back")).click();
+  await page.getByPlaceholder(t("conversations:search.chats")).fill("Haddad");
   await openConversation(page, "Omar Haddad");
-  await captureScreen(page, "conversation-bidirectional");
+  await page.context().setOffline(true);
+  await sendText(page, t, "I’m on the train, see you in ten minutes");
+  await page.getByText(t("shell:reconnecting")).last().waitFor();
+  await captureScreen(page, "conversation-offline");
 });
 
 test("conversation-states", async ({ openApp, captureScreen, t }) => {
@@ -93,20 +65,58 @@ test("conversation-states", async ({ openApp, captureScreen, t }) => {
     session: peerSession,
   });
   await sendText(page, t, "Are you still there?");
-  await page.getByRole("button", { name: t("retry") }).waitFor();
+  await getButton(page, t("retry")).waitFor();
   await captureScreen(page, "conversation-failed");
 
-  await page
-    .getByPlaceholder(t("messages:composer.placeholder"), { exact: true })
-    .fill("A very long story. ".repeat(425));
+  await getButton(page, t("messages:failure.delete")).click();
+  await page.getByText(t("messages:failure.deleteMessage")).waitFor();
+  await captureScreen(page, "conversation-discard");
+
+  await getButton(page, t("messages:actions.delete")).click();
+  await getComposerInput(page, t).fill("A very long story. ".repeat(425));
   await captureScreen(page, "conversation-too-long");
+
+  await requestApi("put", `/blocks/${peerSession.user.id}`, { session });
+  await page.getByText(t("conversations:detail.blocked")).waitFor();
+  await captureScreen(page, "conversation-blocked");
+
+  await requestApi("delete", "/me", { session: peerSession });
+  await page.reload();
+  await page.getByText(t("conversations:detail.readOnly")).waitFor();
+  await captureScreen(page, "conversation-deleted-account");
+
+  await page
+    .getByRole("heading", { name: t("conversations:deletedAccount") })
+    .click();
+  await page.getByText(t("groups:info.deletedAccount")).waitFor();
+  await captureScreen(page, "conversation-info-deleted-account");
 });
 
-test("conversation-offline", async ({ openApp, captureScreen, t }) => {
-  const page = await openApp({ session: await signInDemoUser("sam") });
-  await openConversation(page, "Leila Karimi");
-  await page.context().setOffline(true);
-  await sendText(page, t, "I’m on the train, see you in ten minutes");
-  await page.getByText(t("shell:reconnecting")).last().waitFor();
-  await captureScreen(page, "conversation-offline");
+test("conversation-history", async ({ openApp, captureScreen, t }) => {
+  const { session, peerSession, id, path } =
+    await createFriendConversation("Inés Duarte");
+  await sendMessage(peerSession, id, "Are you going to the market?");
+  await sendMessage(peerSession, id, "I’ll send you a list");
+  const historyPattern = /\/messages\?/;
+  const page = await openApp({
+    session,
+    path,
+    preparePage: (newPage) =>
+      newPage.route(historyPattern, (route) => route.abort()),
+  });
+  await getButton(page, t("messages:loadOlder")).waitFor();
+  await captureScreen(page, "conversation-history-error");
+
+  await page.unroute(historyPattern);
+  await getButton(page, t("back")).click();
+  for (let sequence = 1; sequence <= 24; sequence += 1) {
+    await sendMessage(peerSession, id, `Shopping list, item ${sequence}`);
+  }
+  await page.getByText("Shopping list, item 24").waitFor();
+  await openConversation(page, "Inés Duarte");
+  await captureScreen(page, "conversation-unread");
+
+  await page.getByRole("heading", { name: "Inés Duarte" }).click();
+  await page.getByText(t("friends:block.label")).waitFor();
+  await captureScreen(page, "conversation-info");
 });

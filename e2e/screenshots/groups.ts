@@ -5,24 +5,16 @@ import {
   signInDemoUser,
 } from "../harness/api";
 import { test } from "../harness/fixtures";
+import { getButton } from "../messages/conversationPage";
 
 const LONG_TITLE =
   "Neighbours of Rua das Flores, building committee and friends";
 
-async function findConversationId(session, predicate) {
-  const { items } = await requestApi("get", "/conversations", { session });
-  return items.find(predicate).id;
-}
-
 test("group-new", async ({ openApp, captureScreen, t }) => {
   const page = await openApp({
     session: await signInDemoUser("sam"),
-    path: "/conversations/new",
+    path: "/conversations/new-group",
   });
-  await page.getByText("@kenji").waitFor();
-  await captureScreen(page, "group-new-entry");
-
-  await page.getByText(t("groups:new.title")).click();
   for (const name of ["Ana", "Kenji", "Dewi"]) {
     await page.getByRole("checkbox", { name }).click();
   }
@@ -31,33 +23,38 @@ test("group-new", async ({ openApp, captureScreen, t }) => {
 
   await page.getByLabel(t("groups:name.label")).fill("Lisbon trip");
   await captureScreen(page, "group-new");
+
+  await getButton(page, t("back")).click();
+  await captureScreen(page, "group-new-discard");
 });
 
 test("group-info", async ({ openApp, captureScreen, t }) => {
   const session = await signInDemoUser("sam");
-  const id = await findConversationId(
-    session,
-    ({ title }) => title === "Sunday lunch",
-  );
+  const { items } = await requestApi("get", "/conversations", { session });
+  const { id } = items.find(({ title }) => title === "Sunday lunch");
   const page = await openApp({ session, path: `/conversations/${id}/info` });
   await page.getByText("@sam").waitFor();
   await captureScreen(page, "group-info");
 
   await page.getByRole("button", { name: t("groups:members.add") }).click();
-  await page.getByRole("checkbox", { name: "Omar" }).click();
+  await page.getByRole("checkbox").first().click();
   await captureScreen(page, "group-add-members");
 
   await page.getByRole("button", { name: t("back") }).click();
   await page.getByLabel(t("groups:members.search")).fill("k");
   await page.getByText("@kenji").click();
+  await getButton(page, t("groups:menu.remove")).waitFor();
   await captureScreen(page, "group-member-menu");
+
+  await getButton(page, t("groups:menu.remove")).click();
+  await page.getByText(t("groups:removal.message")).waitFor();
+  await captureScreen(page, "group-member-removal");
 });
 
 test("group-states", async ({ openApp, captureScreen, t }) => {
   const session = await createUser("Noor Rahman");
   const page = await openApp({ session, path: "/conversations/new-group" });
-  const getButton = (key) =>
-    page.getByRole("button", { name: t(key), exact: true });
+  const pressButton = (key) => getButton(page, t(key)).click();
   await page.getByText(t("groups:picker.noFriends")).waitFor();
   await captureScreen(page, "group-new-empty");
 
@@ -67,30 +64,23 @@ test("group-states", async ({ openApp, captureScreen, t }) => {
   );
   await page.getByRole("checkbox").click();
   await page.getByLabel(t("groups:name.label")).fill("Neighbours");
-  await getButton("groups:new.submit").click();
+  await pressButton("groups:new.submit");
   await page.getByRole("heading", { name: "Neighbours" }).click();
-  await getButton("groups:rename").click();
+  await pressButton("groups:rename");
   await page
     .getByLabel(t("groups:name.label"), { exact: true })
     .fill(LONG_TITLE);
   await captureScreen(page, "group-rename");
 
-  await getButton("save").click();
-  await getButton("groups:leave.label").click();
+  await pressButton("save");
+  await pressButton("groups:leave.label");
   await captureScreen(page, "group-leave");
 
-  await getButton("groups:leave.confirm").click();
+  await pressButton("groups:leave.confirm");
   await page.getByText(t("groups:info.notMember")).waitFor();
   await captureScreen(page, "group-left");
-});
 
-test("private-conversation-info", async ({ openApp, captureScreen, t }) => {
-  const session = await signInDemoUser("sam");
-  const id = await findConversationId(
-    session,
-    ({ type, peers }) => type === "private" && peers[0].handle === "ana",
-  );
-  const page = await openApp({ session, path: `/conversations/${id}/info` });
-  await page.getByText(t("friends:block.label")).waitFor();
-  await captureScreen(page, "private-conversation-info");
+  await pressButton("back");
+  await page.getByText(t("conversations:detail.readOnly")).waitFor();
+  await captureScreen(page, "group-read-only");
 });

@@ -9,50 +9,63 @@ import {
   signInDemoUser,
 } from "../harness/api";
 import { test } from "../harness/fixtures";
+import {
+  closeSheet,
+  getButton,
+  getComposerInput,
+  LONG_PRESS,
+  openConversation,
+} from "../messages/conversationPage";
 
-const LONG_PRESS = { delay: 900 };
+async function openMenu(page, t, text) {
+  await page.getByTestId("message").getByText(text).last().click(LONG_PRESS);
+  await getButton(page, t("messages:actions.copy")).waitFor();
+}
 
 test("message-actions", async ({ openApp, captureScreen, t }) => {
   const page = await openApp({ session: await signInDemoUser("sam") });
-  const input = page.getByPlaceholder(t("messages:composer.placeholder"), {
-    exact: true,
-  });
-  const pressButton = (key) =>
-    page
-      .getByRole("button", { name: t(key), exact: true })
-      .last()
-      .click();
-  const openMenu = () =>
-    page
-      .getByTestId("message")
-      .getByText("Who has a picnic blanket?")
-      .last()
-      .click(LONG_PRESS);
-  const closeSheet = () => page.mouse.click(200, 10);
-
-  await page.getByRole("button", { name: "Sunday lunch" }).click();
-  await page.getByTestId("message").first().waitFor();
+  const input = getComposerInput(page, t);
+  const pressButton = (key) => getButton(page, t(key)).click();
+  const body = "Who has a picnic blanket?";
+  await openConversation(page, "Sunday lunch");
   await captureScreen(page, "group-conversation");
 
-  await input.fill("Who has a picnic blanket?");
+  await getButton(
+    page,
+    t("messages:reactions.label", { emoji: "❤️", userCount: 1 }),
+  ).click(LONG_PRESS);
+  await page.getByRole("heading", { name: "❤️" }).waitFor();
+  await captureScreen(page, "message-reactions");
+
+  await closeSheet(page);
+  await input.fill(body);
   await pressButton("send");
   await page
     .getByRole("img", { name: t("messages:status.sending") })
     .waitFor({ state: "hidden" });
-  await openMenu();
+  await openMenu(page, t, body);
   await captureScreen(page, "message-menu");
 
   for (const [name, buttonKey] of [
     ["emoji-picker", "messages:reactions.more"],
     ["read-by", "messages:actions.readBy"],
-    ["forward", "messages:actions.forward"],
+    ["delete", "messages:actions.delete"],
   ]) {
     await pressButton(buttonKey);
     await captureScreen(page, `message-${name}`);
-    await closeSheet();
-    await openMenu();
+    await closeSheet(page);
+    await openMenu(page, t, body);
   }
 
+  await pressButton("messages:actions.forward");
+  await page.getByRole("checkbox", { name: "Kenji Mori" }).click();
+  await captureScreen(page, "message-forward");
+
+  await page.getByRole("searchbox").last().fill("Zoe");
+  await captureScreen(page, "message-forward-no-results");
+
+  await closeSheet(page);
+  await openMenu(page, t, body);
   await pressButton("messages:actions.reply");
   await input.fill("Maybe @");
   await page.getByText("@kenji", { exact: true }).last().waitFor();
@@ -93,4 +106,22 @@ test("message-variants", async ({ openApp, captureScreen, t }) => {
   await page.getByText(t("messages:relationship.none")).waitFor();
   await page.getByText(t("messages:readMore")).waitFor();
   await captureScreen(page, "message-variants");
+
+  await page.getByRole("link", { name: "+44 20 7946 0018" }).click();
+  await getButton(page, t("messages:links.copyNumber")).waitFor();
+  await captureScreen(page, "message-phone-number");
+
+  await closeSheet(page);
+  await openMenu(page, t, "Found it, thank you!");
+  await getButton(page, t("messages:actions.edit")).click();
+  await captureScreen(page, "message-edit");
+
+  await openMenu(page, t, t("messages:readMore"));
+  await captureScreen(page, "message-menu-incoming");
+
+  await getButton(page, t("messages:actions.forward")).click();
+  await page.getByRole("checkbox").click();
+  await getButton(page, t("messages:actions.forward")).click();
+  await page.getByText(t("messages:forwarding.done")).waitFor();
+  await captureScreen(page, "message-forwarded");
 });

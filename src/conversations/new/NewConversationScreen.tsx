@@ -1,25 +1,16 @@
-import { router } from "expo-router";
-import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
-import { ChatTextIcon } from "phosphor-react-native/src/icons/ChatText";
-import { QrCodeIcon } from "phosphor-react-native/src/icons/QrCode";
-import { UsersThreeIcon } from "phosphor-react-native/src/icons/UsersThree";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { ConnectionBanner } from "../../connection/ConnectionBanner";
-import { Icon, type IconComponent } from "../../ui/Icon";
-import { IconCircle } from "../../ui/IconCircle";
-import { ListRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { SearchField } from "../../ui/SearchField";
-import type { Hue } from "../../ui/theme/themes";
 import { spacing } from "../../ui/theme/tokens";
 import { RecipientList } from "./RecipientList";
 
 export function NewConversationScreen() {
-  const { t } = useTranslation(["conversations", "groups", "sms"]);
+  const { t } = useTranslation("conversations");
   const [searchText, setSearchText] = useState("");
 
   return (
@@ -31,58 +22,8 @@ export function NewConversationScreen() {
         placeholder={t("search.friends")}
         style={styles.search}
       />
-      {searchText === "" && (
-        <>
-          <ShortcutRow
-            icon={UsersThreeIcon}
-            title={t("groups:new.title")}
-            subtitle={t("groups:new.hint")}
-            onPress={() => router.navigate("/conversations/new-group")}
-          />
-          <ShortcutRow
-            icon={QrCodeIcon}
-            title={t("new.findByPin")}
-            subtitle={t("new.findByPinHint")}
-            onPress={() => router.navigate("/find-by-pin")}
-          />
-          <ShortcutRow
-            icon={ChatTextIcon}
-            hue="paid"
-            title={t("sms:new.title")}
-            subtitle={t("sms:new.hint")}
-            onPress={() => router.navigate("/sms/new")}
-          />
-        </>
-      )}
       <RecipientList searchText={searchText} />
     </Screen>
-  );
-}
-
-interface ShortcutRowProps {
-  icon: IconComponent;
-  hue?: Hue;
-  title: string;
-  subtitle: string;
-  onPress: () => void;
-}
-
-function ShortcutRow({ icon, hue, ...rowProps }: ShortcutRowProps) {
-  return (
-    <ListRow
-      subtitleLineCount={2}
-      leading={<IconCircle icon={icon} hue={hue} size={48} />}
-      trailing={
-        <Icon
-          icon={CaretRightIcon}
-          size={16}
-          tone="muted"
-          weight="bold"
-          isDirectional
-        />
-      }
-      {...rowProps}
-    />
   );
 }
 

@@ -16,36 +16,15 @@ import { NoResultsState } from "../../ui/states/NoResultsState";
 import { spacing } from "../../ui/theme/tokens";
 import { useBottomInset } from "../../ui/useBottomInset";
 import { useOpenConversation } from "../useOpenConversation";
+import { NewConversationShortcuts } from "./NewConversationShortcuts";
 
 export function RecipientList({ searchText }: { searchText: string }) {
   const { t } = useTranslation("conversations");
-  const { data: friends, error, refetch } = useFriends();
+  const { data: friends = [] } = useFriends();
   const { openConversation, openingUserId } = useOpenConversation("replace");
   const bottomInset = useBottomInset();
 
-  if (!friends) {
-    return (
-      <QueryPlaceholder
-        error={error}
-        onRetry={refetch}
-        skeleton={<ListSkeleton rowCount={6} />}
-      />
-    );
-  }
-  if (friends.length === 0) {
-    return (
-      <EmptyState
-        icon={UsersIcon}
-        title={t("new.emptyTitle")}
-        message={t("new.emptyMessage")}
-      />
-    );
-  }
-
   const matchingFriends = filterUsers(friends, searchText);
-  if (matchingFriends.length === 0) {
-    return <NoResultsState message={t("new.noResults")} />;
-  }
   return (
     <FlashList
       data={matchingFriends}
@@ -66,14 +45,45 @@ export function RecipientList({ searchText }: { searchText: string }) {
         />
       )}
       ListHeaderComponent={
-        <SectionLabel title={t("segments.friends")} style={styles.label} />
+        <>
+          {searchText === "" && <NewConversationShortcuts />}
+          {matchingFriends.length > 0 && (
+            <SectionLabel title={t("segments.friends")} style={styles.label} />
+          )}
+        </>
       }
+      ListEmptyComponent={<RecipientListPlaceholder />}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: bottomInset }}
     />
   );
+}
+
+function RecipientListPlaceholder() {
+  const { t } = useTranslation("conversations");
+  const { data: friends, error, refetch } = useFriends();
+
+  if (!friends) {
+    return (
+      <QueryPlaceholder
+        error={error}
+        onRetry={refetch}
+        skeleton={<ListSkeleton rowCount={6} />}
+      />
+    );
+  }
+  if (friends.length === 0) {
+    return (
+      <EmptyState
+        icon={UsersIcon}
+        title={t("new.emptyTitle")}
+        message={t("new.emptyMessage")}
+      />
+    );
+  }
+  return <NoResultsState message={t("new.noResults")} />;
 }
 
 const styles = StyleSheet.create({

@@ -7,7 +7,7 @@ import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import { SmileyIcon } from "phosphor-react-native/src/icons/Smiley";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import { ScrollView, useWindowDimensions } from "react-native";
 
 import { useDirection } from "../../i18n/direction";
 import { openReportSheet } from "../../moderation/reportStore";
@@ -25,6 +25,8 @@ import {
 } from "./listMessageActions";
 import { requestDeletion, requestDiscard } from "./requestDeletion";
 
+const LIST_WIDTH = 232;
+
 interface MessageActionListProps {
   message: Message;
   onClose: () => void;
@@ -36,6 +38,7 @@ export function MessageActionList({
 }: MessageActionListProps) {
   const { t } = useTranslation("messages");
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const isRtl = useDirection() === "rtl";
   const context = useConversationContext();
   const { setState } = context.interactionStore;
@@ -84,7 +87,10 @@ export function MessageActionList({
   };
 
   return (
-    <ScrollView bounces={false} style={styles.list}>
+    <ScrollView
+      bounces={false}
+      style={[styles.list, { width: LIST_WIDTH * fontScale }]}
+    >
       {listMessageActions(message, context).map((action) => (
         <ActionRow
           key={action}
@@ -103,7 +109,7 @@ export function MessageActionList({
 const useStyles = createThemedStyles(({ colors }) => ({
   list: {
     flexGrow: 0,
-    width: 232,
+    maxWidth: "100%",
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.card,
