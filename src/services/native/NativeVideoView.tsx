@@ -1,12 +1,8 @@
-import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
-import {
-  MediaStream,
-  type MediaStreamTrack,
-  RTCView,
-} from "react-native-webrtc";
+import { type MediaStreamTrack, RTCView } from "react-native-webrtc";
 
 import type { VideoViewProps } from "../WebRtc";
+import { getTrackStreamUrl } from "./trackStreams";
 
 const PICTURE_IN_PICTURE_OPTIONS = {
   enabled: true,
@@ -21,18 +17,9 @@ export function NativeVideoView({
   isOverlay,
   allowsPictureInPicture,
 }: VideoViewProps) {
-  const [streamUrl, setStreamUrl] = useState<string>();
-
-  useEffect(() => {
-    const stream = new MediaStream([track as MediaStreamTrack]);
-    setStreamUrl(stream.toURL());
-    // The argument keeps the track, which belongs to the call.
-    return () => stream.release(false);
-  }, [track]);
-
   return (
     <RTCView
-      streamURL={streamUrl}
+      streamURL={getTrackStreamUrl(track as MediaStreamTrack)}
       mirror={isMirrored}
       objectFit="cover"
       zOrder={isOverlay ? 1 : 0}

@@ -1,36 +1,60 @@
-import { createAudioPlayer, setIsAudioActiveAsync } from "expo-audio";
+import {
+  type AudioPlayer,
+  createAudioPlayer,
+  setIsAudioActiveAsync,
+} from "expo-audio";
 import { PermissionsAndroid, Platform, Vibration } from "react-native";
 import InCallManager from "react-native-incall-manager";
 
 import type { CallAudio } from "../CallAudio";
 
-const VIBRATION_PATTERN_MS = [0, 1000, 1500];
-/** InCallManager vibrates only once on iOS; any value but an array disables its vibration. */
-const NO_VIBRATION = 0;
+const VIBRATION_CYCLE_MS = [1000, 1500];
+/** InCallManager does not repeat a pattern, so this one outlasts the 45 s that a call rings. */
+const VIBRATION_PATTERN_MS = [
+  0,
+  ...Array.from({ length: 20 }, () => VIBRATION_CYCLE_MS).flat(),
+];
 const RING_UNTIL_STOPPED = -1;
 const ANDROID_12_API_LEVEL = 31;
 
-/** Returns a function that stops the sound. */
-function playSound(source: number, { loop }: { loop: boolean }): () => void {
-  // By default, a player that stops would deactivate the call's audio session.
-  const player = createAudioPlayer(source, { keepAudioSessionActive: true });
-  player.loop = loop;
-  let isStopped = false;
-  // The end of a voice note disables every expo-audio player until audio is enabled again.
-  setIsAudioActiveAsync(true)
-    .then(() => (isStopped ? undefined : player.play()))
-    .catch((error: unknown) => console.warn("A call sound failed", error));
-  return () => {
-    isStopped = true;
-    player.pause();
-    player.remove();
+/**
+ * The player is never released. On iOS, expo-audio deactivates the audio session when a player is
+ * released, or stops without `keepAudioSessionActive`, and that would silence the call.
+ */
+function createSound(source: number, { loop }: { loop: boolean }) {
+  let player: AudioPlayer | undefined;
+  let isStopped = true;
+
+  async function startPlayer() {
+    player ??= createAudioPlayer(source, { keepAudioSessionActive: true });
+    player.loop = loop;
+    // The end of a voice note disables every expo-audio player until audio is enabled again.
+    await Promise.all([setIsAudioActiveAsync(true), player.seekTo(0, 0, 0)]);
+    if (!isStopped) player.play();
+  }
+
+  return {
+    play() {
+      isStopped = false;
+      startPlayer().catch((error: unknown) =>
+        console.warn(`Playback failed for source=${source}`, error),
+      );
+    },
+    stop() {
+      isStopped = true;
+      player?.pause();
+    },
   };
 }
 
 export function createNativeCallAudio(): CallAudio {
+  const ringback = createSound(require("../../../assets/sounds/ringback.mp3"), {
+    loop: true,
+  });
+  const alert = createSound(require("../../../assets/sounds/call-alert.mp3"), {
+    loop: false,
+  });
   let isSpeakerDefault = false;
-  let stopRingbackSound: (() => void) | undefined;
-  let stopAlertSound: (() => void) | undefined;
 
   return {
     async requestHeadsetAccess() {
@@ -52,42 +76,31 @@ export function createNativeCallAudio(): CallAudio {
       const override = isSpeakerOn === isSpeakerDefault ? null : isSpeakerOn;
       // @ts-expect-error The types omit the documented null, which restores headset routing.
       InCallManager.setForceSpeakerphoneOn(override);
+      // On iOS, the sensor of a voice call would also turn the screen off while on the speaker.
+      if (Platform.OS === "ios") {
+        if (isSpeakerOn) InCallManager.stopProximitySensor();
+        else InCallManager.startProximitySensor();
+      }
     },
-    startRingtone() {
+    startRingtone: () =>
       InCallManager.startRingtone(
         "_DEFAULT_",
-        NO_VIBRATION,
+        VIBRATION_PATTERN_MS,
         "default",
         RING_UNTIL_STOPPED,
-      );
-      Vibration.vibrate(VIBRATION_PATTERN_MS, true);
-    },
-    stopRingtone() {
-      InCallManager.stopRingtone();
-      Vibration.cancel();
-    },
+      ),
+    stopRingtone: () => InCallManager.stopRingtone(),
     startRingback() {
       // Only Android has a tone generator.
-      if (Platform.OS === "android") {
-        InCallManager.startRingback("_DTMF_");
-      } else {
-        stopRingbackSound = playSound(
-          require("../../../assets/sounds/ringback.mp3"),
-          { loop: true },
-        );
-      }
+      if (Platform.OS === "android") InCallManager.startRingback("_DTMF_");
+      else ringback.play();
     },
     stopRingback() {
       InCallManager.stopRingback();
-      stopRingbackSound?.();
-      stopRingbackSound = undefined;
+      ringback.stop();
     },
     playAlert() {
-      stopAlertSound?.();
-      stopAlertSound = playSound(
-        require("../../../assets/sounds/call-alert.mp3"),
-        { loop: false },
-      );
+      alert.play();
       Vibration.vibrate();
     },
   };

@@ -7,6 +7,7 @@ import { createNativeFiles } from "./createNativeFiles";
 import { createNativeNetwork } from "./createNativeNetwork";
 import { createNativePushGateway } from "./createNativePushGateway";
 import { createNativeQuickActions } from "./createNativeQuickActions";
+import { expoVoiceAudio } from "./expoVoiceAudio";
 import { nativeAddressBook } from "./nativeAddressBook";
 import { nativeBilling } from "./nativeBilling";
 import { nativeGeolocation } from "./nativeGeolocation";
@@ -16,7 +17,6 @@ import { nativeWebRtc } from "./nativeWebRtc";
 import { secureTokenStorage } from "./secureTokenStorage";
 import { sqliteDatabaseStorage } from "./sqliteDatabaseStorage";
 import { systemMediaPicker } from "./systemMediaPicker";
-import { expoVoiceAudio } from "./expoVoiceAudio";
 
 export function createNativeServices(
   serverUrl: string | undefined = process.env.EXPO_PUBLIC_SERVER_URL,

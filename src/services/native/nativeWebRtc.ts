@@ -2,6 +2,16 @@ import { mediaDevices, RTCPeerConnection } from "react-native-webrtc";
 
 import { CAPTURE_CONSTRAINTS, type WebRtc } from "../WebRtc";
 import { NativeVideoView } from "./NativeVideoView";
+import { releaseTrackStream } from "./trackStreams";
+
+class NativePeerConnection extends RTCPeerConnection {
+  override close(): void {
+    for (const { track } of this.getReceivers()) {
+      if (track) releaseTrackStream(track);
+    }
+    super.close();
+  }
+}
 
 export const nativeWebRtc: WebRtc = {
   VideoView: NativeVideoView,
@@ -9,12 +19,19 @@ export const nativeWebRtc: WebRtc = {
   async openDevice(source) {
     const stream = await mediaDevices.getUserMedia(CAPTURE_CONSTRAINTS[source]);
     const [track] = stream.getTracks();
-    if (!track) throw new Error("getUserMedia returned no track");
-    return { track, close: () => stream.release() };
+    if (!track)
+      throw new Error(`getUserMedia returned no track for source=${source}`);
+    return {
+      track,
+      close() {
+        releaseTrackStream(track);
+        stream.release();
+      },
+    };
   },
 
   createPeerConnection({ configuration, onIceCandidate, onStateChange }) {
-    const connection = new RTCPeerConnection(configuration);
+    const connection = new NativePeerConnection(configuration);
     connection.addEventListener("icecandidate", ({ candidate }) => {
       if (candidate) onIceCandidate(candidate);
     });
