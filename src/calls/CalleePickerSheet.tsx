@@ -1,5 +1,7 @@
 import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
+import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
 import { UsersIcon } from "phosphor-react-native/src/icons/Users";
+import { VideoCameraIcon } from "phosphor-react-native/src/icons/VideoCamera";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -8,26 +10,35 @@ import { QueryPlaceholder } from "../connection/QueryPlaceholder";
 import { filterUsers } from "../friends/filterUsers";
 import type { PublicUser } from "../friends/types";
 import { useFriends } from "../friends/useFriends";
+import { UserAvatar } from "../ui/avatar/UserAvatar";
 import type { ButtonAction } from "../ui/Button";
+import { IconButton } from "../ui/IconButton";
 import { ListRow } from "../ui/ListRow";
 import { Sheet } from "../ui/overlays/Sheet";
 import { SearchField } from "../ui/SearchField";
 import { EmptyState } from "../ui/states/EmptyState";
 import { ListSkeleton } from "../ui/states/ListSkeleton";
+import { NoResultsState } from "../ui/states/NoResultsState";
 import { spacing } from "../ui/theme/tokens";
 import { useBottomInset } from "../ui/useBottomInset";
-import type { RatedNumber } from "./call";
-import { CallAvatar } from "./CallAvatar";
+import type { AppCallKind, RatedNumber } from "./call";
 import { NumberRow } from "./phone/NumberRow";
 import { useMatchingNumbers } from "./phone/useMatchingNumbers";
 
+const CALL_BUTTONS = [
+  { kind: "app_video", icon: VideoCameraIcon },
+  { kind: "app_voice", icon: PhoneIcon },
+] as const;
+
 interface CalleeListProps {
   excludedUserIds?: string[];
-  /** Also offers the contacts and the number that match the search. */
-  onSelectNumber?: (number: RatedNumber) => void;
-  onSelect: (user: PublicUser) => void;
+  /** Gives each user a video and a voice button. Pressing the row chooses voice. */
+  hasCallButtons?: boolean;
   /** Offered when there is nobody to call. */
   emptyAction?: ButtonAction;
+  onSelect: (user: PublicUser, kind: AppCallKind) => void;
+  /** Receives a contact or a number that matched the search. */
+  onSelectNumber: (number: RatedNumber) => void;
 }
 
 interface CalleePickerSheetProps extends CalleeListProps {
@@ -37,27 +48,24 @@ interface CalleePickerSheetProps extends CalleeListProps {
 }
 
 export function CalleePickerSheet({
-  excludedUserIds,
+  isOpen,
+  title,
+  onClose,
   onSelect,
   onSelectNumber,
-  emptyAction,
-  ...sheetProps
+  ...listProps
 }: CalleePickerSheetProps) {
   return (
-    <Sheet isFullHeight {...sheetProps}>
+    <Sheet isFullHeight isOpen={isOpen} title={title} onClose={onClose}>
       <CalleeList
-        excludedUserIds={excludedUserIds}
-        emptyAction={emptyAction}
-        onSelectNumber={
-          onSelectNumber &&
-          ((number) => {
-            sheetProps.onClose();
-            onSelectNumber(number);
-          })
-        }
-        onSelect={(user) => {
-          sheetProps.onClose();
-          onSelect(user);
+        {...listProps}
+        onSelect={(user, kind) => {
+          onClose();
+          onSelect(user, kind);
+        }}
+        onSelectNumber={(number) => {
+          onClose();
+          onSelectNumber(number);
         }}
       />
     </Sheet>
@@ -66,75 +74,98 @@ export function CalleePickerSheet({
 
 function CalleeList({
   excludedUserIds = [],
+  hasCallButtons = false,
+  emptyAction,
   onSelect,
   onSelectNumber,
-  emptyAction,
 }: CalleeListProps) {
-  const { t } = useTranslation(["calls", "common"]);
+  const { t } = useTranslation(["calls", "contacts"]);
   const friends = useFriends();
   const bottomInset = useBottomInset();
   const [searchText, setSearchText] = useState("");
-  const numbers = useMatchingNumbers(onSelectNumber ? searchText : "");
+  const numbers = useMatchingNumbers(searchText);
+  const users = filterUsers(friends.data ?? [], searchText).filter(
+    ({ id }) => !excludedUserIds.includes(id),
+  );
 
-  if (!friends.data) {
+  function renderUser({ item: user }: { item: PublicUser }) {
+    const buttons = CALL_BUTTONS.map(({ kind, icon }) => (
+      <IconButton
+        key={kind}
+        icon={icon}
+        label={t("contacts:actions.label", {
+          action: t(`start.${kind}`),
+          name: user.displayName,
+        })}
+        variant="soft"
+        hue="accent"
+        weight="fill"
+        onPress={() => onSelect(user, kind)}
+      />
+    ));
     return (
-      <QueryPlaceholder
-        error={friends.error}
-        onRetry={friends.refetch}
-        skeleton={<ListSkeleton avatarSize={48} />}
+      <ListRow
+        leading={
+          <UserAvatar userId={user.id} photoUrl={user.avatarUrl} size={48} />
+        }
+        title={user.displayName}
+        subtitle={`@${user.handle}`}
+        actions={hasCallButtons && buttons}
+        onPress={() => onSelect(user, "app_voice")}
       />
     );
   }
+
+  function renderEmptyList() {
+    if (numbers.length > 0) return undefined;
+    if (!friends.data) {
+      return (
+        <QueryPlaceholder
+          error={friends.error}
+          onRetry={friends.refetch}
+          skeleton={<ListSkeleton avatarSize={48} />}
+        />
+      );
+    }
+    return searchText ? (
+      <NoResultsState message={t("contacts:noResults")} />
+    ) : (
+      <EmptyState
+        hasAvatars
+        icon={UsersIcon}
+        title={t("picker.emptyTitle")}
+        message={t("picker.emptyMessage")}
+        action={emptyAction}
+      />
+    );
+  }
+
   return (
     <>
       <SearchField
         value={searchText}
         onChangeText={setSearchText}
-        placeholder={t(
-          onSelectNumber ? "picker.searchWithNumbers" : "common:search",
-        )}
+        placeholder={t("picker.searchWithNumbers")}
         style={styles.search}
       />
       <BottomSheetFlatList
-        data={filterUsers(friends.data, searchText).filter(
-          ({ id }) => !excludedUserIds.includes(id),
-        )}
+        data={users}
         keyExtractor={(user: PublicUser) => user.id}
-        renderItem={({ item: user }: { item: PublicUser }) => (
-          <ListRow
-            leading={
-              <CallAvatar parties={[{ user, phoneLeg: null }]} size={48} />
-            }
-            title={user.displayName}
-            subtitle={`@${user.handle}`}
-            onPress={() => onSelect(user)}
-          />
-        )}
+        renderItem={renderUser}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.list, { paddingBottom: bottomInset }]}
+        ListEmptyComponent={renderEmptyList()}
         ListFooterComponent={
-          onSelectNumber && (
-            <>
-              {numbers.map(({ name, phone }) => (
-                <NumberRow
-                  key={phone}
-                  name={name}
-                  phone={phone}
-                  onSelect={onSelectNumber}
-                />
-              ))}
-            </>
-          )
-        }
-        ListEmptyComponent={
-          numbers.length > 0 ? undefined : (
-            <EmptyState
-              icon={UsersIcon}
-              title={t(searchText ? "common:noResults" : "picker.emptyTitle")}
-              message={t("picker.emptyMessage")}
-              action={emptyAction}
-            />
-          )
+          <>
+            {numbers.map(({ name, phone }) => (
+              <NumberRow
+                key={phone}
+                name={name}
+                phone={phone}
+                onSelect={onSelectNumber}
+              />
+            ))}
+          </>
         }
       />
     </>

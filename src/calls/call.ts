@@ -2,6 +2,7 @@ import type { Schemas } from "../api/types";
 
 export type Call = Schemas["CallResponse"];
 export type CallKind = Call["kind"];
+export type AppCallKind = Exclude<CallKind, "pstn">;
 export type Participant = Schemas["ParticipantResponse"];
 export type PhoneLeg = Schemas["PhoneLegResponse"];
 export type Signal = Schemas["CallSignal"]["signal"];
@@ -23,6 +24,10 @@ export interface Party {
 /** How long a call survives without the server or without media. */
 export const RECONNECT_TIMEOUT_MS = 30_000;
 export const MAX_PARTICIPANT_COUNT = 3;
+
+export function getPartyId({ user, phoneLeg }: Party): string | undefined {
+  return user?.id ?? phoneLeg?.phone;
+}
 
 export function isLive({ state }: Participant): boolean {
   return state === "dialing" || state === "ringing" || state === "joined";

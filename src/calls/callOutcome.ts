@@ -24,3 +24,9 @@ export function getCallOutcome(call: Call): CallOutcome {
       return "completed";
   }
 }
+
+/** Whether an ended call did not connect or did not last, against the user's intent. */
+export function isUnsuccessful(call: Call): boolean {
+  const outcome = getCallOutcome(call);
+  return outcome !== "completed" && outcome !== "canceled";
+}

@@ -8,6 +8,7 @@ import {
   isSendingVideo,
   type Party,
 } from "./call";
+import { isUnsuccessful } from "./callOutcome";
 import { getCallUsage } from "./callUsage";
 
 /** Times are on the device's clock, which may differ from the server's. */
@@ -176,13 +177,13 @@ function storeCall(call: Call, storedCall: LiveCall | undefined): void {
     joinedAtMs: storedCall?.joinedAtMs ?? joinedAtMs,
     receivedAtMs: Date.now(),
   };
-  useCallStore.setState(({ calls, isMuted }) =>
+  useCallStore.setState(({ calls, isMinimized, isMuted, pendingCall }) =>
     storedCall
       ? { calls: calls.map((item) => (item === storedCall ? liveCall : item)) }
       : {
           calls: [...calls, liveCall],
           endedCall: null,
-          isMinimized: false,
+          isMinimized: isMinimized && pendingCall?.id === call.id,
           // A restarted app must not unmute the call that it rejoins.
           isMuted: isMuted || call.ownParticipant.isMuted,
         },
@@ -196,7 +197,7 @@ function removeCall(call: Call): void {
     );
     const needsSummary =
       selectCurrentCall(state)?.id === call.id &&
-      (!state.isMinimized || call.costCents > 0);
+      (!state.isMinimized || call.costCents > 0 || isUnsuccessful(call));
     return {
       calls,
       endedParticipantIds: [

@@ -36,6 +36,6 @@ export function getCallUsage(call: Call, ageSeconds: number): CallUsage {
   return usage;
 }
 
-export function getLiveLegs(call: Call): PhoneLeg[] {
+function getLiveLegs(call: Call): PhoneLeg[] {
   return call.peers.filter(isLive).flatMap(({ phoneLeg }) => phoneLeg ?? []);
 }

@@ -5,19 +5,22 @@ import { i18n } from "../i18n/i18n";
 import { formatPhoneNumber } from "../phone/phoneNumbers";
 import type { Party } from "./call";
 
+/** A number takes its name from the device's contacts. */
 export function formatPartyName({ user, phoneLeg }: Party): string {
-  if (phoneLeg) return isolateLeftToRight(formatPhoneNumber(phoneLeg.phone));
+  if (phoneLeg) {
+    const { contactsByPhone } = useContactStore.getState();
+    return (
+      contactsByPhone.get(phoneLeg.phone)?.name ??
+      isolateLeftToRight(formatPhoneNumber(phoneLeg.phone))
+    );
+  }
   return user ? getDisplayName(user) : i18n.t("hiddenNumber", { ns: "calls" });
 }
 
-/** Joins the names of `parties`. A number takes its name from the device's contacts. */
 export function usePartyNames(parties: Party[]): string {
-  const contactsByPhone = useContactStore((state) => state.contactsByPhone);
+  // Renders again when the contacts change.
+  useContactStore((state) => state.contactsByPhone);
   return parties
-    .map((party) => {
-      const contact =
-        party.phoneLeg && contactsByPhone.get(party.phoneLeg.phone);
-      return contact?.name ?? formatPartyName(party);
-    })
+    .map(formatPartyName)
     .join(i18n.t("nameSeparator", { ns: "calls" }));
 }

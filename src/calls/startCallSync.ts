@@ -1,6 +1,8 @@
 import { requestApi } from "../api/client";
 import { subscribeToConnect, useConnectionStore } from "../api/connectionStore";
 import { subscribeToEvent } from "../api/socket";
+import { subscribeToForeground } from "../services/AppLifecycle";
+import { combineCleanups } from "../services/combineCleanups";
 import type { Services } from "../services/Services";
 import { RECONNECT_TIMEOUT_MS } from "./call";
 import { endCall } from "./callActions";
@@ -61,19 +63,14 @@ export function startCallSync({ appLifecycle }: Services): () => void {
     if (selectHasCall(useCallStore.getState())) requestSync();
   };
   const interval = setInterval(requestSyncDuringCall, CALL_SYNC_INTERVAL_MS);
-  const stopFunctions = [
+  return combineCleanups([
+    () => clearInterval(interval),
     subscribeToEvent("call:incoming", applyCall),
     subscribeToEvent("call:state", applyCall),
     // A top-up changes how long a phone call can last.
     subscribeToEvent("balance:update", requestSyncDuringCall),
     subscribeToConnect(requestSync),
-    appLifecycle.subscribe((isForeground) => {
-      if (isForeground) requestSync();
-    }),
+    subscribeToForeground(appLifecycle, requestSync),
     startDisconnectTimeout(),
-  ];
-  return () => {
-    clearInterval(interval);
-    stopFunctions.forEach((stop) => stop());
-  };
+  ]);
 }

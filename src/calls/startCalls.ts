@@ -1,3 +1,4 @@
+import { combineCleanups } from "../services/combineCleanups";
 import type { Services } from "../services/Services";
 import { useCallStore } from "./callStore";
 import { startCallEngine } from "./engine/startCallEngine";
@@ -7,16 +8,13 @@ import { startCallNotices } from "./startCallNotices";
 import { startCallSync } from "./startCallSync";
 
 export function startCalls(services: Services): () => void {
-  const stopFunctions = [
+  return combineCleanups([
+    // The subscribers release their devices and timers when they see no calls.
+    () => useCallStore.setState(useCallStore.getInitialState()),
     startSystemIntegration(services),
     startCallEngine(services),
     startMediaStatePublishing(),
     startCallNotices(services),
     startCallSync(services),
-  ];
-  return () => {
-    // The subscribers release their devices and timers when they see no calls.
-    useCallStore.setState(useCallStore.getInitialState());
-    stopFunctions.forEach((stop) => stop());
-  };
+  ]);
 }

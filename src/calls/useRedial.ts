@@ -6,7 +6,7 @@ import { useStartCall } from "./useStartCall";
 export function useRedial(): (party: Party, kind: CallKind) => void {
   const startCall = useStartCall();
   return ({ user, phoneLeg }, kind) => {
-    if (user) startCall(user, kind);
+    if (user) startCall(user, kind === "pstn" ? "app_voice" : kind);
     else openKeypad(phoneLeg?.phone);
   };
 }

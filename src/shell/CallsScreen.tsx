@@ -64,10 +64,11 @@ export function CallsScreen() {
       {segment === "contacts" && <ContactsSegment />}
       {segment === "keypad" && <Keypad />}
       <CalleePickerSheet
+        hasCallButtons
         isOpen={isPickerOpen}
         title={t("calls:newCall")}
         onClose={() => setIsPickerOpen(false)}
-        onSelect={(user) => startCall(user, "app_voice")}
+        onSelect={startCall}
         onSelectNumber={({ phone }) => openKeypad(phone ?? "")}
         emptyAction={{
           label: t("findFriends", { ns: "conversations" }),

@@ -1,6 +1,6 @@
 import dayjs from "dayjs";
 
-import { type Call, isStartedByViewer } from "../call";
+import { type Call, getPartyId, isStartedByViewer } from "../call";
 import { getCallOutcome } from "../callOutcome";
 
 export interface CallGroup {
@@ -10,9 +10,7 @@ export interface CallGroup {
 }
 
 function getGroupKey(call: Call): string {
-  const partyIds = call.peers
-    .map(({ user, phoneLeg }) => user?.id ?? phoneLeg?.phone)
-    .sort();
+  const partyIds = call.peers.map(getPartyId).sort();
   return [...partyIds, isStartedByViewer(call), getCallOutcome(call)].join();
 }
 

@@ -50,7 +50,7 @@ export function CallControls({
               icon={WalletIcon}
               hue="paid"
               label={t("actions.buyCredit")}
-              onPress={() => void openBuyCredit()}
+              onPress={openBuyCredit}
             />
           </>
         ) : (

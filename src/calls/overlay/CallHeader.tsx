@@ -1,14 +1,11 @@
-import { CaretDownIcon } from "phosphor-react-native/src/icons/CaretDown";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useIsOffline } from "../../api/connectionStore";
-import { IconButton } from "../../ui/IconButton";
 import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/theme/tokens";
 import { UserText } from "../../ui/UserText";
 import { getParties } from "../call";
-import { setMinimized } from "../callActions";
 import { getCallStatus } from "../callStatus";
 import type { LiveCall } from "../callStore";
 import { getCallUsage } from "../callUsage";
@@ -16,6 +13,7 @@ import { useMediaStore } from "../mediaStore";
 import { usePartyNames } from "../partyNames";
 import { formatRate } from "../phone/formatRate";
 import { CallTimer } from "./CallTimer";
+import { MinimizeButton } from "./MinimizeButton";
 import { QualityIndicator } from "./QualityIndicator";
 
 export function CallHeader({ call }: { call: LiveCall }) {
@@ -29,13 +27,7 @@ export function CallHeader({ call }: { call: LiveCall }) {
 
   return (
     <View style={styles.header}>
-      <IconButton
-        icon={CaretDownIcon}
-        label={t("actions.minimize")}
-        variant="soft"
-        weight="bold"
-        onPress={() => setMinimized(true)}
-      />
+      <MinimizeButton />
       <View style={styles.titles}>
         <UserText
           role="heading"

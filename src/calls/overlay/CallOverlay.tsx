@@ -25,7 +25,6 @@ import { PictureInPictureScreen } from "./PictureInPictureScreen";
 /** Draws the user's call above the navigator. */
 export function CallOverlay() {
   const isFullScreen = useCallStore(selectIsFullScreen);
-  const currentCall = useCallStore(selectCurrentCall);
   const { dismissAll: dismissSheets } = useBottomSheetModal();
 
   useEffect(() => {
@@ -37,7 +36,7 @@ export function CallOverlay() {
   }, [dismissSheets, isFullScreen]);
 
   if (!isFullScreen) {
-    return currentCall ? <MinimizedCall call={currentCall} /> : null;
+    return <MinimizedCall />;
   }
   return (
     <Animated.View

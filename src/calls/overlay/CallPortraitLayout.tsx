@@ -2,11 +2,13 @@ import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { joinDetails } from "../../i18n/joinDetails";
 import { useServices } from "../../services/useServices";
 import type { VideoViewProps } from "../../services/WebRtc";
 import { Text } from "../../ui/Text";
 import { createThemedStyles } from "../../ui/theme/createThemedStyles";
 import { radii, spacing } from "../../ui/theme/tokens";
+import { useAnnouncement } from "../../ui/useAnnouncement";
 import { useBottomInset } from "../../ui/useBottomInset";
 import { UserText } from "../../ui/UserText";
 import type { Party } from "../call";
@@ -24,6 +26,8 @@ interface CallPortraitLayoutProps {
   isRinging?: boolean;
   /** Drawn behind the avatar. */
   video?: VideoViewProps | null;
+  /** Buttons in the top corners. */
+  headerActions?: ReactNode;
   banner?: ReactNode;
   /** The row of buttons under the portrait. */
   children: ReactNode;
@@ -36,6 +40,7 @@ export function CallPortraitLayout({
   detail,
   isRinging = false,
   video,
+  headerActions,
   banner,
   children,
 }: CallPortraitLayoutProps) {
@@ -44,6 +49,7 @@ export function CallPortraitLayout({
   const { VideoView } = useServices().webRtc;
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  useAnnouncement(joinDetails([status, names]));
 
   return (
     <View
@@ -88,6 +94,7 @@ export function CallPortraitLayout({
             </Text>
           ) : null}
         </ScrollView>
+        <View style={styles.headerActions}>{headerActions}</View>
       </View>
       {banner}
       <View style={styles.actions}>{children}</View>
@@ -116,6 +123,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: "center",
     gap: spacing.xs,
     padding: spacing.xxl,
+  },
+  headerActions: {
+    position: "absolute",
+    top: spacing.sm,
+    start: spacing.sm,
+    end: spacing.sm,
+    flexDirection: "row",
+    justifyContent: "space-between",
+    pointerEvents: "box-none",
   },
   avatar: { alignSelf: "center", marginVertical: 48 },
   actions: {

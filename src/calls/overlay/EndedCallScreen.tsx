@@ -30,8 +30,8 @@ export function EndedCallScreen({ call }: { call: Call }) {
   const parties = getParties(call);
   const [party] = parties;
   const reason = getEndReason(call);
-  const isUnsuccessful = reason !== "completed" && reason !== "canceled";
-  const isPersistent = isUnsuccessful || call.costCents > 0;
+  const canRedial = reason !== "completed" && reason !== "canceled";
+  const isPersistent = canRedial || call.costCents > 0;
   useAndroidBack(true, dismissEndedCall);
 
   useEffect(() => {
@@ -60,7 +60,7 @@ export function EndedCallScreen({ call }: { call: Call }) {
         weight="bold"
         onPress={dismissEndedCall}
       />
-      {isUnsuccessful && party && (
+      {canRedial && party && (
         <CallButton
           icon={PhoneIcon}
           label={t("actions.callAgain")}

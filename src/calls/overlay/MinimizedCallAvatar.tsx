@@ -5,17 +5,17 @@ import { Icon } from "../../ui/Icon";
 import { createThemedStyles } from "../../ui/theme/createThemedStyles";
 import { radii } from "../../ui/theme/tokens";
 import { useTheme } from "../../ui/theme/useTheme";
-import { type Call, getParties } from "../call";
+import type { Party } from "../call";
 import { CallAvatar } from "../CallAvatar";
 
-export function MinimizedCallAvatar({ call }: { call: Call }) {
+export function MinimizedCallAvatar({ party }: { party: Party }) {
   const { colors } = useTheme();
   const styles = useStyles();
 
   return (
     <View style={styles.background}>
       <View style={styles.outline}>
-        <CallAvatar parties={getParties(call).slice(0, 1)} size={56} />
+        <CallAvatar parties={[party]} size={56} />
       </View>
       <View style={styles.badge}>
         <Icon

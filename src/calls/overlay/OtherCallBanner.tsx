@@ -3,11 +3,13 @@ import { SwapIcon } from "phosphor-react-native/src/icons/Swap";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { joinDetails } from "../../i18n/joinDetails";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { IconButton } from "../../ui/IconButton";
 import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/theme/tokens";
+import { useAnnouncement } from "../../ui/useAnnouncement";
 import { UserText } from "../../ui/UserText";
 import { type Call, getParties, isIncoming } from "../call";
 import { endCall, setCallHeld } from "../callActions";
@@ -99,6 +101,7 @@ function HeldCall({ call }: { call: Call }) {
 function CallSummary({ call, status }: { call: Call; status: string }) {
   const parties = getParties(call);
   const names = usePartyNames(parties);
+  useAnnouncement(joinDetails([status, names]));
   return (
     <>
       <CallAvatar parties={parties} size={40} />

@@ -1,13 +1,16 @@
+import { CameraRotateIcon } from "phosphor-react-native/src/icons/CameraRotate";
 import { PhoneDisconnectIcon } from "phosphor-react-native/src/icons/PhoneDisconnect";
 import { useTranslation } from "react-i18next";
 
+import { IconButton } from "../../ui/IconButton";
 import { useAndroidBack } from "../../ui/overlays/useAndroidBack";
 import type { Party } from "../call";
-import { setMinimized } from "../callActions";
+import { flipCamera, setMinimized } from "../callActions";
 import { formatRate } from "../phone/formatRate";
 import { MuteButton, SpeakerButton } from "./AudioButtons";
 import { CallButton } from "./CallButton";
 import { CallPortraitLayout } from "./CallPortraitLayout";
+import { MinimizeButton } from "./MinimizeButton";
 import { OtherCallBanner } from "./OtherCallBanner";
 import { useLocalVideo } from "./useLocalVideo";
 
@@ -30,6 +33,20 @@ export function OutgoingCallScreen({
       status={t("status.calling")}
       detail={phoneLeg && formatRate(phoneLeg.perMinuteCents)}
       video={video}
+      headerActions={
+        <>
+          <MinimizeButton />
+          {video && (
+            <IconButton
+              icon={CameraRotateIcon}
+              label={t("actions.flip")}
+              variant="soft"
+              weight="fill"
+              onPress={flipCamera}
+            />
+          )}
+        </>
+      }
       banner={<OtherCallBanner />}
     >
       <MuteButton />

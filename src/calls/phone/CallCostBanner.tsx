@@ -62,7 +62,7 @@ export function CallCostBanner({ call }: { call: LiveCall }) {
             label={t("actions.topUp")}
             hue="paid"
             size="small"
-            onPress={() => void openBuyCredit()}
+            onPress={openBuyCredit}
           />
         )
       ) : (

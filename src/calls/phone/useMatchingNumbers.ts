@@ -1,6 +1,7 @@
 import { useCurrentUser } from "../../auth/sessionStore";
 import { useContacts } from "../../contacts/useContacts";
 import { matchesSearch } from "../../i18n/search";
+import { getHomeRegion } from "../../phone/getHomeRegion";
 import { parsePhoneNumber } from "../../phone/phoneNumbers";
 
 /** Each match costs a rate request. */
@@ -11,7 +12,7 @@ export function useMatchingNumbers(
   searchText: string,
 ): { phone: string; name?: string }[] {
   const { contacts } = useContacts();
-  const homeRegion = parsePhoneNumber(useCurrentUser().phone)?.region;
+  const homeRegion = getHomeRegion(useCurrentUser().phone);
 
   const number = parsePhoneNumber(searchText, homeRegion);
   if (number)
