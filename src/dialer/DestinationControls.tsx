@@ -44,9 +44,10 @@ export function DestinationControls({
 
   async function pasteNumber() {
     const dialString = parseDialString(await getStringAsync().catch(() => ""));
-    setDialString(dialString);
     if (dialString === "") {
       showToast({ message: t("nothingToPaste") });
+    } else {
+      setDialString(dialString);
     }
   }
 

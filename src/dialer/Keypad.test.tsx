@@ -76,6 +76,19 @@ describe("entering a number", () => {
     ).toBeOnTheScreen();
   });
 
+  test("pasting text without a number keeps the typed one", async () => {
+    getStringAsync.mockResolvedValue("See you at six");
+    await renderKeypad();
+    await enterQuotedNumber();
+
+    await pressButton("Paste a number");
+
+    expect(
+      await screen.findByText(/no phone number to paste/),
+    ).toBeOnTheScreen();
+    expect(getNumberField()).toHaveDisplayValue("+61 491 570 157");
+  });
+
   test("a national number is shown in full for the selected country", async () => {
     await renderKeypad();
     await pressButton(/^Country or region/);

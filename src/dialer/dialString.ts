@@ -1,14 +1,12 @@
 import { AsYouType, type CountryCode } from "libphonenumber-js/max";
 
-import { parsePhoneEntry } from "../phone/phoneEntry";
+import { MAX_ENTRY_LENGTH, parsePhoneEntry } from "../phone/phoneEntry";
 import {
   formatPhoneNumber,
   normalizePhoneText,
   parsePhoneNumber,
 } from "../phone/phoneNumbers";
 
-/** Room for the longest exit code before the 15 digits of an E.164 number. */
-const MAX_DIAL_STRING_LENGTH = 20;
 /** The last digit of a pasted number, and what follows it: " ext. 12" or ";12". */
 const EXTENSION_PATTERN = /(\d)\s*[\p{L},;].*/u;
 const SERVICE_KEY_PATTERN = /[*#]/;
@@ -28,7 +26,7 @@ export function parseDialString(text: string): string {
     .replace(EXTENSION_PATTERN, "$1")
     .replace(/[^\d+*#]/g, "")
     .replace(/(?!^)\+/g, "")
-    .slice(0, MAX_DIAL_STRING_LENGTH);
+    .slice(0, MAX_ENTRY_LENGTH);
 }
 
 /** Returns the E.164 number, once the entry is complete and valid. */

@@ -13,6 +13,7 @@ import { Text } from "../ui/Text";
 import { TextInput } from "../ui/TextInput";
 import { createThemedStyles } from "../ui/theme/createThemedStyles";
 import { spacing } from "../ui/theme/tokens";
+import { useAnnouncement } from "../ui/useAnnouncement";
 import { getCountry } from "./countries";
 import { CountryPicker } from "./CountryPicker";
 import {
@@ -20,7 +21,6 @@ import {
   parsePhoneEntry,
   type PhoneEntry,
 } from "./phoneEntry";
-import { useAnnouncement } from "../ui/useAnnouncement";
 
 interface PhoneNumberFieldProps {
   value: PhoneEntry;
@@ -39,8 +39,8 @@ export function PhoneNumberField({
   const styles = useStyles();
   const country = getCountry(value.region, useLanguage());
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  useAnnouncement(error);
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>

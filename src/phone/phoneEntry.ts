@@ -9,7 +9,7 @@ import metadata from "libphonenumber-js/max/metadata";
 import { normalizePhoneText, parsePhoneNumber } from "./phoneNumbers";
 
 /** Room for the longest exit code before the 15 digits of an E.164 number. */
-const MAX_ENTRY_LENGTH = 20;
+export const MAX_ENTRY_LENGTH = 20;
 
 /** A number being typed beside a country picker. */
 export interface PhoneEntry {

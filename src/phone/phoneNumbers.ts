@@ -1,7 +1,6 @@
 import {
   type CountryCode,
   parsePhoneNumberFromString,
-  type PhoneNumberType,
 } from "libphonenumber-js/max";
 
 import { normalizeDigits } from "./normalizeDigits";
@@ -14,7 +13,6 @@ export interface ParsedPhoneNumber {
   /** `undefined` for a non-geographic number, such as +800. */
   region: CountryCode | undefined;
   nationalNumber: string;
-  lineType: PhoneNumberType | undefined;
 }
 
 /** Converts digits and full-width punctuation to ASCII, and removes bidirectional marks. */
@@ -37,7 +35,6 @@ export function parsePhoneNumber(
     phone: number.number,
     region: number.country,
     nationalNumber: number.nationalNumber,
-    lineType: number.getType(),
   };
 }
 

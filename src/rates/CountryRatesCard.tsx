@@ -6,10 +6,13 @@ import { formatCents } from "../i18n/formatting";
 import type { Country } from "../phone/countries";
 import { Card } from "../ui/Card";
 import { LtrText } from "../ui/LtrText";
+import { Skeleton } from "../ui/states/Skeleton";
+import { SkeletonGroup } from "../ui/states/SkeletonGroup";
 import { Text } from "../ui/Text";
 import { spacing } from "../ui/theme/tokens";
 
 const COLUMNS = ["mobile", "landline", "sms"] as const;
+const SKELETON_CARD_COUNT = 6;
 
 interface CountryRatesCardProps {
   country: Country;
@@ -44,6 +47,25 @@ export function CountryRatesCard({ country, rates }: CountryRatesCardProps) {
   );
 }
 
+export function CountryRatesSkeleton() {
+  return (
+    <SkeletonGroup style={styles.skeleton}>
+      {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+        <Card key={index} style={[styles.card, styles.skeletonCard]}>
+          <Skeleton width="45%" height={16} />
+          <View style={styles.prices}>
+            {COLUMNS.map((column) => (
+              <View key={column} style={styles.fill}>
+                <Skeleton width="70%" height={24} />
+              </View>
+            ))}
+          </View>
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
 function Price({ range }: { range: Schemas["PriceRange"] | null }) {
   const { t } = useTranslation("rates");
 
@@ -74,4 +96,11 @@ const styles = StyleSheet.create({
   prices: { flexDirection: "row", gap: spacing.sm },
   price: { flex: 1, justifyContent: "space-between" },
   fill: { flex: 1 },
+  skeleton: {
+    flexShrink: 1,
+    overflow: "hidden",
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+  },
+  skeletonCard: { gap: spacing.lg, paddingVertical: spacing.lg },
 });

@@ -10,11 +10,10 @@ import { QueryPlaceholder } from "../connection/QueryPlaceholder";
 import { useLanguage } from "../i18n/languageStore";
 import { listCountries, searchCountries } from "../phone/countries";
 import { EmptyState } from "../ui/states/EmptyState";
-import { ListSkeleton } from "../ui/states/ListSkeleton";
 import { Text } from "../ui/Text";
 import { spacing } from "../ui/theme/tokens";
 import { useBottomInset } from "../ui/useBottomInset";
-import { CountryRatesCard } from "./CountryRatesCard";
+import { CountryRatesCard, CountryRatesSkeleton } from "./CountryRatesCard";
 
 export function RateList({ searchText }: { searchText: string }) {
   const { t } = useTranslation("rates");
@@ -31,7 +30,7 @@ export function RateList({ searchText }: { searchText: string }) {
       <QueryPlaceholder
         error={error}
         onRetry={refetch}
-        skeleton={<ListSkeleton avatarSize={32} />}
+        skeleton={<CountryRatesSkeleton />}
       />
     );
   }

@@ -24,7 +24,7 @@ test.each([
   expect(measureSms(text.repeat(count)).remainingUnitCount).toBe(expected);
 });
 
-test("a decomposed accent and outer spaces do not make the text dearer", () => {
+test("a decomposed accent and outer spaces add no units", () => {
   expect(measureSms(normalizeSmsBody(" cafe\u0301\n"))).toMatchObject({
     encoding: "GSM-7",
     unitCount: 4,

@@ -81,7 +81,7 @@ describe("composer", () => {
     expect(screen.getByText("106 left · Balance $8.43")).toBeOnTheScreen();
   });
 
-  test("one tap replaces the punctuation that made the text dearer", async () => {
+  test("one tap replaces the punctuation that added a segment", async () => {
     await renderThread(`It’s ${"x".repeat(80)}`);
     await screen.findByText("2 segments · $0.10");
 

@@ -60,6 +60,7 @@ export function SmsTimeline({
   return (
     <FlashList
       ref={listRef}
+      testID="sms-timeline"
       data={records}
       keyExtractor={(record) => record.id}
       renderItem={({ item, index }) => (
