@@ -11,9 +11,11 @@ import {
   requestApi,
   signInDemoUser,
 } from "../harness/api";
+import { deferFailure } from "../harness/deferFailure";
 import { test } from "../harness/fixtures";
 
 const devSettings = { callMedia: "fake" };
+const SMALL_PHONE_SIZE = { width: 320, height: 640 };
 
 test("calls-history", async ({ openApp, captureScreen, t }) => {
   const page = await openApp({
@@ -28,9 +30,26 @@ test("calls-history", async ({ openApp, captureScreen, t }) => {
   await page.getByText("@kenji").waitFor();
   await captureScreen(page, "calls-new");
 
+  await page.getByRole("searchbox").fill("zzz");
+  await page.getByText(t("noResults")).waitFor();
+  await captureScreen(page, "calls-new-no-results");
+
+  await page.getByRole("searchbox").fill("");
   await page.getByText("@kenji").click();
   await page.getByText(t("calls:permissions.microphone.title")).waitFor();
   await captureScreen(page, "calls-microphone-denied");
+});
+
+test("calls-unavailable", async ({ openApp, captureScreen, t }) => {
+  const { preparePage, failRequests } = deferFailure("/calls");
+  const session = await signInDemoUser("sam");
+  const page = await openApp({ session, path: "/calls", preparePage });
+  await page.getByRole("button", { name: t("calls:newCall") }).waitFor();
+  await captureScreen(page, "calls-loading");
+
+  failRequests();
+  await page.getByRole("button", { name: t("retry") }).waitFor();
+  await captureScreen(page, "calls-error");
 });
 
 test("calls-incoming", async ({ openApp, captureScreen, t }) => {
@@ -77,6 +96,27 @@ test("calls-incoming", async ({ openApp, captureScreen, t }) => {
   await pressButton("holdAndAnswer");
   await page.getByText(t("calls:actions.swap")).waitFor();
   await captureScreen(page, "calls-held");
+
+  await pressButton("end");
+  await page.getByRole("img", { name: /^Kenji Mori/ }).waitFor();
+  await pressButton("addPerson");
+  await page.getByText(t("errors:call_full")).waitFor();
+  await captureScreen(page, "calls-full");
+
+  await pressButton("hold");
+  await page.getByText(t("calls:actions.resume")).waitFor();
+  await captureScreen(page, "calls-on-hold");
+
+  await pressButton("resume");
+  await page.setViewportSize(SMALL_PHONE_SIZE);
+  await inviteUser(leila, sam);
+  await page.getByText(t("calls:actions.holdAndAnswer")).waitFor();
+  await captureScreen(page, "calls-waiting-small");
+
+  await page.getByRole("button", { name: t("decline") }).click();
+  await page.context().setOffline(true);
+  await page.getByText(t("calls:status.reconnecting")).waitFor();
+  await captureScreen(page, "calls-reconnecting-small");
 });
 
 test("calls-outgoing", async ({ openApp, captureScreen, t }) => {
@@ -90,6 +130,11 @@ test("calls-outgoing", async ({ openApp, captureScreen, t }) => {
   await page.getByText("Kenji Mori").click();
   await page.getByText(t("calls:status.calling")).waitFor();
   await captureScreen(page, "calls-outgoing");
+
+  await page.getByRole("button", { name: t("calls:actions.minimize") }).click();
+  await page
+    .getByRole("button", { name: t("calls:actions.returnToCall") })
+    .waitFor();
 
   await expect(async () => {
     const { items } = await requestApi("get", "/calls/current", {

@@ -1,4 +1,5 @@
 import { createUser, signInDemoUser } from "../harness/api";
+import { deferFailure } from "../harness/deferFailure";
 import { test } from "../harness/fixtures";
 
 test("credit", async ({ openApp, captureScreen, t }) => {
@@ -18,6 +19,9 @@ test("credit", async ({ openApp, captureScreen, t }) => {
   await page.getByRole("searchbox").fill("Uni");
   await page.getByText("🇬🇧").waitFor();
   await captureScreen(page, "rates");
+
+  await page.getByRole("searchbox").fill("zzz");
+  await captureScreen(page, "rates-no-results");
 
   await page.goBack();
   await page.getByRole("button", { name: t("credit:buy.title") }).click();
@@ -53,4 +57,26 @@ test("credit-purchase", async ({ openApp, captureScreen, t }) => {
   await page.getByRole("button", { name: /^Pay/ }).click();
   await page.getByRole("button", { name: t("done"), exact: true }).waitFor();
   await captureScreen(page, "credit-buy-success");
+});
+
+test("credit-unavailable", async ({ openApp, captureScreen, t }) => {
+  const rates = deferFailure("/rates");
+  const packs = deferFailure("/credit/packs");
+  const page = await openApp({
+    session: await signInDemoUser("sam"),
+    path: "/me",
+    preparePage: (newPage) =>
+      Promise.all([rates.preparePage(newPage), packs.preparePage(newPage)]),
+  });
+  await page.getByRole("button", { name: t("rates:title") }).click();
+  await captureScreen(page, "rates-loading");
+
+  rates.failRequests();
+  await page.goBack();
+  await page.getByRole("button", { name: t("credit:buy.title") }).click();
+  await captureScreen(page, "credit-buy-loading");
+
+  packs.failRequests();
+  await page.getByRole("button", { name: t("retry") }).waitFor();
+  await captureScreen(page, "credit-buy-error");
 });

@@ -28,6 +28,16 @@ test("contacts-and-keypad", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "keypad");
 });
 
+test("contacts-denied", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({
+    session: await signInDemoUser("leila"),
+    path: "/calls?segment=contacts",
+    devSettings: { permissions: { contacts: "denied" } },
+  });
+  await page.getByText(t("contacts:permission.deniedTitle")).waitFor();
+  await captureScreen(page, "contacts-denied");
+});
+
 test("keypad-refusals", async ({ openApp, captureScreen, t }) => {
   const page = await openApp({
     session: await signInDemoUser("leila"),

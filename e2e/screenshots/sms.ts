@@ -1,4 +1,5 @@
 import { signInDemoUser } from "../harness/api";
+import { deferFailure } from "../harness/deferFailure";
 import { test } from "../harness/fixtures";
 
 const TWO_SEGMENT_TEXT =
@@ -19,6 +20,11 @@ test("sms-thread", async ({ openApp, captureScreen, t }) => {
   await input.fill(TWO_SEGMENT_TEXT);
   await captureScreen(page, "sms-thread");
 
+  await page.getByText(t("sms:thread.resend")).click();
+  await page.getByText(t("sms:confirmations.resend.title")).waitFor();
+  await captureScreen(page, "sms-resend");
+
+  await page.getByRole("button", { name: t("cancel") }).click();
   await input.fill(
     "I’ll be there by six – don’t start dinner without me, and save me some cake…",
   );
@@ -52,7 +58,30 @@ test("sms-new", async ({ openApp, captureScreen, t }) => {
   await page
     .getByRole("textbox", { name: t("sms:composer.placeholder") })
     .fill("Table for two at eight?");
+  await captureScreen(page, "sms-thread-empty");
+
   await page.getByRole("button", { name: t("sms:send") }).click();
   await page.getByText(t("sms:confirmations.landline.title")).waitFor();
   await captureScreen(page, "sms-landline");
+});
+
+test("sms-unavailable", async ({ openApp, captureScreen, t }) => {
+  const { preparePage, failRequests } = deferFailure("/sms");
+  const session = await signInDemoUser("sam");
+  const page = await openApp({
+    session,
+    path: "/sms/61491570156",
+    preparePage,
+  });
+  await page.getByRole("textbox").waitFor();
+  await captureScreen(page, "sms-loading");
+
+  failRequests();
+  await page.getByRole("button", { name: t("retry") }).waitFor();
+  await captureScreen(page, "sms-error");
+
+  await page.unrouteAll();
+  await page.reload();
+  await page.getByText(t("sms:thread.onLinnet")).waitFor();
+  await captureScreen(page, "sms-on-linnet");
 });

@@ -23,4 +23,8 @@ test("calls-video", async ({ openCallDevice, captureScreen, t }) => {
   await sam.page.getByText(t("calls:start.app_video"), { exact: true }).click();
   await sam.page.getByTestId("message").waitFor();
   await captureScreen(sam.page, "calls-timeline");
+
+  await pressButton(sam, t("calls:start.app_video"));
+  await sam.page.locator("video").waitFor();
+  await captureScreen(sam.page, "calls-video-outgoing");
 });
