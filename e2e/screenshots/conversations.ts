@@ -114,6 +114,9 @@ test("conversation-history", async ({ openApp, captureScreen, t }) => {
   }
   await page.getByText("Shopping list, item 24").waitFor();
   await openConversation(page, "Inés Duarte");
+  await getButton(page, t("messages:unreadCount", { count: 24 })).waitFor({
+    state: "hidden",
+  });
   await captureScreen(page, "conversation-unread");
 
   await page.getByRole("heading", { name: "Inés Duarte" }).click();

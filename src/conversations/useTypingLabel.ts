@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import type { Conversation } from "./data/types";
 import { useTypingUsers } from "./data/typing";
+import { getShortName } from "./getShortName";
 
 /** Null while nobody is typing. */
 export function useTypingLabel({ id, type }: Conversation): string | null {
@@ -15,5 +16,5 @@ export function useTypingLabel({ id, type }: Conversation): string | null {
   }
   return secondUser
     ? t("typing.several")
-    : t("typing.member", { name: firstUser.displayName });
+    : t("typing.member", { name: getShortName(firstUser) });
 }

@@ -1,24 +1,20 @@
 import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
-import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { UserPlusIcon } from "phosphor-react-native/src/icons/UserPlus";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useCurrentUser } from "../auth/sessionStore";
 import { QueryPlaceholder } from "../connection/QueryPlaceholder";
-import { showErrorToast } from "../connection/showErrorToast";
 import type { Conversation } from "../conversations/data/types";
 import { useMembers } from "../conversations/data/useMembers";
 import { ConversationSettingsGroup } from "../conversations/info/ConversationSettingsGroup";
-import { confirmDeletion } from "../conversations/list/conversationActions";
+import { ReadOnlyConversationInfo } from "../conversations/info/ReadOnlyConversationInfo";
 import { IconCircle } from "../ui/IconCircle";
 import { ListRow } from "../ui/ListRow";
 import { SearchField } from "../ui/SearchField";
 import { SectionLabel } from "../ui/SectionLabel";
-import { SettingsGroup } from "../ui/settings/SettingsGroup";
-import { SettingsRow } from "../ui/settings/SettingsRow";
 import { ListSkeleton } from "../ui/states/ListSkeleton";
 import { NoResultsState } from "../ui/states/NoResultsState";
 import { spacing } from "../ui/theme/tokens";
@@ -32,33 +28,9 @@ import { useMemberMenu } from "./useMemberMenu";
 
 export function GroupInfo({ group }: { group: Conversation }) {
   return group.isReadOnly ? (
-    <FormerGroupInfo group={group} />
+    <ReadOnlyConversationInfo conversation={group} />
   ) : (
     <MemberList group={group} />
-  );
-}
-
-function FormerGroupInfo({ group }: { group: Conversation }) {
-  const { t } = useTranslation("groups");
-
-  async function deleteHistory() {
-    if (await confirmDeletion(group)) {
-      router.dismissTo("/");
-    }
-  }
-
-  return (
-    <ScrollView contentContainerStyle={styles.overview}>
-      <GroupSummary group={group} />
-      <SettingsGroup>
-        <SettingsRow
-          isDestructive
-          icon={TrashIcon}
-          label={t("info.delete")}
-          onPress={() => void deleteHistory().catch(showErrorToast)}
-        />
-      </SettingsGroup>
-    </ScrollView>
   );
 }
 
@@ -110,6 +82,7 @@ function MemberList({ group }: { group: Conversation }) {
       }
       ListEmptyComponent={<MemberListPlaceholder groupId={group.id} />}
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: bottomInset }}
     />

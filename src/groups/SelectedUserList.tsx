@@ -1,13 +1,15 @@
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 
+import { getShortName } from "../conversations/getShortName";
 import type { PublicUser } from "../friends/types";
 import { UserAvatar } from "../ui/avatar/UserAvatar";
 import { Icon } from "../ui/Icon";
 import { ScalePressable } from "../ui/ScalePressable";
 import { createThemedStyles } from "../ui/theme/createThemedStyles";
-import { radii, spacing } from "../ui/theme/tokens";
+import { MIN_TOUCH_SIZE, radii, spacing } from "../ui/theme/tokens";
+import { UserText } from "../ui/UserText";
 
 interface SelectedUserListProps {
   users: PublicUser[];
@@ -22,6 +24,7 @@ export function SelectedUserList({ users, onRemove }: SelectedUserListProps) {
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
+      style={styles.list}
       contentContainerStyle={styles.content}
     >
       {users.map((user) => (
@@ -31,10 +34,14 @@ export function SelectedUserList({ users, onRemove }: SelectedUserListProps) {
           onPress={() => onRemove(user)}
           style={styles.item}
         >
-          <UserAvatar userId={user.id} photoUrl={user.avatarUrl} size={44} />
-          <View style={styles.badge}>
-            <Icon icon={XIcon} size={16} />
-          </View>
+          <UserAvatar userId={user.id} photoUrl={user.avatarUrl} size={32} />
+          <UserText
+            text={getShortName(user)}
+            variant="secondaryStrong"
+            numberOfLines={1}
+            style={styles.name}
+          />
+          <Icon icon={XIcon} size={16} tone="muted" weight="bold" />
         </ScalePressable>
       ))}
     </ScrollView>
@@ -42,16 +49,21 @@ export function SelectedUserList({ users, onRemove }: SelectedUserListProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  content: { gap: spacing.xs },
-  item: { paddingEnd: spacing.sm, paddingBottom: spacing.xs },
-  badge: {
-    position: "absolute",
-    end: 0,
-    bottom: 0,
-    padding: 1,
+  list: { marginHorizontal: -spacing.gutter },
+  content: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.xs,
+  },
+  item: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingStart: 6,
+    paddingEnd: spacing.md,
     borderRadius: radii.pill,
-    borderWidth: 2,
-    borderColor: colors.background,
     backgroundColor: colors.raised,
   },
+  name: { maxWidth: 160 },
 }));

@@ -224,6 +224,21 @@ describe("Conversation info", () => {
     expect(await screen.findByText(/no longer a member/)).toBeOnTheScreen();
   });
 
+  test("deletes the conversation with a deleted account", async () => {
+    const conversation = new FakeConversation(ana);
+    conversation.addMessage();
+    conversation.peers.pop();
+    await startTestSync([conversation]);
+    await renderScreen(
+      <ConversationInfoScreen conversationId={conversation.id} />,
+    );
+
+    await pressButton("Delete chat");
+    await pressButton("Delete");
+
+    await waitFor(() => expect(conversation.getHistory()).toEqual([]));
+  });
+
   test("mutes a private conversation", async () => {
     const conversation = new FakeConversation(ana);
     serveUserProfiles([ana]);

@@ -63,15 +63,15 @@ describe("groups", () => {
     expect(screen.getByLabelText("Message")).toHaveDisplayValue("Ask @kenji ");
   });
 
-  test("Read by counts the members who have read a message", async () => {
+  test.each([0, 1])("Read by counts %d readers", async (readCount) => {
     const conversation = createFriendConversation(OUTGOING_FIELDS, GROUP);
-    conversation.addReceipt(conversation.peer.id, { read: 1 });
+    conversation.addReceipt(conversation.peer.id, { read: readCount });
     await renderConversation(conversation);
 
     await fireEvent(screen.getByText("Door 4411"), "longPress");
     await pressButton("Read by");
 
-    expect(await screen.findByText("Read · 1")).toBeOnTheScreen();
+    expect(await screen.findByText(`Read · ${readCount}`)).toBeOnTheScreen();
   });
 });
 

@@ -67,7 +67,10 @@ export function ConversationContent({
           )}
         </Screen>
       </View>
-      <MessageOverlays messages={history.messages} />
+      <MessageOverlays
+        messages={history.messages}
+        memberCount={conversation.memberCount}
+      />
     </ConversationContext>
   );
 }

@@ -5,12 +5,11 @@ import { PushPinIcon } from "phosphor-react-native/src/icons/PushPin";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { showErrorToast } from "../../connection/showErrorToast";
 import { SettingsGroup } from "../../ui/settings/SettingsGroup";
 import { SettingsRow } from "../../ui/settings/SettingsRow";
 import { SettingsSwitchRow } from "../../ui/settings/SettingsSwitchRow";
-import { updateConversationSettings } from "../data/actions";
-import type { Conversation, ConversationSettings } from "../data/types";
+import type { Conversation } from "../data/types";
+import { saveSettings, togglePin } from "../list/conversationActions";
 
 interface ConversationSettingsGroupProps {
   conversation: Conversation;
@@ -23,11 +22,6 @@ export function ConversationSettingsGroup({
   children,
 }: ConversationSettingsGroupProps) {
   const { t } = useTranslation(["groups", "media"]);
-  const saveSettings = (settings: Partial<ConversationSettings>) =>
-    void updateConversationSettings(conversation.id, settings).catch(
-      showErrorToast,
-    );
-
   return (
     <SettingsGroup>
       <SettingsRow
@@ -39,18 +33,14 @@ export function ConversationSettingsGroup({
         icon={BellSlashIcon}
         label={t("info.mute")}
         value={conversation.muted}
-        onValueChange={(muted) => saveSettings({ muted })}
+        onValueChange={(muted) => saveSettings(conversation.id, { muted })}
       />
       {!conversation.archived && (
         <SettingsSwitchRow
           icon={PushPinIcon}
           label={t("info.pin")}
           value={conversation.pinnedAt !== null}
-          onValueChange={(isPinned) =>
-            saveSettings({
-              pinnedAt: isPinned ? new Date().toISOString() : null,
-            })
-          }
+          onValueChange={() => togglePin(conversation)}
         />
       )}
       {children}

@@ -1,5 +1,3 @@
-import { UserIcon } from "phosphor-react-native/src/icons/User";
-import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { RelationshipControls } from "../../friends/RelationshipControls";
@@ -7,26 +5,21 @@ import type { PublicUser } from "../../friends/types";
 import { UserProfileCard } from "../../friends/UserProfileCard";
 import { UserProfileOptions } from "../../friends/UserProfileOptions";
 import { useUserProfile } from "../../friends/useUserProfile";
-import { EmptyState } from "../../ui/states/EmptyState";
 import { spacing } from "../../ui/theme/tokens";
 import { useBottomInset } from "../../ui/useBottomInset";
 import type { Conversation } from "../data/types";
 import { ConversationSettingsGroup } from "./ConversationSettingsGroup";
+import { ReadOnlyConversationInfo } from "./ReadOnlyConversationInfo";
 
 export function PrivateConversationInfo({
   conversation,
 }: {
   conversation: Conversation;
 }) {
-  const { t } = useTranslation(["groups", "conversations"]);
   return conversation.peer ? (
     <PeerInfo conversation={conversation} peer={conversation.peer} />
   ) : (
-    <EmptyState
-      icon={UserIcon}
-      title={t("conversations:deletedAccount")}
-      message={t("info.deletedAccount")}
-    />
+    <ReadOnlyConversationInfo conversation={conversation} />
   );
 }
 

@@ -20,14 +20,23 @@ import type { Conversation, ConversationSettings } from "../data/types";
 
 const t = i18n.getFixedT(null, "chats");
 
+export function saveSettings(
+  conversationId: string,
+  settings: Partial<ConversationSettings>,
+): void {
+  updateConversationSettings(conversationId, settings).catch(showErrorToast);
+}
+
+export function togglePin({ id, pinnedAt }: Conversation): void {
+  saveSettings(id, { pinnedAt: pinnedAt ? null : new Date().toISOString() });
+}
+
 /** The actions behind each edge of a row. The long-press menu lists both sets. */
 export function getConversationActions(conversation: Conversation): {
   startActions: SwipeAction[];
   endActions: SwipeAction[];
 } {
   const { id, pinnedAt, muted, archived, unreadCount } = conversation;
-  const saveSettings = (settings: Partial<ConversationSettings>) =>
-    void updateConversationSettings(id, settings).catch(showErrorToast);
 
   const readAction: SwipeAction = {
     label: t("actions.markRead"),
@@ -39,20 +48,19 @@ export function getConversationActions(conversation: Conversation): {
     label: t(pinnedAt ? "actions.unpin" : "actions.pin"),
     icon: pinnedAt ? PushPinSlashIcon : PushPinIcon,
     hue: "accent",
-    onPress: () =>
-      saveSettings({ pinnedAt: pinnedAt ? null : new Date().toISOString() }),
+    onPress: () => togglePin(conversation),
   };
   const muteAction: SwipeAction = {
     label: t(muted ? "actions.unmute" : "actions.mute"),
     icon: muted ? BellIcon : BellSlashIcon,
     hue: "warning",
-    onPress: () => saveSettings({ muted: !muted }),
+    onPress: () => saveSettings(id, { muted: !muted }),
   };
   const archiveAction: SwipeAction = {
     label: t(archived ? "actions.unarchive" : "actions.archive"),
     icon: archived ? BoxArrowUpIcon : ArchiveIcon,
     hue: "accent",
-    onPress: () => saveSettings({ archived: !archived, pinnedAt: null }),
+    onPress: () => saveSettings(id, { archived: !archived, pinnedAt: null }),
   };
   const deleteAction: SwipeAction = {
     label: t("actions.delete"),

@@ -1,8 +1,7 @@
-import { getDisplayName } from "../../friends/getDisplayName";
 import { i18n } from "../../i18n/i18n";
 import type { Message } from "../../messages/data/types";
+import { getShortName } from "../getShortName";
 
-/** Uses the first word of the name, which leaves room for the message. */
 export function getSenderPrefix({
   sender,
   isOutgoing,
@@ -11,6 +10,6 @@ export function getSenderPrefix({
     ? i18n.t("preview.ownPrefix", { ns: "chats" })
     : i18n.t("preview.senderPrefix", {
         ns: "chats",
-        name: sender.displayName.split(" ")[0] || getDisplayName(sender),
+        name: getShortName(sender),
       });
 }

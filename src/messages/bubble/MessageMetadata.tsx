@@ -1,3 +1,4 @@
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { formatTime } from "../../i18n/formatting";
@@ -27,6 +28,8 @@ export function hasStatusIcon({
 }
 
 export function MessageMetadata({ message }: { message: Message }) {
+  // The time's format depends on the language.
+  useTranslation();
   return (
     <View style={styles.metadata}>
       <Text variant="caption" tone="muted">

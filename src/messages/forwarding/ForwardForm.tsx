@@ -9,6 +9,7 @@ import { useConversations } from "../../conversations/data/useConversations";
 import { getConversationTitle } from "../../conversations/getConversationTitle";
 import { matchesSearch } from "../../i18n/search";
 import { Button } from "../../ui/Button";
+import { Divider } from "../../ui/Divider";
 import { ListRow } from "../../ui/ListRow";
 import { showToast } from "../../ui/overlays/toastStore";
 import { SearchField } from "../../ui/SearchField";
@@ -86,6 +87,7 @@ export function ForwardForm({ message, onForwarded }: ForwardFormProps) {
           <NoResultsState message={t("forwarding.noResults")} />
         }
       />
+      <Divider />
       <View
         style={[
           styles.footer,

@@ -1,10 +1,11 @@
 import { BottomSheetSectionList } from "@gorhom/bottom-sheet";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { QueryPlaceholder } from "../../connection/QueryPlaceholder";
 import { useMembers } from "../../conversations/data/useMembers";
+import type { PublicUser } from "../../friends/types";
 import { formatCount } from "../../i18n/formatting";
 import { joinDetails } from "../../i18n/joinDetails";
 import { UserAvatar } from "../../ui/avatar/UserAvatar";
@@ -15,15 +16,42 @@ import { spacing } from "../../ui/theme/tokens";
 import type { Message } from "../data/types";
 import { groupMembersByReaction, groupMembersByReceipt } from "./groupMembers";
 
+interface Section {
+  title: string;
+  data: PublicUser[];
+}
+
 interface MessageMemberListProps {
   message: Message;
   groupBy: "receipt" | "reaction";
+  /** Must match the sheet. Only a full-height sheet can virtualize its rows. */
+  isFullHeight: boolean;
 }
 
-/** Who has read or reacted to `message`, as the content of a full-height sheet. */
+function renderSectionHeader({ title, data }: Section) {
+  return (
+    <SectionLabel
+      title={joinDetails([title, formatCount(data.length)])}
+      style={styles.label}
+    />
+  );
+}
+
+function renderUser({ id, avatarUrl, displayName }: PublicUser) {
+  return (
+    <ListRow
+      key={id}
+      leading={<UserAvatar userId={id} photoUrl={avatarUrl} size={40} />}
+      title={displayName}
+    />
+  );
+}
+
+/** Who has read or reacted to `message`, as the content of a sheet. */
 export function MessageMemberList({
   message,
   groupBy,
+  isFullHeight,
 }: MessageMemberListProps) {
   const { t } = useTranslation("messages");
   const insets = useSafeAreaInsets();
@@ -38,7 +66,7 @@ export function MessageMemberList({
       />
     );
   }
-  const sections =
+  const allSections =
     groupBy === "receipt"
       ? groupMembersByReceipt(members, message).map(({ status, users }) => ({
           title: t(`status.${status}`),
@@ -48,32 +76,33 @@ export function MessageMemberList({
           title: emoji,
           data: users,
         }));
+  // The first section stays when it is empty, to say that nobody has read the message.
+  const sections = allSections.filter(
+    ({ data }, index) => index === 0 || data.length > 0,
+  );
 
+  if (!isFullHeight) {
+    return sections.map((section) => (
+      <View key={section.title} style={styles.section}>
+        {renderSectionHeader(section)}
+        {section.data.map(renderUser)}
+      </View>
+    ));
+  }
   return (
     <BottomSheetSectionList
-      sections={sections.filter(({ data }) => data.length > 0)}
+      sections={sections}
       keyExtractor={(user) => user.id}
       stickySectionHeadersEnabled={false}
-      renderSectionHeader={({ section }) => (
-        <SectionLabel
-          title={joinDetails([section.title, formatCount(section.data.length)])}
-          style={styles.label}
-        />
-      )}
-      renderItem={({ item: user }) => (
-        <ListRow
-          leading={
-            <UserAvatar userId={user.id} photoUrl={user.avatarUrl} size={40} />
-          }
-          title={user.displayName}
-        />
-      )}
+      renderSectionHeader={({ section }) => renderSectionHeader(section)}
+      renderItem={({ item }) => renderUser(item)}
       contentContainerStyle={{ paddingBottom: insets.bottom }}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  section: { marginHorizontal: -spacing.gutter },
   label: {
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,

@@ -13,12 +13,19 @@ import { toggleReaction } from "../reactions/toggleReaction";
 import { MessageMemberList } from "./MessageMemberList";
 import { MessageMenu } from "./MessageMenu";
 
+/** A sheet fits its content up to this many members, and fills the screen above it. */
+const MAX_FITTED_MEMBER_COUNT = 12;
+
+interface MessageOverlaysProps {
+  messages: readonly Message[];
+  memberCount: number;
+}
+
 /** The menu of the selected message, and the sheets that it opens. */
 export function MessageOverlays({
   messages,
-}: {
-  messages: readonly Message[];
-}) {
+  memberCount,
+}: MessageOverlaysProps) {
   const { t } = useTranslation("messages");
   const { id: userId } = useCurrentUser();
   const { interactionStore } = useConversationContext();
@@ -50,8 +57,8 @@ export function MessageOverlays({
   const getSheetProps = (type: MessageOverlayType) => ({
     isOpen: overlayType === type,
     onClose: closeOverlay,
-    isFullHeight: true,
   });
+  const hasManyMembers = memberCount > MAX_FITTED_MEMBER_COUNT;
 
   return (
     <>
@@ -63,17 +70,41 @@ export function MessageOverlays({
           onClose={closeOverlay}
         />
       )}
-      <Sheet {...getSheetProps("emojiPicker")} title={t("reactions.title")}>
+      <Sheet
+        {...getSheetProps("emojiPicker")}
+        isFullHeight
+        title={t("reactions.title")}
+      >
         <EmojiGrid onSelect={selectEmoji} />
       </Sheet>
-      <Sheet {...getSheetProps("forward")} title={t("forwarding.title")}>
+      <Sheet
+        {...getSheetProps("forward")}
+        isFullHeight
+        title={t("forwarding.title")}
+      >
         <ForwardForm message={message} onForwarded={closeOverlay} />
       </Sheet>
-      <Sheet {...getSheetProps("readBy")} title={t("actions.readBy")}>
-        <MessageMemberList message={message} groupBy="receipt" />
+      <Sheet
+        {...getSheetProps("readBy")}
+        isFullHeight={hasManyMembers}
+        title={t("actions.readBy")}
+      >
+        <MessageMemberList
+          message={message}
+          groupBy="receipt"
+          isFullHeight={hasManyMembers}
+        />
       </Sheet>
-      <Sheet {...getSheetProps("reactions")} title={t("actions.reactions")}>
-        <MessageMemberList message={message} groupBy="reaction" />
+      <Sheet
+        {...getSheetProps("reactions")}
+        isFullHeight={hasManyMembers}
+        title={t("actions.reactions")}
+      >
+        <MessageMemberList
+          message={message}
+          groupBy="reaction"
+          isFullHeight={hasManyMembers}
+        />
       </Sheet>
     </>
   );

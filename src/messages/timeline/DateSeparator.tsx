@@ -1,3 +1,4 @@
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { formatDayLabel } from "../../i18n/formatting";
@@ -6,7 +7,9 @@ import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/theme/tokens";
 
 export function DateSeparator({ timestamp }: { timestamp: string }) {
+  // The label depends on the date and the language.
   useCurrentDay();
+  useTranslation();
   return (
     <Text
       role="heading"

@@ -1,4 +1,5 @@
 import { memo } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Text } from "../../ui/Text";
@@ -12,6 +13,8 @@ export const SystemMessageRow = memo(function SystemMessageRow({
 }: {
   message: Message;
 }) {
+  // The text depends on the language.
+  useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.row}>
