@@ -113,6 +113,11 @@ export default defineConfig(
               except: FOUNDATION_DIRECTORIES,
               message: "A foundation directory cannot import a feature.",
             },
+            {
+              target: "src/{api,database,i18n,services}/**",
+              from: "src/ui",
+              message: "The other foundation directories cannot import src/ui.",
+            },
           ],
         },
       ],

@@ -1,6 +1,6 @@
 import { useConnectionStore } from "../api/connectionStore";
 import { i18n } from "../i18n/i18n";
-import { ensurePermission } from "../services/ensurePermission";
+import { ensurePermission } from "../permissions/ensurePermission";
 import type { Permissions } from "../services/Permissions";
 import type { Services } from "../services/Services";
 import { showToast } from "../ui/overlays/toastStore";

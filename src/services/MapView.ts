@@ -12,6 +12,7 @@ export interface MapViewProps {
   /** The deltas are the smallest height and width to show, in degrees. */
   region: Coordinates & { latitudeDelta: number; longitudeDelta: number };
   markers: MapMarker[];
+  colorScheme: "light" | "dark";
 }
 
 /** A map without gestures that fills its parent. */

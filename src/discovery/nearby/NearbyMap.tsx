@@ -9,6 +9,7 @@ import { Badge } from "../../ui/Badge";
 import { createThemedStyles } from "../../ui/theme/createThemedStyles";
 import { radii, spacing } from "../../ui/theme/tokens";
 import { applyOpacity } from "../../ui/theme/tones";
+import { useTheme } from "../../ui/theme/useTheme";
 import { getCellCenter, getMapRegion } from "./geohash";
 import type { NearbyResult } from "./useNearbyUsers";
 
@@ -22,6 +23,7 @@ export function NearbyMap({ ownGeohash, items }: NearbyResult) {
   const { t } = useTranslation("discovery");
   const services = useServices();
   const currentUser = useCurrentUser();
+  const { scheme } = useTheme();
   const styles = useStyles();
 
   if (!services.MapView) {
@@ -47,6 +49,7 @@ export function NearbyMap({ ownGeohash, items }: NearbyResult) {
       style={styles.map}
     >
       <services.MapView
+        colorScheme={scheme}
         region={getMapRegion(ownGeohash, radiusKm * RADIUS_MARGIN_RATIO)}
         markers={Array.from(cells, ([geohash, cell]) => ({
           id: geohash,

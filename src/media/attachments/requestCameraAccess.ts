@@ -1,5 +1,5 @@
 import { i18n } from "../../i18n/i18n";
-import { ensurePermission } from "../../services/ensurePermission";
+import { ensurePermission } from "../../permissions/ensurePermission";
 import type { Permissions } from "../../services/Permissions";
 
 const PERMISSION_NAMES_BY_KIND = {

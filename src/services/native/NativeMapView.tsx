@@ -2,7 +2,6 @@ import Constants from "expo-constants";
 import { Platform, StyleSheet } from "react-native";
 import MapView, { Marker } from "react-native-maps";
 
-import { useTheme } from "../../ui/theme/useTheme";
 import type { MapViewProps } from "../MapView";
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -15,12 +14,11 @@ export function isMapAvailable(): boolean {
   );
 }
 
-export function NativeMapView({ region, markers }: MapViewProps) {
-  const { scheme } = useTheme();
+export function NativeMapView({ region, markers, colorScheme }: MapViewProps) {
   return (
     <MapView
       region={region}
-      userInterfaceStyle={scheme}
+      userInterfaceStyle={colorScheme}
       scrollEnabled={false}
       zoomEnabled={false}
       rotateEnabled={false}

@@ -1,7 +1,7 @@
 import { createStore } from "zustand";
 
 import { i18n } from "../../i18n/i18n";
-import { ensurePermission } from "../../services/ensurePermission";
+import { ensurePermission } from "../../permissions/ensurePermission";
 import type { Services } from "../../services/Services";
 import type { VoiceRecorder } from "../../services/VoiceAudio";
 import { triggerHaptic } from "../../ui/haptics";

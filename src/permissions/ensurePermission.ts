@@ -1,6 +1,6 @@
 import { i18n } from "../i18n/i18n";
+import type { PermissionName, Permissions } from "../services/Permissions";
 import { requestConfirmation } from "../ui/overlays/dialogStore";
-import type { PermissionName, Permissions } from "./Permissions";
 
 /** Resolves with whether the permission is granted. A denial shows `explanation` and offers the settings. */
 export async function ensurePermission(
