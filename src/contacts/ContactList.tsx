@@ -15,6 +15,7 @@ import { SectionLabel } from "../ui/SectionLabel";
 import { NoResultsState } from "../ui/states/NoResultsState";
 import { spacing } from "../ui/theme/tokens";
 import { useBottomInset } from "../ui/useBottomInset";
+import { useScrollToTopRef } from "../ui/useScrollToTopRef";
 import { searchContacts } from "./buildContacts";
 import { EmptyContactList } from "./EmptyContactList";
 import { type MatchedContact, useContacts } from "./useContacts";
@@ -38,6 +39,7 @@ export function ContactList({
   const { t } = useTranslation("contacts");
   const { contacts, matchError } = useContacts();
   const bottomInset = useBottomInset();
+  const listRef = useScrollToTopRef<MatchedContact>();
   const [searchText, setSearchText] = useState("");
 
   if (contacts.length === 0) {
@@ -67,6 +69,7 @@ export function ContactList({
         <NoResultsState message={t("noResults")} />
       ) : (
         <FlashList
+          ref={listRef}
           data={items}
           keyExtractor={(contact) => contact.phone}
           renderItem={({ item, index }) => (

@@ -13,7 +13,8 @@ import { ListSkeleton } from "../ui/states/ListSkeleton";
 import { NoResultsState } from "../ui/states/NoResultsState";
 import { spacing } from "../ui/theme/tokens";
 import { useBottomInset } from "../ui/useBottomInset";
-import { buildFriendListItems } from "./friendListItems";
+import { useScrollToTopRef } from "../ui/useScrollToTopRef";
+import { buildFriendListItems, type FriendListItem } from "./friendListItems";
 import { FriendRowActions } from "./FriendRowActions";
 import { useFriendRequests } from "./useFriendRequests";
 import { useFriends } from "./useFriends";
@@ -29,6 +30,7 @@ export function FriendList({ searchText }: { searchText: string }) {
   const friendsQuery = useFriends();
   const requestsQuery = useFriendRequests();
   const bottomInset = useBottomInset();
+  const listRef = useScrollToTopRef<FriendListItem>();
 
   function refetchLists() {
     void friendsQuery.refetch();
@@ -66,6 +68,7 @@ export function FriendList({ searchText }: { searchText: string }) {
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}

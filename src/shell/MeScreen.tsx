@@ -1,7 +1,9 @@
-import { router } from "expo-router";
+import { router, useScrollToTop } from "expo-router";
 import { GearSixIcon } from "phosphor-react-native/src/icons/GearSix";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { ConnectionBanner } from "../connection/ConnectionBanner";
 import { CreditCard } from "../credit/CreditCard";
@@ -18,10 +20,13 @@ import { spacing } from "../ui/theme/tokens";
 
 export function MeScreen() {
   const { t } = useTranslation("settings");
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useScrollToTop(scrollRef);
 
   return (
     <Screen
       isScrollable
+      scrollRef={scrollRef}
       isPadded
       header={<ConnectionBanner />}
       style={styles.content}

@@ -1,8 +1,9 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, type Ref, useState } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -20,6 +21,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Leave false for a virtualized list, which pads itself with `useBottomInset`. */
   isScrollable?: boolean;
+  /** Requires `isScrollable`. */
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   /** Adds the horizontal gutter to the content. */
   isPadded?: boolean;
   /** Turns keyboard avoidance off, for content that tracks the keyboard itself. */
@@ -33,6 +36,7 @@ export function Screen({
   header,
   footer,
   isScrollable = false,
+  scrollRef,
   isPadded = false,
   hasCustomBottomInset = false,
   style,
@@ -58,6 +62,7 @@ export function Screen({
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}

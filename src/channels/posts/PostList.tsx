@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useScrollToTop } from "expo-router";
 import { ArrowUpIcon } from "phosphor-react-native/src/icons/ArrowUp";
 import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -42,6 +43,7 @@ export function PostList({
   const { t } = useTranslation("channels");
   const bottomInset = useBottomInset();
   const listRef = useRef<FlashListRef<Post>>(null);
+  useScrollToTop(listRef);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const {
     visiblePosts,

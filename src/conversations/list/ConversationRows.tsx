@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { closeSwipeableRow } from "../../ui/swipe/SwipeableRow";
 import { useBottomInset } from "../../ui/useBottomInset";
+import { useScrollToTopRef } from "../../ui/useScrollToTopRef";
 import { ConversationRow } from "./ConversationRow";
 import type { ListItem } from "./mergeListRows";
 
@@ -21,8 +22,10 @@ function renderItem({ item }: ListRenderItemInfo<ListItem>) {
 
 export function ConversationRows({ items, header }: ConversationRowsProps) {
   const bottomInset = useBottomInset();
+  const listRef = useScrollToTopRef<ListItem>();
   return (
     <FlashList
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => ("element" in item ? item.key : item.id)}
