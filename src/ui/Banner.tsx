@@ -4,6 +4,7 @@ import type { ButtonAction } from "./Button";
 import { Icon, type IconComponent } from "./Icon";
 import { ScalePressable } from "./ScalePressable";
 import { Text } from "./Text";
+import { useIsLargeText } from "./text/useIsLargeText";
 import type { ControlHue } from "./theme/themes";
 import { MIN_TOUCH_SIZE, radii, spacing } from "./theme/tokens";
 import { applyOpacity } from "./theme/tones";
@@ -26,27 +27,37 @@ export function Banner({
   style,
 }: BannerProps) {
   const { soft: backgroundColor, text: color } = useTheme().colors[hue];
+  const isLargeText = useIsLargeText();
   useAnnouncement(message);
   const borderColor = applyOpacity(color, 0.2);
 
   return (
     <View style={[styles.banner, { backgroundColor, borderColor }, style]}>
       {icon && <Icon icon={icon} size={20} weight="fill" color={color} />}
-      <Text
-        role="alert"
-        aria-live="polite"
-        variant="secondary"
-        style={[styles.message, { color }]}
-      >
-        {message}
-      </Text>
-      {action && (
-        <ScalePressable onPress={action.onPress} style={styles.action}>
-          <Text variant="secondaryStrong" align="end" style={{ color }}>
-            {action.label}
-          </Text>
-        </ScalePressable>
-      )}
+      <View style={[styles.content, !isLargeText && styles.inlineContent]}>
+        <Text
+          role="alert"
+          aria-live="polite"
+          variant="secondary"
+          style={[styles.message, { color }]}
+        >
+          {message}
+        </Text>
+        {action && (
+          <ScalePressable
+            onPress={action.onPress}
+            style={[styles.action, !isLargeText && styles.inlineAction]}
+          >
+            <Text
+              variant="secondaryStrong"
+              align={isLargeText ? "start" : "end"}
+              style={{ color }}
+            >
+              {action.label}
+            </Text>
+          </ScalePressable>
+        )}
+      </View>
     </View>
   );
 }
@@ -60,11 +71,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     borderWidth: 1,
   },
-  message: { flex: 1, paddingVertical: 10 },
-  action: {
-    minWidth: MIN_TOUCH_SIZE,
-    minHeight: MIN_TOUCH_SIZE,
-    maxWidth: "40%",
-    justifyContent: "center",
+  content: { flex: 1 },
+  inlineContent: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
   },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
+  action: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
+  inlineAction: { maxWidth: "40%", justifyContent: "center" },
 });

@@ -4,6 +4,7 @@ import { Icon, type IconComponent, type IconWeight } from "./Icon";
 import { ScalePressable } from "./ScalePressable";
 import { Spinner } from "./Spinner";
 import { Text } from "./Text";
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE } from "./text/typography";
 import type { ControlHue } from "./theme/themes";
 import {
   DISABLED_OPACITY,
@@ -20,18 +21,22 @@ const SIZES = {
     paddingHorizontal: spacing.lg,
     iconSize: 20,
     textVariant: "bodyStrong",
+    maxFontScale: MAX_FONT_SCALE,
   },
   medium: {
     minHeight: 44,
     paddingHorizontal: spacing.lg,
     iconSize: 20,
     textVariant: "secondaryStrong",
+    maxFontScale: MAX_FONT_SCALE,
   },
   small: {
     minHeight: 36,
     paddingHorizontal: spacing.lg,
     iconSize: 16,
     textVariant: "secondaryStrong",
+    // It shares a header or a row with a title.
+    maxFontScale: MAX_COMPACT_FONT_SCALE,
   },
 } as const;
 
@@ -72,7 +77,7 @@ export function Button({
     hue,
     isDisabled && variant === "filled" ? "soft" : variant,
   );
-  const { iconSize, textVariant, ...dimensions } = SIZES[size];
+  const { iconSize, textVariant, maxFontScale, ...dimensions } = SIZES[size];
 
   return (
     <ScalePressable
@@ -101,6 +106,7 @@ export function Button({
           <Text
             variant={textVariant}
             align="center"
+            maxFontSizeMultiplier={maxFontScale}
             style={[styles.label, { color }]}
           >
             {label}

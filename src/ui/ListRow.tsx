@@ -5,6 +5,7 @@ import {
   HighlightPressable,
   type HighlightPressableProps,
 } from "./HighlightPressable";
+import { useIsLargeText } from "./text/useIsLargeText";
 import { spacing } from "./theme/tokens";
 import type { Tone } from "./theme/tones";
 import { UserText } from "./UserText";
@@ -35,6 +36,7 @@ export function ListRow({
   style,
   ...pressableProps
 }: ListRowProps) {
+  const lineCountFactor = useIsLargeText() ? 2 : 1;
   return (
     <View style={styles.row}>
       <View style={styles.fill}>
@@ -52,14 +54,14 @@ export function ListRow({
               text={title}
               variant="bodyStrong"
               tone={titleTone}
-              numberOfLines={titleLineCount}
+              numberOfLines={titleLineCount * lineCountFactor}
             />
             {typeof subtitle === "string" ? (
               <UserText
                 text={subtitle}
                 variant="secondary"
                 tone="muted"
-                numberOfLines={subtitleLineCount}
+                numberOfLines={subtitleLineCount * lineCountFactor}
               />
             ) : (
               subtitle

@@ -6,6 +6,7 @@ import { View } from "react-native";
 
 import { IconButton } from "./IconButton";
 import { ScalePressable } from "./ScalePressable";
+import { MAX_COMPACT_FONT_SCALE } from "./text/typography";
 import { createThemedStyles } from "./theme/createThemedStyles";
 import { MIN_TOUCH_SIZE, spacing } from "./theme/tokens";
 import type { Tone } from "./theme/tones";
@@ -54,6 +55,7 @@ export function ScreenHeader({
             text={title}
             variant="header"
             numberOfLines={subtitle ? 1 : 2}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           />
         ) : null}
         {subtitle ? (
@@ -62,6 +64,7 @@ export function ScreenHeader({
             variant="caption"
             tone={subtitleTone}
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           />
         ) : null}
       </View>

@@ -1,7 +1,7 @@
 import type { TextProps as NativeTextProps } from "react-native";
 import { Text as PaperText } from "react-native-paper";
 
-import { MAX_FONT_SCALE } from "./text/typography";
+import { getMaxFontScale } from "./text/typography";
 import { type TextStyleOptions, useTextStyle } from "./text/useTextStyle";
 
 export type TextProps = NativeTextProps & Omit<TextStyleOptions, "content">;
@@ -18,7 +18,7 @@ export function Text({
   const textStyle = useTextStyle({ variant, tone, align });
   return (
     <PaperText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[textStyle, style]}
       {...textProps}
     >

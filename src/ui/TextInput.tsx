@@ -1,7 +1,7 @@
 import type { ComponentProps } from "react";
 import { StyleSheet, TextInput as NativeTextInput } from "react-native";
 
-import { MAX_FONT_SCALE } from "./text/typography";
+import { getMaxFontScale } from "./text/typography";
 import { type TextStyleOptions, useTextStyle } from "./text/useTextStyle";
 import { useTheme } from "./theme/useTheme";
 
@@ -25,7 +25,7 @@ export function TextInput({
   return (
     <NativeTextInput
       keyboardAppearance={scheme}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       placeholderTextColor={colors.muted}
       selectionColor={colors.accent.fill}
       style={[styles.input, { ...textStyle, lineHeight, textAlign }, style]}

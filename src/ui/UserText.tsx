@@ -1,7 +1,7 @@
 import { Text as PaperText } from "react-native-paper";
 
 import type { TextProps } from "./Text";
-import { MAX_FONT_SCALE } from "./text/typography";
+import { getMaxFontScale } from "./text/typography";
 import { useTextStyle } from "./text/useTextStyle";
 
 type UserTextProps = TextProps & { text: string };
@@ -22,7 +22,7 @@ export function UserText({
   const textStyle = useTextStyle({ variant, tone, align, content: text });
   return (
     <PaperText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[textStyle, style]}
       {...textProps}
     >

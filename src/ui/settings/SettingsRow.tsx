@@ -1,8 +1,4 @@
-import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
-import { StyleSheet } from "react-native";
-
-import { Icon } from "../Icon";
-import { UserText } from "../UserText";
+import { DisclosureIcon } from "../DisclosureIcon";
 import {
   type SettingsRowContent,
   SettingsRowLayout,
@@ -14,30 +10,11 @@ interface SettingsRowProps extends SettingsRowContent {
   isDestructive?: boolean;
 }
 
-export function SettingsRow({ value, ...rowProps }: SettingsRowProps) {
-  const hasCaret = rowProps.onPress !== undefined && !rowProps.isDestructive;
+export function SettingsRow(rowProps: SettingsRowProps) {
+  const opensScreen = rowProps.onPress !== undefined && !rowProps.isDestructive;
   return (
     <SettingsRowLayout {...rowProps}>
-      {value ? (
-        <UserText
-          text={value}
-          variant="secondary"
-          tone="muted"
-          numberOfLines={1}
-          style={styles.value}
-        />
-      ) : null}
-      {hasCaret && (
-        <Icon
-          icon={CaretRightIcon}
-          size={16}
-          tone="muted"
-          weight="bold"
-          isDirectional
-        />
-      )}
+      {opensScreen && <DisclosureIcon />}
     </SettingsRowLayout>
   );
 }
-
-const styles = StyleSheet.create({ value: { maxWidth: "55%" } });

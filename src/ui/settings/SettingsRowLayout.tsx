@@ -7,6 +7,7 @@ import {
 } from "../HighlightPressable";
 import { Icon, type IconComponent } from "../Icon";
 import { Text } from "../Text";
+import { useIsLargeText } from "../text/useIsLargeText";
 import { createThemedStyles } from "../theme/createThemedStyles";
 import { DISABLED_OPACITY, spacing } from "../theme/tokens";
 import { UserText } from "../UserText";
@@ -21,7 +22,8 @@ export interface SettingsRowContent {
 type SettingsRowLayoutProps = SettingsRowContent &
   Omit<HighlightPressableProps, "style" | "children"> & {
     isDestructive?: boolean;
-    /** The value or control at the end of the row. */
+    value?: string;
+    /** The icon or control at the end of the row. */
     children?: ReactNode;
   };
 
@@ -29,11 +31,23 @@ export function SettingsRowLayout({
   icon,
   label,
   description,
+  value,
   isDestructive = false,
   children,
   ...pressableProps
 }: SettingsRowLayoutProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const valueText = value ? (
+    <UserText
+      text={value}
+      variant="secondary"
+      tone="muted"
+      numberOfLines={isLargeText ? 2 : 1}
+      style={!isLargeText && styles.inlineValue}
+    />
+  ) : null;
+
   return (
     <HighlightPressable
       style={[styles.row, pressableProps.isDisabled && styles.disabled]}
@@ -59,7 +73,9 @@ export function SettingsRowLayout({
               {description}
             </Text>
           ) : null}
+          {isLargeText && valueText}
         </View>
+        {!isLargeText && valueText}
         {children}
       </View>
     </HighlightPressable>
@@ -85,5 +101,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.border,
   },
   texts: { flex: 1 },
+  inlineValue: { maxWidth: "55%" },
   disabled: { opacity: DISABLED_OPACITY },
 }));

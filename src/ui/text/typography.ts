@@ -32,3 +32,11 @@ export type TextVariant = keyof typeof typography;
 export const MAX_FONT_SCALE = 2;
 /** The limit for text inside controls of fixed height, such as tabs and badges. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
+const MAX_HEADING_FONT_SCALE = 1.5;
+
+/** Like the system's own styles, large variants grow less than body text, so that their words fit a line. */
+export function getMaxFontScale(variant: TextVariant = "body"): number {
+  return typography[variant].fontSize >= typography.heading.fontSize
+    ? MAX_HEADING_FONT_SCALE
+    : MAX_FONT_SCALE;
+}
