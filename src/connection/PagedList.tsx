@@ -6,6 +6,7 @@ import type { usePagedQuery } from "../api/usePagedQuery";
 import { Spinner } from "../ui/Spinner";
 import { spacing } from "../ui/theme/tokens";
 import { useBottomInset } from "../ui/useBottomInset";
+import { useScrollToTopRef } from "../ui/useScrollToTopRef";
 import { QueryPlaceholder } from "./QueryPlaceholder";
 import { RequestErrorBanner } from "./RequestErrorBanner";
 
@@ -32,6 +33,7 @@ export function PagedList<Item>({
   ...listProps
 }: PagedListProps<Item>) {
   const bottomInset = useBottomInset();
+  const listRef = useScrollToTopRef<Item>();
 
   if (!items) {
     return (
@@ -48,6 +50,7 @@ export function PagedList<Item>({
   return (
     <FlashList
       {...listProps}
+      ref={listRef}
       data={items}
       onEndReached={query.loadNextPage}
       ListFooterComponent={<NextPageStatus query={query} />}
