@@ -1,18 +1,23 @@
-from sqlalchemy import event
+import re
 
-from linnet.extensions import db
+from sqlalchemy import Engine, event
 
 
 def count_queries(function):
-    """Returns the number of SQL statements that `function` runs, without savepoints."""
+    """Returns the number of SQL statements that `function` runs.
+
+    Savepoints, and the PREPARE that a query needs once on each connection, do not count.
+    """
     statements = []
 
     def record_statement(_connection, _cursor, statement, *_):
         statements.append(statement)
 
-    event.listen(db.engine, "before_cursor_execute", record_statement)
+    event.listen(Engine, "before_cursor_execute", record_statement)
     try:
         function()
     finally:
-        event.remove(db.engine, "before_cursor_execute", record_statement)
-    return sum("SAVEPOINT" not in statement for statement in statements)
+        event.remove(Engine, "before_cursor_execute", record_statement)
+    return sum(
+        not re.search("SAVEPOINT|^PREPARE", statement) for statement in statements
+    )

@@ -18,6 +18,7 @@ from linnet.messages.schemas import SendMessageRequest
 from linnet.messages.sending import send_message
 from linnet.messages.service import set_reaction
 from linnet.stickers.queries import list_packs
+from linnet.transactions import commit_transaction
 from linnet.users.models import User
 
 MESSAGE_INTERVAL = timedelta(minutes=2)
@@ -43,6 +44,7 @@ def get_start_time(transcript: Transcript) -> datetime:
 def store_transcript(
     conversation_id: UUID, users: dict[str, User], transcript: Transcript
 ) -> None:
+    commit_transaction()
     message_ids = [uuid4() for _ in transcript.messages]
     quoted_ids = {
         index: message_ids[quoted_index]
@@ -61,11 +63,13 @@ def store_transcript(
                 reply_to=quoted_ids.get(index),
             )
             last_message = send_message(sender_id=users[handle].id, request=request)
+            commit_transaction()
 
     for index, handle, emoji in transcript.reactions:
         set_reaction(
             message_id=message_ids[index], user_id=users[handle].id, emoji=emoji
         )
+    commit_transaction()
     for handle in {handle for handle, _ in transcript.messages}:
         record_receipt(
             conversation_id=conversation_id,

@@ -18,6 +18,7 @@ from linnet.messages.models import MessageKind
 from linnet.messages.receipts import record_receipt
 from linnet.messages.schemas import SendMessageRequest
 from linnet.messages.sending import send_message
+from linnet.transactions import commit_transaction
 from linnet.users.models import User
 
 
@@ -59,6 +60,7 @@ def create_demo_media(users: dict[str, User]) -> None:
                 media_key=media.key,
             )
             send_message(sender_id=sender.id, request=request)
+            commit_transaction()
 
     for user in (sam, mateo):
         record_receipt(

@@ -17,6 +17,7 @@ from linnet.messages.receipts import record_receipt
 from linnet.messages.schemas import SendMessageRequest
 from linnet.messages.sending import send_message
 from linnet.stickers.queries import list_packs
+from linnet.transactions import commit_transaction
 from linnet.users.models import User
 
 SAMPLE_RATE = 8000
@@ -53,6 +54,7 @@ def create_demo_voice_note(users: dict[str, User]) -> None:
                 media_key=media_key,
             )
             sequence = send_message(sender_id=sender.id, request=request).sequence
+            commit_transaction()
     for user in (sam, leila):
         record_receipt(
             conversation_id=conversation_id,

@@ -14,6 +14,7 @@ from linnet.extensions import db, jwt, limiter, mail, migrate
 from linnet.features import register_features
 from linnet.gateways import Gateways
 from linnet.logs import add_request_id_header, configure_logging
+from linnet.prepared_queries import AUTOCOMMIT_BIND_KEY
 from linnet.realtime.server import RedisClientManager, configure_socketio
 from linnet.task_queue import configure_celery
 
@@ -80,12 +81,24 @@ def _build_flask_config(settings: Settings) -> dict[str, object]:
         "RATELIMIT_STORAGE_URI": settings.redis_url,
         "RATELIMIT_STORAGE_OPTIONS": {"socket_timeout": REDIS_TIMEOUT_SECONDS},
         "SQLALCHEMY_DATABASE_URI": settings.sqlalchemy_url,
-        "SQLALCHEMY_ENGINE_OPTIONS": {
-            "pool_size": settings.database_pool_size,
-            # Overflow connections would be opened and closed continually under load.
-            "max_overflow": 0,
-            # Parameters hold phone numbers and message text, which must not be logged.
-            "hide_parameters": True,
-            "connect_args": {"options": " ".join(POSTGRESQL_OPTIONS)},
+        "SQLALCHEMY_ENGINE_OPTIONS": _build_engine_options(settings),
+        "SQLALCHEMY_BINDS": {
+            AUTOCOMMIT_BIND_KEY: {
+                **_build_engine_options(settings),
+                "url": settings.sqlalchemy_url,
+                "isolation_level": "AUTOCOMMIT",
+                "pool_reset_on_return": None,
+            }
         },
+    }
+
+
+def _build_engine_options(settings: Settings) -> dict[str, object]:
+    return {
+        "pool_size": settings.database_pool_size,
+        # Overflow connections would be opened and closed continually under load.
+        "max_overflow": 0,
+        # Parameters hold phone numbers and message text, which must not be logged.
+        "hide_parameters": True,
+        "connect_args": {"options": " ".join(POSTGRESQL_OPTIONS)},
     }

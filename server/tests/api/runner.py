@@ -9,6 +9,7 @@ from flask import current_app
 
 from linnet.config import get_settings
 from linnet.extensions import db
+from linnet.prepared_queries import PreparedQuery
 
 
 class ExampleRunner:
@@ -82,6 +83,9 @@ def open_runner(data):
         patch.dict(db.engines, {None: connection}),
         patch.dict(
             db.session.session_factory.kw, join_transaction_mode="create_savepoint"
+        ),
+        patch.object(
+            PreparedQuery, "run_with_autocommit", PreparedQuery.run_in_transaction
         ),
         # The isolation level cannot change inside a transaction.
         patch.object(connection, "execution_options", return_value=connection),

@@ -1,13 +1,18 @@
 from concurrent.futures import ThreadPoolExecutor
 from functools import partial
+from uuid import UUID
 
 from sqlalchemy import delete, select
 
 from linnet.conversations.models import Conversation, Member
 from linnet.extensions import db
+from linnet.messages.models import Message, MessageKind
+from linnet.messages.timeline import append_message
 from tests.concurrency import run_concurrently
-from tests.factories.messages import build_message_payload
-from tests.factories.users import connect_socket
+from tests.factories.conversations import create_private_conversation
+from tests.factories.groups import create_group
+from tests.factories.messages import build_message_payload, create_message
+from tests.factories.users import connect_socket, create_user
 from tests.polling import wait_for_lock_waiter
 
 
@@ -50,3 +55,43 @@ def test_member_removed_while_waiting_for_the_lock_cannot_send(conversation, sen
         db.session.commit()
 
     assert acknowledgement.result()["error"]["code"] == "not_found"
+
+
+def test_member_removed_while_a_send_waits_does_not_receive_it(sender, recipient):
+    group = create_group(sender, [recipient])
+    socket, recipient_socket = connect_socket(sender), connect_socket(recipient)
+    payload = build_message_payload(group)
+    db.session.execute(select(Conversation).with_for_update())
+    db.session.execute(delete(Member).where(Member.user_id == recipient.id))
+
+    with ThreadPoolExecutor() as executor:
+        acknowledgement = executor.submit(socket.emit, "message:send", payload)
+        wait_for_lock_waiter()
+        db.session.commit()
+
+    assert acknowledgement.result()["id"] == payload["id"]
+    assert recipient_socket.list_events("message:new") == []
+
+
+def test_concurrent_use_of_an_id_in_another_conversation_is_a_conflict(
+    conversation, sender
+):
+    other_conversation = create_private_conversation(sender, create_user())
+    socket = connect_socket(sender)
+    payload = build_message_payload(conversation)
+    append_message(
+        Message(
+            id=UUID(payload["id"]),
+            conversation_id=other_conversation.id,
+            sender_id=sender.id,
+            kind=MessageKind.TEXT,
+        )
+    )
+
+    with ThreadPoolExecutor() as executor:
+        acknowledgement = executor.submit(socket.emit, "message:send", payload)
+        wait_for_lock_waiter()
+        db.session.commit()
+
+    assert acknowledgement.result()["error"]["code"] == "message_id_conflict"
+    assert create_message(conversation, sender).sequence == 1

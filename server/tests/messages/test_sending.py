@@ -204,11 +204,11 @@ def test_creation_time_never_decreases_when_server_clocks_differ(
     assert answer.created_at >= question.created_at
 
 
-def test_send_runs_two_statements(conversation, sender):
+def test_send_takes_one_round_trip(conversation, sender):
     socket = connect_socket(sender)
     payload = build_message_payload(conversation)
 
-    assert count_queries(lambda: socket.emit("message:send", payload)) == 2
+    assert count_queries(lambda: socket.emit("message:send", payload)) == 1
 
 
 def test_send_changes_only_the_counters_of_the_conversation(conversation, sender):

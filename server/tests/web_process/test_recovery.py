@@ -8,7 +8,8 @@ from tests.factories.users import create_user
 
 def terminate_web_connections():
     """Closes the test database's other connections, as a restart of PostgreSQL does."""
-    db.engine.dispose()
+    for engine in db.engines.values():
+        engine.dispose()
     db.session.execute(
         text(
             "SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity"

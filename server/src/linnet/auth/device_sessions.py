@@ -1,18 +1,20 @@
 """Device sessions. A token only names one; its row decides whether it is valid."""
 
 from datetime import datetime, timedelta
+from typing import NamedTuple
 from uuid import UUID
 
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import ColumnElement, and_, bindparam, select
+from sqlalchemy import ColumnElement, and_, bindparam, select, update
 
 from linnet.auth.models import DeviceSession
 from linnet.auth.schemas import DeviceSessionResponse
 from linnet.clock import get_current_time
 from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
+from linnet.prepared_queries import PreparedQuery
 from linnet.realtime.publishing import disconnect_device_session
 from linnet.users.models import IS_ACTIVE_USER, User
 
@@ -32,13 +34,31 @@ def build_validity_condition() -> ColumnElement[bool]:
     )
 
 
-# Built once, because every request and handshake runs one of them.
 SELECT_SESSION = (
-    select(DeviceSession, User)
-    .join(User)
+    select(
+        DeviceSession.id,
+        DeviceSession.user_id,
+        DeviceSession.last_active_at,
+        User.suspended_at,
+    )
+    .join_from(DeviceSession, User)
     .where(DeviceSession.id == bindparam("session_id"), build_validity_condition())
 )
-LOCK_SESSION = SELECT_SESSION.with_for_update(of=DeviceSession, key_share=True)
+SESSION_QUERY = PreparedQuery("select_session", SELECT_SESSION)
+LOCK_SESSION_QUERY = PreparedQuery(
+    "lock_session", SELECT_SESSION.with_for_update(of=DeviceSession, key_share=True)
+)
+
+
+class AuthenticatedSession(NamedTuple):
+    id: UUID
+    user_id: UUID
+    last_active_at: datetime
+
+
+class AccountSuspendedError(ApiError):
+    def __init__(self, user_id: UUID) -> None:
+        super().__init__(ErrorCode.ACCOUNT_SUSPENDED, f"user_id={user_id} is suspended")
 
 
 def create_device_session(
@@ -54,23 +74,18 @@ def create_device_session(
     return token
 
 
-def authenticate_token(token: str, *, for_update: bool = False) -> DeviceSession:
+def authenticate_token(token: str, *, for_update: bool = False) -> AuthenticatedSession:
     try:
         claims = decode_token(token)
     except (PyJWTError, JWTExtendedException):
         raise ApiError(ErrorCode.UNAUTHORIZED, "token is missing or invalid") from None
-    statement = LOCK_SESSION if for_update else SELECT_SESSION
-    row = db.session.execute(statement, {"session_id": UUID(claims["sub"])}).first()
+    query = LOCK_SESSION_QUERY if for_update else SESSION_QUERY
+    row = query.run_in_transaction({"session_id": UUID(claims["sub"])}).first()
     if row is None:
         raise ApiError(ErrorCode.UNAUTHORIZED, "token is revoked or expired")
-    device_session, user = row
-    reject_suspended_user(user)
-    return device_session
-
-
-def reject_suspended_user(user: User) -> None:
-    if user.suspended_at is not None:
-        raise ApiError(ErrorCode.ACCOUNT_SUSPENDED, f"user_id={user.id} is suspended")
+    if row.suspended_at is not None:
+        raise AccountSuspendedError(row.user_id)
+    return AuthenticatedSession(row.id, row.user_id, row.last_active_at)
 
 
 def filter_valid_device_session_ids(device_session_ids: set[UUID]) -> set[UUID]:
@@ -86,9 +101,13 @@ def filter_valid_device_session_ids(device_session_ids: set[UUID]) -> set[UUID]:
     return set(db.session.scalars(statement))
 
 
-def record_activity(device_session: DeviceSession) -> None:
+def record_activity(device_session: AuthenticatedSession) -> None:
     if device_session.last_active_at + ACTIVITY_WRITE_INTERVAL <= get_current_time():
-        device_session.last_active_at = get_current_time()
+        db.session.execute(
+            update(DeviceSession)
+            .where(DeviceSession.id == device_session.id)
+            .values(last_active_at=get_current_time())
+        )
 
 
 def revoke_device_session(device_session_id: UUID) -> None:

@@ -1,6 +1,6 @@
 from celery.exceptions import OperationalError as BrokerError
 
-from linnet.auth.device_sessions import create_device_session, reject_suspended_user
+from linnet.auth.device_sessions import AccountSuspendedError, create_device_session
 from linnet.auth.schemas import VerifyCodeRequest, VerifyCodeResponse
 from linnet.auth.sign_in_codes import CODE_LIFETIME, consume_code, issue_code
 from linnet.auth.sms_text import format_sign_in_sms
@@ -45,7 +45,8 @@ def verify_code(request: VerifyCodeRequest) -> VerifyCodeResponse:
     user = find_user_by_phone(phone) or create_user(
         phone=phone, language=request.language
     )
-    reject_suspended_user(user)
+    if user.suspended_at is not None:
+        raise AccountSuspendedError(user.id)
     return VerifyCodeResponse(
         token=create_device_session(
             user.id, device_name=request.device_name, system_name=request.system_name

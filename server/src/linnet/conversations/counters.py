@@ -11,7 +11,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, update
 
 from linnet.clock import get_current_time
-from linnet.conversations.models import Conversation, ConversationType
+from linnet.conversations.models import Conversation
 from linnet.conversations.queries import ConversationNotFoundError
 from linnet.extensions import db
 
@@ -27,7 +27,6 @@ ALLOCATE_SEQUENCE = (
         Conversation.last_sequence,
         Conversation.revision,
         Conversation.last_message_at,
-        Conversation.type,
     )
 )
 
@@ -36,7 +35,6 @@ class SequenceAllocation(NamedTuple):
     sequence: int
     revision: int
     created_at: datetime
-    conversation_type: ConversationType
 
 
 def allocate_sequence(conversation_id: UUID) -> SequenceAllocation:

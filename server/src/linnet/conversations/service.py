@@ -7,7 +7,6 @@ from linnet.blocks.queries import require_recipient_available
 from linnet.conversations.authorization import authorize_sender
 from linnet.conversations.events import CONVERSATION_TYPING
 from linnet.conversations.models import Conversation, ConversationType, Member
-from linnet.conversations.queries import ConversationNotFoundError
 from linnet.conversations.schemas import TypingEvent
 from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
@@ -55,13 +54,8 @@ def get_or_create_private_conversation(*, user_id: UUID, peer_id: UUID) -> UUID:
 
 
 def publish_typing(*, conversation_id: UUID, user_id: UUID) -> None:
-    conversation = db.session.get(Conversation, conversation_id)
-    if conversation is None:
-        raise ConversationNotFoundError(conversation_id)
     user, member_ids = authorize_sender(
-        sender_id=user_id,
-        conversation_id=conversation_id,
-        conversation_type=conversation.type,
+        sender_id=user_id, conversation_id=conversation_id
     )
     event = TypingEvent(conversation_id=conversation_id, user=user)
     publish_event(CONVERSATION_TYPING, event, set(member_ids) - {str(user_id)})

@@ -15,6 +15,7 @@ from linnet.conversations.schemas import ConversationResponse, ConversationState
 from linnet.extensions import db
 from linnet.messages.models import Message
 from linnet.messages.queries import IS_READABLE_BY_MEMBER, get_messages_by_id
+from linnet.prepared_queries import PreparedQuery
 from linnet.transactions import begin_snapshot
 from linnet.users.queries import get_public_users_by_id
 
@@ -59,7 +60,6 @@ UNREAD_COUNT = (
     )
     .label("unread_count")
 )
-# Built once, because every device in the foreground runs it twice a minute.
 SELECT_STATES = (
     select(
         Conversation.id,
@@ -88,6 +88,8 @@ SELECT_STATES = (
     .order_by(Member.conversation_id)
     .limit(bindparam("limit"))
 )
+# Every device in the foreground runs this twice a minute.
+STATES_QUERY = PreparedQuery("select_states", SELECT_STATES)
 
 SELECT_CONVERSATIONS = SELECT_STATES.add_columns(
     Conversation.type,
@@ -108,9 +110,7 @@ SELECT_CONVERSATIONS = SELECT_STATES.add_columns(
 def list_conversation_states(
     *, user_id: UUID, after_id: UUID | None, limit: int
 ) -> list[ConversationState]:
-    rows = db.session.execute(
-        SELECT_STATES, _build_parameters(user_id, after_id, limit)
-    )
+    rows = STATES_QUERY.run_in_transaction(_build_parameters(user_id, after_id, limit))
     return [ConversationState(**row) for row in rows.mappings()]
 
 

@@ -1,19 +1,20 @@
 """Stores a user's message and publishes it.
 
-This is the server's busiest path. A plain text message takes two statements that are
-built at import and run on the connection, because ORM objects would triple its CPU time.
+This is the server's busiest path. A plain text message takes one round trip, in which
+PostgreSQL also commits, so the conversation's lock never waits for a busy web process.
 """
 
+from collections.abc import Mapping
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
-from sqlalchemy.dialects.postgresql import insert
+from psycopg2.errors import UniqueViolation
+from sqlalchemy import bindparam, exists, insert, select, true
+from sqlalchemy.exc import IntegrityError
 
 from linnet.clock import get_current_time
-from linnet.conversations.authorization import authorize_sender
+from linnet.conversations.authorization import SELECT_SENDER, require_authorized_sender
 from linnet.conversations.counters import ALLOCATE_SEQUENCE
-from linnet.conversations.models import Member
-from linnet.conversations.queries import ConversationNotFoundError
+from linnet.conversations.models import Conversation, Member
 from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
 from linnet.media.access import attach_media
@@ -27,7 +28,9 @@ from linnet.notifications.tasks import (
     push_message,
     schedule_push,
 )
+from linnet.prepared_queries import PreparedQuery, ResultRow
 from linnet.realtime.publishing import publish_event
+from linnet.users.schemas import PublicUser
 from linnet.voice_notes.tasks import schedule_voice_effect
 
 REQUEST_COLUMNS = [
@@ -40,30 +43,51 @@ REQUEST_COLUMNS = [
     Message.reply_to,
     Message.is_forwarded,
 ]
-ALLOCATION = ALLOCATE_SEQUENCE.cte()
+LOCK_CONVERSATION = (
+    select(Conversation.id)
+    .where(Conversation.id == bindparam("conversation_id"))
+    .with_for_update(key_share=True)
+)
+# SQLAlchemy would also assign a parameter named "id" to the conversation.
+MESSAGE_ID = bindparam("message_id", type_=Message.id.type)
+SENDER = SELECT_SENDER.cte("sender")
+# Has no row for a sender who is refused, or for an id that is already stored.
+ALLOCATION = ALLOCATE_SEQUENCE.where(
+    exists().where(SENDER.c.is_recipient_available),
+    ~exists().where(Message.id == MESSAGE_ID),
+).cte("allocation")
 INSERTION = (
     insert(Message)
     .from_select(
         ["id", "sequence", "revision", "created_at", *REQUEST_COLUMNS],
         select(
-            # SQLAlchemy would also assign a parameter named "id" to the conversation.
-            bindparam("message_id", type_=Message.id.type),
+            MESSAGE_ID,
             ALLOCATION.c.last_sequence,
             ALLOCATION.c.revision,
             ALLOCATION.c.last_message_at,
             *(bindparam(column.key, type_=column.type) for column in REQUEST_COLUMNS),
         ),
     )
-    .on_conflict_do_nothing(index_elements=[Message.id])
-    .returning(Message.id)
-    .cte()
+    .returning(Message.sequence, Message.revision, Message.created_at)
+    .cte("insertion")
 )
-# Locks, allocates and inserts in one round trip. An unknown conversation has no row.
-STORE_MESSAGE = select(ALLOCATION, select(INSERTION).exists().label("is_inserted"))
+STORE_MESSAGE_QUERY = PreparedQuery(
+    "store_message",
+    LOCK_CONVERSATION,
+    select(SENDER, INSERTION).outerjoin_from(SENDER, INSERTION, true()),
+)
+
+
+class MessageIdConflictError(ApiError):
+    def __init__(self, message_id: UUID) -> None:
+        super().__init__(
+            ErrorCode.MESSAGE_ID_CONFLICT,
+            f"id={message_id} belongs to another sender or conversation",
+        )
 
 
 def send_message(*, sender_id: UUID, request: SendMessageRequest) -> MessageResponse:
-    """Stores the message once. A repeated `request.id` rolls the transaction back."""
+    """Stores the message once. The session must have no uncommitted changes."""
     if request.reply_to is not None:
         _require_quotable_message(sender_id, request)
     if request.media_key is not None:
@@ -71,6 +95,7 @@ def send_message(*, sender_id: UUID, request: SendMessageRequest) -> MessageResp
             request.media_key, user_id=sender_id, kinds={MediaKind(request.kind)}
         )
 
+    is_plain_text = request.reply_to is None and request.media_key is None
     has_effect = request.effect is not VoiceEffect.NONE
     columns = {
         "conversation_id": request.conversation_id,
@@ -83,39 +108,47 @@ def send_message(*, sender_id: UUID, request: SendMessageRequest) -> MessageResp
         "reply_to": request.reply_to,
         "is_forwarded": request.is_forwarded,
     }
-    parameters = {**columns, "message_id": request.id, "now": get_current_time()}
-    allocation = db.session.connection().execute(STORE_MESSAGE, parameters).first()
-    if allocation is None:
-        raise ConversationNotFoundError(request.conversation_id)
-    if not allocation.is_inserted:
+    row = _store_message(request.id, columns, uses_autocommit=is_plain_text)
+    if row is None or row.sequence is None:
         db.session.rollback()
-        return _get_stored_message(sender_id, request)
+        # A message that was stored before a block is still acknowledged on a retry.
+        if stored_message := db.session.get(Message, request.id):
+            return _serialize_duplicate(stored_message, sender_id, request)
+    row = require_authorized_sender(row, request.conversation_id)
 
-    # This follows the duplicate check: a message that was stored before a block
-    # must still be acknowledged when its sender retries.
-    sender, member_ids = authorize_sender(
-        sender_id=sender_id,
-        conversation_id=request.conversation_id,
-        conversation_type=allocation.type,
-    )
     if has_effect:
         schedule_voice_effect(request)
     schedule_push(push_message, request.id, delay_seconds=DELIVERY_TIMEOUT_SECONDS)
-    if request.reply_to or request.media_key:
+    if not is_plain_text:
         return publish_message(MESSAGE_NEW, request.id)[sender_id]
     message = MessageResponse.model_validate(
         {
             **columns,
             "id": request.id,
-            "sender": sender,
-            "sequence": allocation.last_sequence,
-            "revision": allocation.revision,
-            "created_at": allocation.last_message_at,
+            "sender": PublicUser.model_validate(row._asdict()),
+            "sequence": row.sequence,
+            "revision": row.revision,
+            "created_at": row.created_at,
             "counts_as_unread": True,
         }
     )
-    publish_event(MESSAGE_NEW, message, member_ids)
+    publish_event(MESSAGE_NEW, message, row.member_ids)
     return message
+
+
+def _store_message(
+    message_id: UUID, columns: Mapping[str, object], *, uses_autocommit: bool
+) -> ResultRow | None:
+    values = {**columns, "message_id": message_id, "now": get_current_time()}
+    try:
+        if uses_autocommit:
+            return STORE_MESSAGE_QUERY.run_with_autocommit(values).first()
+        return STORE_MESSAGE_QUERY.run_in_transaction(values).first()
+    except IntegrityError as error:
+        # The lock does not cover a concurrent use of the id in another conversation.
+        if isinstance(error.orig, UniqueViolation):
+            raise MessageIdConflictError(message_id) from None
+        raise
 
 
 def _require_quotable_message(sender_id: UUID, request: SendMessageRequest) -> None:
@@ -138,18 +171,14 @@ def _require_quotable_message(sender_id: UUID, request: SendMessageRequest) -> N
         )
 
 
-def _get_stored_message(
-    sender_id: UUID, request: SendMessageRequest
+def _serialize_duplicate(
+    stored_message: Message, sender_id: UUID, request: SendMessageRequest
 ) -> MessageResponse:
-    stored_message = db.session.get_one(Message, request.id)
     if (
         stored_message.sender_id != sender_id
         or stored_message.conversation_id != request.conversation_id
     ):
-        raise ApiError(
-            ErrorCode.MESSAGE_ID_CONFLICT,
-            f"id={request.id} belongs to another sender or conversation",
-        )
+        raise MessageIdConflictError(request.id)
     if message := find_message(message_id=request.id, user_id=sender_id):
         return message
     # A sender who has since cleared or left the conversation gets only their own part.

@@ -181,11 +181,7 @@ def _lock_changeable_message(message_id: UUID, user_id: UUID) -> Message:
     message, _ = _lock_user_message(message_id, user_id)
     if message.deleted_for_all:
         raise MessageNotFoundError(message_id)
-    authorize_sender(
-        sender_id=user_id,
-        conversation_id=message.conversation_id,
-        conversation_type=message.conversation.type,
-    )
+    authorize_sender(sender_id=user_id, conversation_id=message.conversation_id)
     return message
 
 

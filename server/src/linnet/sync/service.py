@@ -5,26 +5,31 @@ With separate snapshots, a cursor could pass a change that its page does not con
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from linnet.conversations.summaries import (
     list_conversation_states,
     read_conversation_snapshot,
 )
-from linnet.extensions import db
 from linnet.messages.queries import list_changes, list_history
 from linnet.pagination import split_page
+from linnet.prepared_queries import PreparedQuery
 from linnet.sync.schemas import ChangesResponse, HistoryResponse, SyncResponse
 from linnet.users.models import User
 
 SYNC_PAGE_SIZE = 1000
 
+ACCOUNT_REVISION_QUERY = PreparedQuery(
+    "select_account_revision",
+    select(User.account_revision).where(User.id == bindparam("user_id")),
+)
+
 
 def get_sync_state(*, user_id: UUID, after_id: UUID | None) -> SyncResponse:
     """Needs no snapshot: the states come from one statement."""
-    account_revision = db.session.scalars(
-        select(User.account_revision).where(User.id == user_id)
-    ).one()
+    account_revision = ACCOUNT_REVISION_QUERY.run_in_transaction(
+        {"user_id": user_id}
+    ).scalar_one()
     states = list_conversation_states(
         user_id=user_id, after_id=after_id, limit=SYNC_PAGE_SIZE + 1
     )
