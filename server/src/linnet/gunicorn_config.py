@@ -17,12 +17,16 @@ control_socket_disable = True
 def post_worker_init(worker: "Worker") -> None:
     # Imported here because gevent must patch the standard library first.
     import gevent
+    from gevent.server import StreamServer
     from psycogreen.gevent import patch_psycopg
 
     from linnet.realtime.periodic_jobs import start_periodic_jobs
 
     # Unpatched, one query that waits for a lock would stall every greenlet.
     patch_psycopg()
+    # By default each loop iteration accepts 100 connections. After a restart, that
+    # starves the requests in progress until their clients time out and retry.
+    StreamServer.max_accept = 1
     # A debugging aid that would copy a stack trace for each greenlet of each socket.
     gevent.config.track_greenlet_tree = False
     # A collection pauses every socket. Exempt the loaded code, and collect less often.
