@@ -42,7 +42,7 @@ export default defineConfig(
       "@typescript-eslint/no-non-null-assertion": "error",
       "@typescript-eslint/no-require-imports": [
         "error",
-        { allow: ["\\.(gif|jpg|m4a|mp3|png|ttf|wav|webp)$"] },
+        { allow: ["\\.(gif|jpg|m4a|mp3|png|tsv|ttf|wav|webp)$"] },
       ],
       "@typescript-eslint/no-unused-vars": [
         "error",

@@ -32,6 +32,7 @@ module.exports = {
     // The build that the phone preset selects returns no response body in Node.
     "^axios$": "<rootDir>/node_modules/axios/dist/node/axios.cjs",
   },
+  transform: { "\\.tsv$": "<rootDir>/src/testing/textAssetTransformer.js" },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED_PACKAGES.join("|")})`,
     "/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/",

@@ -10,4 +10,7 @@ config.resolver.blockList.push(/[\\/](\.venv|\.mypy_cache|test-results)[\\/]/);
 // expo-sqlite runs as WebAssembly in the browser.
 config.resolver.assetExts.push("wasm");
 
+// The emoji search keywords.
+config.resolver.assetExts.push("tsv");
+
 module.exports = config;

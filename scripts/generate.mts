@@ -1,12 +1,13 @@
-/** Writes server/openapi.json, the app's API types and its license list. With `--check`, fails if any is out of date. */
+/** Writes server/openapi.json, and the app's API types, license list and emoji data. With `--check`, fails if any is out of date. */
 import { execFileSync } from "node:child_process";
-import { readFileSync, writeFileSync } from "node:fs";
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
 import { PYTHON_PATH } from "./stack/serverCommands.mts";
 import { ROOT_DIRECTORY } from "./stack/settings.mts";
 
 const OPENAPI_PATH = "server/openapi.json";
+const EMOJI_SCRIPT_PATH = "scripts/generateEmojiData.ts";
 const MAX_OUTPUT_BYTES = 16 * 1024 * 1024;
 const isCheck = process.argv.includes("--check");
 
@@ -33,3 +34,12 @@ generateFile("src/api/generated/schema.d.ts", "openapi-typescript", [
 generateFile("src/settings/about/generated/licenses.json", process.execPath, [
   "scripts/listLicenses.mts",
 ]);
+generateFile("src/emoji/generated/catalog.json", "tsx", [EMOJI_SCRIPT_PATH]);
+for (const language of readdirSync(
+  path.join(ROOT_DIRECTORY, "src/i18n/locales"),
+)) {
+  generateFile(`src/emoji/generated/keywords/${language}.tsv`, "tsx", [
+    EMOJI_SCRIPT_PATH,
+    language,
+  ]);
+}

@@ -1,4 +1,5 @@
 import axios from "axios";
+import { Asset } from "expo-asset";
 
 import type { Files, LocalFile } from "../../src/services/Files";
 import { createCacheFileStore, readBlob } from "./createCacheFileStore";
@@ -16,6 +17,8 @@ export const browserFiles: Files = {
   cache: createCacheFileStore("media"),
   outbox: createCacheFileStore("outbox"),
   getFileSizeBytes: async (uri) => (await readBlob(uri)).size,
+  readAssetText: async (assetModule) =>
+    (await readBlob(Asset.fromModule(assetModule).uri)).text(),
   deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
 
   async uploadFile({ uri }, fields, { url, headers, signal, onProgress }) {

@@ -37,6 +37,8 @@ export interface Files {
   /** The attachments of unsent messages. */
   outbox: FileStore;
   getFileSizeBytes(uri: string): Promise<number>;
+  /** Reads a text file that ships with the app. `assetModule` is the result of `require`. */
+  readAssetText(assetModule: number): Promise<string>;
   /** Deletes a file that is in neither store. */
   deleteTemporaryFile(uri: string): Promise<void>;
   /** Posts `file` as the multipart field "file". The data is the response body. */

@@ -6,6 +6,7 @@ import { startContacts } from "../contacts/contactStore";
 import { startCredit } from "../credit/startCredit";
 import { startKeypad } from "../dialer/keypadStore";
 import { startLocationSharing } from "../discovery/nearby/locationSharing";
+import { startEmojiPreferences } from "../emoji/emojiStore";
 import { startMedia } from "../media/startMedia";
 import { startNotifications } from "../notifications/startNotifications";
 import { combineCleanups } from "../services/combineCleanups";
@@ -34,6 +35,7 @@ const SESSION_TASKS: SessionTask[] = [
   startChannelEvents,
   startPlaybackInterruptions,
   startRecentStickers,
+  startEmojiPreferences,
   startLocationSharing,
   startNotifications,
   startQuickActions,

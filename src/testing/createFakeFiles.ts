@@ -1,3 +1,5 @@
+import { readFileSync } from "node:fs";
+
 import { httpClient } from "../api/client";
 import type { Files, FileStore } from "../services/Files";
 import type { MediaPicker } from "../services/MediaPicker";
@@ -10,6 +12,7 @@ export function createFakeFiles() {
     cache: createFakeFileStore("cache"),
     outbox: createFakeFileStore("outbox"),
     getFileSizeBytes: jest.fn(async () => FILE_SIZE_BYTES),
+    readAssetText: async (assetPath) => readFileSync(assetPath, "utf8"),
     deleteTemporaryFile: jest.fn(async () => undefined),
     uploadFile: ({ uri }, fields, { url, headers }) =>
       httpClient.post(getPath(url), { ...fields, uri }, { headers }),

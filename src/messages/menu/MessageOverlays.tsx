@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
 import { useCurrentUser } from "../../auth/sessionStore";
+import { EmojiPicker } from "../../emoji/EmojiPicker";
 import { Sheet } from "../../ui/overlays/Sheet";
 import { useConversationContext } from "../ConversationContext";
 import type { Message } from "../data/types";
 import { ForwardForm } from "../forwarding/ForwardForm";
 import type { MessageOverlayType } from "../interactionStore";
-import { EmojiGrid } from "../reactions/EmojiGrid";
 import { toggleReaction } from "../reactions/toggleReaction";
 import { MessageMemberList } from "./MessageMemberList";
 import { MessageMenu } from "./MessageMenu";
@@ -75,7 +75,7 @@ export function MessageOverlays({
         isFullHeight
         title={t("reactions.title")}
       >
-        <EmojiGrid onSelect={selectEmoji} />
+        <EmojiPicker onSelect={selectEmoji} />
       </Sheet>
       <Sheet
         {...getSheetProps("forward")}

@@ -2,10 +2,12 @@ import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { EmojiButton } from "../../emoji/EmojiButton";
+import { useSkinTone } from "../../emoji/emojiStore";
+import { applySkinTone } from "../../emoji/skinTones";
 import { IconButton } from "../../ui/IconButton";
 import { createThemedStyles } from "../../ui/theme/createThemedStyles";
 import { radii, spacing } from "../../ui/theme/tokens";
-import { EmojiButton } from "./EmojiButton";
 
 export const QUICK_REACTIONS_HEIGHT = 54;
 const QUICK_EMOJI = ["❤️", "👍", "😂", "😮", "😢", "🙏"];
@@ -23,9 +25,11 @@ export function QuickReactions({
 }: QuickReactionsProps) {
   const { t } = useTranslation("messages");
   const styles = useStyles();
+  const skinTone = useSkinTone();
+  const emojis = QUICK_EMOJI.map((emoji) => applySkinTone(emoji, skinTone));
   return (
     <View style={styles.bar}>
-      {QUICK_EMOJI.map((emoji) => (
+      {emojis.map((emoji) => (
         <EmojiButton
           key={emoji}
           emoji={emoji}

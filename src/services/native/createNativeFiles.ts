@@ -1,3 +1,4 @@
+import { Asset } from "expo-asset";
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths, UploadType } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
@@ -18,12 +19,18 @@ export function createNativeFiles(): Files {
     cache: createDirectoryFileStore(new Directory(Paths.cache, "media")),
     outbox: createDirectoryFileStore(new Directory(Paths.document, "outbox")),
     getFileSizeBytes: async (uri) => new File(uri).size,
+    readAssetText,
     deleteTemporaryFile: async (uri) => new File(uri).delete(),
     uploadFile,
     downloadFile,
     openFile,
     shareFile,
   };
+}
+
+async function readAssetText(assetModule: number): Promise<string> {
+  const asset = await Asset.fromModule(assetModule).downloadAsync();
+  return new File(asset.localUri ?? asset.uri).text();
 }
 
 async function uploadFile(
