@@ -3,6 +3,7 @@ import { Asset } from "expo-asset";
 
 import type { Files, LocalFile } from "../../src/services/Files";
 import { createCacheFileStore, readBlob } from "./createCacheFileStore";
+import { createVideoThumbnail } from "./createVideoThumbnail";
 
 const transferClient = axios.create({ validateStatus: () => true });
 
@@ -19,6 +20,7 @@ export const browserFiles: Files = {
   getFileSizeBytes: async (uri) => (await readBlob(uri)).size,
   readAssetText: async (assetModule) =>
     (await readBlob(Asset.fromModule(assetModule).uri)).text(),
+  createVideoThumbnail,
   deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
 
   async uploadFile({ uri }, fields, { url, headers, signal, onProgress }) {

@@ -18,6 +18,11 @@ function formatTimestamp(
   return getDateTimeFormat(options).format(dayjs(timestamp).toDate());
 }
 
+/** A label starts with a capital, also where weekdays and months otherwise do not. */
+function capitalizeLabel(label: string): string {
+  return label.charAt(0).toUpperCase() + label.slice(1);
+}
+
 function getElapsedDayCount(timestamp: Timestamp): number {
   return dayjs().startOf("day").diff(dayjs(timestamp).startOf("day"), "day");
 }
@@ -32,9 +37,7 @@ function formatDay(timestamp: Timestamp, width: "short" | "long"): string {
     return i18n.t("yesterday");
   }
   if (elapsedDayCount > 1 && elapsedDayCount < DAYS_PER_WEEK) {
-    const weekday = formatTimestamp(timestamp, { weekday: width });
-    // A label starts with a capital, also where weekdays otherwise do not.
-    return weekday.charAt(0).toUpperCase() + weekday.slice(1);
+    return capitalizeLabel(formatTimestamp(timestamp, { weekday: width }));
   }
   // Compares formatted years, because the Persian year starts in March.
   const isCurrentYear = formatYear(timestamp) === formatYear(Date.now());
@@ -61,6 +64,13 @@ export function formatDayLabel(timestamp: Timestamp): string {
   return getElapsedDayCount(timestamp) === 0
     ? i18n.t("today")
     : formatDay(timestamp, "long");
+}
+
+/** Returns "January 2027". */
+export function formatMonth(timestamp: Timestamp): string {
+  return capitalizeLabel(
+    formatTimestamp(timestamp, { month: "long", year: "numeric" }),
+  );
 }
 
 export function formatCount(count: number): string {

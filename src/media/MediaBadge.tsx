@@ -10,14 +10,18 @@ import { radii, spacing } from "../ui/theme/tokens";
 import { formatFileSize } from "./formatFileSize";
 import type { Media } from "./types";
 
-/** The duration, "GIF" and download size in the corner of a preview. */
+interface MediaBadgeProps {
+  media: Media;
+  hasSize: boolean;
+  isInCorner?: boolean;
+}
+
+/** The duration, "GIF" and download size of a preview. */
 export function MediaBadge({
   media,
   hasSize,
-}: {
-  media: Media;
-  hasSize: boolean;
-}) {
+  isInCorner = true,
+}: MediaBadgeProps) {
   const { t } = useTranslation("media");
   const styles = useStyles();
   const labels = [
@@ -30,7 +34,7 @@ export function MediaBadge({
     return null;
   }
   return (
-    <View style={styles.badge}>
+    <View style={[styles.badge, isInCorner && styles.corner]}>
       <Text
         variant="badge"
         tone="onMedia"
@@ -43,10 +47,8 @@ export function MediaBadge({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  corner: { position: "absolute", top: spacing.sm, start: spacing.sm },
   badge: {
-    position: "absolute",
-    top: spacing.sm,
-    start: spacing.sm,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,

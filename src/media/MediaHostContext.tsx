@@ -6,7 +6,10 @@ import {
   type ViewStyle,
 } from "react-native";
 
+import { getContentSource } from "./downloads/fileSources";
+import type { Media } from "./types";
 import type { AutoDownload } from "./useMediaFile";
+import { openMediaViewer } from "./viewer/mediaViewerStore";
 
 const PRESSED_STYLE = { opacity: 0.7 };
 
@@ -18,6 +21,7 @@ export interface MediaHost {
   autoDownload: AutoDownload;
   /** Set while the media is being uploaded, or waits for that. */
   upload: { progress: number; onCancel: () => void } | null;
+  openViewer: (media: Media) => void;
   /** Lets the host keep its own gestures, such as a message's long-press, on the media's controls. */
   Pressable: ComponentType<MediaPressableProps>;
 }
@@ -31,9 +35,15 @@ function MediaPressable({ style, ...pressableProps }: MediaPressableProps) {
   );
 }
 
+function openSingleMedia(media: Media): void {
+  const { key: id } = getContentSource(media);
+  openMediaViewer({ items: [{ id, media }], initialItemId: id });
+}
+
 export const DEFAULT_MEDIA_HOST: MediaHost = {
   autoDownload: "policy",
   upload: null,
+  openViewer: openSingleMedia,
   Pressable: MediaPressable,
 };
 

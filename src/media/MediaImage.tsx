@@ -3,9 +3,8 @@ import { StyleSheet } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { durations } from "../ui/theme/tokens";
-import { getContentSource, getThumbnailSource } from "./downloads/fileSources";
-import { useFile } from "./downloads/useFile";
-import { isServerMedia, type Media, type ServerMedia } from "./types";
+import { getContentSource } from "./downloads/fileSources";
+import { isServerMedia, type Media } from "./types";
 
 interface MediaImageProps {
   media: Media;
@@ -37,15 +36,4 @@ export function MediaImage({
       style={StyleSheet.absoluteFill}
     />
   );
-}
-
-export function MediaThumbnail({
-  media,
-  shouldDownload,
-}: {
-  media: ServerMedia;
-  shouldDownload: boolean;
-}) {
-  const { uri } = useFile(getThumbnailSource(media.mediaKey), shouldDownload);
-  return <MediaImage media={media} uri={uri} />;
 }

@@ -8,12 +8,12 @@ import { getAspectRatio } from "./getAspectRatio";
 import { InlineVideo } from "./InlineVideo";
 import { MediaBadge } from "./MediaBadge";
 import { MediaHostContext } from "./MediaHostContext";
-import { MediaImage, MediaThumbnail } from "./MediaImage";
+import { MediaImage } from "./MediaImage";
 import { MediaOverlayButton } from "./MediaOverlayButton";
-import { isServerMedia, type Media } from "./types";
+import { MediaThumbnail } from "./MediaThumbnail";
+import type { Media } from "./types";
 import { useMediaFile } from "./useMediaFile";
 import { useTransferAction } from "./useTransferAction";
-import { openMediaViewer } from "./viewer/mediaViewerStore";
 
 const MIN_ASPECT_RATIO = 3 / 4;
 const MAX_ASPECT_RATIO = 2;
@@ -28,7 +28,7 @@ interface MediaPreviewProps {
 export function MediaPreview({ media, style }: MediaPreviewProps) {
   const { t } = useTranslation("media");
   const styles = useStyles();
-  const { autoDownload, Pressable } = use(MediaHostContext);
+  const { autoDownload, openViewer, Pressable } = use(MediaHostContext);
   const file = useMediaFile(media, autoDownload);
   const transferAction = useTransferAction(media, file);
   const aspectRatio = clamp(
@@ -43,11 +43,11 @@ export function MediaPreview({ media, style }: MediaPreviewProps) {
       <Pressable
         role="button"
         aria-label={t("open", { name: t(`kinds.${media.kind}`) })}
-        onPress={() => openMediaViewer(media)}
+        onPress={() => openViewer(media)}
         style={StyleSheet.absoluteFill}
       >
         {!isVideo && <MediaImage media={media} uri={file.uri} />}
-        {isVideo && isServerMedia(media) && (
+        {isVideo && (
           <MediaThumbnail
             media={media}
             shouldDownload={

@@ -1,4 +1,8 @@
-import { useVideoPlayer, VideoView } from "expo-video";
+import {
+  useVideoPlayer,
+  type VideoPlayer as NativePlayer,
+  VideoView,
+} from "expo-video";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -8,14 +12,20 @@ import { Text } from "../ui/Text";
 import { createThemedStyles } from "../ui/theme/createThemedStyles";
 import { spacing } from "../ui/theme/tokens";
 
+interface VideoPlayerProps {
+  uri: string;
+  /** Hides the system's controls, and passes the player to the caller's own. It must be stable. */
+  onPlayerChange?: (player: NativePlayer | null) => void;
+}
+
 /** Fills its parent and starts playing, except during a call, whose audio session it would replace. */
-export function VideoPlayer({ uri }: { uri: string }) {
+export function VideoPlayer(props: VideoPlayerProps) {
   const { t } = useTranslation("media");
   const styles = useStyles();
   const hasCall = useCallStore(selectHasCall);
 
   if (!hasCall) {
-    return <VideoPlayback uri={uri} />;
+    return <VideoPlayback {...props} />;
   }
   return (
     <View style={[styles.fill, styles.notice]}>
@@ -26,15 +36,21 @@ export function VideoPlayer({ uri }: { uri: string }) {
   );
 }
 
-function VideoPlayback({ uri }: { uri: string }) {
+function VideoPlayback({ uri, onPlayerChange }: VideoPlayerProps) {
   const styles = useStyles();
   const player = useVideoPlayer(uri);
+
   useEffect(() => player.play(), [player]);
+  useEffect(() => {
+    onPlayerChange?.(player);
+    return () => onPlayerChange?.(null);
+  }, [player, onPlayerChange]);
 
   // A SurfaceView ignores rounded corners and transforms on Android.
   return (
     <VideoView
       player={player}
+      nativeControls={!onPlayerChange}
       surfaceType="textureView"
       playsInline
       style={styles.fill}

@@ -22,6 +22,12 @@ const PICKED_PHOTO = {
   fileName: "image.jpeg",
   mimeType: "image/jpeg",
 };
+const PICKED_VIDEO = {
+  kind: "video",
+  uri: "file:///video",
+  fileName: "video.mp4",
+  mimeType: "video/mp4",
+};
 const PICKED_DOCUMENT = {
   kind: "file",
   uri: "file:///document",
@@ -107,6 +113,33 @@ describe("sending", () => {
     await pressButton("Remove 見積書.pdf");
 
     expect(screen.queryByText("見積書.pdf")).toBeNull();
+  });
+
+  test("an unsent video gets a thumbnail from its outbox file", async () => {
+    jest
+      .spyOn(services.files, "uploadFile")
+      .mockReturnValue(new Promise(() => undefined));
+    await attachFiles([PICKED_VIDEO]);
+
+    await pressButton("Send");
+
+    await waitFor(() =>
+      expect(services.files.createVideoThumbnail).toHaveBeenCalledWith(
+        expect.stringContaining("/outbox/"),
+      ),
+    );
+  });
+
+  test("removing a staged video deletes its thumbnail", async () => {
+    await attachFiles([PICKED_VIDEO]);
+
+    await pressButton("Remove Video");
+
+    await waitFor(() =>
+      expect(services.files.deleteTemporaryFile).toHaveBeenCalledWith(
+        "file:///video.jpg",
+      ),
+    );
   });
 
   test("stages ten files and names the limit", async () => {

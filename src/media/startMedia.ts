@@ -9,6 +9,7 @@ import {
   resetFailedDownloads,
   resetFileStatuses,
 } from "./downloads/fileStatusStore";
+import { resetSharedMedia } from "./shared/useSharedMedia";
 import { useMediaViewerStore } from "./viewer/mediaViewerStore";
 
 /** The session task that retries downloads on reconnect, and deletes files with their message or account. */
@@ -16,15 +17,16 @@ export function startMedia({ files }: Services): () => void {
   const userId = getSession().user.id;
   const unsubscribe = combineCleanups([
     subscribeToConnect(resetFailedDownloads),
-    subscribeToMediaDeletion(
-      (mediaKey) => void deleteCachedMedia(files, mediaKey),
-    ),
+    subscribeToMediaDeletion((mediaKey) => {
+      void deleteCachedMedia(files, mediaKey);
+      resetSharedMedia();
+    }),
   ]);
 
   return () => {
     unsubscribe();
     resetFileStatuses();
-    useMediaViewerStore.setState({ media: null });
+    useMediaViewerStore.setState({ request: null });
     if (hasSignedOut(userId)) {
       resetDownloadSettings();
       void files.cache.deleteAllFiles();

@@ -39,6 +39,8 @@ export interface Files {
   getFileSizeBytes(uri: string): Promise<number>;
   /** Reads a text file that ships with the app. `assetModule` is the result of `require`. */
   readAssetText(assetModule: number): Promise<string>;
+  /** Resolves with the URI of a temporary JPEG of the first frame. */
+  createVideoThumbnail(videoUri: string): Promise<string>;
   /** Deletes a file that is in neither store. */
   deleteTemporaryFile(uri: string): Promise<void>;
   /** Posts `file` as the multipart field "file". The data is the response body. */

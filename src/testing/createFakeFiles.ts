@@ -13,6 +13,7 @@ export function createFakeFiles() {
     outbox: createFakeFileStore("outbox"),
     getFileSizeBytes: jest.fn(async () => FILE_SIZE_BYTES),
     readAssetText: async (assetPath) => readFileSync(assetPath, "utf8"),
+    createVideoThumbnail: jest.fn(async (videoUri) => `${videoUri}.jpg`),
     deleteTemporaryFile: jest.fn(async () => undefined),
     uploadFile: ({ uri }, fields, { url, headers }) =>
       httpClient.post(getPath(url), { ...fields, uri }, { headers }),

@@ -19,11 +19,11 @@ function ScreenLayout() {
 
 /**
  * Renders one screen or component inside the app's providers, with `params` as its search
- * parameters. Every other route is blank; assert navigation with the returned `getPathname`.
+ * parameters. A route that `otherRoutes` lacks is blank; assert navigation with the returned `getPathname`.
  */
 export function renderScreen(
   element: ReactElement,
-  { services = createTestServices(), params = {} } = {},
+  { services = createTestServices(), params = {}, otherRoutes = {} } = {},
 ) {
   return renderRoutes({
     Layout: ScreenLayout,
@@ -31,6 +31,7 @@ export function renderScreen(
       "./subject.tsx": { default: () => element },
       "./index.tsx": { default: () => null },
       "./[...segments].tsx": { default: () => null },
+      ...otherRoutes,
     },
     services,
     url: `/subject?${new URLSearchParams(params)}`,

@@ -1,4 +1,5 @@
 import { Image } from "expo-image";
+import { PlayIcon } from "phosphor-react-native/src/icons/Play";
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -13,6 +14,7 @@ import { UserText } from "../../ui/UserText";
 import { formatFileSize } from "../formatFileSize";
 import { getFileIcon } from "../getFileIcon";
 import type { StagedFile } from "../types";
+import { useVideoThumbnail } from "../useVideoThumbnail";
 import type { StagedAttachments } from "./useStagedAttachments";
 
 const TILE_SIZE = 84;
@@ -61,23 +63,30 @@ function StagedFileTile({
 }) {
   const { t } = useTranslation("media");
   const styles = useStyles();
+  const isVideo = file.kind === "video";
+  const frameUri = useVideoThumbnail(isVideo ? file.uri : null);
   const name = file.kind === "file" ? file.fileName : t(`kinds.${file.kind}`);
 
   return (
     <View style={styles.tile}>
-      {file.kind === "image" || file.kind === "animation" ? (
-        <Image
-          source={file.uri}
-          cachePolicy="none"
-          style={StyleSheet.absoluteFill}
-        />
-      ) : (
+      {file.kind === "file" ? (
         <View style={styles.details}>
           <Icon icon={getFileIcon(file.mimeType)} tone="accent" weight="fill" />
           <UserText text={name} variant="label" numberOfLines={1} />
           <Text variant="caption" tone="muted">
             {formatFileSize(file.sizeBytes)}
           </Text>
+        </View>
+      ) : (
+        <Image
+          source={isVideo ? frameUri : file.uri}
+          cachePolicy="none"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {isVideo && (
+        <View style={styles.videoBadge}>
+          <Icon icon={PlayIcon} size={16} tone="onMedia" weight="fill" />
         </View>
       )}
       <ScalePressable
@@ -108,6 +117,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.xxs,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
+  },
+  videoBadge: {
+    alignSelf: "center",
+    padding: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.scrim,
   },
   removeButton: {
     position: "absolute",

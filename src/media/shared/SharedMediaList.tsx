@@ -5,11 +5,11 @@ import { ImagesIcon } from "phosphor-react-native/src/icons/Images";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { getErrorMessage } from "../../api/getErrorMessage";
+import { QueryPlaceholder } from "../../connection/QueryPlaceholder";
 import { RequestErrorBanner } from "../../connection/RequestErrorBanner";
+import { SectionLabel } from "../../ui/SectionLabel";
 import { Spinner } from "../../ui/Spinner";
 import { EmptyState } from "../../ui/states/EmptyState";
-import { ErrorState } from "../../ui/states/ErrorState";
 import { ListSkeleton } from "../../ui/states/ListSkeleton";
 import { spacing } from "../../ui/theme/tokens";
 import { useBottomInset } from "../../ui/useBottomInset";
@@ -19,7 +19,17 @@ import {
   type MediaHost,
   MediaHostContext,
 } from "../MediaHostContext";
-import { GRID_COLUMN_COUNT, MediaGridSkeleton, MediaTile } from "./MediaTile";
+import type { MediaItem } from "../MediaItem";
+import { openMediaViewer } from "../viewer/mediaViewerStore";
+import {
+  buildSharedMediaRows,
+  type SharedMediaRow,
+} from "./buildSharedMediaRows";
+import {
+  GRID_COLUMN_COUNT,
+  MediaGridRow,
+  MediaGridSkeleton,
+} from "./MediaGridRow";
 import { type SharedMediaCategory, useSharedMedia } from "./useSharedMedia";
 
 const LIST_MEDIA_HOST: MediaHost = {
@@ -41,16 +51,38 @@ export function SharedMediaList({
   const query = useSharedMedia(conversationId, category);
   const isGrid = category === "visual";
 
-  if (!query.data && query.error) {
+  function openItem({ id }: MediaItem) {
+    openMediaViewer({
+      items: query.data ?? [],
+      initialItemId: id,
+      conversationId,
+    });
+  }
+
+  function renderRow({ item: row }: { item: SharedMediaRow }) {
+    if (row.type === "heading") {
+      return <SectionLabel title={row.title} style={styles.heading} />;
+    }
+    if (isGrid) {
+      return <MediaGridRow items={row.items} onPressItem={openItem} />;
+    }
     return (
-      <ErrorState
-        message={getErrorMessage(query.error)}
-        onRetry={() => void query.refetch()}
-      />
+      <>
+        {row.items.map(({ id, media }) => (
+          <FileCard key={id} media={media} style={styles.file} />
+        ))}
+      </>
     );
   }
+
   if (!query.data) {
-    return isGrid ? <MediaGridSkeleton /> : <ListSkeleton />;
+    return (
+      <QueryPlaceholder
+        error={query.error}
+        onRetry={query.refetch}
+        skeleton={isGrid ? <MediaGridSkeleton /> : <ListSkeleton />}
+      />
+    );
   }
   if (query.data.length === 0) {
     return (
@@ -68,16 +100,10 @@ export function SharedMediaList({
   return (
     <MediaHostContext value={LIST_MEDIA_HOST}>
       <FlashList
-        data={query.data}
-        numColumns={isGrid ? GRID_COLUMN_COUNT : 1}
-        keyExtractor={(item) => item.messageId}
-        renderItem={({ item }) =>
-          isGrid ? (
-            <MediaTile media={item.media} />
-          ) : (
-            <FileCard media={item.media} style={styles.file} />
-          )
-        }
+        data={buildSharedMediaRows(query.data, isGrid ? GRID_COLUMN_COUNT : 1)}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        renderItem={renderRow}
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={query.loadNextPage}
         ListFooterComponent={
@@ -101,6 +127,7 @@ export function SharedMediaList({
 }
 
 const styles = StyleSheet.create({
+  heading: { paddingTop: spacing.md, paddingBottom: spacing.sm },
   file: { paddingVertical: 10 },
   footer: { paddingTop: spacing.md },
 });

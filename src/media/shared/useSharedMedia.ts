@@ -1,38 +1,45 @@
 import { requestApi } from "../../api/client";
+import type { Page } from "../../api/fetchAllPages";
+import { queryClient } from "../../api/queryClient";
 import { usePagedQuery } from "../../api/usePagedQuery";
-import type { ServerMedia } from "../types";
+import { type MediaItem, toMediaItems } from "../MediaItem";
+
+const QUERY_KEY_PREFIX = "sharedMediaItems";
 
 export const SHARED_MEDIA_CATEGORIES = ["visual", "files"] as const;
 
 export type SharedMediaCategory = (typeof SHARED_MEDIA_CATEGORIES)[number];
 
-export interface SharedMediaItem {
-  messageId: string;
-  media: ServerMedia;
+export async function fetchSharedMedia(
+  conversationId: string,
+  category: SharedMediaCategory,
+  beforeSequence: number | undefined,
+): Promise<Page<MediaItem>> {
+  const page = await requestApi(
+    "get",
+    "/conversations/{conversation_id}/media",
+    {
+      path: { conversation_id: conversationId },
+      query: { category, beforeSequence },
+    },
+  );
+  return { ...page, items: toMediaItems(page.items) };
 }
 
 export function useSharedMedia(
   conversationId: string,
   category: SharedMediaCategory,
 ) {
-  return usePagedQuery<SharedMediaItem>(
-    ["sharedMedia", conversationId, category],
-    async (cursor) => {
-      const page = await requestApi(
-        "get",
-        "/conversations/{conversation_id}/media",
-        {
-          path: { conversation_id: conversationId },
-          query: {
-            category,
-            beforeSequence: cursor ? Number(cursor) : undefined,
-          },
-        },
-      );
-      const items = page.items.flatMap(({ id, media }) =>
-        media ? [{ messageId: id, media }] : [],
-      );
-      return { ...page, items };
-    },
+  return usePagedQuery([QUERY_KEY_PREFIX, conversationId, category], (cursor) =>
+    fetchSharedMedia(
+      conversationId,
+      category,
+      cursor ? Number(cursor) : undefined,
+    ),
   );
+}
+
+/** Empties the cached lists, which would otherwise keep a deleted message's caption and file name. */
+export function resetSharedMedia(): void {
+  void queryClient.resetQueries({ queryKey: [QUERY_KEY_PREFIX] });
 }

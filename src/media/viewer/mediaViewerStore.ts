@@ -2,15 +2,34 @@ import { router } from "expo-router";
 import { Keyboard } from "react-native";
 import { create } from "zustand";
 
-import type { Media } from "../types";
+import type { MediaItem } from "../MediaItem";
+
+/** Only `id` and `media` are required, because a post's media has no message. */
+export type ViewerItem = Pick<MediaItem, "id" | "media"> & Partial<MediaItem>;
+
+export interface ViewerRequest {
+  /** Newest first, so that loading older items changes no index. */
+  items: ViewerItem[];
+  initialItemId: string;
+  /** The conversation whose older media follows `items`. */
+  conversationId?: string;
+  /** Puts older items towards the start edge, as on a timeline, instead of following the order of `items`. */
+  isChronological?: boolean;
+}
 
 /** The media is passed here instead of in the route, so that no link can start a download. */
-export const useMediaViewerStore = create<{ media: Media | null }>(() => ({
-  media: null,
-}));
+export const useMediaViewerStore = create<{ request: ViewerRequest | null }>(
+  () => ({
+    request: null,
+  }),
+);
 
-export function openMediaViewer(media: Media): void {
+export function openMediaViewer(request: ViewerRequest): void {
   Keyboard.dismiss();
-  useMediaViewerStore.setState({ media });
+  useMediaViewerStore.setState({ request });
   router.navigate("/media-viewer");
+}
+
+export function closeMediaViewer(): void {
+  router.back();
 }

@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 
+import { showErrorToast } from "../../connection/showErrorToast";
 import { type MediaHost, MediaHostContext } from "../../media/MediaHostContext";
+import { openMessageMedia } from "../../media/viewer/openMessageMedia";
 import { useConversationContext } from "../ConversationContext";
 import { discardMessage } from "../data/actions";
 import { useUploadProgress } from "../data/attachments";
@@ -23,6 +25,7 @@ export function MessageMediaHost({ message, children }: MessageMediaHostProps) {
     upload: isUploading
       ? { progress, onCancel: () => discardMessage(message.id) }
       : null,
+    openViewer: () => void openMessageMedia(message).catch(showErrorToast),
     Pressable: BubblePressable,
   };
   return <MediaHostContext value={host}>{children}</MediaHostContext>;

@@ -52,6 +52,29 @@ export async function selectMessage(
   return message;
 }
 
+interface MessageKindQuery {
+  conversationId: string;
+  kinds: ServerMessage["kind"][];
+  centerSequence: number;
+  limit: number;
+}
+
+/** Returns the `limit` messages of `kinds` that are closest to `centerSequence`, newest first. */
+export function selectMessagesOfKinds(
+  transaction: Transaction,
+  { conversationId, kinds, centerSequence, limit }: MessageKindQuery,
+): Promise<ServerMessage[]> {
+  return transaction.selectDocuments(
+    `SELECT data FROM (
+       SELECT data, sequence FROM messages
+       WHERE conversation_id = ? AND data ->> '$.kind' IN (${kinds.map(() => "?").join(", ")})
+       ORDER BY abs(sequence - ?)
+       LIMIT ?
+     ) ORDER BY sequence DESC`,
+    [conversationId, ...kinds, centerSequence, limit],
+  );
+}
+
 export async function selectUnreadSummary(
   transaction: Transaction,
   range: MessageRange,

@@ -2,6 +2,7 @@ import { Asset } from "expo-asset";
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths, UploadType } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { getThumbnailAsync } from "expo-video-thumbnails";
 
 import type {
   Files,
@@ -20,6 +21,8 @@ export function createNativeFiles(): Files {
     outbox: createDirectoryFileStore(new Directory(Paths.document, "outbox")),
     getFileSizeBytes: async (uri) => new File(uri).size,
     readAssetText,
+    createVideoThumbnail: async (videoUri) =>
+      (await getThumbnailAsync(videoUri)).uri,
     deleteTemporaryFile: async (uri) => new File(uri).delete(),
     uploadFile,
     downloadFile,

@@ -28,7 +28,7 @@ interface PlayButtonProps {
 
 /** Plays and pauses a voice note. Until its file is transferred, it controls the transfer. */
 export function PlayButton({ noteId, media }: PlayButtonProps) {
-  const { t } = useTranslation("voiceNotes");
+  const { t } = useTranslation("media");
   const { colors } = useTheme();
   const styles = useStyles();
   const { voiceAudio } = useServices();
@@ -44,8 +44,8 @@ export function PlayButton({ noteId, media }: PlayButtonProps) {
   }
 
   const playbackAction: MediaAction = isPlaying
-    ? { icon: PauseIcon, label: t("pause"), onPress: pauseNote }
-    : { icon: PlayIcon, label: t("play"), onPress: startPlaying };
+    ? { icon: PauseIcon, label: t("playback.pause"), onPress: pauseNote }
+    : { icon: PlayIcon, label: t("playback.play"), onPress: startPlaying };
   const { icon, label, progress, onPress } = transferAction ?? playbackAction;
 
   return (

@@ -38,7 +38,7 @@ interface RecordingReviewProps {
 
 /** Replaces the composer after recording, to listen, choose an effect, and send or discard. */
 export function RecordingReview({ recording, header }: RecordingReviewProps) {
-  const { t } = useTranslation(["voiceNotes", "common"]);
+  const { t } = useTranslation(["voiceNotes", "media", "common"]);
   const { files, voiceAudio } = useServices();
   const { sendContent } = useConversationContext();
   const { uri, durationMs, levels } = useStore(recording.store);
@@ -64,7 +64,7 @@ export function RecordingReview({ recording, header }: RecordingReviewProps) {
       );
       recording.closeReview();
     },
-    onError: (error) => showErrorToast(error),
+    onError: showErrorToast,
   });
 
   function playPreview(previewEffect: VoiceEffect): void {
@@ -72,7 +72,7 @@ export function RecordingReview({ recording, header }: RecordingReviewProps) {
     previewMutation.mutate(previewEffect, {
       onSuccess: (previewUri) =>
         previewUri && playNote(voiceAudio, NOTE_ID, previewUri),
-      onError: (error) => showErrorToast(error),
+      onError: showErrorToast,
     });
   }
 
@@ -102,7 +102,9 @@ export function RecordingReview({ recording, header }: RecordingReviewProps) {
           ) : (
             <IconButton
               icon={isPlaying ? PauseIcon : PlayIcon}
-              label={t(isPlaying ? "pause" : "play")}
+              label={t(
+                isPlaying ? "media:playback.pause" : "media:playback.play",
+              )}
               weight="fill"
               onPress={isPlaying ? pauseNote : () => playPreview(effect)}
             />
