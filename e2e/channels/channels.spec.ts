@@ -131,7 +131,7 @@ test("the owner posts a photo without text", async ({ openApp, t }) => {
   await page.getByRole("button", { name: "New post" }).click();
 
   const fileChooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: t("media:attachments.add") }).click();
+  await page.getByRole("button", { name: "Photo or video" }).click();
   await page.getByRole("button", { name: t("media:sources.library") }).click();
   await (await fileChooser).setFiles("assets/icon.png");
   await page.getByRole("button", { name: "Post", exact: true }).click();

@@ -1,4 +1,5 @@
 import { execFileSync } from "node:child_process";
+import { randomUUID } from "node:crypto";
 
 import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
@@ -7,6 +8,8 @@ import {
   createConversation,
   createFriendship,
   createUser,
+  emitEvent,
+  type Session,
 } from "../harness/api";
 
 interface FilePayload {
@@ -39,13 +42,13 @@ export function createPhoto(size = "800x600"): FilePayload {
   return { name: "photo.jpg", mimeType: "image/jpeg", buffer };
 }
 
-export function createVideo(): FilePayload {
+export function createVideo(durationSeconds = 3): FilePayload {
   const buffer = encodeWithFfmpeg(
-    "testsrc=size=160x120:duration=3:rate=10",
+    `testsrc=size=160x120:duration=${durationSeconds}:rate=10`,
     "-c:v",
     "libvpx",
     "-t",
-    "3",
+    String(durationSeconds),
     "-f",
     "webm",
   );
@@ -57,7 +60,12 @@ export async function createFriendConversation() {
   const recipient = await createUser("Bruno Costa");
   await createFriendship(sender, recipient);
   const { id } = await createConversation(sender, recipient);
-  return { sender, recipient, path: `/conversations/${id}` };
+  return {
+    sender,
+    recipient,
+    conversationId: id,
+    path: `/conversations/${id}`,
+  };
 }
 
 export async function attachFiles(
@@ -79,4 +87,43 @@ export async function attachFiles(
 
 export function submitComposer(page: Page, t: TFunction) {
   return page.getByRole("button", { name: t("send"), exact: true }).click();
+}
+
+export async function sendMedia(
+  sender: Session,
+  conversationId: string,
+  file: FilePayload,
+  body?: string,
+) {
+  const [kind] = file.mimeType.split("/");
+  const form = new FormData();
+  form.set("kind", kind);
+  form.set("file", new Blob([file.buffer]), file.name);
+  const response = await fetch(`${process.env.E2E_SERVER_URL}/media`, {
+    method: "POST",
+    headers: { Authorization: `Bearer ${sender.token}`, Connection: "close" },
+    body: form,
+  });
+  const { mediaKey } = await response.json();
+  await emitEvent(sender, "message:send", {
+    id: randomUUID(),
+    conversationId,
+    kind,
+    mediaKey,
+    body,
+  });
+}
+
+/** Drags by `distance`, through the center of the page. */
+export async function dragPointer(
+  page: Page,
+  distance: { x: number; y: number },
+) {
+  const { width, height } = page.viewportSize();
+  await page.mouse.move((width - distance.x) / 2, (height - distance.y) / 2);
+  await page.mouse.down();
+  await page.mouse.move((width + distance.x) / 2, (height + distance.y) / 2, {
+    steps: 10,
+  });
+  await page.mouse.up();
 }

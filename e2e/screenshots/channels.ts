@@ -1,8 +1,9 @@
 import { createChannel, createPost } from "../channels/channelApi";
 import { createUser, signInDemoUser } from "../harness/api";
 import { test } from "../harness/fixtures";
+import { createPhoto } from "../media/mediaFixtures";
 
-test("channels", async ({ openApp, captureScreen, t }) => {
+test("channels", async ({ openApp, captureScreen, t, language }) => {
   const page = await openApp({
     session: await signInDemoUser("sam"),
     path: "/channels",
@@ -31,8 +32,12 @@ test("channels", async ({ openApp, captureScreen, t }) => {
     .waitFor();
   await captureScreen(page, "channels-search");
 
+  await page.setExtraHTTPHeaders({ "Accept-Language": language });
   await page.goto(`${process.env.E2E_SERVER_URL}/c/trail_notes`);
   await captureScreen(page, "channel-public-page");
+
+  await page.goto(`${process.env.E2E_SERVER_URL}/c/no_such_channel`);
+  await captureScreen(page, "channel-public-not-found");
 });
 
 test("channel-owner", async ({ openApp, captureScreen, t }) => {
@@ -62,6 +67,25 @@ test("channel-owner", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "channel-empty");
   await pressButton("channels:form.editTitle");
   await captureScreen(page, "channel-edit");
+  await pressButton("media:avatar.add");
+  await captureScreen(page, "channel-photo-menu");
+  await page.mouse.click(200, 10);
+  await pressButton("channels:form.delete");
+  await captureScreen(page, "channel-delete");
+  await pressButton("common:cancel");
+  await pressButton("common:back");
+
+  await pressButton("channels:post.new");
+  await pressButton("channels:editor.addMedia");
+  const fileChooser = page.waitForEvent("filechooser");
+  await pressButton("media:sources.library");
+  await (await fileChooser).setFiles(createPhoto());
+  const removeButton = page.getByLabel(
+    t("media:attachments.remove", { name: t("media:kinds.image") }),
+  );
+  await removeButton.waitFor();
+  await captureScreen(page, "channel-post-photo");
+  await removeButton.click();
   await pressButton("common:back");
 
   await createPost(

@@ -7,6 +7,7 @@ import {
   createFriendConversation,
   createPhoto,
   createVideo,
+  sendMedia,
   submitComposer,
 } from "../media/mediaFixtures";
 
@@ -41,31 +42,57 @@ test("media-received", async ({ openApp, captureScreen, t }) => {
 
   await page.getByLabel(t("media:playVideo")).click();
   await captureScreen(page, "media-inline-video");
+});
 
-  await page
-    .getByLabel(t("media:open", { name: t("media:kinds.image") }))
-    .first()
-    .click();
-  const photo = page.getByRole("img", { name: t("media:kinds.image") });
-  await photo.waitFor();
+test("media-viewer", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({
+    ...(await getDemoConversation()),
+    devSettings: { networkType: "unknown" },
+  });
+  const viewer = page.locator("[aria-modal]");
+  const openViewer = (kind: string) =>
+    page
+      .getByLabel(t("media:open", { name: t(`media:kinds.${kind}`) }))
+      .first()
+      .click({ position: { x: 30, y: 100 } });
+
+  await openViewer("image");
+  await expect(viewer.getByLabel(t("share"))).toBeEnabled();
   await captureScreen(page, "media-viewer");
 
   await page.mouse.dblclick(160, 400, { delay: 40 });
   await captureScreen(page, "media-viewer-zoomed");
+  await viewer.getByLabel(t("close")).click();
 
-  await page.mouse.dblclick(160, 400, { delay: 40 });
-  await expect
-    .poll(async () => (await photo.boundingBox()).width)
-    .toBe(page.viewportSize().width);
-  await page.mouse.down();
-  await page.mouse.move(160, 650, { steps: 10 });
-  await page.mouse.up();
-  await photo.waitFor({ state: "detached" });
-  await page
-    .getByLabel(t("media:open", { name: t("media:kinds.video") }))
-    .click({ position: { x: 30, y: 60 } });
-  await page.locator("video").waitFor();
+  await openViewer("video");
+  await viewer.getByLabel(t("media:playback.pause")).click();
+  await viewer
+    .getByRole("slider", { name: t("media:kinds.video"), exact: true })
+    .click();
   await captureScreen(page, "media-viewer-video");
+});
+
+test("media-viewer-caption", async ({ openApp, captureScreen, t }) => {
+  const { sender, recipient, conversationId, path } =
+    await createFriendConversation();
+  await sendMedia(
+    sender,
+    conversationId,
+    createPhoto("600x1400"),
+    "The sky from the ferry, just before we lost the signal. ".repeat(3),
+  );
+  const page = await openApp({
+    session: recipient,
+    path,
+    preparePage: (newPage) =>
+      newPage.route("**/media/*", (route) => route.abort()),
+  });
+
+  await page
+    .getByLabel(t("media:open", { name: t("media:kinds.image") }))
+    .click({ position: { x: 30, y: 300 } });
+  await page.getByLabel(t("media:viewer.title")).waitFor();
+  await captureScreen(page, "media-viewer-failed");
 });
 
 test("media-sending", async ({ openApp, captureScreen, t }) => {
@@ -113,7 +140,21 @@ test("media-sending", async ({ openApp, captureScreen, t }) => {
 
 test("shared-media", async ({ openApp, captureScreen, t }) => {
   const { session, path } = await getDemoConversation();
-  const page = await openApp({ session, path: `${path}/media` });
+  const response = Promise.withResolvers<void>();
+  const page = await openApp({
+    session,
+    path: `${path}/media`,
+    preparePage: (newPage) =>
+      newPage.route(/category=visual/, (route) =>
+        response.promise.then(() => route.continue()),
+      ),
+  });
+  await page
+    .getByRole("tab", { name: t("media:shared.files.label") })
+    .waitFor();
+  await captureScreen(page, "shared-media-loading");
+
+  response.resolve();
   await page
     .getByLabel(t("media:open", { name: t("media:kinds.video") }))
     .waitFor();
@@ -148,4 +189,9 @@ test("auto-download", async ({ openApp, captureScreen, t }) => {
 
   await sizeLimitRow.click();
   await captureScreen(page, "auto-download-size-limit");
+
+  await page.getByRole("radio").first().click();
+  await page.getByText(t("media:storage.clear")).click();
+  await page.getByText(t("media:storage.clearMessage")).waitFor();
+  await captureScreen(page, "auto-download-clear-cache");
 });

@@ -2,12 +2,28 @@ import { signInDemoUser } from "../harness/api";
 import { test } from "../harness/fixtures";
 
 test("sticker-picker", async ({ openApp, captureScreen, t }) => {
-  const page = await openApp({ session: await signInDemoUser("sam") });
+  const failure = Promise.withResolvers<void>();
+  const page = await openApp({
+    session: await signInDemoUser("sam"),
+    preparePage: (newPage) =>
+      newPage.route("**/sticker-packs", (route) =>
+        failure.promise.then(() => route.abort()),
+      ),
+  });
   await page.getByRole("button", { name: /^Leila Karimi/ }).click();
   await page.getByText("Tickets are booked").waitFor();
   await page
     .getByRole("button", { name: t("stickers:title"), exact: true })
     .click();
+  await captureScreen(page, "sticker-picker-loading");
+
+  failure.resolve();
+  const retryButton = page.getByRole("button", { name: t("retry") });
+  await retryButton.waitFor();
+  await captureScreen(page, "sticker-picker-error");
+
+  await page.unrouteAll();
+  await retryButton.click();
   await page
     .getByRole("tab", { name: "Animals" })
     .locator("img")

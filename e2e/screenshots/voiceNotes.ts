@@ -21,19 +21,21 @@ test("voice-note", async ({ openApp, captureScreen, t }) => {
   const getButton = (key) =>
     page.getByRole("button", { name: t(key), exact: true }).last();
   await page.getByRole("button", { name: /^Leila Karimi/ }).click();
-  await getButton("voiceNotes:play").waitFor();
+  await getButton("media:playback.play").waitFor();
 
   await getButton("voiceNotes:record").hover();
   await page.mouse.down();
-  await expect(page.getByRole("timer")).toHaveText(/[3-9٣-٩]$/);
+  await expect(page.getByRole("timer")).toHaveText(/[3-9٣-٩۳-۹]$/);
   // Moving up locks the recording.
   await page.mouse.move(350, 500, { steps: 4 });
   await page.mouse.up();
   await captureScreen(page, "voice-note-recording");
 
   await getButton("voiceNotes:stop").click();
-  await page.getByText(t("voiceNotes:effects.robot")).last().click();
-  await getButton("voiceNotes:pause").click();
+  await page
+    .getByRole("radio", { name: t("voiceNotes:effects.robot") })
+    .click();
+  await getButton("media:playback.pause").click();
   await captureScreen(page, "voice-note-review");
 
   await getButton("send").click();
@@ -41,8 +43,22 @@ test("voice-note", async ({ openApp, captureScreen, t }) => {
     .getByTestId("message")
     .filter({ hasText: t("voiceNotes:effects.robot") })
     .last();
-  await sentMessage.getByLabel(t("voiceNotes:play"), { exact: true }).click();
-  await expect(sentMessage).toContainText(/[0٠]:[0٠][1١2٢]/);
-  await getButton("voiceNotes:pause").click();
+  await sentMessage
+    .getByLabel(t("media:playback.play"), { exact: true })
+    .click();
+  await expect(sentMessage).toContainText(/[0٠۰]:[0٠۰][12١٢۱۲]/);
+  await getButton("media:playback.pause").click();
   await captureScreen(page, "voice-note-sent");
+});
+
+test("voice-note-denied", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({
+    session: await signInDemoUser("sam"),
+    devSettings: { permissions: { microphone: "denied" } },
+  });
+  await page.getByRole("button", { name: /^Leila Karimi/ }).click();
+
+  await page.getByLabel(t("voiceNotes:record")).click();
+  await page.getByText(t("voiceNotes:permission.message")).waitFor();
+  await captureScreen(page, "voice-note-denied");
 });

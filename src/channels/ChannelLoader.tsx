@@ -46,13 +46,11 @@ export function ChannelLoader({
   if (!channel) {
     return (
       <Screen header={<ScreenHeader />}>
-        {
-          <QueryPlaceholder
-            error={error}
-            onRetry={refetch}
-            skeleton={<PostListSkeleton />}
-          />
-        }
+        <QueryPlaceholder
+          error={error}
+          onRetry={refetch}
+          skeleton={<PostListSkeleton />}
+        />
       </Screen>
     );
   }

@@ -11,6 +11,7 @@ import { canContactUser } from "../friends/canContactUser";
 import { confirmRelationshipChange } from "../friends/confirmRelationshipChange";
 import { useRelationshipAction } from "../friends/useRelationshipAction";
 import { useUserProfile } from "../friends/useUserProfile";
+import { isolateText } from "../i18n/direction";
 import { Button } from "../ui/Button";
 import { showToast } from "../ui/overlays/toastStore";
 import { SettingsGroup } from "../ui/settings/SettingsGroup";
@@ -69,7 +70,7 @@ export function ReportForm({ target }: { target: ReportTarget }) {
         <SettingsGroup>
           <SettingsSwitchRow
             icon={ProhibitIcon}
-            label={t("alsoBlock", { name: author.displayName })}
+            label={t("alsoBlock", { name: isolateText(author.displayName) })}
             value={shouldBlock}
             onValueChange={setShouldBlock}
           />

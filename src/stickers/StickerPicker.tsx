@@ -1,15 +1,17 @@
 import { useIsFocused } from "expo-router";
+import { StickerIcon } from "phosphor-react-native/src/icons/Sticker";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { getErrorMessage } from "../api/getErrorMessage";
 import { Button } from "../ui/Button";
+import { IconCircle } from "../ui/IconCircle";
 import { useAndroidBack } from "../ui/overlays/useAndroidBack";
-import { Spinner } from "../ui/Spinner";
 import { Text } from "../ui/Text";
 import { createThemedStyles } from "../ui/theme/createThemedStyles";
 import { spacing } from "../ui/theme/tokens";
 import { StickerPackTabs } from "./StickerPackTabs";
+import { StickerPickerSkeleton } from "./StickerPickerSkeleton";
 import { useStickerPacks } from "./useStickerPacks";
 
 interface StickerPickerProps {
@@ -31,15 +33,19 @@ export function StickerPicker({ onSelect, onClose }: StickerPickerProps) {
       </View>
     );
   }
+  if (!packs && !error) {
+    return (
+      <View style={styles.panel}>
+        <StickerPickerSkeleton />
+      </View>
+    );
+  }
   return (
     <View style={[styles.panel, styles.notice]}>
-      {packs || error ? (
-        <Text tone="muted" align="center">
-          {error ? getErrorMessage(error) : t("empty")}
-        </Text>
-      ) : (
-        <Spinner />
-      )}
+      <IconCircle icon={StickerIcon} hue="neutral" size={56} />
+      <Text tone="muted" align="center">
+        {error ? getErrorMessage(error) : t("empty")}
+      </Text>
       {error && (
         <Button
           label={t("common:retry")}
@@ -58,6 +64,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.md,
-    padding: spacing.xxl,
+    paddingHorizontal: spacing.xxl,
   },
 }));

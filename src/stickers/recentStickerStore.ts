@@ -2,6 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
+import { getSession, hasSignedOut } from "../auth/sessionStore";
+
 const MAX_RECENT_COUNT = 16;
 
 /** Most recently sent first. */
@@ -21,7 +23,12 @@ export function addRecentSticker(mediaKey: string): void {
   }));
 }
 
-/** The session task that clears the account's recent stickers when its session ends. */
+/** The session task that clears the account's recent stickers on sign-out. */
 export function startRecentStickers(): () => void {
-  return () => void useRecentStickerStore.setState({ mediaKeys: [] });
+  const userId = getSession().user.id;
+  return () => {
+    if (hasSignedOut(userId)) {
+      useRecentStickerStore.setState({ mediaKeys: [] });
+    }
+  };
 }

@@ -5,6 +5,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { Badge } from "../../ui/Badge";
 import { IconCircle } from "../../ui/IconCircle";
 import { ScalePressable } from "../../ui/ScalePressable";
+import { MAX_COMPACT_FONT_SCALE } from "../../ui/text/typography";
 import { spacing } from "../../ui/theme/tokens";
 import { UserText } from "../../ui/UserText";
 import { ChannelPhoto } from "../ChannelPhoto";
@@ -29,6 +30,7 @@ function ChannelShortcut({ channel }: { channel: Channel }) {
         tone={hasBadge ? "default" : "muted"}
         align="center"
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       />
       <View style={styles.badge}>
         {hasBadge && <Badge count={unreadCount} />}

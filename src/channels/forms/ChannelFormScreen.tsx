@@ -1,15 +1,19 @@
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
+import { BroadcastIcon } from "phosphor-react-native/src/icons/Broadcast";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { RequestErrorBanner } from "../../connection/RequestErrorBanner";
 import { showErrorToast } from "../../connection/showErrorToast";
+import { isolateText } from "../../i18n/direction";
 import { AvatarEditor } from "../../media/avatars/AvatarEditor";
 import { useDiscardConfirmation } from "../../profile/useDiscardConfirmation";
+import { AvatarFrame } from "../../ui/avatar/AvatarFrame";
 import { ChannelAvatar } from "../../ui/avatar/ChannelAvatar";
 import { Button } from "../../ui/Button";
+import { Icon } from "../../ui/Icon";
 import { requestConfirmation } from "../../ui/overlays/dialogStore";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
@@ -21,7 +25,7 @@ import type { Channel } from "../data/types";
 import { ChannelFields } from "./ChannelFields";
 import { useChannelForm } from "./useChannelForm";
 
-const PLACEHOLDER_SEED = "new-channel";
+const PHOTO_SIZE = 96;
 
 /** Edits `channel`, or creates one when it is absent. */
 export function ChannelFormScreen({ channel }: { channel?: Channel }) {
@@ -41,7 +45,7 @@ export function ChannelFormScreen({ channel }: { channel?: Channel }) {
   async function confirmDeletion({ id, name }: Channel) {
     const isConfirmed = await requestConfirmation({
       title: t("form.deleteTitle"),
-      message: t("form.deleteMessage", { name }),
+      message: t("form.deleteMessage", { name: isolateText(name) }),
       confirmLabel: t("common:delete"),
       isDestructive: true,
     });
@@ -76,11 +80,23 @@ export function ChannelFormScreen({ channel }: { channel?: Channel }) {
         hasPhoto={Boolean(form.photoUrl)}
         onChange={form.setAvatarKey}
       >
-        <ChannelAvatar
-          channelId={channel?.id ?? PLACEHOLDER_SEED}
-          photoUrl={form.photoUrl}
-          size={96}
-        />
+        {channel ? (
+          <ChannelAvatar
+            channelId={channel.id}
+            photoUrl={form.photoUrl}
+            size={PHOTO_SIZE}
+          />
+        ) : (
+          // The generated artwork depends on the id, which a new channel does not have yet.
+          <AvatarFrame
+            shape="square"
+            photoUrl={form.photoUrl}
+            size={PHOTO_SIZE}
+            style={styles.photoPlaceholder}
+          >
+            <Icon icon={BroadcastIcon} size={40} tone="accent" weight="fill" />
+          </AvatarFrame>
+        )}
       </AvatarEditor>
       <ChannelFields form={form} />
       {channel && (
@@ -100,4 +116,5 @@ export function ChannelFormScreen({ channel }: { channel?: Channel }) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.xl, paddingTop: spacing.sm },
+  photoPlaceholder: { alignItems: "center", justifyContent: "center" },
 });

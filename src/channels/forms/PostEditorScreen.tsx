@@ -86,7 +86,13 @@ export function PostEditorScreen({ channel }: { channel: Channel }) {
 
 const styles = StyleSheet.create({
   input: { flex: 1, paddingVertical: spacing.lg, verticalAlign: "top" },
-  toolbar: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
-  media: { flex: 1 },
+  toolbar: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "flex-end",
+    justifyContent: "flex-end",
+    gap: spacing.sm,
+  },
+  media: { flexGrow: 1, maxWidth: "100%" },
   submitButton: { minWidth: 96 },
 });

@@ -1,14 +1,18 @@
+import { ImagesIcon } from "phosphor-react-native/src/icons/Images";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { getNumberFormat } from "../../i18n/intlFormats";
-import { AttachButton } from "../../media/attachments/AttachButton";
-import { StagedAttachmentList } from "../../media/attachments/StagedAttachmentList";
+import {
+  showAttachmentSources,
+  VISUAL_SOURCES,
+} from "../../media/attachments/showAttachmentSources";
+import { StagedFileTile } from "../../media/attachments/StagedFileTile";
 import { MediaPreview } from "../../media/MediaPreview";
 import { Banner } from "../../ui/Banner";
+import { Button } from "../../ui/Button";
 import { IconButton } from "../../ui/IconButton";
-import { Text } from "../../ui/Text";
 import { radii, spacing } from "../../ui/theme/tokens";
 import type { PostMedia } from "./usePostMedia";
 
@@ -40,15 +44,31 @@ export function PostMediaField({ media }: { media: PostMedia }) {
       </View>
     );
   }
-  if (media.isAttached) {
-    return <StagedAttachmentList attachments={media.attachments} />;
+  const [stagedFile] = media.attachments.files;
+  if (stagedFile) {
+    return (
+      <View style={styles.row}>
+        <StagedFileTile
+          file={stagedFile}
+          onRemove={() => media.attachments.removeFile(stagedFile)}
+        />
+      </View>
+    );
   }
   return (
     <View style={styles.row}>
-      <AttachButton attachments={media.attachments} allowsDocuments={false} />
-      <Text variant="secondary" tone="muted" style={styles.hint}>
-        {t("editor.mediaHint")}
-      </Text>
+      <Button
+        icon={ImagesIcon}
+        label={t("editor.addMedia")}
+        variant="soft"
+        hue="neutral"
+        size="medium"
+        isLoading={media.attachments.isPicking}
+        onPress={() =>
+          showAttachmentSources(VISUAL_SOURCES, media.attachments.pickFiles)
+        }
+        style={styles.addButton}
+      />
     </View>
   );
 }
@@ -56,5 +76,5 @@ export function PostMediaField({ media }: { media: PostMedia }) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   preview: { width: 84, aspectRatio: 1, borderRadius: radii.card },
-  hint: { flexShrink: 1 },
+  addButton: { flexShrink: 1 },
 });

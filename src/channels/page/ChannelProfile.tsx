@@ -67,16 +67,25 @@ export function ChannelProfile({
   return (
     <View style={styles.profile}>
       <View style={styles.identity}>
-        <ChannelPhoto channel={channel} size={72} />
+        <ChannelPhoto channel={channel} size={88} />
         <View style={styles.titles}>
-          <UserText role="heading" text={channel.name} variant="heading" />
-          <Text variant="secondary" tone="muted">
+          <UserText
+            role="heading"
+            text={channel.name}
+            variant="heading"
+            align="center"
+          />
+          <Text variant="secondary" tone="muted" align="center">
             {t("followerCount", { count: channel.followerCount })}
           </Text>
         </View>
       </View>
       {channel.description !== "" && (
-        <LinkedText text={channel.description} style={styles.description} />
+        <LinkedText
+          text={channel.description}
+          align="center"
+          style={styles.description}
+        />
       )}
       <ScalePressable
         accessibilityHint={t("link.copy")}
@@ -102,16 +111,17 @@ export function ChannelProfile({
 const styles = StyleSheet.create({
   profile: {
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.xl,
   },
-  identity: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
-  titles: { flex: 1, gap: spacing.xxs },
-  description: { marginTop: spacing.lg },
+  identity: { alignItems: "center", gap: spacing.md },
+  titles: { alignSelf: "stretch", gap: spacing.xxs },
+  description: { marginTop: spacing.md },
   link: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: "row",
     alignItems: "center",
+    justifyContent: "center",
     gap: 6,
   },
   linkText: { flexShrink: 1 },

@@ -9,6 +9,7 @@ import { formatDuration } from "../../i18n/formatting";
 import { Icon } from "../../ui/Icon";
 import { IconButton } from "../../ui/IconButton";
 import { Text } from "../../ui/Text";
+import { MAX_COMPACT_FONT_SCALE } from "../../ui/text/typography";
 import { createThemedStyles } from "../../ui/theme/createThemedStyles";
 import { MIN_TOUCH_SIZE, radii, spacing } from "../../ui/theme/tokens";
 import { Waveform } from "../Waveform";
@@ -53,7 +54,13 @@ export function RecordingStatus({ recording, isLocked }: RecordingStatusProps) {
             weight="bold"
             isDirectional
           />
-          <Text variant="secondary" tone="muted" numberOfLines={1}>
+          <Text
+            variant="secondary"
+            tone="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.hintText}
+          >
             {t("slideToCancel")}
           </Text>
         </View>
@@ -92,4 +99,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: "center",
     gap: spacing.xxs,
   },
+  hintText: { flexShrink: 1 },
 }));

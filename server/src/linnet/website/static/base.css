@@ -59,6 +59,11 @@ body {
   overflow-wrap: anywhere;
 }
 
+/* The typeface lacks some Vietnamese letters, so words would mix two fonts. */
+body:lang(vi) {
+  font-family: system-ui, sans-serif;
+}
+
 h1 {
   font-size: 1.75rem;
   line-height: 1.25;
@@ -100,6 +105,10 @@ a {
   gap: 12px;
 }
 
+.spread {
+  justify-content: space-between;
+}
+
 .centered {
   align-items: center;
   text-align: center;
@@ -110,6 +119,10 @@ a {
   border: 1px solid var(--border);
   border-radius: 20px;
   background: var(--surface);
+}
+
+.empty {
+  padding-block: 64px;
 }
 
 .button {
@@ -126,6 +139,10 @@ a {
   font-weight: 700;
   text-decoration: none;
   cursor: pointer;
+}
+
+.button:hover {
+  filter: brightness(0.94);
 }
 
 .button:active {

@@ -19,8 +19,19 @@
 }
 
 .channel-photo {
+  width: 96px;
+  height: 96px;
   border-radius: 28%;
   object-fit: cover;
+}
+
+.monogram {
+  display: grid;
+  place-items: center;
+  background: var(--accent-fill);
+  color: var(--on-accent);
+  font-size: 44px;
+  font-weight: 700;
 }
 
 .post-image {

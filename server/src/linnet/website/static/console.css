@@ -29,16 +29,21 @@ input {
   font: inherit;
 }
 
+input:focus-visible {
+  outline-offset: -1px;
+}
+
 dl {
   display: grid;
-  grid-template-columns: max-content 1fr;
+  grid-template-columns: 7rem 1fr;
   align-items: baseline;
   gap: 4px 16px;
 }
 
-dialog {
-  width: 340px;
+dialog.card {
+  width: min(100% - 32px, 360px);
   margin: auto;
+  padding: 24px;
   color: inherit;
 }
 
@@ -52,12 +57,17 @@ dialog::backdrop {
   padding: 24px;
 }
 
-.spread {
-  justify-content: space-between;
+.dialog label {
+  margin-block: 8px -6px;
 }
 
-.empty {
-  padding-block: 64px;
+.dialog .button {
+  min-height: 52px;
+  margin-top: 12px;
+}
+
+article form {
+  margin-top: 4px;
 }
 
 .tabs {

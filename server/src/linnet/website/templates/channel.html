@@ -25,7 +25,12 @@
 
 {% block content %}
   <section class="card stack centered channel">
-    <img class="channel-photo" src="{{ image_url }}" alt="" width="96" height="96" />
+    {% if channel.avatar_key %}
+      <img class="channel-photo" src="{{ image_url }}" alt="" />
+    {% else %}
+      {# The logo would make any channel look official. #}
+      <div class="channel-photo monogram" aria-hidden="true">{{ channel.name | first | upper }}</div>
+    {% endif %}
     <div>
       <h1 dir="auto">{{ channel.name }}</h1>
       <p class="muted">{{ locale.format_count("followers", channel.follower_count) }}</p>
@@ -62,10 +67,10 @@
           <a href="linnet://c/{{ channel.slug }}">{{ locale.texts.watch }}</a>
         {% endif %}
       {% endif %}
-      <p class="caption">
+      <p class="caption row spread">
         <time datetime="{{ post.created_at.isoformat(timespec='seconds') }}">{{ locale.format_date(post.created_at) }}</time>
         {% if post.like_count %}
-          · {{ locale.format_count("likes", post.like_count) }}
+          <span>{{ locale.format_count("likes", post.like_count) }}</span>
         {% endif %}
       </p>
     </article>
