@@ -13,11 +13,18 @@ const BUBBLES = [
   { width: 120, height: 40, isOutgoing: true },
 ];
 
-export function TimelineSkeleton() {
+export function TimelineSkeleton({
+  isOutgoingOnly = false,
+}: {
+  isOutgoingOnly?: boolean;
+}) {
   return (
     <SkeletonGroup style={styles.skeleton}>
       {BUBBLES.map(({ width, height, isOutgoing }) => (
-        <View key={width} style={isOutgoing && styles.outgoing}>
+        <View
+          key={width}
+          style={(isOutgoing || isOutgoingOnly) && styles.outgoing}
+        >
           <Skeleton width={width} height={height} radius={radii.bubble} />
         </View>
       ))}

@@ -9,13 +9,14 @@ import type { SheetAction } from "./actionSheetStore";
 export function ActionRow({
   label,
   icon,
+  iconHue,
   onPress,
   isDestructive = false,
 }: SheetAction) {
   const tone = isDestructive ? "danger" : "default";
   return (
     <HighlightPressable onPress={onPress} style={styles.row}>
-      {icon && <Icon icon={icon} tone={tone} />}
+      {icon && <Icon icon={icon} tone={iconHue ?? tone} />}
       <Text variant="bodyMedium" tone={tone} style={styles.label}>
         {label}
       </Text>

@@ -5,6 +5,8 @@ import type { IconComponent } from "../Icon";
 export interface SheetAction {
   label: string;
   icon?: IconComponent;
+  /** Says whether the action is free or costs credit. */
+  iconHue?: "accent" | "paid";
   onPress: () => void;
   isDestructive?: boolean;
 }

@@ -14,6 +14,7 @@ import { UserText } from "../UserText";
 
 export interface SettingsRowContent {
   icon?: IconComponent;
+  iconHue?: "accent" | "paid";
   label: string;
   description?: string;
   isDisabled?: boolean;
@@ -29,6 +30,7 @@ type SettingsRowLayoutProps = SettingsRowContent &
 
 export function SettingsRowLayout({
   icon,
+  iconHue = "accent",
   label,
   description,
   value,
@@ -58,7 +60,7 @@ export function SettingsRowLayout({
           icon={icon}
           size={20}
           weight="fill"
-          tone={isDestructive ? "danger" : "accent"}
+          tone={isDestructive ? "danger" : iconHue}
         />
       )}
       <View style={styles.content}>

@@ -75,7 +75,7 @@ export function EmptyState({
         </Text>
       ) : null}
       <View style={styles.actions}>
-        {action && <Button {...action} />}
+        {action && <Button {...action} hue={hue === "paid" ? hue : "accent"} />}
         {secondaryAction && <Button {...secondaryAction} variant="text" />}
       </View>
     </ScrollView>
