@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select
@@ -44,7 +45,7 @@ def list_members(*, conversation_id: UUID, user_id: UUID) -> list[MemberResponse
     require_member(conversation_id=conversation_id, user_id=user_id)
     rows = db.session.execute(
         select(
-            Bundle("user", *PUBLIC_USER_COLUMNS),
+            Bundle[Any]("user", *PUBLIC_USER_COLUMNS),
             Member.role,
             Member.joined_sequence,
             Member.last_delivered_sequence,
