@@ -96,6 +96,16 @@ def test_id_of_another_users_sms_is_refused(sender):
     assert response["error"]["code"] == "message_id_conflict"
 
 
+def test_id_of_a_deleted_accounts_sms_is_refused(sender, sms_gateway):
+    sms = send_sms(sender)
+    create_client(sender).delete("/me")
+
+    response = send_sms(create_funded_user(100), id=sms["id"])
+
+    assert response["error"]["code"] == "message_id_conflict"
+    assert len(sms_gateway.segments) == 1
+
+
 def test_fake_gateway_delivers_a_multipart_sms_as_one_text():
     create_rate()
     user = create_funded_user(100)

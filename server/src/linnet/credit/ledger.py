@@ -8,6 +8,7 @@ from linnet.credit.limits import require_spendable_cents
 from linnet.credit.models import LedgerEntry, LedgerReason
 from linnet.credit.queries import find_entry, get_balance_cents
 from linnet.credit.schemas import Balance
+from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
 from linnet.realtime.publishing import declare_event, publish_event
 from linnet.users.account_revision import increment_account_revision
@@ -31,14 +32,20 @@ def charge_sms(
     *, sms_id: UUID, user_id: UUID, phone: str, rate_cents: int, segment_count: int
 ) -> None:
     cost_cents = rate_cents * segment_count
+    ref_id = _format_sms_ref_id(sms_id)
     lock_users([user_id])
+    # A deleted account's entry outlives its SMS, and would make this one free.
+    if find_entry(LedgerReason.SMS, ref_id) is not None:
+        raise ApiError(
+            ErrorCode.MESSAGE_ID_CONFLICT, f"sms_id={sms_id} is already charged"
+        )
     require_spendable_cents(user_id, cost_cents)
     append_entry(
         LedgerEntry(
             user_id=user_id,
             amount_cents=-cost_cents,
             reason=LedgerReason.SMS,
-            ref_id=_format_sms_ref_id(sms_id),
+            ref_id=ref_id,
             phone=phone,
             rate_cents=rate_cents,
             segments=segment_count,
