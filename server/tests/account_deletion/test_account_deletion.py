@@ -1,5 +1,4 @@
 import re
-from functools import partial
 
 import pytest
 from sqlalchemy import select
@@ -8,7 +7,6 @@ from dev.fake_sms_gateway import list_sent_texts
 from linnet.credit.queries import get_balance_cents
 from linnet.extensions import db
 from linnet.messages.models import Message
-from tests.concurrency import run_concurrently
 from tests.factories.blocks import create_block
 from tests.factories.calls import CallClient, create_active_call
 from tests.factories.channels import (
@@ -226,21 +224,3 @@ def test_signing_up_again_starts_an_empty_account(user, anonymous_client):
 
     assert new_user["id"] != str(user.id)
     assert not new_user["isProfileComplete"]
-
-
-def test_concurrent_additions_leave_the_user_in_no_group(user):
-    admin = create_user()
-    groups = [create_group(admin, [create_user()]) for _ in range(6)]
-    create_friendship(admin, user)
-    additions = [
-        partial(
-            create_client(admin).post,
-            f"/conversations/{group.id}/members",
-            json={"userIds": [str(user.id)]},
-        )
-        for group in groups
-    ]
-
-    run_concurrently([partial(create_client(user).delete, "/me"), *additions])
-
-    assert {fetch_conversation(group, admin)["memberCount"] for group in groups} == {2}

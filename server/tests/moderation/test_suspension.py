@@ -83,6 +83,17 @@ def test_suspended_user_is_not_discoverable():
     )
 
 
+def test_socket_that_outlives_a_suspension_stores_no_location():
+    user = create_user(nearby_visible=True)
+    socket = connect_socket(user)
+    user.suspended_at = get_current_time()
+    db.session.commit()
+
+    socket.emit("presence:location", {"geohash": "gcpuv"})
+
+    assert user.last_location is None
+
+
 def test_existing_token_works_after_the_suspension_is_lifted():
     user = create_user()
     client = create_client(user)

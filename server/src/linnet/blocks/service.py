@@ -6,7 +6,7 @@ from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
 from linnet.friends.service import remove_friend
 from linnet.users.account_revision import increment_account_revision
-from linnet.users.queries import get_user, lock_users
+from linnet.users.queries import get_user, lock_requester, lock_users
 
 
 def block_user(*, blocker_id: UUID, blocked_id: UUID) -> None:
@@ -14,7 +14,7 @@ def block_user(*, blocker_id: UUID, blocked_id: UUID) -> None:
         raise ApiError(
             ErrorCode.INVALID_REQUEST, f"blocked_id={blocked_id} equals blocker_id"
         )
-    lock_users([blocker_id, blocked_id])
+    lock_requester(blocker_id, blocked_id)
     blocked_user = get_user(blocked_id)
     if find_block(blocker_id=blocker_id, blocked_id=blocked_id) is not None:
         return

@@ -26,9 +26,11 @@ from linnet.extensions import db
 from linnet.media.access import attach_avatar
 from linnet.rate_limits import SLUG_CLAIMS_PER_USER, enforce_rate_limit
 from linnet.realtime.publishing import publish_event
+from linnet.users.queries import lock_requester
 
 
 def create_channel(owner_id: UUID, request: CreateChannelRequest) -> ChannelResponse:
+    lock_requester(owner_id)
     channel = Channel(
         owner_id=owner_id,
         name=request.name,

@@ -12,6 +12,7 @@ from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
 from linnet.rate_limits import CONVERSATIONS_PER_USER, enforce_rate_limit
 from linnet.realtime.publishing import publish_event
+from linnet.users.queries import lock_requester
 
 
 def open_private_conversation(*, user_id: UUID, peer_id: UUID) -> UUID:
@@ -22,6 +23,7 @@ def open_private_conversation(*, user_id: UUID, peer_id: UUID) -> UUID:
     if existing_id is not None:
         return existing_id
     enforce_rate_limit(CONVERSATIONS_PER_USER, user_id)
+    lock_requester(user_id, peer_id)
     require_recipient_available(sender_id=user_id, recipient_id=peer_id)
     return get_or_create_private_conversation(user_id=user_id, peer_id=peer_id)
 

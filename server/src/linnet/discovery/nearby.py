@@ -9,7 +9,7 @@ from linnet.clock import get_current_time
 from linnet.discovery.cells import find_nearby_cells
 from linnet.discovery.schemas import NearbyUser
 from linnet.extensions import db
-from linnet.users.models import User
+from linnet.users.models import IS_ACTIVE_USER, User
 from linnet.users.queries import get_user
 from linnet.users.schemas import PublicUser
 
@@ -18,10 +18,10 @@ MAX_NEARBY_USER_COUNT = 100
 
 
 def update_location(user_id: UUID, geohash: str) -> None:
-    """Stores nothing for a user who has not opted in."""
+    """Stores nothing for a user who has not opted in, or is suspended."""
     db.session.execute(
         update(User)
-        .where(User.id == user_id, User.nearby_visible)
+        .where(User.id == user_id, User.nearby_visible, IS_ACTIVE_USER)
         .values(last_location=geohash, location_at=get_current_time())
     )
 

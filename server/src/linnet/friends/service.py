@@ -9,7 +9,7 @@ from linnet.friends.models import Friendship, FriendshipStatus
 from linnet.friends.queries import count_friendships, find_friendship
 from linnet.notifications.tasks import push_friend_request, schedule_push
 from linnet.users.account_revision import increment_account_revision
-from linnet.users.queries import lock_users
+from linnet.users.queries import lock_requester, lock_users
 
 MAX_FRIENDSHIP_COUNT = 5000
 
@@ -20,7 +20,7 @@ def add_friend(*, user_id: UUID, friend_id: UUID) -> None:
         raise ApiError(
             ErrorCode.INVALID_REQUEST, f"friend_id={friend_id} equals user_id"
         )
-    lock_users([user_id, friend_id])
+    lock_requester(user_id, friend_id)
     require_recipient_available(sender_id=user_id, recipient_id=friend_id)
     if find_friendship(user_id=user_id, friend_id=friend_id):
         return

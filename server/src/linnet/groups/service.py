@@ -15,12 +15,12 @@ from linnet.media.access import attach_avatar
 from linnet.messages.schemas import SystemEventType
 from linnet.messages.timeline import append_system_event
 from linnet.rate_limits import CONVERSATIONS_PER_USER, enforce_rate_limit
-from linnet.users.queries import lock_users
+from linnet.users.queries import lock_requester
 
 
 def create_group(*, creator_id: UUID, title: str, member_ids: Sequence[UUID]) -> UUID:
     enforce_rate_limit(CONVERSATIONS_PER_USER, creator_id)
-    lock_users([creator_id])
+    lock_requester(creator_id)
     group = Conversation(
         type=ConversationType.GROUP, title=title, created_by=creator_id
     )

@@ -12,14 +12,14 @@ from linnet.sms.segmentation import split_segments
 from linnet.sms.statuses import publish_record
 from linnet.sms.tasks import deliver_sms
 from linnet.transactions import run_after_commit
-from linnet.users.queries import lock_users
+from linnet.users.queries import lock_requester
 
 MAX_SEGMENT_COUNT = 10
 
 
 def send_sms(user_id: UUID, request: SendSmsRequest) -> SmsRecord:
     """Charges and queues an SMS. A repeated `request.id` returns the stored record."""
-    lock_users([user_id])
+    lock_requester(user_id)
     stored_record = db.session.get(SmsRecord, request.id)
     if stored_record is not None and stored_record.user_id == user_id:
         return stored_record

@@ -51,6 +51,18 @@ def lock_users(user_ids: Collection[UUID]) -> list[User]:
     )
 
 
+def lock_requester(user_id: UUID, *other_user_ids: UUID) -> User:
+    """Locks all the users, and returns the first, who made the request.
+
+    The account can be deleted between the token check and the lock. The request must
+    then fail, or it would store data that nothing erases.
+    """
+    users_by_id = {user.id: user for user in lock_users([user_id, *other_user_ids])}
+    if users_by_id[user_id].deleted_at is not None:
+        raise ApiError(ErrorCode.UNAUTHORIZED, f"user_id={user_id} is deleted")
+    return users_by_id[user_id]
+
+
 def get_public_users_by_id(user_ids: Collection[UUID]) -> dict[UUID, PublicUser]:
     rows = db.session.execute(SELECT_PUBLIC_USERS, {"user_ids": list(user_ids)})
     return {row.id: PublicUser.model_validate(row._asdict()) for row in rows}

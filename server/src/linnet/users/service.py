@@ -10,7 +10,7 @@ from linnet.users.account_revision import increment_account_revision
 from linnet.users.handles import generate_handle
 from linnet.users.models import Language, User
 from linnet.users.pins import generate_unique_pin
-from linnet.users.queries import get_user, lock_users
+from linnet.users.queries import lock_requester
 from linnet.users.schemas import UpdateUserRequest
 
 
@@ -30,7 +30,7 @@ def create_user(*, phone: str, language: Language) -> User:
 
 def update_user(user_id: UUID, changes: UpdateUserRequest) -> User:
     # The lock keeps a concurrent location update from outliving an opt-out.
-    [user] = lock_users([user_id])
+    user = lock_requester(user_id)
     if changes.display_name is not None:
         user.display_name = changes.display_name
         user.is_profile_complete = True
@@ -51,7 +51,7 @@ def update_user(user_id: UUID, changes: UpdateUserRequest) -> User:
 
 
 def regenerate_pin(user_id: UUID) -> User:
-    user = get_user(user_id)
+    user = lock_requester(user_id)
     user.pin = generate_unique_pin()
     increment_account_revision([user_id])
     return user
