@@ -3,11 +3,13 @@
 from collections.abc import Callable
 from functools import wraps
 from http import HTTPStatus
+from ipaddress import IPv6Address, IPv6Network
 from types import NoneType
 from typing import Any, TypeVar, get_type_hints
 
 import spectree
 from flask import Response, current_app, request
+from flask_limiter.util import get_remote_address
 from pydantic import ValidationError
 
 from linnet.error_handling import convert_validation_error
@@ -16,6 +18,9 @@ from linnet.schemas import ErrorResponse, Schema
 from linnet.transactions import commit_transaction
 
 ViewT = TypeVar("ViewT", bound=Callable[..., Any])
+
+# One subscriber can use every address of such a network.
+IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 
 
 def _raise_validation_error(
@@ -78,6 +83,16 @@ def allow_anonymous(view: ViewT) -> ViewT:
 
 def is_anonymous_allowed(endpoint: str) -> bool:
     return hasattr(current_app.view_functions[endpoint], "allows_anonymous")
+
+
+def get_client_address() -> str:
+    """Returns the key of per-address rate limits: an IPv4 address or an IPv6 network."""
+    try:
+        address = IPv6Address(get_remote_address())
+    except ValueError:
+        return get_remote_address()
+    network = IPv6Network((int(address), IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False)
+    return str(address.ipv4_mapped or network)
 
 
 def _describe_response(return_type: type[Any]) -> spectree.Response:

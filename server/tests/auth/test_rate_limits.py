@@ -64,6 +64,23 @@ def test_code_requests_are_limited_per_address():
     assert post_code_request().json["error"]["code"] == "rate_limited"
 
 
+@pytest.mark.parametrize(
+    ("address", "expected_status"),
+    [("2001:db8::ffff", 429), ("2001:db8:0:1::1", 200), ("::ffff:192.0.2.1", 429)],
+)
+def test_ipv6_addresses_of_one_subscriber_share_a_limit(
+    anonymous_client, address, expected_status
+):
+    exhaust_rate_limit(CODES_PER_ADDRESS, "2001:db8::/64")
+    exhaust_rate_limit(CODES_PER_ADDRESS, "192.0.2.1")
+
+    response = anonymous_client.post(
+        "/auth/code", json={"phone": PHONE}, environ_base={"REMOTE_ADDR": address}
+    )
+
+    assert response.status_code == expected_status
+
+
 def test_code_attempts_are_limited_per_address():
     exhaust_rate_limit(CODE_ATTEMPTS_PER_ADDRESS, "127.0.0.1")
 

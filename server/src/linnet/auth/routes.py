@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from flask import Blueprint
-from flask_limiter.util import get_remote_address
 
 from linnet.auth import service
 from linnet.auth.authentication import (
@@ -23,7 +22,7 @@ from linnet.auth.schemas import (
 )
 from linnet.auth.sign_in_codes import RESEND_INTERVAL
 from linnet.errors import ApiError
-from linnet.http import allow_anonymous, validate_route
+from linnet.http import allow_anonymous, get_client_address, validate_route
 from linnet.rate_limits import (
     CODE_ATTEMPTS_PER_ADDRESS,
     CODES_PER_ADDRESS,
@@ -41,7 +40,7 @@ blueprint.before_app_request(authenticate_request)
 @validate_route
 def send_code(json: SendCodeRequest) -> SendCodeResponse:
     """Sends a one-time sign-in code by SMS."""
-    enforce_rate_limit(CODES_PER_ADDRESS, get_remote_address())
+    enforce_rate_limit(CODES_PER_ADDRESS, get_client_address())
     service.send_code(phone_input=json.phone, language=json.language)
     return SendCodeResponse(resend_after_seconds=RESEND_INTERVAL.seconds)
 
@@ -51,7 +50,7 @@ def send_code(json: SendCodeRequest) -> SendCodeResponse:
 @validate_route
 def verify_code(json: VerifyCodeRequest) -> VerifyCodeResponse:
     """Exchanges a sign-in code for the token of a new device session."""
-    enforce_rate_limit(CODE_ATTEMPTS_PER_ADDRESS, get_remote_address())
+    enforce_rate_limit(CODE_ATTEMPTS_PER_ADDRESS, get_client_address())
     try:
         return service.verify_code(json)
     except ApiError:

@@ -20,7 +20,7 @@ from flask_wtf import FlaskForm
 from linnet.console import operators
 from linnet.console.forms import ActionForm, SignInForm
 from linnet.error_handling import build_error_response
-from linnet.http import allow_anonymous
+from linnet.http import allow_anonymous, get_client_address
 from linnet.media.downloads import send_content
 from linnet.moderation import queries
 from linnet.moderation.models import ReportStatus
@@ -66,7 +66,7 @@ def handle_sign_in() -> ResponseReturnValue:
     if not form.is_submitted():
         return render_template("console/sign_in.html", form=form)
 
-    enforce_rate_limit(CONSOLE_SIGN_INS_PER_ADDRESS, request.remote_addr)
+    enforce_rate_limit(CONSOLE_SIGN_INS_PER_ADDRESS, get_client_address())
     if form.validate():
         email = operators.normalize_email(form.data["email"])
         enforce_rate_limit(CONSOLE_SIGN_INS_PER_EMAIL, email)

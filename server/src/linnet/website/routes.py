@@ -10,7 +10,6 @@ from flask import (
     abort,
     jsonify,
     render_template,
-    request,
     send_from_directory,
 )
 from flask.typing import ResponseReturnValue
@@ -18,7 +17,7 @@ from flask.typing import ResponseReturnValue
 from linnet.channels.post_queries import is_channel_media, list_channel_posts
 from linnet.channels.queries import find_channel_by_slug
 from linnet.config import get_settings
-from linnet.http import allow_anonymous
+from linnet.http import allow_anonymous, get_client_address
 from linnet.media.conversion_output import THUMBNAIL_FILE_NAME
 from linnet.media.storage import get_media_directory
 from linnet.rate_limits import PUBLIC_PAGES_PER_ADDRESS, enforce_rate_limit
@@ -36,7 +35,7 @@ blueprint.after_request(add_security_headers)
 @blueprint.get("/c/<slug>")
 @allow_anonymous
 def show_channel(slug: str) -> ResponseReturnValue:
-    enforce_rate_limit(PUBLIC_PAGES_PER_ADDRESS, request.remote_addr)
+    enforce_rate_limit(PUBLIC_PAGES_PER_ADDRESS, get_client_address())
     channel = find_channel_by_slug(slug)
     locale = select_page_locale()
     headers = {"Vary": "Accept-Language"}
@@ -58,7 +57,7 @@ def show_channel(slug: str) -> ResponseReturnValue:
 @blueprint.get("/c/<slug>/media/<uuid:media_key>")
 @allow_anonymous
 def send_thumbnail(slug: str, media_key: UUID) -> Response:
-    enforce_rate_limit(PUBLIC_PAGES_PER_ADDRESS, request.remote_addr)
+    enforce_rate_limit(PUBLIC_PAGES_PER_ADDRESS, get_client_address())
     channel = find_channel_by_slug(slug)
     if channel is None or not is_channel_media(channel, media_key):
         abort(HTTPStatus.NOT_FOUND)
