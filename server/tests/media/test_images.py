@@ -93,6 +93,12 @@ def test_gif_becomes_an_animation_with_every_frame(client):
     assert download_image(client, media).n_frames == 3
 
 
+def test_animation_reports_the_size_of_its_content(client):
+    media = upload_file(client, encode_geotagged_photo("WEBP"), "animation").json
+
+    assert (media["width"], media["height"]) == download_image(client, media).size
+
+
 def test_image_over_200_megapixels_is_refused(client):
     content = bytearray(encode_image(image_format="GIF"))
     # Bytes 6 to 9 of a GIF are its width and height.

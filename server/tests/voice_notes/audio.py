@@ -37,7 +37,7 @@ def upload_tone(client, **durations):
 
 
 def store_tone(uploader, **durations):
-    """Skips the conversion of an upload, which costs two FFmpeg runs."""
+    """Skips the conversion of an upload, which runs FFmpeg."""
     content = encode_tone(sample_rate=STORED_SAMPLE_RATE, **durations)
     return create_media(uploader, content, kind=MediaKind.VOICE)
 

@@ -1,13 +1,13 @@
 """What a converter leaves in its output directory, and what it reports."""
 
-from dataclasses import dataclass
+from typing import NamedTuple
 
 CONTENT_FILE_NAME = "content"
 THUMBNAIL_FILE_NAME = "thumbnail.webp"
 
 
-@dataclass(frozen=True)
-class MediaProperties:
+# Not a dataclass, because importing that module slows the image converter's start.
+class MediaProperties(NamedTuple):
     mime_type: str
     width: int | None = None
     height: int | None = None

@@ -6,7 +6,6 @@ cannot block, bloat or crash a web process, and imports little so that it starts
 
 import json
 import sys
-from dataclasses import asdict
 from pathlib import Path
 
 import blurhash
@@ -30,6 +29,7 @@ JPEG_QUALITY = 88
 def convert_photo(image: Image.Image, output_directory: Path) -> MediaProperties:
     # Before the pixels are loaded, this lets the JPEG decoder skip most of them.
     image.thumbnail(MAX_CONTENT_SIZE)
+    ImageOps.exif_transpose(image, in_place=True)
     photo = _normalize_image(image)
     is_lossless = image.format == "PNG" or photo.has_transparency_data
     output_format = "PNG" if is_lossless else "JPEG"
@@ -78,9 +78,9 @@ def _require_pixel_count(pixel_count: int) -> None:
 
 
 def _normalize_image(image: Image.Image) -> Image.Image:
-    """Returns an upright RGB or RGBA copy whose only metadata is the color profile."""
+    """Returns an RGB or RGBA copy whose only metadata is the color profile."""
     mode = "RGBA" if image.has_transparency_data else "RGB"
-    result = ImageOps.exif_transpose(image).convert(mode)
+    result = image.convert(mode)
     # A profile describes the color space of the original mode.
     result.info = (
         {"icc_profile": image.info.get("icc_profile")} if image.mode == mode else {}
@@ -91,15 +91,14 @@ def _normalize_image(image: Image.Image) -> Image.Image:
 def _create_previews(
     image: Image.Image, mime_type: str, output_directory: Path
 ) -> MediaProperties:
-    thumbnail = image.copy()
-    thumbnail.thumbnail(MAX_THUMBNAIL_SIZE)
-    thumbnail.save(
+    """Reduces `image` to the thumbnail, in place."""
+    width, height = image.size
+    image.thumbnail(MAX_THUMBNAIL_SIZE)
+    image.save(
         output_directory / THUMBNAIL_FILE_NAME,
         icc_profile=image.info.get("icc_profile"),
     )
-    return MediaProperties(
-        mime_type, image.width, image.height, blurhash=_compute_blurhash(thumbnail)
-    )
+    return MediaProperties(mime_type, width, height, blurhash=_compute_blurhash(image))
 
 
 def _compute_blurhash(image: Image.Image) -> str:
@@ -116,7 +115,7 @@ def run_operation(operation: str, source_path: str, output_directory: str) -> No
     with Image.open(source_path, formats=INPUT_FORMATS) as image:
         _require_pixel_count(image.width * image.height)
         properties = OPERATIONS[operation](image, Path(output_directory))
-    json.dump(asdict(properties), sys.stdout)
+    json.dump(properties._asdict(), sys.stdout)
 
 
 if __name__ == "__main__":

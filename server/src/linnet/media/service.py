@@ -1,6 +1,5 @@
 import mimetypes
 from collections.abc import Callable
-from dataclasses import asdict
 from functools import partial
 from pathlib import Path
 from subprocess import SubprocessError
@@ -66,7 +65,7 @@ def create_media(
             kind=kind,
             file_name=stored_name,
             size_bytes=content_path.stat().st_size,
-            **asdict(properties),
+            **properties._asdict(),
         )
         db.session.add(media)
         db.session.flush()

@@ -1,4 +1,3 @@
-from dataclasses import replace
 from pathlib import Path
 
 from linnet.errors import ApiError, ErrorCode
@@ -41,8 +40,7 @@ def convert_video(source_path: Path, output_directory: Path) -> MediaProperties:
     # FFmpeg rotates the frame that it extracts, so the poster has the displayed size.
     frame_path = source_path.with_suffix(".jpg")
     run_ffmpeg(content_path, "-frames:v", "1", "-q:v", "2", frame_path)
-    return replace(
-        run_image_converter("poster", frame_path, output_directory),
+    return run_image_converter("poster", frame_path, output_directory)._replace(
         mime_type=f"video/{container}",
         duration_ms=run_ffprobe(content_path).duration_ms,
     )
