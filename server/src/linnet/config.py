@@ -1,4 +1,4 @@
-"""Settings of every server process. Each field reads the environment variable of its name."""
+"""Settings of every server process."""
 
 from pathlib import Path
 
@@ -8,9 +8,13 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
 
-class Settings(BaseSettings):
+class EnvironmentSettings(BaseSettings):
+    """Each field reads the environment variable of its name."""
+
     model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
+
+class Settings(EnvironmentSettings):
     database_url: str
     redis_url: str
     secret_key: SecretStr = Field(min_length=32)

@@ -2,6 +2,7 @@
 
 import unicodedata
 from dataclasses import dataclass
+from typing import Annotated
 
 from pydantic import GetCoreSchemaHandler
 from pydantic_core import CoreSchema, core_schema
@@ -76,3 +77,7 @@ def _validate_characters(text: str) -> str:
     if not any(_is_visible(character) for character in text):
         raise ValueError("text contains no visible character")
     return text
+
+
+# The text of a message, post or SMS.
+BodyText = Annotated[str, VisibleText(max_length=8000)]

@@ -1,17 +1,11 @@
 import pytest
-from pydantic_settings import BaseSettings
 
 import linnet.production  # noqa: F401  # Defines every settings class.
 from dev.config import REPOSITORY_DIRECTORY
-
-SETTINGS_CLASSES = [
-    settings_class
-    for settings_class in BaseSettings.__subclasses__()
-    if settings_class.__module__.startswith("linnet.")
-]
+from linnet.config import EnvironmentSettings
 
 
-@pytest.mark.parametrize("settings_class", SETTINGS_CLASSES)
+@pytest.mark.parametrize("settings_class", EnvironmentSettings.__subclasses__())
 def test_every_setting_is_documented(settings_class):
     manual = (REPOSITORY_DIRECTORY / "docs/deployment.md").read_text()
 

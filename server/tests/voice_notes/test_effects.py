@@ -31,7 +31,7 @@ class VoiceConversation:
         return self.send_media(self.source_key, effect)
 
     def send_tone_without_task(self, effect):
-        with patch.object(apply_voice_effect, "delay"):
+        with patch.object(apply_voice_effect, "apply_async"):
             return self.send_tone(effect)
 
     def send_media(self, media_key, effect):
@@ -154,7 +154,7 @@ def test_repeated_task_changes_nothing(context):
     message_id = context.send_tone("deep").id
     expected = context.fetch_received_message()
 
-    apply_voice_effect.delay(str(message_id))
+    apply_voice_effect.delay(message_id)
 
     assert context.fetch_received_message() == expected
 
@@ -164,7 +164,7 @@ def test_message_deleted_before_processing_stays_empty(context):
     message_id = context.send_tone_without_task("deep").id
     context.sender_client.delete(f"/messages/{message_id}?scope=all")
 
-    apply_voice_effect.delay(str(message_id))
+    apply_voice_effect.delay(message_id)
 
     assert context.fetch_received_message()["mediaKey"] is None
 

@@ -128,7 +128,7 @@ def revoke_own_device_session(device_session_id: UUID, *, user_id: UUID) -> None
     device_session = db.session.get(DeviceSession, device_session_id)
     if device_session is None or device_session.user_id != user_id:
         raise ApiError(
-            ErrorCode.NOT_FOUND, f"device_session_id={device_session_id} is not found"
+            ErrorCode.NOT_FOUND, f"device_session_id={device_session_id} was not found"
         )
     revoke_device_session(device_session_id)
 

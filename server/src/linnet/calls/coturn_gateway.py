@@ -6,18 +6,16 @@ from datetime import timedelta
 from uuid import UUID
 
 from pydantic import Field, SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from linnet.calls.relay_gateway import IceConfiguration, IceServer
 from linnet.clock import get_current_time
+from linnet.config import EnvironmentSettings
 
 # An established call outlives its credential, and every call event carries a new one.
 CREDENTIAL_LIFETIME = timedelta(hours=1)
 
 
-class CoturnSettings(BaseSettings):
-    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
-
+class CoturnSettings(EnvironmentSettings):
     # Comma-separated turn: and turns: URLs.
     turn_urls: str = Field(pattern=r"^turns?:[^\s,]+(,turns?:[^\s,]+)*$")
     turn_secret: SecretStr

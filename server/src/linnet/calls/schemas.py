@@ -1,13 +1,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import Field
-
 from linnet.calls.models import CallKind
 from linnet.calls.relay_gateway import IceConfiguration
 from linnet.calls.signals import Signal, ToneDigit
 from linnet.calls.state_machine import CallState, ParticipantState
 from linnet.errors import ErrorCode
+from linnet.phone_numbers import PhoneInput
 from linnet.rates.schemas import QuotedLineType
 from linnet.schemas import Schema
 from linnet.users.schemas import PublicUser
@@ -78,7 +77,7 @@ class CallRequest(Schema):
 class CallInviteRequest(CallRequest):
     kind: CallKind
     callee_id: UUID | None = None
-    phone: str | None = Field(default=None, max_length=64)
+    phone: PhoneInput | None = None
     # The rate that the app showed. The call is refused if it has changed.
     expected_per_minute_cents: int | None = None
 

@@ -5,7 +5,7 @@ from sqlalchemy import ColumnElement, Select, exists, select, true, tuple_
 
 from linnet.channels.cursors import format_post_cursor, parse_post_cursor
 from linnet.channels.models import Channel, Follow, Like, Post
-from linnet.channels.queries import select_channel_ids
+from linnet.channels.queries import ChannelNotFoundError, select_channel_ids
 from linnet.channels.schemas import PostResponse
 from linnet.errors import ApiError, ErrorCode
 from linnet.extensions import db
@@ -13,6 +13,11 @@ from linnet.pagination import split_page
 from linnet.schemas import Page
 
 POST_PAGE_SIZE = 20
+
+
+class PostNotFoundError(ApiError):
+    def __init__(self, post_id: UUID) -> None:
+        super().__init__(ErrorCode.NOT_FOUND, f"post_id={post_id} was not found")
 
 
 def lock_post(post_id: UUID) -> Post:
@@ -23,7 +28,7 @@ def lock_post(post_id: UUID) -> Post:
         populate_existing=True,
     )
     if post is None:
-        raise ApiError(ErrorCode.NOT_FOUND, f"post_id={post_id} does not exist")
+        raise PostNotFoundError(post_id)
     return post
 
 
@@ -39,7 +44,7 @@ def load_posts(statement: Select[Post], viewer_id: UUID | None) -> list[PostResp
 def get_post(*, viewer_id: UUID, post_id: UUID) -> PostResponse:
     posts = load_posts(select(Post).where(Post.id == post_id), viewer_id)
     if not posts:
-        raise ApiError(ErrorCode.NOT_FOUND, f"post_id={post_id} does not exist")
+        raise PostNotFoundError(post_id)
     return posts[0]
 
 
@@ -56,7 +61,7 @@ def list_channel_posts(
     *, viewer_id: UUID | None, channel_id: UUID, cursor: str | None = None
 ) -> Page[PostResponse]:
     if db.session.get(Channel, channel_id) is None:
-        raise ApiError(ErrorCode.NOT_FOUND, f"channel_id={channel_id} does not exist")
+        raise ChannelNotFoundError(channel_id)
     positions = _select_positions(channel_id, cursor)
     return _load_post_page(positions.with_only_columns(Post.id), viewer_id)
 

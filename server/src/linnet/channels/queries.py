@@ -15,12 +15,17 @@ CHANNEL_PAGE_SIZE = 200
 MAX_UNREAD_COUNT = 100
 
 
+class ChannelNotFoundError(ApiError):
+    def __init__(self, channel_id: UUID) -> None:
+        super().__init__(ErrorCode.NOT_FOUND, f"channel_id={channel_id} was not found")
+
+
 def lock_channel(channel_id: UUID) -> Channel:
     channel = db.session.get(
         Channel, channel_id, with_for_update={"key_share": True}, populate_existing=True
     )
     if channel is None:
-        raise ApiError(ErrorCode.NOT_FOUND, f"channel_id={channel_id} does not exist")
+        raise ChannelNotFoundError(channel_id)
     return channel
 
 
@@ -83,7 +88,7 @@ def load_channels(statement: Select[Channel], viewer_id: UUID) -> list[ChannelRe
 def get_channel(*, viewer_id: UUID, channel_id: UUID) -> ChannelResponse:
     channels = load_channels(select(Channel).where(Channel.id == channel_id), viewer_id)
     if not channels:
-        raise ApiError(ErrorCode.NOT_FOUND, f"channel_id={channel_id} does not exist")
+        raise ChannelNotFoundError(channel_id)
     return channels[0]
 
 

@@ -8,7 +8,7 @@ from linnet.channels.cursors import PostCursor
 from linnet.media.schemas import MediaResponse
 from linnet.schemas import Schema
 from linnet.slugs import Slug
-from linnet.text import VisibleText
+from linnet.text import BodyText, VisibleText
 
 MAX_SUBSCRIPTION_COUNT = 1000
 
@@ -22,10 +22,7 @@ Description = Annotated[
     Annotated[str, VisibleText(max_length=500)] | Literal[""],
     BeforeValidator(_strip_text),
 ]
-PostBody = Annotated[
-    Annotated[str, VisibleText(max_length=8000)] | Literal[""],
-    BeforeValidator(_strip_text),
-]
+PostBody = Annotated[BodyText | Literal[""], BeforeValidator(_strip_text)]
 
 
 class ChannelSummary(Schema):

@@ -6,7 +6,7 @@ from pydantic import Field, model_validator
 
 from linnet.conversations.models import ConversationType, MemberRole
 from linnet.messages.schemas import Counter, MessageResponse
-from linnet.schemas import Schema
+from linnet.schemas import PageQuery, Schema
 from linnet.text import VisibleText
 from linnet.users.schemas import PublicUser
 
@@ -52,8 +52,7 @@ class TypingEvent(Schema):
     user: PublicUser
 
 
-class ConversationListQuery(Schema):
-    cursor: UUID | None = None
+class ConversationListQuery(PageQuery):
     ids: str | None = Field(
         default=None,
         pattern=f"^{UUID_PATTERN}(,{UUID_PATTERN}){{0,{MAX_REQUESTED_ID_COUNT - 1}}}$",

@@ -8,6 +8,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from linnet.clock import get_current_time
 from linnet.extensions import Base
 
+SECONDS_PER_MINUTE = 60
+
 
 class LedgerReason(StrEnum):
     PURCHASE = auto()

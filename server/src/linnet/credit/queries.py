@@ -5,7 +5,12 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
 
-from linnet.credit.models import LedgerEntry, LedgerReason, Reservation
+from linnet.credit.models import (
+    SECONDS_PER_MINUTE,
+    LedgerEntry,
+    LedgerReason,
+    Reservation,
+)
 from linnet.extensions import db
 from linnet.pagination import order_newest_first
 
@@ -36,7 +41,7 @@ def get_spent_cents(user_id: UUID, start_time: datetime) -> int:
 def count_free_minutes(user_id: UUID, start_time: datetime) -> int:
     """Counts the started minutes of free calls after `start_time`, and reserved ones."""
     used_minute_count = _query_sum(
-        func.ceil(LedgerEntry.duration_seconds / 60),
+        func.ceil(LedgerEntry.duration_seconds / SECONDS_PER_MINUTE),
         LedgerEntry.user_id == user_id,
         LedgerEntry.created_at > start_time,
         LedgerEntry.reason == LedgerReason.CALL,

@@ -5,10 +5,19 @@ from uuid import UUID
 
 from linnet.credit import limits
 from linnet.credit.ledger import append_entry
-from linnet.credit.models import LedgerEntry, LedgerReason, Reservation
+from linnet.credit.models import (
+    SECONDS_PER_MINUTE,
+    LedgerEntry,
+    LedgerReason,
+    Reservation,
+)
 from linnet.credit.queries import find_entry
 from linnet.extensions import db
 from linnet.users.queries import lock_users
+
+
+def compute_call_cost_cents(duration_seconds: int, rate_cents: int) -> int:
+    return math.ceil(duration_seconds / SECONDS_PER_MINUTE) * rate_cents
 
 
 def open_reservation(
@@ -53,9 +62,10 @@ def settle_reservation(participant_id: UUID, duration_seconds: float) -> int:
         return -entry.amount_cents if entry else 0
 
     billed_seconds = min(
-        max(0, math.ceil(duration_seconds)), 60 * reservation.minute_count
+        max(0, math.ceil(duration_seconds)),
+        SECONDS_PER_MINUTE * reservation.minute_count,
     )
-    cost_cents = math.ceil(billed_seconds / 60) * reservation.rate_cents
+    cost_cents = compute_call_cost_cents(billed_seconds, reservation.rate_cents)
     db.session.delete(reservation)
     if billed_seconds > 0:
         append_entry(
@@ -72,10 +82,6 @@ def settle_reservation(participant_id: UUID, duration_seconds: float) -> int:
     return cost_cents
 
 
-def find_reservation(participant_id: UUID) -> Reservation | None:
-    return db.session.get(Reservation, participant_id, populate_existing=True)
-
-
 def count_reservable_minutes(user_id: UUID, rate_cents: int) -> int | None:
     """Counts the minutes available beyond the reserved ones. None means no limit."""
     if rate_cents == 0:
@@ -87,13 +93,17 @@ def count_reservable_minutes(user_id: UUID, rate_cents: int) -> int | None:
     return spendable_cents // rate_cents
 
 
+def _find_reservation(participant_id: UUID) -> Reservation | None:
+    return db.session.get(Reservation, participant_id, populate_existing=True)
+
+
 def _lock_reservation(participant_id: UUID) -> Reservation | None:
     """Locks the payer, then reads again because the lock holder may have changed it."""
-    reservation = find_reservation(participant_id)
+    reservation = _find_reservation(participant_id)
     if reservation is None:
         return None
     lock_users([reservation.user_id])
-    return find_reservation(participant_id)
+    return _find_reservation(participant_id)
 
 
 def _require_minutes(user_id: UUID, rate_cents: int, minute_count: int) -> None:

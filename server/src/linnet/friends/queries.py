@@ -43,16 +43,16 @@ def count_friendships(user_id: UUID) -> int:
 
 
 def count_friends_among(user_id: UUID, other_user_ids: Collection[UUID]) -> int:
-    friend_ids = select_friend_ids(user_id).where(
-        Friendship.friend_id.in_(other_user_ids)
+    return _count_rows(
+        select_friend_ids(user_id).where(Friendship.friend_id.in_(other_user_ids))
     )
-    return db.session.scalars(
-        select(func.count()).select_from(friend_ids.subquery())
-    ).one()
 
 
 def count_mutual_friends(user_id: UUID, other_user_id: UUID) -> int:
-    mutual_ids = select_mutual_friend_ids(user_id, other_user_id)
+    return _count_rows(select_mutual_friend_ids(user_id, other_user_id))
+
+
+def _count_rows(statement: Select[UUID]) -> int:
     return db.session.scalars(
-        select(func.count()).select_from(mutual_ids.subquery())
+        select(func.count()).select_from(statement.subquery())
     ).one()

@@ -60,8 +60,16 @@ def get_readable_media(media_key: UUID, *, user_id: UUID) -> Media:
     )
     media = db.session.scalar(select(Media).where(Media.key == media_key, is_readable))
     if media is None:
-        raise ApiError(ErrorCode.NOT_FOUND, f"media_key={media_key} is not found")
+        raise ApiError(ErrorCode.NOT_FOUND, f"media_key={media_key} was not found")
     return media
+
+
+def require_media_kind(media: Media, kinds: Collection[MediaKind]) -> None:
+    if media.kind not in kinds:
+        raise ApiError(
+            ErrorCode.INVALID_MEDIA,
+            f"media_key={media.key} has kind={media.kind}, expected {', '.join(kinds)}",
+        )
 
 
 def attach_media(
@@ -69,11 +77,7 @@ def attach_media(
 ) -> Media:
     """Authorizes a new reference to media. Store the reference in the same transaction."""
     media = get_readable_media(media_key, user_id=user_id)
-    if media.kind not in kinds:
-        raise ApiError(
-            ErrorCode.INVALID_MEDIA,
-            f"media_key={media_key} has kind={media.kind}, expected {', '.join(kinds)}",
-        )
+    require_media_kind(media, kinds)
     media.was_attached = True
     return media
 

@@ -1,8 +1,10 @@
 """Responses with stored content. The caller authorizes the reader."""
 
+from uuid import UUID
+
 from flask import Response, send_from_directory
 
-from linnet.media.conversion_output import CONTENT_FILE_NAME
+from linnet.media.conversion_output import CONTENT_FILE_NAME, THUMBNAIL_FILE_NAME
 from linnet.media.models import Media, MediaKind
 from linnet.media.service import BINARY_MIME_TYPE
 from linnet.media.storage import get_media_directory
@@ -23,6 +25,14 @@ def send_content(media: Media) -> Response:
         mimetype=BINARY_MIME_TYPE if is_file else media.mime_type,
         as_attachment=is_file,
         download_name=media.file_name,
+    )
+    response.headers.update(DOWNLOAD_HEADERS)
+    return response
+
+
+def send_thumbnail(media_key: UUID) -> Response:
+    response = send_from_directory(
+        get_media_directory(media_key), THUMBNAIL_FILE_NAME, mimetype="image/webp"
     )
     response.headers.update(DOWNLOAD_HEADERS)
     return response

@@ -2,7 +2,7 @@ from http import HTTPStatus
 from typing import IO, cast
 from uuid import UUID
 
-from flask import Blueprint, Response, request, send_from_directory
+from flask import Blueprint, Response, request
 from werkzeug.exceptions import RequestedRangeNotSatisfiable
 
 from linnet.auth.authentication import get_current_user_id
@@ -10,12 +10,10 @@ from linnet.error_handling import handle_http_exception
 from linnet.http import validate_route
 from linnet.media import service
 from linnet.media.access import get_readable_media
-from linnet.media.conversion_output import THUMBNAIL_FILE_NAME
 from linnet.media.cooperative_reader import CooperativeReader
-from linnet.media.downloads import DOWNLOAD_HEADERS, send_content
+from linnet.media.downloads import send_content, send_thumbnail
 from linnet.media.models import MediaKind
 from linnet.media.schemas import MediaResponse, UploadMediaForm
-from linnet.media.storage import get_media_directory
 from linnet.rate_limits import UPLOADED_MEGABYTES_PER_USER, enforce_rate_limit
 from linnet.transactions import commit_transaction
 
@@ -64,11 +62,7 @@ def download_media(media_key: UUID) -> Response:
 @blueprint.get("/media/<uuid:media_key>/thumbnail")
 def download_thumbnail(media_key: UUID) -> Response:
     media = get_readable_media(media_key, user_id=get_current_user_id())
-    response = send_from_directory(
-        get_media_directory(media.key), THUMBNAIL_FILE_NAME, mimetype="image/webp"
-    )
-    response.headers.update(DOWNLOAD_HEADERS)
-    return response
+    return send_thumbnail(media.key)
 
 
 @blueprint.errorhandler(RequestedRangeNotSatisfiable)

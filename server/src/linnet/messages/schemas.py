@@ -9,10 +9,8 @@ from pydantic import AfterValidator, Field, model_validator
 from linnet.media.schemas import MediaResponse
 from linnet.messages.models import SERVER_KINDS, MessageKind, VoiceEffect
 from linnet.schemas import Schema
-from linnet.text import VisibleText
+from linnet.text import BodyText
 from linnet.users.schemas import PublicUser
-
-MAX_BODY_LENGTH = 8000
 
 
 def validate_emoji(text: str) -> str:
@@ -24,14 +22,13 @@ def validate_emoji(text: str) -> str:
 
 # The largest integer that JavaScript represents exactly; it also fits PostgreSQL's bigint.
 Counter = Annotated[int, Field(ge=0, le=2**53 - 1)]
-MessageBody = Annotated[str, VisibleText(max_length=MAX_BODY_LENGTH)]
 
 
 class SendMessageRequest(Schema):
     id: UUID
     conversation_id: UUID
     kind: MessageKind
-    body: MessageBody | None = Field(default=None, description="The text or caption.")
+    body: BodyText | None = Field(default=None, description="The text or caption.")
     media_key: UUID | None = None
     effect: VoiceEffect = VoiceEffect.NONE
     reply_to: UUID | None = None
@@ -51,7 +48,7 @@ class SendMessageRequest(Schema):
 
 
 class EditMessageRequest(Schema):
-    body: MessageBody
+    body: BodyText
 
 
 class DeleteMessageQuery(Schema):

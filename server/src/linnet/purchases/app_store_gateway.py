@@ -6,8 +6,8 @@ from uuid import UUID
 
 from cryptography import x509
 from pydantic import FilePath, PositiveInt, ValidationError
-from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from linnet.config import EnvironmentSettings
 from linnet.errors import ApiError, ErrorCode
 from linnet.purchases.apple_jws import verify_apple_jws
 from linnet.purchases.gateway import RefundNotice, StoreTransaction
@@ -16,9 +16,7 @@ from linnet.schemas import Schema
 PayloadT = TypeVar("PayloadT", bound=Schema)
 
 
-class AppStoreSettings(BaseSettings):
-    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
-
+class AppStoreSettings(EnvironmentSettings):
     app_store_bundle_id: str
     # Apple Root CA - G3, in DER format.
     app_store_root_certificate_file: FilePath

@@ -10,8 +10,8 @@ from google.auth.exceptions import GoogleAuthError
 from google.auth.transport.requests import AuthorizedSession
 from google.oauth2.service_account import Credentials
 from pydantic import Field, FilePath, PositiveInt, ValidationError
-from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from linnet.config import EnvironmentSettings
 from linnet.errors import ApiError, ErrorCode
 from linnet.purchases.gateway import RefundNotice, StoreTransaction
 from linnet.schemas import Schema
@@ -23,9 +23,7 @@ INVALID_TOKEN_STATUSES = (HTTPStatus.BAD_REQUEST, HTTPStatus.NOT_FOUND, HTTPStat
 PATH_SEGMENT_PATTERN = r"^[A-Za-z0-9_-][A-Za-z0-9._-]*$"
 
 
-class GooglePlaySettings(BaseSettings):
-    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
-
+class GooglePlaySettings(EnvironmentSettings):
     google_play_package_name: str
     google_play_service_account_file: FilePath
     google_play_accepts_test_purchases: bool = False

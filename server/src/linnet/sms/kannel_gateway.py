@@ -2,9 +2,9 @@ from http import HTTPStatus
 
 import requests
 from pydantic import HttpUrl, SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
 from urllib3.exceptions import MaxRetryError
 
+from linnet.config import EnvironmentSettings
 from linnet.sms.gateway import SmsGatewayError, SmsOutcomeUnknownError, SmsSegment
 from linnet.sms.models import SmsStatus
 from linnet.sms.segmentation import SmsEncoding
@@ -21,9 +21,7 @@ STATUSES_BY_REPORT_TYPE = {
 }
 
 
-class KannelSettings(BaseSettings):
-    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
-
+class KannelSettings(EnvironmentSettings):
     kannel_sendsms_url: HttpUrl
     kannel_username: str
     kannel_password: SecretStr

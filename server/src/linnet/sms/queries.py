@@ -19,7 +19,7 @@ RECORD_PAGE_SIZE = 50
 def get_record(*, sms_id: UUID, user_id: UUID) -> SmsRecord:
     record = db.session.get(SmsRecord, sms_id)
     if record is None or record.user_id != user_id:
-        raise ApiError(ErrorCode.NOT_FOUND, f"sms_id={sms_id} does not exist")
+        raise ApiError(ErrorCode.NOT_FOUND, f"sms_id={sms_id} was not found")
     return record
 
 

@@ -1,5 +1,4 @@
 from datetime import datetime
-from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
@@ -7,7 +6,7 @@ from pydantic import Field
 from linnet.phone_numbers import PhoneInput, RegionCode
 from linnet.schemas import PageQuery, Schema
 from linnet.sms.models import SmsStatus
-from linnet.text import VisibleText
+from linnet.text import BodyText
 
 
 class SendSmsRequest(Schema):
@@ -16,7 +15,7 @@ class SendSmsRequest(Schema):
     id: UUID
     to: PhoneInput
     region: RegionCode | None = None
-    body: Annotated[str, VisibleText(max_length=8000)]
+    body: BodyText
     expected_cost_cents: int | None = None
 
 

@@ -27,7 +27,7 @@ SELECT_PUBLIC_USERS = select(*PUBLIC_USER_COLUMNS).where(
 def get_user(user_id: UUID) -> User:
     user = db.session.get(User, user_id)
     if user is None or user.deleted_at is not None:
-        raise ApiError(ErrorCode.NOT_FOUND, f"user_id={user_id} does not exist")
+        raise ApiError(ErrorCode.NOT_FOUND, f"user_id={user_id} was not found")
     return user
 
 

@@ -1,9 +1,8 @@
 from flask import Blueprint
 
 from linnet.auth.authentication import get_current_user_id
-from linnet.errors import ApiError, ErrorCode
 from linnet.http import validate_route
-from linnet.media.access import get_readable_media
+from linnet.media.access import get_readable_media, require_media_kind
 from linnet.media.models import MediaKind
 from linnet.media.schemas import MediaResponse
 from linnet.rate_limits import VOICE_PREVIEWS_PER_USER, enforce_rate_limit
@@ -23,11 +22,7 @@ def create_voice_preview(json: CreateVoicePreviewRequest) -> MediaResponse:
     user_id = get_current_user_id()
     enforce_rate_limit(VOICE_PREVIEWS_PER_USER, user_id)
     source = get_readable_media(json.media_key, user_id=user_id)
-    if source.kind is not MediaKind.VOICE:
-        raise ApiError(
-            ErrorCode.INVALID_MEDIA,
-            f"media_key={source.key} has kind={source.kind}, expected voice",
-        )
+    require_media_kind(source, {MediaKind.VOICE})
     # FFmpeg must not hold a database connection.
     commit_transaction()
     preview = create_processed_media(

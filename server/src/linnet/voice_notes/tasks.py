@@ -33,8 +33,8 @@ def schedule_voice_effect(request: SendMessageRequest) -> None:
 
 
 @celery.task
-def apply_voice_effect(message_id: str) -> None:
-    job = db.session.get(VoiceEffectJob, UUID(message_id))
+def apply_voice_effect(message_id: UUID) -> None:
+    job = db.session.get(VoiceEffectJob, message_id)
     if job is None:
         return
     message = db.session.get_one(Message, job.message_id)
@@ -79,7 +79,7 @@ def _process_message(message: Message, source_key: UUID) -> None:
 
 
 def _enqueue_job(message_id: UUID) -> None:
-    run_after_commit(lambda: apply_voice_effect.delay(str(message_id)))
+    run_after_commit(apply_voice_effect.s(message_id).delay)
 
 
 celery.add_periodic_task(RETRY_CHECK_INTERVAL_SECONDS, retry_voice_effects.s())

@@ -18,8 +18,7 @@ from linnet.channels.post_queries import is_channel_media, list_channel_posts
 from linnet.channels.queries import find_channel_by_slug
 from linnet.config import get_settings
 from linnet.http import allow_anonymous, get_client_address
-from linnet.media.conversion_output import THUMBNAIL_FILE_NAME
-from linnet.media.storage import get_media_directory
+from linnet.media import downloads
 from linnet.rate_limits import PUBLIC_PAGES_PER_ADDRESS, enforce_rate_limit
 from linnet.website.localization import select_page_locale
 from linnet.website.security_headers import add_security_headers
@@ -61,9 +60,7 @@ def send_thumbnail(slug: str, media_key: UUID) -> Response:
     channel = find_channel_by_slug(slug)
     if channel is None or not is_channel_media(channel, media_key):
         abort(HTTPStatus.NOT_FOUND)
-    return send_from_directory(
-        get_media_directory(media_key), THUMBNAIL_FILE_NAME, mimetype="image/webp"
-    )
+    return downloads.send_thumbnail(media_key)
 
 
 @blueprint.get("/static/<path:filename>")

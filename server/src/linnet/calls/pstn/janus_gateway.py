@@ -10,11 +10,11 @@ from contextlib import ExitStack, suppress
 from uuid import UUID
 
 from pydantic import BaseModel, SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from linnet.calls.pstn.gateway import CarrierError, LegStatus
 from linnet.calls.pstn.janus_client import JanusClient, Message, get_plugin_data
 from linnet.calls.signals import CandidateSignal
+from linnet.config import EnvironmentSettings
 
 STATUSES_BY_SIP_CODE = {
     480: LegStatus.UNANSWERED,
@@ -24,9 +24,7 @@ STATUSES_BY_SIP_CODE = {
 }
 
 
-class JanusSettings(BaseSettings):
-    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
-
+class JanusSettings(EnvironmentSettings):
     janus_url: str
     janus_api_secret: SecretStr
     # The host, or host:port.

@@ -6,9 +6,9 @@ from datetime import timedelta
 from linnet.calls.models import PhoneLeg
 from linnet.clock import get_current_time
 from linnet.credit import reservations
+from linnet.credit.models import SECONDS_PER_MINUTE
 from linnet.errors import ApiError
 
-SECONDS_PER_MINUTE = 60
 # How long before a minute starts it is reserved.
 RESERVATION_LEAD_SECONDS = 3
 # The controller confirms a leg every second. An older confirmation means an outage.
@@ -27,8 +27,9 @@ def get_duration_seconds(leg: PhoneLeg) -> int | None:
 
 
 def get_cost_cents(leg: PhoneLeg) -> int:
-    minute_count = math.ceil((get_duration_seconds(leg) or 0) / SECONDS_PER_MINUTE)
-    return minute_count * leg.rate_cents
+    return reservations.compute_call_cost_cents(
+        get_duration_seconds(leg) or 0, leg.rate_cents
+    )
 
 
 def get_max_duration_seconds(leg: PhoneLeg) -> int | None:
