@@ -1,12 +1,10 @@
-import re
-
 import pytest
 from sqlalchemy import select
 
-from dev.fake_sms_gateway import list_sent_texts
 from linnet.credit.queries import get_balance_cents
 from linnet.extensions import db
 from linnet.messages.models import Message
+from tests.factories.auth import sign_in_with_code
 from tests.factories.blocks import create_block
 from tests.factories.calls import CallClient, create_active_call
 from tests.factories.channels import (
@@ -193,12 +191,13 @@ def test_follower_and_like_counts_decrease(user):
     channel = create_channel()
     post = create_post(channel)
     create_follow(user, channel)
+    create_follow(create_user(), channel)
     create_like(user, post)
 
     delete_account(user)
 
     client = create_client(create_user())
-    assert client.get(f"/channels/{channel.id}").json["followerCount"] == 0
+    assert client.get(f"/channels/{channel.id}").json["followerCount"] == 1
     assert client.get(f"/posts/{post.id}").json["likeCount"] == 0
 
 
@@ -212,15 +211,10 @@ def test_active_call_ends_and_stays_in_the_history_of_the_peer(user):
     assert [call["id"] for call in peer.list_history()] == [call_id]
 
 
-def test_signing_up_again_starts_an_empty_account(user, anonymous_client):
-    phone = PROFILE["phone"]
+def test_signing_up_again_starts_an_empty_account(user):
     delete_account(user)
-    anonymous_client.post("/auth/code", json={"phone": phone})
-    [code] = re.findall(r"\d{6}", list_sent_texts(phone)[0])
 
-    new_user = anonymous_client.post(
-        "/auth/verify", json={"phone": phone, "code": code}
-    ).json["user"]
+    new_user = sign_in_with_code(PROFILE["phone"]).json["user"]
 
     assert new_user["id"] != str(user.id)
     assert not new_user["isProfileComplete"]

@@ -1,8 +1,5 @@
 """An account with `row_count` rows of every kind that a route reads."""
 
-import re
-import wave
-from io import BytesIO
 from types import SimpleNamespace
 from unittest.mock import patch
 from uuid import UUID, uuid4
@@ -28,10 +25,12 @@ from tests.factories.moderation import (
     create_console_client,
     create_operator,
     create_report,
+    fetch_csrf_token,
 )
 from tests.factories.rates import create_rate
 from tests.factories.sms import send_sms
 from tests.factories.users import create_client, create_user
+from tests.voice_notes.audio import upload_tone
 
 GEOHASH = "gcpuv"
 
@@ -95,15 +94,9 @@ def _create_media(device, friends):
             Sticker(pack_id=pack.id, id="wave", media_key=create_media(device.user).key)
         )
     db.session.commit()
-    audio = BytesIO()
-    with wave.open(audio, "wb") as writer:
-        writer.setparams((1, 2, 8000, 0, "NONE", ""))
-        writer.writeframes(bytes(16_000))
     return {
         "image_key": upload_file(device.http, encode_image(), "image").json["mediaKey"],
-        "voice_key": upload_file(device.http, audio.getvalue(), "voice").json[
-            "mediaKey"
-        ],
+        "voice_key": upload_tone(device.http).json["mediaKey"],
     }
 
 
@@ -207,8 +200,6 @@ def _create_reports(device, friends):
     return {
         "report_id": report.id,
         "operator_email": operator.email,
-        "csrf_token": re.search(
-            r'csrf_token"[^>]*value="([^"]+)', client.get("/console").text
-        )[1],
+        "csrf_token": fetch_csrf_token(client, "/console"),
         "console_cookie": f"session={client.get_cookie('session', path='/console').value}",
     }

@@ -1,6 +1,4 @@
-import re
-
-from dev.fake_sms_gateway import list_sent_texts
+from tests.factories.auth import sign_in_with_code
 from tests.factories.users import (
     connect_socket,
     create_client,
@@ -13,14 +11,10 @@ def list_sessions(client):
     return client.get("/auth/sessions").json["items"]
 
 
-def test_device_is_listed_with_the_names_from_sign_in(anonymous_client):
+def test_device_is_listed_with_the_names_from_sign_in():
     user = create_user()
-    anonymous_client.post("/auth/code", json={"phone": user.phone})
-    code = re.search(r"\d{6}", list_sent_texts(user.phone)[0])[0]
     names = {"deviceName": "Pixel 9", "systemName": "Android 16"}
-    anonymous_client.post(
-        "/auth/verify", json={"phone": user.phone, "code": code, **names}
-    )
+    sign_in_with_code(user.phone, **names)
 
     _, other_session = list_sessions(create_client(user))
 

@@ -38,7 +38,7 @@ def test_rate_change_does_not_affect_a_running_call(payer, phone_call_id, advanc
 
 @pytest.mark.parametrize("balance_cents", [25])
 @pytest.mark.parametrize("steps", [(119, 1), (500,)], ids=["on time", "late"])
-def test_call_ends_when_credit_runs_out(payer, phone_call_id, advance_time, steps):
+def test_call_ends_when_credit_is_exhausted(payer, phone_call_id, advance_time, steps):
     advance_time(*steps)
 
     leg = get_leg(payer, phone_call_id)
@@ -81,7 +81,7 @@ def test_time_without_a_controller_is_not_charged(
     assert payer.end(phone_call_id)["costCents"] == 10
 
 
-def test_leg_ends_when_the_payer_disappears(payer, phone_call_id, advance_time):
+def test_leg_ends_when_the_payer_stays_disconnected(payer, phone_call_id, advance_time):
     payer.socket.disconnect()
 
     advance_time(31, 1)

@@ -3,10 +3,11 @@ from uuid import uuid4
 
 import pytest
 
-from linnet.rate_limits import CONVERSATIONS_PER_USER, enforce_rate_limit
+from linnet.rate_limits import CONVERSATIONS_PER_USER
 from tests.concurrency import run_concurrently
 from tests.factories.blocks import create_block
 from tests.factories.conversations import create_private_conversation
+from tests.factories.rate_limits import exhaust_rate_limit
 from tests.factories.users import create_client, create_user
 
 
@@ -89,9 +90,7 @@ def test_existing_conversation_opens_after_a_block():
 def test_rate_limit_applies_only_to_new_conversations():
     user, peer = create_user(), create_user()
     create_private_conversation(user, peer)
-    enforce_rate_limit(
-        CONVERSATIONS_PER_USER, user.id, cost=CONVERSATIONS_PER_USER.rate.amount
-    )
+    exhaust_rate_limit(CONVERSATIONS_PER_USER, user.id)
     client = create_client(user)
 
     responses = [

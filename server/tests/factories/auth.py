@@ -23,5 +23,9 @@ def verify_code(code, phone=PHONE, **fields):
     )
 
 
+def sign_in_with_code(phone, **fields):
+    return verify_code(request_code(phone), phone, **fields)
+
+
 def create_wrong_code(code):
     return f"{(int(code) + 1) % 1_000_000:06}"

@@ -54,11 +54,14 @@ def resolve_report(report, action_type):
     commit_transaction()
 
 
+def fetch_csrf_token(client, page_path):
+    html = client.get(page_path).text
+    return re.search(r'name="csrf_token"[^>]*value="([^"]+)"', html)[1]
+
+
 def submit_form(client, page_path, action_path, **fields):
     """Posts `fields` with the CSRF token of the page at `page_path`."""
-    [csrf_token, *_] = re.findall(
-        r'name="csrf_token"[^>]*value="([^"]+)"', client.get(page_path).text
-    )
+    csrf_token = fetch_csrf_token(client, page_path)
     return client.post(action_path, data={"csrf_token": csrf_token, **fields})
 
 

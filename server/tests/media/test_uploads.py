@@ -5,8 +5,9 @@ import pytest
 from linnet.extensions import db
 from linnet.media import programs, service
 from linnet.media.file_names import sanitize_file_name
-from linnet.rate_limits import UPLOADED_MEGABYTES_PER_USER, enforce_rate_limit
+from linnet.rate_limits import UPLOADED_MEGABYTES_PER_USER
 from tests.factories.media import encode_image, upload_file
+from tests.factories.rate_limits import exhaust_rate_limit
 
 
 def list_files(directory):
@@ -64,8 +65,7 @@ def test_user_cannot_upload_a_sticker(client):
 
 @pytest.mark.usefixtures("rate_limits")
 def test_upload_volume_is_rate_limited(client, user):
-    limit = UPLOADED_MEGABYTES_PER_USER
-    enforce_rate_limit(limit, user.id, cost=limit.rate.amount)
+    exhaust_rate_limit(UPLOADED_MEGABYTES_PER_USER, user.id)
 
     response = upload_file(client, b"text", "file")
 

@@ -64,7 +64,7 @@ def test_removed_profile_loses_its_name_handle_and_photo():
     assert profile.json["avatarUrl"] is None
 
 
-def test_removal_resolves_a_report_whose_target_is_gone():
+def test_removal_resolves_a_report_whose_target_is_deleted():
     owner = create_user()
     report = create_report(create_user(), "channel", create_channel(owner).id)
     create_client(owner).delete("/me")

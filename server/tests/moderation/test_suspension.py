@@ -1,12 +1,10 @@
-import re
-
-from dev.fake_sms_gateway import list_sent_texts
 from linnet.auth.socket_handlers import disconnect_invalid_sockets
 from linnet.clock import get_current_time
 from linnet.extensions import db
 from linnet.moderation.enforcement import suspend_user
 from linnet.transactions import commit_transaction
 from tests.commands import run_command
+from tests.factories.auth import sign_in_with_code
 from tests.factories.calls import CallClient, create_active_call
 from tests.factories.users import connect_socket, create_client, create_user
 
@@ -48,15 +46,11 @@ def test_requests_explain_the_suspension():
     )
 
 
-def test_suspended_user_cannot_sign_in(anonymous_client):
+def test_suspended_user_cannot_sign_in():
     user = create_user(phone="+12025550142")
     commit_suspension(user)
-    anonymous_client.post("/auth/code", json={"phone": user.phone})
-    [code] = re.findall(r"\d{6}", list_sent_texts(user.phone)[0])
 
-    response = anonymous_client.post(
-        "/auth/verify", json={"phone": user.phone, "code": code}
-    )
+    response = sign_in_with_code(user.phone)
 
     assert response.json["error"]["code"] == "account_suspended"
 

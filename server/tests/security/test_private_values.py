@@ -9,7 +9,6 @@ import pytest
 from sqlalchemy import select
 
 from dev.demo_data import load_demo_data
-from dev.fake_sms_gateway import list_sent_texts
 from linnet.extensions import db
 from linnet.gateways import get_gateways
 from linnet.logs import create_log_formatter
@@ -17,6 +16,7 @@ from linnet.openapi import build_openapi_document
 from linnet.sms.gateway import SmsGatewayError
 from linnet.users import service
 from linnet.users.models import User
+from tests.factories.auth import request_code, verify_code
 from tests.factories.users import connect_socket, create_client, create_user
 
 PHONE = "+12025550142"
@@ -87,12 +87,9 @@ def test_only_the_users_own_record_has_a_pin_field():
     ] == ["VerifyCodeResponse"]
 
 
-def test_sign_in_logs_no_private_value(anonymous_client, log_output):
-    anonymous_client.post("/auth/code", json={"phone": PHONE})
-    [code] = re.findall(r"\d{6}", list_sent_texts(PHONE)[0])
-    session = anonymous_client.post(
-        "/auth/verify", json={"phone": PHONE, "code": code}
-    ).json
+def test_sign_in_logs_no_private_value(log_output):
+    code = request_code(PHONE)
+    session = verify_code(code, PHONE).json
     connect_socket(None, token=session["token"])
 
     private_values = [PHONE[1:], f" {code}", session["token"], session["user"]["pin"]]

@@ -1,4 +1,4 @@
-"""A device that applies unreliable events and then the changes equals a fresh fetch."""
+"""A device that applies unreliable events and then the changes equals a full fetch."""
 
 from random import Random
 
@@ -77,7 +77,7 @@ def run_random_operation(random, device, group, message_ids):
 
 
 @pytest.mark.parametrize("seed", range(4))
-def test_synchronized_device_equals_a_fresh_fetch(user, peer, seed):
+def test_synchronized_device_equals_a_full_fetch(user, peer, seed):
     random = Random(seed)
     group = create_group(user, [peer])
     devices = [Device(user, group), Device(peer, group)]

@@ -9,7 +9,7 @@ from linnet.realtime.connections import SocketConnection
 
 
 def get_participant(call: Call | None, user_id: UUID) -> Participant:
-    """Raises not_found both for an unknown call and for someone else's."""
+    """Raises not_found both for an unknown call and for another user's."""
     participant = call.find_participant(user_id) if call else None
     if participant is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"user_id={user_id} has no such call")

@@ -91,5 +91,7 @@ def _build_due_conditions() -> dict[ParticipantEvent, ColumnElement[bool]]:
 
 
 def _build_reconnecting_mismatch() -> ColumnElement[bool]:
-    is_unseen = Participant.last_seen_at <= get_current_time() - RECONNECTING_DELAY
-    return Participant.is_reconnecting != is_unseen
+    is_disconnected = (
+        Participant.last_seen_at <= get_current_time() - RECONNECTING_DELAY
+    )
+    return Participant.is_reconnecting != is_disconnected

@@ -28,7 +28,7 @@ class ParticipantResponse(Schema):
     position: int
     # None for a phone number.
     user: PublicUser | None
-    # Sent only to the user who pays, so that nobody else learns the number.
+    # Sent only to the user who pays, so that no other user learns the number.
     phone_leg: PhoneLegResponse | None
     state: ParticipantState
     is_held: bool

@@ -109,7 +109,7 @@ def get_next_states(
     participant_id: UUID,
     event: ParticipantEvent,
 ) -> dict[UUID, ParticipantState]:
-    """Return the state of every participant after `participant_id` receives `event`."""
+    """Returns the state of every participant after `participant_id` receives `event`."""
     next_state = get_next_state(states[participant_id], event)
     next_states = {**states, participant_id: next_state}
     if next_state is states[participant_id]:
@@ -131,7 +131,7 @@ def get_next_states(
 def get_call_state(
     state: ParticipantState, *, is_held: bool, peer_hold_flags: Sequence[bool]
 ) -> CallState:
-    """Derive a participant's view; `peer_hold_flags` has one flag per joined peer."""
+    """Derives a participant's view; `peer_hold_flags` has one flag per joined peer."""
     if state is not ParticipantState.JOINED:
         return _CALL_STATES[state]
     if not peer_hold_flags:

@@ -15,8 +15,8 @@ from linnet.extensions import db
 from linnet.schemas import Page
 
 TRENDING_WINDOW = timedelta(hours=48)
-RESULT_COUNT = 20
-# Larger than RESULT_COUNT, because each viewer's blocks remove some results.
+MAX_TRENDING_ITEM_COUNT = 20
+# Larger than MAX_TRENDING_ITEM_COUNT, because each viewer's blocks remove some results.
 STORED_SCORE_COUNT = 100
 
 
@@ -54,7 +54,7 @@ def list_trending_channels(viewer_id: UUID) -> Page[ChannelResponse]:
         .order_by(
             TrendingScore.user_count.desc(), Channel.follower_count.desc(), Channel.id
         )
-        .limit(RESULT_COUNT)
+        .limit(MAX_TRENDING_ITEM_COUNT)
     )
     return Page[ChannelResponse](items=load_channels(statement, viewer_id))
 
@@ -66,7 +66,7 @@ def list_trending_posts(viewer_id: UUID) -> Page[PostResponse]:
         .join(TrendingScore, TrendingScore.post_id == Post.id)
         .where(~build_block_condition(viewer_id, Channel.owner_id))
         .order_by(TrendingScore.user_count.desc(), Post.created_at.desc())
-        .limit(RESULT_COUNT)
+        .limit(MAX_TRENDING_ITEM_COUNT)
     )
     return Page[PostResponse](items=load_posts(statement, viewer_id))
 

@@ -1,4 +1,4 @@
-"""What an operator can do to content and users. A target that is gone is skipped."""
+"""What an operator can do to content and users. A deleted target is skipped."""
 
 from uuid import UUID
 

@@ -17,7 +17,7 @@ class NotificationCategory(StrEnum):
 
 
 class PushRegistration(Base):
-    """A device session's push token, and the notifications that its user wants there."""
+    """A device session's push token, and its notification preferences."""
 
     __tablename__ = "push_registrations"
 

@@ -29,7 +29,7 @@ def find_user_by_handle(text: str) -> User | None:
 
 
 def filter_available_handles(handles: list[str], user_id: UUID) -> list[str]:
-    """Return, in order, the `handles` that no user other than `user_id` has."""
+    """Returns, in order, the `handles` that no user other than `user_id` has."""
     taken_handles = set(
         db.session.scalars(
             select(User.handle).where(User.handle.in_(handles), User.id != user_id)

@@ -1,4 +1,4 @@
-"""Pages for people without the app, and the files that let links open the app."""
+"""Pages for visitors without the app, and the files that let links open the app."""
 
 from http import HTTPStatus
 from pathlib import Path
