@@ -13,7 +13,6 @@ from dev.demo_data.moderation import create_demo_moderation
 from dev.demo_data.rates import create_demo_rates
 from dev.demo_data.stickers import create_demo_sticker_packs
 from dev.demo_data.users import create_demo_users
-from dev.demo_data.voice_notes import create_demo_voice_note
 from linnet.extensions import db
 from linnet.transactions import commit_transaction
 from linnet.users.models import User
@@ -29,7 +28,6 @@ def load_demo_data() -> None:
     create_demo_conversations(users)
     create_demo_media(users)
     create_demo_groups(users)
-    create_demo_voice_note(users)
     create_demo_rates()
     create_demo_credit(users)
     create_demo_channels(users)

@@ -1,16 +1,11 @@
-import math
 from datetime import timedelta
 from typing import NamedTuple
 from uuid import uuid4
 
-from sqlalchemy import select
-
-from linnet.calls.models import Call, CallKind, Participant, PhoneLeg
+from linnet.calls.models import Call, CallKind, Participant
 from linnet.calls.state_machine import ParticipantState
 from linnet.clock import get_current_time
-from linnet.credit.models import LedgerEntry, LedgerReason
 from linnet.extensions import db
-from linnet.rates.quotes import quote_number
 from linnet.users.models import User
 
 
@@ -39,10 +34,6 @@ DEMO_CALLS = [
 
 def create_demo_calls(users: dict[str, User]) -> None:
     db.session.add_all(_build_call(demo_call, users) for demo_call in DEMO_CALLS)
-    charges = db.session.scalars(
-        select(LedgerEntry).where(LedgerEntry.reason == LedgerReason.CALL)
-    )
-    db.session.add_all([_build_phone_call(entry) for entry in charges.all()])
 
 
 def _build_call(demo_call: DemoCall, users: dict[str, User]) -> Call:
@@ -64,33 +55,4 @@ def _build_call(demo_call: DemoCall, users: dict[str, User]) -> Call:
         kind=demo_call.kind,
         caller_id=participants[0].user_id,
         participants=participants,
-    )
-
-
-def _build_phone_call(entry: LedgerEntry) -> Call:
-    """Builds the call that a demo ledger entry paid for."""
-    quote = quote_number(entry.phone or "")
-    duration = timedelta(seconds=entry.duration_seconds or 0)
-    columns = {
-        "state": ParticipantState.LEFT,
-        "started_at": entry.created_at - duration,
-        "answered_at": entry.created_at - duration,
-        "ended_at": entry.created_at,
-    }
-    leg = PhoneLeg(
-        phone=quote.phone,
-        line_type=quote.line_type,
-        payer_id=entry.user_id,
-        rate_cents=entry.rate_cents,
-        reserved_minute_count=math.ceil(duration / timedelta(minutes=1)),
-        confirmed_at=entry.created_at,
-    )
-    return Call(
-        id=uuid4(),
-        kind=CallKind.PSTN,
-        caller_id=entry.user_id,
-        participants=[
-            Participant(position=0, user_id=entry.user_id, **columns),
-            Participant(position=1, phone_leg=leg, **columns),
-        ],
     )

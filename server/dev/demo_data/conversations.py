@@ -1,13 +1,15 @@
 from datetime import datetime, timedelta
+from typing import NamedTuple
 from uuid import UUID, uuid4
 
 import time_machine
 
 from dev.demo_data.landscapes import DAWN, draw_landscape
+from dev.demo_data.melody import encode_melody
 from dev.demo_data.transcripts import PRIVATE_TRANSCRIPTS, Transcript
-from dev.demo_data.voice_notes import encode_melody
 from linnet.clock import get_current_time
 from linnet.conversations.member_settings import update_settings
+from linnet.conversations.queries import lock_conversation
 from linnet.conversations.schemas import UpdateSettingsRequest
 from linnet.conversations.service import get_or_create_private_conversation
 from linnet.media.models import MediaKind
@@ -22,6 +24,13 @@ from linnet.transactions import commit_transaction
 from linnet.users.models import User
 
 MESSAGE_INTERVAL = timedelta(minutes=2)
+
+
+class DemoAttachment(NamedTuple):
+    sender: User
+    kind: MessageKind
+    media_key: UUID
+    caption: str | None = None
 
 
 def create_demo_conversations(users: dict[str, User]) -> None:
@@ -70,13 +79,11 @@ def store_transcript(
             message_id=message_ids[index], user_id=users[handle].id, emoji=emoji
         )
     commit_transaction()
-    for handle in {handle for handle, _ in transcript.messages}:
-        record_receipt(
-            conversation_id=conversation_id,
-            user_id=users[handle].id,
-            sequence=last_message.sequence - transcript.unread_count,
-            is_read=True,
-        )
+    _record_read_receipts(
+        conversation_id,
+        {users[handle].id for handle, _ in transcript.messages},
+        last_message.sequence - transcript.unread_count,
+    )
 
 
 def create_private_conversation(users: dict[str, User], transcript: Transcript) -> UUID:
@@ -89,6 +96,40 @@ def create_private_conversation(users: dict[str, User], transcript: Transcript) 
         )
     store_transcript(conversation_id, users, transcript)
     return conversation_id
+
+
+def append_attachments(attachments: list[DemoAttachment]) -> None:
+    """Continues the private conversation of the two senders, and marks it as read."""
+    user_id, peer_id = {attachment.sender.id for attachment in attachments}
+    conversation = lock_conversation(
+        get_or_create_private_conversation(user_id=user_id, peer_id=peer_id)
+    )
+    commit_transaction()
+    with time_machine.travel(conversation.last_message_at, tick=False) as clock:
+        for sender, kind, media_key, caption in attachments:
+            clock.shift(MESSAGE_INTERVAL)
+            request = SendMessageRequest(
+                id=uuid4(),
+                conversation_id=conversation.id,
+                kind=kind,
+                body=caption,
+                media_key=media_key,
+            )
+            last_message = send_message(sender_id=sender.id, request=request)
+            commit_transaction()
+    _record_read_receipts(conversation.id, {user_id, peer_id}, last_message.sequence)
+
+
+def _record_read_receipts(
+    conversation_id: UUID, user_ids: set[UUID], sequence: int
+) -> None:
+    for user_id in user_ids:
+        record_receipt(
+            conversation_id=conversation_id,
+            user_id=user_id,
+            sequence=sequence,
+            is_read=True,
+        )
 
 
 def _create_media_key(kind: MessageKind, sender: User) -> UUID | None:

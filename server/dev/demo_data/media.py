@@ -1,74 +1,57 @@
-"""Adds photos, a video and a file to a conversation, and sets a profile photo."""
+"""Adds attachments of every kind to the conversations, and sets a profile photo."""
 
 import subprocess
 from io import BytesIO
-from uuid import uuid4
 
-import time_machine
 from PIL import Image
 
-from dev.demo_data.conversations import MESSAGE_INTERVAL
+from dev.demo_data.conversations import (
+    DemoAttachment,
+    append_attachments,
+)
 from dev.demo_data.landscapes import DAWN, DUSK, NOON, draw_landscape
-from linnet.conversations.models import Conversation
-from linnet.conversations.service import get_or_create_private_conversation
-from linnet.extensions import db
+from dev.demo_data.melody import encode_melody
 from linnet.media.models import MediaKind
 from linnet.media.service import create_media
 from linnet.messages.models import MessageKind
-from linnet.messages.receipts import record_receipt
-from linnet.messages.schemas import SendMessageRequest
-from linnet.messages.sending import send_message
-from linnet.transactions import commit_transaction
+from linnet.stickers.queries import list_packs
 from linnet.users.models import User
 
 
 def create_demo_media(users: dict[str, User]) -> None:
-    sam, mateo = users["sam"], users["mateo"]
+    sam, mateo, leila = users["sam"], users["mateo"], users["leila"]
     mateo.avatar_key = create_media(
         draw_landscape(DUSK), kind=MediaKind.IMAGE, uploader_id=mateo.id
     ).key
-    attachments = [
-        (
-            sam,
-            MediaKind.FILE,
-            _convert_to_pdf(draw_landscape(NOON)),
-            "Route for tomorrow's run",
-        ),
-        (mateo, MediaKind.IMAGE, draw_landscape(DAWN), "Worth the 4 am alarm"),
-        (sam, MediaKind.IMAGE, draw_landscape(NOON), None),
-        (mateo, MediaKind.VIDEO, _render_panning_video(draw_landscape(DUSK)), None),
-    ]
-
-    conversation_id = get_or_create_private_conversation(
-        user_id=sam.id, peer_id=mateo.id
+    document = _convert_to_pdf(draw_landscape(NOON))
+    video = _render_panning_video(draw_landscape(DUSK))
+    append_attachments(
+        [
+            _upload_file(sam, MediaKind.FILE, document, "Route for tomorrow's run"),
+            _upload_file(
+                mateo, MediaKind.IMAGE, draw_landscape(DAWN), "Worth the 4 am alarm"
+            ),
+            _upload_file(sam, MediaKind.IMAGE, draw_landscape(NOON)),
+            _upload_file(mateo, MediaKind.VIDEO, video),
+        ]
     )
-    conversation = db.session.get_one(
-        Conversation, conversation_id, populate_existing=True
+    sticker_key = list_packs()[0].items[0].media_key
+    append_attachments(
+        [
+            _upload_file(leila, MediaKind.VOICE, encode_melody()),
+            DemoAttachment(sam, MessageKind.STICKER, sticker_key),
+        ]
     )
-    last_sequence = conversation.last_sequence + len(attachments)
-    with time_machine.travel(conversation.last_message_at, tick=False) as clock:
-        for sender, kind, file, caption in attachments:
-            clock.shift(MESSAGE_INTERVAL)
-            media = create_media(
-                file, kind=kind, uploader_id=sender.id, file_name="Three Ridges.pdf"
-            )
-            request = SendMessageRequest(
-                id=uuid4(),
-                conversation_id=conversation_id,
-                kind=MessageKind(kind),
-                body=caption,
-                media_key=media.key,
-            )
-            send_message(sender_id=sender.id, request=request)
-            commit_transaction()
 
-    for user in (sam, mateo):
-        record_receipt(
-            conversation_id=conversation_id,
-            user_id=user.id,
-            sequence=last_sequence,
-            is_read=True,
-        )
+
+def _upload_file(
+    sender: User, kind: MediaKind, file: BytesIO, caption: str | None = None
+) -> DemoAttachment:
+    # Only MediaKind.FILE keeps the name.
+    media = create_media(
+        file, kind=kind, uploader_id=sender.id, file_name="Three Ridges.pdf"
+    )
+    return DemoAttachment(sender, MessageKind(kind), media.key, caption)
 
 
 def _convert_to_pdf(picture: BytesIO) -> BytesIO:

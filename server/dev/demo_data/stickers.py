@@ -1,9 +1,8 @@
 import unicodedata
-from pathlib import Path
 
+from dev.config import REPOSITORY_DIRECTORY
 from linnet.stickers.service import find_sticker_files, import_pack
 
-REPOSITORY_DIRECTORY = Path(__file__).parents[3]
 LINNET_PACK_DIRECTORY = REPOSITORY_DIRECTORY / "server/stickers/linnet"
 # Microsoft's Fluent Emoji (MIT), as files named after their code points.
 EMOJI_DIRECTORY = REPOSITORY_DIRECTORY / "node_modules/@lobehub/fluent-emoji-3d/assets"
