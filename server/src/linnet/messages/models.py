@@ -83,11 +83,6 @@ class Message(Base):
 
     conversation: Mapped[Conversation] = relationship()
     sender: Mapped[User] = relationship()
-    media: Mapped[Media | None] = relationship()
-    quoted_message: Mapped["Message | None"] = relationship(remote_side=id)
-    reactions: Mapped[list["Reaction"]] = relationship(
-        order_by="Reaction.created_at", viewonly=True
-    )
 
 
 class Reaction(Base):
