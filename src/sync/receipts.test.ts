@@ -48,6 +48,19 @@ describe("outgoing messages", () => {
   });
 });
 
+test("a new member's receipt does not cover a message from before they joined", async () => {
+  const group = new FakeConversation({}, { title: "Group" });
+  group.addMessages(2, { senderId: group.userId });
+  await startTestSync([group]);
+  const result = await renderConversation(group.id);
+  group.firstSharedSequence = 2;
+  group.addReceipt(group.peer.id, { read: 2 });
+
+  await advanceTime(SYNC_INTERVAL_MS);
+
+  expect(result.current.statuses).toEqual(["sent", "read"]);
+});
+
 test("a group message is read once every member has read it, for one request", async () => {
   const group = new FakeConversation({}, { title: "Group", otherPeers: [{}] });
   group.addMessage({ senderId: group.userId });

@@ -47,10 +47,10 @@ async function applyGroupReceipt(
     (cachedMembers) =>
       cachedMembers?.map((member) => mergeMemberReceipt(member, receipt)),
   );
-  if (!members) {
+  const peers = members?.filter(({ user }) => user.id !== context.user.id);
+  if (!peers?.length) {
     return;
   }
-  const peers = members.filter(({ user }) => user.id !== context.user.id);
   await updateConversation(context, conversationId, (record) =>
     mergeReceipts(record, {
       deliveredToAllSequence: Math.min(

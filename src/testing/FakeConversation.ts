@@ -30,6 +30,7 @@ export class FakeConversation extends FakeTimeline {
   role: ServerConversation["role"] = "member";
   isMember = true;
   maxPageSize = 200;
+  firstSharedSequence = 1;
   private readonly receipts = new Map<string, Receipt>();
   private settings = {
     settingsRevision: 0,
@@ -131,6 +132,7 @@ export class FakeConversation extends FakeTimeline {
       readByAllSequence: Math.min(
         ...peerReceipts.map((receipt) => receipt.lastReadSequence),
       ),
+      firstSharedSequence: this.firstSharedSequence,
     };
   }
 

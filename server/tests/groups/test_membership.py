@@ -44,7 +44,18 @@ def test_new_member_does_not_revert_the_read_status(group, admin, member):
 
     add_new_member(group, admin)
 
-    assert fetch_conversation(group, admin)["readByAllSequence"] == 2
+    summary = fetch_conversation(group, admin)
+    assert (summary["firstSharedSequence"], summary["readByAllSequence"]) == (1, 2)
+
+
+def test_receipts_of_a_new_member_exclude_messages_sent_alone(group, admin, member):
+    delete_member(group, member, member)
+    message = create_message(group, admin)
+
+    add_new_member(group, admin)
+
+    summary = fetch_conversation(group, admin)
+    assert summary["firstSharedSequence"] == message.sequence + 1
 
 
 def test_adding_an_existing_member_changes_nothing(group, admin, member):

@@ -27,6 +27,7 @@ def test_state_has_the_revision_and_the_receipts_of_both_sides(
             "lastDeliveredSequence": 2,
             "readByAllSequence": 3,
             "deliveredToAllSequence": 4,
+            "firstSharedSequence": 1,
             "firstVisibleSequence": 1,
             "settingsRevision": ANY,
             "pinnedAt": None,

@@ -8,6 +8,7 @@ export type Receipts = Pick<
   | "lastReadSequence"
   | "deliveredToAllSequence"
   | "readByAllSequence"
+  | "firstSharedSequence"
 >;
 
 /** What this device knows about a conversation. */

@@ -15,6 +15,7 @@ const RECEIPT_FIELDS = [
   "lastReadSequence",
   "deliveredToAllSequence",
   "readByAllSequence",
+  "firstSharedSequence",
 ] as const;
 
 export function createRecord({
@@ -37,6 +38,7 @@ export function createRecord({
       lastReadSequence: snapshot.lastReadSequence,
       deliveredToAllSequence: snapshot.deliveredToAllSequence,
       readByAllSequence: snapshot.readByAllSequence,
+      firstSharedSequence: snapshot.firstSharedSequence,
     },
     settings: extractSettings(snapshot),
     confirmedFirstVisibleSequence: snapshot.firstVisibleSequence,

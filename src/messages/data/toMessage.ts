@@ -66,8 +66,12 @@ function createUnsentMessage(entry: OutboxEntry): Message {
 
 function getDeliveryStatus(
   sequence: number,
-  { deliveredToAllSequence, readByAllSequence }: Receipts,
+  { deliveredToAllSequence, readByAllSequence, firstSharedSequence }: Receipts,
 ): MessageStatus {
+  // Every other member joined after this message, so their receipts do not cover it.
+  if (sequence < firstSharedSequence) {
+    return "sent";
+  }
   if (sequence <= readByAllSequence) {
     return "read";
   }

@@ -78,6 +78,10 @@ class ConversationState(Schema):
         description="The minimum over the other members."
     )
     read_by_all_sequence: int = Field(description="The minimum over the other members.")
+    first_shared_sequence: int = Field(
+        description="The lowest `joinedSequence` of the other members. The two minimums"
+        " do not apply to earlier messages, which none of these members received."
+    )
     first_visible_sequence: int = Field(
         description="The first sequence that the caller may read."
     )

@@ -30,6 +30,7 @@ PEER_AGGREGATES = (
         func.count().label("peer_count"),
         func.min(Peer.last_delivered_sequence).label("delivered_sequence"),
         func.min(Peer.last_read_sequence).label("read_sequence"),
+        func.min(Peer.joined_sequence).label("joined_sequence"),
     )
     .where(IS_PEER_OF_MEMBER)
     .lateral()
@@ -77,6 +78,9 @@ SELECT_STATES = (
             "delivered_to_all_sequence"
         ),
         func.coalesce(PEER_AGGREGATES.c.read_sequence, 0).label("read_by_all_sequence"),
+        func.coalesce(PEER_AGGREGATES.c.joined_sequence, 0).label(
+            "first_shared_sequence"
+        ),
     )
     .join_from(Member, Conversation)
     .join(PEER_AGGREGATES, true())
