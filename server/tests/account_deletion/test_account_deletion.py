@@ -201,6 +201,16 @@ def test_follower_and_like_counts_decrease(user):
     assert client.get(f"/posts/{post.id}").json["likeCount"] == 0
 
 
+def test_subscribers_learn_that_an_owned_channel_is_deleted(user):
+    channel_id = str(create_channel(user).id)
+    socket = connect_socket(create_user())
+    socket.emit("channel:subscribe", {"channelIds": [channel_id]})
+
+    delete_account(user)
+
+    assert socket.list_events("channel:deleted") == [{"id": channel_id}]
+
+
 def test_active_call_ends_and_stays_in_the_history_of_the_peer(user):
     peer = CallClient()
     call_id = create_active_call(peer, CallClient(user))

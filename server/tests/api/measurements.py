@@ -6,6 +6,7 @@ from tests.api.dataset import create_dataset
 from tests.api.examples import build_examples
 from tests.api.runner import open_runner
 from tests.query_counts import count_queries
+from tests.task_queue import discard_tasks
 
 
 class Measurement(NamedTuple):
@@ -16,7 +17,8 @@ class Measurement(NamedTuple):
 def measure_operations(row_count, repeat_count=1):
     """Returns a Measurement of every example, by name. Each example must succeed."""
     data = create_dataset(row_count)
-    with open_runner(data) as runner:
+    # Tasks run in the worker, so they are not part of an operation's cost.
+    with open_runner(data) as runner, discard_tasks():
         return {
             name: _measure_example(runner, name, example, repeat_count)
             for name, example in build_examples(data).items()

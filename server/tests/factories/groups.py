@@ -5,6 +5,7 @@ from linnet.extensions import db
 from linnet.friends.models import Friendship, FriendshipStatus
 from linnet.groups import membership, service
 from linnet.transactions import commit_transaction
+from tests.factories.messages import fetch_history
 from tests.factories.users import create_user
 
 
@@ -31,6 +32,14 @@ def add_new_member(group, admin):
     )
     commit_transaction()
     return user
+
+
+def list_event_types(group, user):
+    """Returns the type of each message, oldest first. All must be system messages."""
+    return [
+        message["systemEvent"]["type"]
+        for message in reversed(fetch_history(group, user))
+    ]
 
 
 def _insert_friendships(user, friends):

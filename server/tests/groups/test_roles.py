@@ -3,8 +3,12 @@ from functools import partial
 import pytest
 
 from tests.concurrency import run_concurrently
-from tests.factories.groups import add_new_member, create_friends, create_group
-from tests.factories.messages import fetch_history
+from tests.factories.groups import (
+    add_new_member,
+    create_friends,
+    create_group,
+    list_event_types,
+)
 from tests.factories.users import create_client
 
 
@@ -19,13 +23,6 @@ def list_admin_ids(group, user):
         create_client(user).get(f"/conversations/{group.id}/members").json["items"]
     )
     return [member["user"]["id"] for member in members if member["role"] == "admin"]
-
-
-def list_event_types(group, user):
-    return [
-        message["systemEvent"]["type"]
-        for message in reversed(fetch_history(group, user))
-    ]
 
 
 @pytest.mark.parametrize(

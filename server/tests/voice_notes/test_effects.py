@@ -16,6 +16,7 @@ from tests.factories.messages import (
     fetch_history,
 )
 from tests.factories.users import create_client, create_user
+from tests.task_queue import discard_tasks
 from tests.voice_notes.audio import download_samples, measure_amplitude, store_tone
 
 
@@ -31,7 +32,7 @@ class VoiceConversation:
         return self.send_media(self.source_key, effect)
 
     def send_tone_without_task(self, effect):
-        with patch.object(apply_voice_effect, "apply_async"):
+        with discard_tasks():
             return self.send_tone(effect)
 
     def send_media(self, media_key, effect):

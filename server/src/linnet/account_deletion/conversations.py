@@ -1,48 +1,52 @@
 """Removes a user from their conversations. The other members keep the messages."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, select, update
+from sqlalchemy import func, select
 
-from linnet.conversations.models import Conversation, ConversationType, Member
+from linnet.conversations.models import Conversation
+from linnet.conversations.queries import select_conversation_ids
 from linnet.extensions import db
-from linnet.groups.membership import leave_group
 from linnet.messages.models import Message, Reaction
-from linnet.messages.service import stamp_messages, stamp_messages_naming_user
+from linnet.profile_erasure.models import ProfileErasureJob
+from linnet.profile_erasure.tasks import enqueue_erasure_jobs
 
 
-def leave_all_conversations(user_id: UUID) -> None:
-    """The caller deletes the user's reactions and private memberships afterwards."""
-    stamp_messages_naming_user(user_id)
-    _stamp_reacted_messages(user_id)
-    is_member = Conversation.id.in_(
-        select(Member.conversation_id).filter_by(user_id=user_id)
+def schedule_departures(user_id: UUID) -> None:
+    """Locks the conversations, so that the caller can delete members and reactions."""
+    conversation_ids = _lock_conversations(user_id)
+    reacted_message_ids = _get_reacted_message_ids_by_conversation_id(user_id)
+    db.session.add_all(
+        ProfileErasureJob(
+            user_id=user_id,
+            conversation_id=conversation_id,
+            has_left=conversation_id in conversation_ids,
+            reacted_message_ids=reacted_message_ids.get(conversation_id, []),
+        )
+        for conversation_id in conversation_ids | reacted_message_ids.keys()
     )
-    has_other_member = exists().where(
-        Member.conversation_id == Conversation.id, Member.user_id != user_id
-    )
-    db.session.execute(delete(Conversation).where(is_member, ~has_other_member))
-    # The new revision makes the peer's devices refetch the conversation's members.
-    db.session.execute(
-        update(Conversation)
-        .where(is_member, Conversation.type == ConversationType.PRIVATE)
-        .values(revision=Conversation.revision + 1)
-    )
-    group_ids = db.session.scalars(
-        select(Conversation.id).where(
-            is_member, Conversation.type == ConversationType.GROUP
+    enqueue_erasure_jobs(user_id)
+
+
+def _lock_conversations(user_id: UUID) -> set[UUID]:
+    return set(
+        db.session.scalars(
+            select(Conversation.id)
+            .where(Conversation.id.in_(select_conversation_ids(user_id)))
+            .order_by(Conversation.id)
+            .with_for_update(key_share=True)
         )
     )
-    for group_id in group_ids.all():
-        leave_group(conversation_id=group_id, user_id=user_id)
 
 
-def _stamp_reacted_messages(user_id: UUID) -> None:
+def _get_reacted_message_ids_by_conversation_id(
+    user_id: UUID,
+) -> dict[UUID, Sequence[UUID]]:
     rows = db.session.execute(
         select(Message.conversation_id, func.array_agg(Message.id))
         .join(Reaction)
         .where(Reaction.user_id == user_id)
         .group_by(Message.conversation_id)
     )
-    for conversation_id, message_ids in rows.all():
-        stamp_messages(conversation_id, message_ids)
+    return dict(rows.all())

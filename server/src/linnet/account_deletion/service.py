@@ -1,22 +1,22 @@
 """Deletes an account from every feature, in one transaction.
 
 The user's row remains, without personal data, because other users' messages and calls,
-the ledger and reports refer to it.
+the ledger and reports refer to it. The number of statements is fixed: a task updates
+each conversation afterwards.
 """
 
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, update
 
-from linnet.account_deletion.conversations import leave_all_conversations
+from linnet.account_deletion.conversations import schedule_departures
 from linnet.auth.device_sessions import disconnect_user
 from linnet.auth.models import SignInCode
 from linnet.blocks.queries import select_blocker_ids
 from linnet.calls.models import PhoneLeg
 from linnet.calls.service import end_live_calls
 from linnet.channels.engagement import delete_user_engagement
-from linnet.channels.models import Channel
-from linnet.channels.service import delete_channel
+from linnet.channels.service import delete_owned_channels
 from linnet.clock import get_current_time
 from linnet.credit.ledger import anonymize_entries
 from linnet.extensions import db
@@ -36,10 +36,12 @@ def delete_account(user_id: UUID) -> None:
     increment_account_revision([user_id, *_list_related_user_ids(user_id)])
     user = get_user(user_id)
     end_live_calls(user_id)
-    leave_all_conversations(user_id)
-    _delete_channel_data(user_id)
+    delete_user_engagement(user_id)
+    delete_owned_channels(user_id)
     _delete_phone_data(user)
     disconnect_user(user_id)
+    # Late, because its locks delay other users' messages until the commit.
+    schedule_departures(user_id)
     _delete_owned_rows(user_id)
     _anonymize_user(user)
 
@@ -52,13 +54,6 @@ def _list_related_user_ids(user_id: UUID) -> list[UUID]:
         select_blocker_ids(user_id),
     )
     return list(db.session.scalars(statement))
-
-
-def _delete_channel_data(user_id: UUID) -> None:
-    delete_user_engagement(user_id)
-    channel_ids = db.session.scalars(select(Channel.id).filter_by(owner_id=user_id))
-    for channel_id in channel_ids.all():
-        delete_channel(user_id=user_id, channel_id=channel_id)
 
 
 def _delete_phone_data(user: User) -> None:

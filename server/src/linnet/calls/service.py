@@ -89,7 +89,7 @@ def update_media_state(
 
 
 def send_tone(connection: SocketConnection, request: CallToneRequest) -> None:
-    """Sends a DTMF digit to the number that answered last."""
+    """Sends a DTMF digit to the last-added number that has answered."""
     sender = get_joined_participant(find_call(request.call_id), connection)
     recipients = [peer for peer in sender.joined_peers if peer.phone_leg]
     if sender.call.bridge_id is None or not recipients:

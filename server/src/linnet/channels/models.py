@@ -50,12 +50,13 @@ class ChannelSlug(Base):
 
 class Follow(Base):
     __tablename__ = "follows"
+    __table_args__ = (Index(None, "channel_id", "user_id"),)
 
     user_id: Mapped[UUID] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
     )
     channel_id: Mapped[UUID] = mapped_column(
-        ForeignKey("channels.id", ondelete="CASCADE"), primary_key=True, index=True
+        ForeignKey("channels.id", ondelete="CASCADE"), primary_key=True
     )
     is_muted: Mapped[bool] = mapped_column(default=False)
     # Posts that were created after this time are unread.

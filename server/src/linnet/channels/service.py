@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
 from linnet.channels.events import (
@@ -66,7 +67,13 @@ def delete_channel(*, user_id: UUID, channel_id: UUID) -> None:
     channel = lock_channel(channel_id)
     require_owner(channel, user_id)
     db.session.delete(channel)
-    publish_channel_event(CHANNEL_DELETED, ChannelDeletion(id=channel_id), channel_id)
+    _publish_deletion(channel_id)
+
+
+def delete_owned_channels(owner_id: UUID) -> None:
+    statement = delete(Channel).filter_by(owner_id=owner_id).returning(Channel.id)
+    for channel_id in db.session.scalars(statement):
+        _publish_deletion(channel_id)
 
 
 def publish_channel_change(*, user_id: UUID, channel_id: UUID) -> ChannelResponse:
@@ -74,6 +81,10 @@ def publish_channel_change(*, user_id: UUID, channel_id: UUID) -> ChannelRespons
     response = get_channel(viewer_id=user_id, channel_id=channel_id)
     publish_event(CHANNEL_CHANGED, response, [user_id])
     return response
+
+
+def _publish_deletion(channel_id: UUID) -> None:
+    publish_channel_event(CHANNEL_DELETED, ChannelDeletion(id=channel_id), channel_id)
 
 
 def _claim_slug(channel: Channel, slug: str) -> None:

@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import Bundle
 
 from linnet.conversations.models import Conversation, Member
@@ -39,6 +39,10 @@ def require_member(*, conversation_id: UUID, user_id: UUID) -> Member:
     if member is None:
         raise ConversationNotFoundError(conversation_id)
     return member
+
+
+def select_conversation_ids(user_id: UUID) -> Select[UUID]:
+    return select(Member.conversation_id).where(Member.user_id == user_id)
 
 
 def list_members(*, conversation_id: UUID, user_id: UUID) -> list[MemberResponse]:

@@ -110,27 +110,34 @@ def remove_member(*, conversation_id: UUID, admin_id: UUID, user_id: UUID) -> No
 
 
 def leave_group(*, conversation_id: UUID, user_id: UUID) -> None:
-    """Deletes the group with its last member, and replaces its last admin."""
     group, member = lock_group(conversation_id=conversation_id, user_id=user_id)
     _delete_member(member)
-    remaining_members = db.session.scalars(
+    complete_departure(group, user_id)
+
+
+def complete_departure(group: Conversation, user_id: UUID) -> None:
+    """Follows the deletion of the user's member row, under the group's lock.
+
+    Deletes the group with its last member, and replaces its last admin.
+    """
+    # An admin if one remains, and otherwise the longest-standing member.
+    successor = db.session.scalar(
         select(Member)
-        .filter_by(conversation_id=conversation_id)
-        .order_by(Member.join_order)
-    ).all()
-    if not remaining_members:
+        .filter_by(conversation_id=group.id)
+        .order_by(Member.role != MemberRole.ADMIN, Member.join_order)
+        .limit(1)
+    )
+    if successor is None:
         db.session.delete(group)
         return
-
     append_system_event(
-        SystemEventType.MEMBER_LEFT, conversation_id=conversation_id, actor_id=user_id
+        SystemEventType.MEMBER_LEFT, conversation_id=group.id, actor_id=user_id
     )
-    if all(member.role is not MemberRole.ADMIN for member in remaining_members):
-        successor = remaining_members[0]
+    if successor.role is not MemberRole.ADMIN:
         successor.role = MemberRole.ADMIN
         append_system_event(
             SystemEventType.ADMIN_SUCCEEDED,
-            conversation_id=conversation_id,
+            conversation_id=group.id,
             actor_id=user_id,
             user_ids=[successor.user_id],
         )

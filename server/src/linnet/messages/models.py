@@ -92,7 +92,7 @@ class Reaction(Base):
         ForeignKey(Message.id, ondelete="CASCADE"), primary_key=True
     )
     user_id: Mapped[UUID] = mapped_column(
-        ForeignKey(User.id, ondelete="CASCADE"), primary_key=True
+        ForeignKey(User.id, ondelete="CASCADE"), primary_key=True, index=True
     )
     emoji: Mapped[str]
     created_at: Mapped[datetime]

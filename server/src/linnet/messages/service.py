@@ -5,7 +5,6 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Uuid, cast, delete, func, select, update
-from sqlalchemy.orm import aliased
 
 from linnet.clock import get_current_time
 from linnet.conversations.authorization import authorize_sender
@@ -129,26 +128,6 @@ def stamp_messages(conversation_id: UUID, message_ids: Sequence[UUID]) -> None:
         .where(Message.id == numbered_ids.c.id)
         .values(revision=numbered_ids.c.position + (revisions.start - 1))
     )
-
-
-def stamp_messages_naming_user(user_id: UUID) -> None:
-    """Makes the members of the user's conversations refetch each copy of the profile."""
-    quoted = aliased(Message)
-    rows = db.session.execute(
-        select(Message.conversation_id, func.array_agg(Message.id))
-        .join(Member, Member.conversation_id == Message.conversation_id)
-        .outerjoin(quoted, quoted.id == Message.reply_to)
-        .where(
-            Member.user_id == user_id,
-            (Message.sender_id == user_id)
-            | (quoted.sender_id == user_id)
-            | Message.system_event.contains({"user_ids": [str(user_id)]}),
-        )
-        .group_by(Message.conversation_id)
-        .order_by(Message.conversation_id)
-    )
-    for conversation_id, message_ids in rows.all():
-        stamp_messages(conversation_id, message_ids)
 
 
 def lock_message(message_id: UUID) -> Message:

@@ -8,14 +8,13 @@ from linnet.channels.models import Channel, Post
 from linnet.channels.posting import delete_post
 from linnet.channels.service import delete_channel
 from linnet.clock import get_current_time
+from linnet.conversations.queries import select_conversation_ids
 from linnet.extensions import db
 from linnet.messages.models import Message
-from linnet.messages.service import (
-    erase_message,
-    lock_message,
-    stamp_messages_naming_user,
-)
+from linnet.messages.service import erase_message, lock_message
 from linnet.moderation.models import ReportTargetType
+from linnet.profile_erasure.models import ProfileErasureJob
+from linnet.profile_erasure.tasks import enqueue_erasure_jobs
 from linnet.users.account_revision import increment_account_revision
 from linnet.users.handles import generate_handle
 from linnet.users.queries import lock_users
@@ -47,8 +46,13 @@ def suspend_user(user_id: UUID) -> None:
 
 def _reset_profile(user_id: UUID) -> None:
     [user] = lock_users([user_id])
-    if user.deleted_at is None:
-        user.display_name = user.handle = generate_handle()
-        user.avatar_key = None
-        increment_account_revision([user_id])
-        stamp_messages_naming_user(user_id)
+    if user.deleted_at is not None:
+        return
+    user.display_name = user.handle = generate_handle()
+    user.avatar_key = None
+    increment_account_revision([user_id])
+    db.session.add_all(
+        ProfileErasureJob(user_id=user_id, conversation_id=conversation_id)
+        for conversation_id in db.session.scalars(select_conversation_ids(user_id))
+    )
+    enqueue_erasure_jobs(user_id)
