@@ -8,6 +8,7 @@ from socketio import Manager
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from linnet import health
+from linnet.auth.socket_handlers import authenticate_socket
 from linnet.config import Settings
 from linnet.error_handling import handle_http_exception
 from linnet.extensions import db, jwt, limiter, mail, migrate
@@ -53,7 +54,11 @@ def create_app(
     app.register_blueprint(health.blueprint)
     register_features(app)
 
-    configure_socketio(app, client_manager or RedisClientManager(settings.redis_url))
+    configure_socketio(
+        app,
+        client_manager or RedisClientManager(settings.redis_url),
+        authenticate_socket,
+    )
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app,
         x_for=settings.trusted_proxy_count,

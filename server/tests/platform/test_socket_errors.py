@@ -3,6 +3,7 @@ from unittest.mock import Mock
 
 import pytest
 
+from linnet.realtime.connections import list_local_connections
 from linnet.realtime.handlers import client_event_schemas
 from tests.clients import SocketClient
 from tests.factories.users import connect_socket, create_user
@@ -48,6 +49,17 @@ def test_unhandled_exception_in_the_handshake_refuses_the_socket(monkeypatch):
     )
 
     assert not SocketClient({"token": "token"}).is_connected
+
+
+def test_handshake_that_fails_to_commit_leaves_no_connection(monkeypatch):
+    monkeypatch.setattr(
+        "linnet.realtime.lifecycle.commit_transaction",
+        Mock(side_effect=[RuntimeError, None]),
+    )
+
+    connect_socket(create_user())
+
+    assert list_local_connections() == []
 
 
 @pytest.mark.parametrize("event_name", ["*", "disconnect", "connect", {}])

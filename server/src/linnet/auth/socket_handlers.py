@@ -5,23 +5,20 @@ from linnet.auth.device_sessions import (
     filter_valid_device_session_ids,
     record_activity,
 )
-from linnet.extensions import socketio
 from linnet.rate_limits import CONNECTIONS_PER_USER, enforce_rate_limit
-from linnet.realtime.admission import admit_handshake
 from linnet.realtime.connections import (
+    SocketConnection,
     disconnect_local_socket,
     list_local_connections,
     register_connection,
 )
 from linnet.realtime.periodic_jobs import register_periodic_job
-from linnet.transactions import commit_transaction
 
 # One statement for every socket would pause the process while it builds the ids.
 RECHECK_BATCH_SIZE = 500
 
 
-@admit_handshake()
-def authenticate_socket(auth: object = None) -> None:
+def authenticate_socket(socket_id: str, auth: object) -> None:
     token = auth.get("token") if isinstance(auth, dict) else None
     # The lock delays a concurrent revocation until the socket has joined the room
     # that the revocation disconnects.
@@ -31,9 +28,8 @@ def authenticate_socket(auth: object = None) -> None:
     enforce_rate_limit(CONNECTIONS_PER_USER, device_session.user_id)
     record_activity(device_session)
     register_connection(
-        user_id=device_session.user_id, device_session_id=device_session.id
+        SocketConnection(socket_id, device_session.user_id, device_session.id)
     )
-    commit_transaction()
 
 
 def disconnect_invalid_sockets() -> None:
@@ -49,5 +45,4 @@ def disconnect_invalid_sockets() -> None:
                 disconnect_local_socket(connection)
 
 
-socketio.on_event("connect", authenticate_socket)
 register_periodic_job(disconnect_invalid_sockets, timedelta(seconds=30))

@@ -1,25 +1,17 @@
 from linnet.presence.leases import RENEWAL_INTERVAL, renew_leases
 from linnet.presence.service import record_connection, record_disconnection
 from linnet.realtime.connections import (
-    SocketConnection,
     list_local_connections,
     socket_connected,
     socket_disconnected,
 )
 from linnet.realtime.periodic_jobs import register_periodic_job
-from linnet.transactions import commit_transaction
-
-
-def handle_disconnect(connection: SocketConnection) -> None:
-    record_disconnection(connection)
-    commit_transaction()
 
 
 def renew_local_leases() -> None:
     renew_leases(list_local_connections())
 
 
-# The handshake's handler commits after this signal.
 socket_connected.connect(record_connection)
-socket_disconnected.connect(handle_disconnect)
+socket_disconnected.connect(record_disconnection)
 register_periodic_job(renew_local_leases, RENEWAL_INTERVAL)

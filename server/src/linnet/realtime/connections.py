@@ -4,8 +4,6 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from blinker import Signal
-from flask import request
-from flask_socketio import join_room, leave_room
 
 from linnet.extensions import socketio
 
@@ -34,13 +32,21 @@ def format_device_session_room(device_session_id: UUID) -> str:
     return f"device_session:{device_session_id}"
 
 
-def register_connection(*, user_id: UUID, device_session_id: UUID) -> None:
+def register_connection(connection: SocketConnection) -> None:
     """Binds the connecting socket to the identity that its handshake proved."""
-    connection = SocketConnection(_get_socket_id(), user_id, device_session_id)
     _connections_by_socket_id[connection.socket_id] = connection
-    join_room(format_user_room(user_id))
-    join_room(format_device_session_room(device_session_id))
+    for room in (
+        format_user_room(connection.user_id),
+        format_device_session_room(connection.device_session_id),
+    ):
+        socketio.server.enter_room(connection.socket_id, room)
     socket_connected.send(connection)
+
+
+def unregister_connection(socket_id: str) -> None:
+    connection = _connections_by_socket_id.pop(socket_id, None)
+    if connection is not None:
+        socket_disconnected.send(connection)
 
 
 def get_connection(socket_id: str) -> SocketConnection:
@@ -50,9 +56,9 @@ def get_connection(socket_id: str) -> SocketConnection:
 def replace_subscriptions(connection: SocketConnection, rooms: set[str]) -> None:
     """Sets the rooms that the socket is in besides those of its user and device."""
     for room in connection.subscribed_rooms - rooms:
-        leave_room(room, sid=connection.socket_id, namespace="/")
+        socketio.server.leave_room(connection.socket_id, room)
     for room in rooms - connection.subscribed_rooms:
-        join_room(room, sid=connection.socket_id, namespace="/")
+        socketio.server.enter_room(connection.socket_id, room)
     connection.subscribed_rooms = frozenset(rooms)
 
 
@@ -63,15 +69,3 @@ def list_local_connections() -> list[SocketConnection]:
 def disconnect_local_socket(connection: SocketConnection) -> None:
     """Bypasses the message queue, so it also works while Redis is down."""
     socketio.server.disconnect(connection.socket_id, ignore_queue=True)
-
-
-@socketio.on("disconnect")
-def unregister_connection(_reason: str) -> None:
-    connection = _connections_by_socket_id.pop(_get_socket_id(), None)
-    if connection is not None:
-        socket_disconnected.send(connection)
-
-
-def _get_socket_id() -> str:
-    socket_id: str = request.sid  # type: ignore[attr-defined]  # Set by Flask-SocketIO.
-    return socket_id

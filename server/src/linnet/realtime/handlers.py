@@ -4,13 +4,11 @@ from collections.abc import Callable
 from types import NoneType
 from typing import Any, TypeVar, get_type_hints
 
-from flask import Flask, request
-from flask_socketio import ConnectionRefusedError
+from flask import Flask
 from pydantic import ValidationError
 
 from linnet.error_handling import build_error_response, convert_validation_error
 from linnet.errors import ApiError, ErrorCode
-from linnet.extensions import socketio
 from linnet.rate_limits import EVENTS_PER_USER, RateLimit, enforce_rate_limit
 from linnet.realtime.connections import SocketConnection, get_connection
 from linnet.schemas import EmptyResponse, Schema
@@ -68,14 +66,6 @@ def dispatch_event(
         except Exception as exception:
             result = build_error_response(exception)
         return {} if result is None else result.model_dump(mode="json")
-
-
-@socketio.on_error_default
-def handle_connection_exception(exception: Exception) -> None:
-    response = build_error_response(exception).model_dump(mode="json")
-    if request.event["message"] == "connect":  # type: ignore[attr-defined]
-        # Returning from a failed handshake would accept the socket.
-        raise ConnectionRefusedError(response["error"]["code"], response)
 
 
 def _reject_unknown_event(_connection: SocketConnection, _data: object) -> None:

@@ -16,6 +16,11 @@ from socketio.packet import EVENT, Packet
 
 from linnet.extensions import socketio
 from linnet.realtime.handlers import dispatch_event
+from linnet.realtime.lifecycle import (
+    SocketAuthenticator,
+    handle_connect,
+    handle_disconnect,
+)
 from linnet.realtime.publishing import SESSION_REVOKED
 
 MAX_FRAME_SIZE_BYTES = 1_000_000
@@ -93,7 +98,9 @@ class JsonPacket(Packet):
         return attachment_count
 
 
-def configure_socketio(app: Flask, client_manager: Manager) -> None:
+def configure_socketio(
+    app: Flask, client_manager: Manager, authenticate_socket: SocketAuthenticator
+) -> None:
     socketio.init_app(
         app,
         client_manager=client_manager,
@@ -107,6 +114,8 @@ def configure_socketio(app: Flask, client_manager: Manager) -> None:
         max_http_buffer_size=MAX_FRAME_SIZE_BYTES,
         serializer=JsonPacket,
     )
+    socketio.server.on("connect", partial(handle_connect, app, authenticate_socket))
+    socketio.server.on("disconnect", partial(handle_disconnect, app))
     socketio.server.on("*", partial(dispatch_event, app))
     app.wsgi_app = _decline_compression(app.wsgi_app)  # type: ignore[method-assign, assignment]
 
