@@ -8,6 +8,8 @@ if TYPE_CHECKING:
 
 worker_class = "gevent"
 worker_connections = 20_000
+# In a longer queue, a connection would be accepted after its client has timed out.
+backlog = 256
 # Open sockets never finish by themselves, and their clients reconnect.
 graceful_timeout = 3
 # Its default path is shared by every gunicorn of the same system user.
