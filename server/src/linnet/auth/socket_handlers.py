@@ -9,13 +9,11 @@ from linnet.rate_limits import CONNECTIONS_PER_USER, enforce_rate_limit
 from linnet.realtime.connections import (
     SocketConnection,
     disconnect_local_socket,
-    list_local_connections,
+    iterate_connection_batches,
     register_connection,
 )
 from linnet.realtime.periodic_jobs import register_periodic_job
-
-# One statement for every socket would pause the process while it builds the ids.
-RECHECK_BATCH_SIZE = 500
+from linnet.transactions import commit_transaction
 
 
 def authenticate_socket(socket_id: str, auth: object) -> None:
@@ -34,12 +32,11 @@ def authenticate_socket(socket_id: str, auth: object) -> None:
 
 def disconnect_invalid_sockets() -> None:
     """Covers expired device sessions, and revocations whose event Redis lost."""
-    connections = list_local_connections()
-    for start_index in range(0, len(connections), RECHECK_BATCH_SIZE):
-        batch = connections[start_index : start_index + RECHECK_BATCH_SIZE]
+    for batch in iterate_connection_batches():
         valid_ids = filter_valid_device_session_ids(
             {connection.device_session_id for connection in batch}
         )
+        commit_transaction()
         for connection in batch:
             if connection.device_session_id not in valid_ids:
                 disconnect_local_socket(connection)

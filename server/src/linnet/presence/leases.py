@@ -28,8 +28,6 @@ def renew_leases(connections: Iterable[SocketConnection]) -> None:
         pipeline.zadd(key, {_format_lease(connection): expiry_timestamp})
         pipeline.zremrangebyscore(key, 0, now.timestamp())
         pipeline.expire(key, LEASE_DURATION)
-        if len(pipeline) >= MAX_PIPELINE_LENGTH:
-            pipeline.execute()
     pipeline.execute()
 
 

@@ -1,7 +1,7 @@
 from linnet.presence.leases import RENEWAL_INTERVAL, renew_leases
 from linnet.presence.service import record_connection, record_disconnection
 from linnet.realtime.connections import (
-    list_local_connections,
+    iterate_connection_batches,
     socket_connected,
     socket_disconnected,
 )
@@ -9,7 +9,8 @@ from linnet.realtime.periodic_jobs import register_periodic_job
 
 
 def renew_local_leases() -> None:
-    renew_leases(list_local_connections())
+    for batch in iterate_connection_batches():
+        renew_leases(batch)
 
 
 socket_connected.connect(record_connection)

@@ -1,11 +1,15 @@
 """The authenticated sockets of this process."""
 
+from collections.abc import Iterator
 from dataclasses import dataclass
 from uuid import UUID
 
 from blinker import Signal
 
 from linnet.extensions import socketio
+
+BATCH_SIZE = 50
+BATCH_INTERVAL_SECONDS = 0.04
 
 
 @dataclass(slots=True)
@@ -64,6 +68,18 @@ def replace_subscriptions(connection: SocketConnection, rooms: set[str]) -> None
 
 def list_local_connections() -> list[SocketConnection]:
     return list(_connections_by_socket_id.values())
+
+
+def iterate_connection_batches() -> Iterator[list[SocketConnection]]:
+    """Sleeps between batches, so that a job over every socket delays no message."""
+    socket_ids = list(_connections_by_socket_id)
+    for start_index in range(0, len(socket_ids), BATCH_SIZE):
+        yield [
+            _connections_by_socket_id[socket_id]
+            for socket_id in socket_ids[start_index : start_index + BATCH_SIZE]
+            if socket_id in _connections_by_socket_id
+        ]
+        socketio.sleep(BATCH_INTERVAL_SECONDS)
 
 
 def disconnect_local_socket(connection: SocketConnection) -> None:
