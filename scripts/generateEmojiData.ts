@@ -3,7 +3,7 @@ import { readFileSync } from "node:fs";
 
 import emojiGroups from "unicode-emoji-json/data-by-group.json";
 
-import { normalizeSearchText } from "../src/i18n/search";
+import { normalizeKeyword } from "../src/emoji/searchEmojis";
 
 /** Newer emoji are missing from the fonts of phones that are still in common use. */
 const MAX_EMOJI_VERSION = 15;
@@ -100,7 +100,7 @@ function formatKeywords(language: string): string {
         ...(language === "en" ? [name] : []),
         ...listKeywords(emoji.replaceAll(VARIATION_SELECTOR, "")),
       ];
-      return [emoji, ...new Set(keywords.map(normalizeSearchText))].join("\t");
+      return [emoji, ...new Set(keywords.map(normalizeKeyword))].join("\t");
     })
     .join("\n");
 }

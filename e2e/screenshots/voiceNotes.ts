@@ -23,12 +23,22 @@ test("voice-note", async ({ openApp, captureScreen, t }) => {
   await page.getByRole("button", { name: /^Leila Karimi/ }).click();
   await getButton("media:playback.play").waitFor();
 
-  await getButton("voiceNotes:record").hover();
-  await page.mouse.down();
+  // A touch, because capturing moves the mouse.
+  const devTools = await page.context().newCDPSession(page);
+  const { x, y } = await getButton("voiceNotes:record").boundingBox();
+  const dispatchTouch = (type, offsetY) =>
+    devTools.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints: [{ x: x + 20, y: y + offsetY }],
+    });
+  await dispatchTouch("touchStart", 20);
   await expect(page.getByRole("timer")).toHaveText(/[3-9٣-٩۳-۹]$/);
+  await captureScreen(page, "voice-note-held");
+
   // Moving up locks the recording.
-  await page.mouse.move(350, 500, { steps: 4 });
-  await page.mouse.up();
+  await dispatchTouch("touchMove", -40);
+  await dispatchTouch("touchMove", -200);
+  await dispatchTouch("touchEnd", -200);
   await captureScreen(page, "voice-note-recording");
 
   await getButton("voiceNotes:stop").click();

@@ -1,9 +1,21 @@
 import { normalizeSearchText } from "../i18n/search";
 
+const HIRAGANA_PATTERN = /[\u3041-\u3096]/g;
+const KATAKANA_OFFSET = 0x60;
+
 export interface KeywordEntry {
   emoji: string;
   /** Normalized for search. The first is the emoji's name. */
   keywords: string[];
+}
+
+/** Also folds kana, because a Japanese keyboard produces hiragana until the user converts it. */
+export function normalizeKeyword(text: string): string {
+  return normalizeSearchText(text)
+    .replaceAll("œ", "oe")
+    .replace(HIRAGANA_PATTERN, (letter) =>
+      String.fromCharCode(letter.charCodeAt(0) + KATAKANA_OFFSET),
+    );
 }
 
 export function parseKeywordFile(text: string): KeywordEntry[] {
@@ -36,7 +48,7 @@ export function searchEmojis(
   entries: KeywordEntry[],
   searchText: string,
 ): string[] {
-  const terms = normalizeSearchText(searchText).trim().split(/\s+/);
+  const terms = normalizeKeyword(searchText).trim().split(/\s+/);
   const matches = entries
     .map((entry) => ({
       emoji: entry.emoji,

@@ -14,6 +14,8 @@ import { StickerPackTabs } from "./StickerPackTabs";
 import { StickerPickerSkeleton } from "./StickerPickerSkeleton";
 import { useStickerPacks } from "./useStickerPacks";
 
+const PANEL_HEIGHT = 296;
+
 interface StickerPickerProps {
   onSelect: (mediaKey: string) => void;
   onClose: () => void;
@@ -59,11 +61,17 @@ export function StickerPicker({ onSelect, onClose }: StickerPickerProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  panel: { height: 296, borderBottomWidth: 1, borderColor: colors.border },
+  panel: {
+    height: PANEL_HEIGHT,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
   notice: {
+    height: "auto",
+    minHeight: PANEL_HEIGHT,
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.md,
-    paddingHorizontal: spacing.xxl,
+    padding: spacing.xxl,
   },
 }));

@@ -60,7 +60,11 @@ export function VoiceMessage({ message }: { message: Message }) {
         </View>
         <View style={styles.details}>
           {media && (
-            <Text variant="caption" tone="muted">
+            <Text
+              variant="caption"
+              tone="muted"
+              style={message.effect === "none" && styles.soleDetail}
+            >
               {formatDuration((positionMs || durationMs) / 1000)}
             </Text>
           )}
@@ -114,9 +118,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "space-between",
+    justifyContent: "flex-end",
     columnGap: 6,
   },
+  soleDetail: { flexGrow: 1 },
   effect: {
     flex: 1,
     flexDirection: "row",

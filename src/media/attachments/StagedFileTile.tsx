@@ -93,8 +93,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
   },
   videoBadge: {
-    alignSelf: "center",
-    padding: spacing.sm,
+    position: "absolute",
+    start: 6,
+    bottom: 6,
+    padding: 5,
     borderRadius: radii.pill,
     backgroundColor: colors.scrim,
   },

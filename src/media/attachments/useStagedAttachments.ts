@@ -32,17 +32,15 @@ export function useStagedAttachments(maxCount = MAX_ATTACHMENT_COUNT) {
     });
   }
 
-  async function openPicker(source: AttachmentSource): Promise<PickedFile[]> {
-    const { mediaPicker, permissions } = services;
+  function openPicker(source: AttachmentSource): Promise<PickedFile[]> {
+    const { mediaPicker } = services;
     switch (source) {
       case "library":
         return mediaPicker.pickFromLibrary(remainingCount);
       case "documents":
         return mediaPicker.pickDocuments();
       default:
-        return (await requestCameraAccess(permissions, source))
-          ? mediaPicker.captureWithCamera(source)
-          : [];
+        return mediaPicker.captureWithCamera(source);
     }
   }
 
@@ -58,14 +56,23 @@ export function useStagedAttachments(maxCount = MAX_ATTACHMENT_COUNT) {
     }
   }
 
+  async function pickAndStageFiles(source: AttachmentSource) {
+    const usesCamera = source === "image" || source === "video";
+    if (
+      !usesCamera ||
+      (await requestCameraAccess(services.permissions, source))
+    ) {
+      setIsPicking(true);
+      await stagePickedFiles(await openPicker(source));
+    }
+  }
+
   function pickFiles(source: AttachmentSource) {
     if (remainingCount === 0) {
       showCountLimit();
       return;
     }
-    setIsPicking(true);
-    openPicker(source)
-      .then(stagePickedFiles)
+    pickAndStageFiles(source)
       .catch((error: unknown) =>
         showErrorToast(new ApiError("invalid_media", String(error))),
       )

@@ -18,7 +18,8 @@ import { createThemedStyles } from "../../ui/theme/createThemedStyles";
 import { durations, spacing } from "../../ui/theme/tokens";
 import { applyOpacity } from "../../ui/theme/tones";
 import { UserText } from "../../ui/UserText";
-import { MediaBadge } from "../MediaBadge";
+import { formatFileSize } from "../formatFileSize";
+import { MediaLabel } from "../MediaLabel";
 import { MediaOverlayButton } from "../MediaOverlayButton";
 import { type AutoDownload, useMediaFile } from "../useMediaFile";
 import { useTransferAction } from "../useTransferAction";
@@ -42,7 +43,7 @@ export function ViewerControls({
   player,
   hasBars,
 }: ViewerControlsProps) {
-  const { t } = useTranslation("common");
+  const { t } = useTranslation(["common", "media"]);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { files } = useServices();
@@ -53,7 +54,7 @@ export function ViewerControls({
   const opacityStyle = useAnimatedStyle(() => ({
     opacity: withTiming(Number(hasBars), { duration: durations.fadeMs }),
   }));
-  const barStyle = [styles.bar, !hasBars && styles.hiddenBar];
+  const barStyle = [styles.bar, !hasBars && styles.hiddenBar, opacityStyle];
 
   function shareMedia() {
     if (file.uri) {
@@ -72,11 +73,17 @@ export function ViewerControls({
       {transferAction && (
         <View style={[StyleSheet.absoluteFill, styles.transfer]}>
           <MediaOverlayButton {...transferAction} />
-          <MediaBadge media={media} hasSize isInCorner={false} />
+          <MediaLabel
+            text={
+              file.status === "failed"
+                ? t("media:downloadFailed")
+                : formatFileSize(media.sizeBytes)
+            }
+          />
         </View>
       )}
-      <Animated.View style={[styles.bars, opacityStyle]}>
-        <View
+      <View style={styles.bars}>
+        <Animated.View
           style={[
             barStyle,
             styles.header,
@@ -117,9 +124,9 @@ export function ViewerControls({
             isDisabled={!file.uri}
             onPress={shareMedia}
           />
-        </View>
+        </Animated.View>
         {body || player ? (
-          <View
+          <Animated.View
             style={[
               barStyle,
               styles.footer,
@@ -137,9 +144,9 @@ export function ViewerControls({
                 durationMs={media.durationMs ?? 0}
               />
             )}
-          </View>
+          </Animated.View>
         ) : null}
-      </Animated.View>
+      </View>
     </>
   );
 }
@@ -149,6 +156,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.sm,
+    padding: spacing.gutter,
     pointerEvents: "box-none",
   },
   bars: { flex: 1, justifyContent: "space-between", pointerEvents: "box-none" },

@@ -62,9 +62,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
   },
   option: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 52,
     alignItems: "center",
     gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
     paddingVertical: 10,
     borderRadius: radii.card,
   },

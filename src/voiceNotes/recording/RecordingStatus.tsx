@@ -28,61 +28,67 @@ export function RecordingStatus({ recording, isLocked }: RecordingStatusProps) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
-    <View style={styles.status}>
-      {isLocked && (
-        <IconButton
-          icon={TrashIcon}
-          label={t("discard")}
-          variant="soft"
-          hue="danger"
-          onPress={() => void recording.discardRecording()}
-        />
-      )}
-      <View style={[styles.indicator, !isLocked && styles.firstItem]} />
-      <Text role="timer" variant="secondaryStrong" style={styles.duration}>
-        {formatDuration(durationMs / 1000)}
-      </Text>
-      <View style={styles.waveform}>
-        <Waveform isLive levels={levels} progress={1} />
-      </View>
-      {!isLocked && (
-        <View style={styles.hint}>
-          <Icon
-            icon={CaretLeftIcon}
-            size={16}
-            tone="muted"
-            weight="bold"
-            isDirectional
+    <View style={styles.cover}>
+      <View style={styles.status}>
+        {isLocked && (
+          <IconButton
+            icon={TrashIcon}
+            label={t("discard")}
+            variant="soft"
+            hue="danger"
+            onPress={() => void recording.discardRecording()}
           />
-          <Text
-            variant="secondary"
-            tone="muted"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            style={styles.hintText}
-          >
-            {t("slideToCancel")}
-          </Text>
+        )}
+        <View style={[styles.indicator, !isLocked && styles.firstItem]} />
+        <Text role="timer" variant="secondaryStrong" style={styles.duration}>
+          {formatDuration(durationMs / 1000)}
+        </Text>
+        <View style={styles.waveform}>
+          <Waveform isLive levels={levels} progress={1} />
         </View>
-      )}
+        {!isLocked && (
+          <View style={styles.hint}>
+            <Icon
+              icon={CaretLeftIcon}
+              size={16}
+              tone="muted"
+              weight="bold"
+              isDirectional
+            />
+            <Text
+              variant="secondary"
+              tone="muted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              style={styles.hintText}
+            >
+              {t("slideToCancel")}
+            </Text>
+          </View>
+        )}
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  status: {
+  cover: {
     position: "absolute",
     top: 0,
     bottom: 0,
     start: 0,
     end: MIN_TOUCH_SIZE,
+    justifyContent: "flex-end",
+    padding: 3,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  status: {
+    height: MIN_TOUCH_SIZE,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    paddingStart: 3,
-    paddingEnd: 18,
-    borderRadius: radii.sheet,
-    backgroundColor: colors.surface,
+    paddingEnd: 15,
   },
   indicator: {
     width: 8,
