@@ -1,10 +1,9 @@
 """Changes to a stored message: editing, reactions and deletion."""
 
-from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, cast, delete, func, select, update
+from sqlalchemy import ColumnElement, delete, func, select, update
 
 from linnet.clock import get_current_time
 from linnet.conversations.authorization import authorize_sender
@@ -115,18 +114,28 @@ def delete_for_me(*, message_id: UUID, user_id: UUID) -> MessageResponse:
     return tombstone
 
 
-def stamp_messages(conversation_id: UUID, message_ids: Sequence[UUID]) -> None:
-    """Gives each message a new revision without an event. Devices fetch the gap."""
-    revisions = allocate_revisions(conversation_id, len(message_ids))
-    numbered_ids = (
-        func.unnest(cast(message_ids, ARRAY(Uuid)))
-        .table_valued("id", with_ordinality="position")
-        .render_derived()
+def stamp_messages(conversation_id: UUID, condition: ColumnElement[bool]) -> None:
+    """Gives each matching message of a locked conversation a new revision.
+
+    It publishes no event. Devices fetch the gap.
+    """
+    matches = (
+        select(
+            Message.id,
+            func.row_number().over(order_by=Message.sequence).label("position"),
+        )
+        .where(Message.conversation_id == conversation_id, condition)
+        .subquery()
     )
+    message_count = db.session.scalar(select(func.count()).select_from(matches))
+    if not message_count:
+        return
+    revisions = allocate_revisions(conversation_id, message_count)
     db.session.execute(
         update(Message)
-        .where(Message.id == numbered_ids.c.id)
-        .values(revision=numbered_ids.c.position + (revisions.start - 1))
+        .where(Message.id == matches.c.id)
+        .values(revision=matches.c.position + (revisions.start - 1))
+        .execution_options(synchronize_session=False)
     )
 
 
@@ -178,11 +187,7 @@ def _require_sender_within_window(message: Message, user_id: UUID) -> None:
 
 def _stamp_replies(message: Message) -> None:
     """Marks the quotes of `message` as changed."""
-    reply_ids = db.session.scalars(
-        select(Message.id).where(Message.reply_to == message.id)
-    ).all()
-    if reply_ids:
-        stamp_messages(message.conversation_id, reply_ids)
+    stamp_messages(message.conversation_id, Message.reply_to == message.id)
 
 
 def _stamp_and_publish(message: Message) -> dict[UUID, MessageResponse]:

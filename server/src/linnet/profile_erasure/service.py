@@ -1,7 +1,4 @@
-from collections.abc import Sequence
-from uuid import UUID
-
-from sqlalchemy import exists, select
+from sqlalchemy import ColumnElement, exists, or_, select
 from sqlalchemy.orm import aliased
 
 from linnet.conversations.counters import allocate_revisions
@@ -20,8 +17,7 @@ def update_conversation(job: ProfileErasureJob) -> None:
         conversation = lock_conversation(job.conversation_id)
     except ConversationNotFoundError:
         return
-    message_ids = _list_ids_of_messages_naming_user(conversation.id, job.user_id)
-    stamp_messages(conversation.id, list({*message_ids, *job.reacted_message_ids}))
+    stamp_messages(conversation.id, _build_affected_message_condition(job))
     if not job.has_left:
         return
     if conversation.type is ConversationType.GROUP:
@@ -30,20 +26,19 @@ def update_conversation(job: ProfileErasureJob) -> None:
         _complete_private_departure(conversation)
 
 
-def _list_ids_of_messages_naming_user(
-    conversation_id: UUID, user_id: UUID
-) -> Sequence[UUID]:
+def _build_affected_message_condition(job: ProfileErasureJob) -> ColumnElement[bool]:
     original = aliased(Message)
-    return db.session.scalars(
-        select(Message.id)
-        .outerjoin(original, original.id == Message.reply_to)
-        .where(
-            Message.conversation_id == conversation_id,
-            (Message.sender_id == user_id)
-            | (original.sender_id == user_id)
-            | Message.system_event.contains({"user_ids": [str(user_id)]}),
-        )
-    ).all()
+    quotes_user = exists().where(
+        original.id == Message.reply_to,
+        original.conversation_id == job.conversation_id,
+        original.sender_id == job.user_id,
+    )
+    return or_(
+        Message.sender_id == job.user_id,
+        Message.system_event.contains({"user_ids": [str(job.user_id)]}),
+        Message.id.in_(job.reacted_message_ids),
+        quotes_user,
+    )
 
 
 def _complete_private_departure(conversation: Conversation) -> None:
