@@ -108,3 +108,14 @@ def test_editing_the_original_changes_its_quote(conversation, sender, recipient)
 
     reply, _ = fetch_changed_messages(conversation, recipient, after_revision=2)
     assert reply["quote"]["body"] == "at eight"
+
+
+def test_retried_reply_is_acknowledged_after_its_sender_has_left(sender, recipient):
+    group = create_group(recipient, [sender])
+    original = create_message(group, recipient)
+    socket = connect_socket(sender)
+    payload = build_message_payload(group, replyTo=str(original.id))
+    reply = socket.emit("message:send", payload)
+    create_client(sender).delete(f"/conversations/{group.id}/members/{sender.id}")
+
+    assert socket.emit("message:send", payload) == {**reply, "quote": None}

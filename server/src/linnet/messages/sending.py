@@ -88,14 +88,12 @@ class MessageIdConflictError(ApiError):
 
 def send_message(*, sender_id: UUID, request: SendMessageRequest) -> MessageResponse:
     """Stores the message once. The session must have no uncommitted changes."""
-    if request.reply_to is not None:
-        _require_quotable_message(sender_id, request)
-    if request.media_key is not None:
-        attach_media(
-            request.media_key, user_id=sender_id, kinds={MediaKind(request.kind)}
-        )
-
     is_plain_text = request.reply_to is None and request.media_key is None
+    if not is_plain_text:
+        if duplicate := _find_duplicate(sender_id, request):
+            return duplicate
+        _authorize_references(sender_id, request)
+
     has_effect = request.effect is not VoiceEffect.NONE
     columns = {
         "conversation_id": request.conversation_id,
@@ -111,9 +109,8 @@ def send_message(*, sender_id: UUID, request: SendMessageRequest) -> MessageResp
     row = _store_message(request.id, columns, uses_autocommit=is_plain_text)
     if row is None or row.sequence is None:
         db.session.rollback()
-        # A message that was stored before a block is still acknowledged on a retry.
-        if stored_message := db.session.get(Message, request.id):
-            return _serialize_duplicate(stored_message, sender_id, request)
+        if duplicate := _find_duplicate(sender_id, request):
+            return duplicate
     row = require_authorized_sender(row, request.conversation_id)
 
     if has_effect:
@@ -151,6 +148,15 @@ def _store_message(
         raise
 
 
+def _authorize_references(sender_id: UUID, request: SendMessageRequest) -> None:
+    if request.reply_to is not None:
+        _require_quotable_message(sender_id, request)
+    if request.media_key is not None:
+        attach_media(
+            request.media_key, user_id=sender_id, kinds={MediaKind(request.kind)}
+        )
+
+
 def _require_quotable_message(sender_id: UUID, request: SendMessageRequest) -> None:
     """Accepts a deleted original, because the reply may have been written offline."""
     statement = (
@@ -171,9 +177,13 @@ def _require_quotable_message(sender_id: UUID, request: SendMessageRequest) -> N
         )
 
 
-def _serialize_duplicate(
-    stored_message: Message, sender_id: UUID, request: SendMessageRequest
-) -> MessageResponse:
+def _find_duplicate(
+    sender_id: UUID, request: SendMessageRequest
+) -> MessageResponse | None:
+    """A retry succeeds even if its sender has since been blocked or removed."""
+    stored_message = db.session.get(Message, request.id)
+    if stored_message is None:
+        return None
     if (
         stored_message.sender_id != sender_id
         or stored_message.conversation_id != request.conversation_id
