@@ -65,6 +65,7 @@ test("chats-actions", async ({ openApp, captureScreen, t, language }) => {
   await captureScreen(page, "chats-swipe");
 
   await getAction("archive").click();
+  await row.waitFor({ state: "hidden" });
   await getConversationRow(page, "Ana Ribeiro").click();
   await getComposerInput(page, t).fill("See you at eight");
   await getButton(page, t("back")).click();

@@ -10,6 +10,7 @@ import { test } from "../harness/fixtures";
 import {
   getButton,
   getComposerInput,
+  getMessage,
   openConversation,
 } from "../messages/conversationPage";
 
@@ -41,6 +42,7 @@ test("conversation", async ({ openApp, captureScreen, t }) => {
   await getButton(page, t("back")).click();
   await page.getByPlaceholder(t("conversations:search.chats")).fill("Haddad");
   await openConversation(page, "Omar Haddad");
+  await getMessage(page, "Any time").waitFor();
   await page.context().setOffline(true);
   await sendText(page, t, "I’m on the train, see you in ten minutes");
   await page.getByText(t("shell:reconnecting")).last().waitFor();

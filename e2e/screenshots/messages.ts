@@ -68,7 +68,7 @@ test("message-actions", async ({ openApp, captureScreen, t }) => {
   await openMenu(page, t, body);
   await pressButton("messages:actions.reply");
   await input.fill("Maybe @");
-  await page.getByText("@kenji", { exact: true }).last().waitFor();
+  await page.getByText("@kenji").last().waitFor();
   await captureScreen(page, "message-reply-mention");
 });
 

@@ -9,10 +9,10 @@ import { getConversationTitle } from "../conversations/getConversationTitle";
 import { ConversationPreview } from "../conversations/list/ConversationPreview";
 import { getSenderPrefix } from "../conversations/list/getSenderPrefix";
 import { rowStyles } from "../conversations/list/rowStyles";
+import { RowTimestamp } from "../conversations/list/RowTimestamp";
 import { formatListTimestamp } from "../i18n/formatting";
 import type { ServerMessage } from "../messages/data/types";
 import { HighlightPressable } from "../ui/HighlightPressable";
-import { Text } from "../ui/Text";
 import { TextSpan } from "../ui/TextSpan";
 import { useTheme } from "../ui/theme/useTheme";
 import { UserText } from "../ui/UserText";
@@ -56,9 +56,7 @@ export const MessageResultRow = memo(function MessageResultRow({
             numberOfLines={1}
             style={rowStyles.title}
           />
-          <Text variant="caption" tone="muted">
-            {formatListTimestamp(message.createdAt)}
-          </Text>
+          <RowTimestamp text={formatListTimestamp(message.createdAt)} />
         </View>
         <View style={rowStyles.line}>
           <ConversationPreview preview={{ prefix, text, tone: "muted" }}>

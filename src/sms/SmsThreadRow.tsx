@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { usePhoneTitle } from "../contacts/useContactName";
 import { rowStyles } from "../conversations/list/rowStyles";
+import { RowTimestamp } from "../conversations/list/RowTimestamp";
 import { formatListTimestamp } from "../i18n/formatting";
 import { useCurrentDay } from "../i18n/useCurrentDay";
 import { PhoneAvatar } from "../ui/avatar/PhoneAvatar";
@@ -43,9 +44,7 @@ export function SmsThreadRow({ latestRecord }: { latestRecord: SmsRecord }) {
               {t("label")}
             </Text>
           </View>
-          <Text variant="caption" tone="muted">
-            {timestamp}
-          </Text>
+          <RowTimestamp text={timestamp} />
         </View>
         <View style={styles.preview}>
           <Text

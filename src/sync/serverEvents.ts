@@ -1,5 +1,5 @@
 import { subscribeToEvent } from "../api/socket";
-import { setPresence } from "../conversations/data/presence";
+import { fetchPresence, setPresence } from "../conversations/data/presence";
 import { addTypingUser, removeTypingUser } from "../conversations/data/typing";
 import { applyAccountRevision } from "./accountRevision";
 import { applyMessage } from "./changes";
@@ -22,6 +22,8 @@ export function subscribeToServerEvents(context: SyncContext): (() => void)[] {
     }),
     subscribeToEvent("account:changed", ({ accountRevision }) => {
       applyAccountRevision(context, accountRevision).catch(logUnexpectedError);
+      // A friendship that starts or ends causes no presence event.
+      fetchPresence().catch(logUnexpectedError);
     }),
     subscribeToEvent("conversation:changed", ({ conversationId }) =>
       context.changesQueue.schedule(conversationId),

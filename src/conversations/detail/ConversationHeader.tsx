@@ -6,6 +6,7 @@ import { StartCallButtons } from "../../calls/StartCallButtons";
 import { isolateLeftToRight } from "../../i18n/direction";
 import { useConversationContext } from "../../messages/ConversationContext";
 import { ScreenHeader } from "../../ui/ScreenHeader";
+import { MAX_COMPACT_FONT_SCALE } from "../../ui/text/typography";
 import type { Tone } from "../../ui/theme/tones";
 import { ConversationAvatar } from "../ConversationAvatar";
 import { useIsOnline } from "../data/presence";
@@ -13,8 +14,10 @@ import type { Conversation } from "../data/types";
 import { getConversationTitle } from "../getConversationTitle";
 import { useTypingLabel } from "../useTypingLabel";
 
-/** In points at the default text size. A narrower header has room for the name or the avatar, not both. */
-const MIN_AVATAR_HEADER_WIDTH = 340;
+/** The back button, the avatar, both call buttons and their gaps. */
+const CONTROLS_WIDTH = 226;
+/** At the default text size. With less room, the name also takes the avatar's. */
+const MIN_TITLE_WIDTH = 110;
 
 function useSubtitle(conversation: Conversation): {
   subtitle?: string;
@@ -48,7 +51,9 @@ export function ConversationHeader({
   const { isPeerBlocked } = useConversationContext();
   const { width, fontScale } = useWindowDimensions();
   const callee = isPeerBlocked ? null : conversation.peer;
-  const hasAvatar = !callee || width / fontScale >= MIN_AVATAR_HEADER_WIDTH;
+  const titleScale = Math.min(fontScale, MAX_COMPACT_FONT_SCALE);
+  const hasAvatar =
+    !callee || width - CONTROLS_WIDTH >= MIN_TITLE_WIDTH * titleScale;
   return (
     <ScreenHeader
       hasDivider

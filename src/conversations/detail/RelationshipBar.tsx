@@ -95,6 +95,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  buttons: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+  buttons: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   button: { flexGrow: 1 },
 }));

@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import { ArchiveIcon } from "phosphor-react-native/src/icons/Archive";
-import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Badge } from "../../ui/Badge";
+import { DisclosureIcon } from "../../ui/DisclosureIcon";
 import { HighlightPressable } from "../../ui/HighlightPressable";
 import { Icon } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
@@ -36,13 +36,7 @@ export function ArchiveLink({
           conversations.filter(({ unreadCount }) => unreadCount > 0).length
         }
       />
-      <Icon
-        icon={CaretRightIcon}
-        size={16}
-        weight="bold"
-        tone="muted"
-        isDirectional
-      />
+      <DisclosureIcon />
     </HighlightPressable>
   );
 }

@@ -12,7 +12,6 @@ import { HighlightPressable } from "../../ui/HighlightPressable";
 import { Icon } from "../../ui/Icon";
 import { showActionSheet } from "../../ui/overlays/actionSheetStore";
 import { isSwipeableRowOpen, SwipeableRow } from "../../ui/swipe/SwipeableRow";
-import { Text } from "../../ui/Text";
 import { UserText } from "../../ui/UserText";
 import { ConversationAvatar } from "../ConversationAvatar";
 import { useIsOnline } from "../data/presence";
@@ -21,6 +20,7 @@ import { getConversationTitle } from "../getConversationTitle";
 import { getConversationActions } from "./conversationActions";
 import { ConversationPreview } from "./ConversationPreview";
 import { rowStyles } from "./rowStyles";
+import { RowTimestamp } from "./RowTimestamp";
 import { usePreview } from "./usePreview";
 
 export const ConversationRow = memo(function ConversationRow({
@@ -91,12 +91,10 @@ export const ConversationRow = memo(function ConversationRow({
               numberOfLines={1}
               style={rowStyles.title}
             />
-            <Text
-              variant="caption"
-              tone={unreadCount > 0 && !muted ? "accent" : "muted"}
-            >
-              {timestamp}
-            </Text>
+            <RowTimestamp
+              text={timestamp}
+              isHighlighted={unreadCount > 0 && !muted}
+            />
           </View>
           <View style={rowStyles.line}>
             <ConversationPreview preview={preview} />

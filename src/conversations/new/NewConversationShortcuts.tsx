@@ -1,11 +1,11 @@
 import { router } from "expo-router";
-import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { ChatTextIcon } from "phosphor-react-native/src/icons/ChatText";
 import { QrCodeIcon } from "phosphor-react-native/src/icons/QrCode";
 import { UsersThreeIcon } from "phosphor-react-native/src/icons/UsersThree";
 import { useTranslation } from "react-i18next";
 
-import { Icon, type IconComponent } from "../../ui/Icon";
+import { DisclosureIcon } from "../../ui/DisclosureIcon";
+import type { IconComponent } from "../../ui/Icon";
 import { IconCircle } from "../../ui/IconCircle";
 import { ListRow } from "../../ui/ListRow";
 import type { Hue } from "../../ui/theme/themes";
@@ -50,15 +50,7 @@ function ShortcutRow({ icon, hue, ...rowProps }: ShortcutRowProps) {
     <ListRow
       subtitleLineCount={2}
       leading={<IconCircle icon={icon} hue={hue} size={48} />}
-      trailing={
-        <Icon
-          icon={CaretRightIcon}
-          size={16}
-          tone="muted"
-          weight="bold"
-          isDirectional
-        />
-      }
+      trailing={<DisclosureIcon />}
       {...rowProps}
     />
   );

@@ -32,7 +32,9 @@ function ContentByKind({ message }: { message: Message }) {
     case "text":
       return isEmojiOnly(message.body ?? "") ? (
         <FramelessMessage message={message}>
-          <Text variant="emoji">{message.body}</Text>
+          <Text variant="emoji" allowFontScaling={false}>
+            {message.body}
+          </Text>
         </FramelessMessage>
       ) : (
         <MessageBubble message={message} />

@@ -89,8 +89,9 @@ export function MessageText({ message }: { message: Message }) {
 const styles = StyleSheet.create({
   collapsedFooter: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "flex-end",
-    gap: spacing.md,
+    columnGap: spacing.md,
     paddingTop: spacing.xs,
   },
   wrappingRow: {

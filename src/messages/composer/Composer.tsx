@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "../../ui/IconButton";
 import { Text } from "../../ui/Text";
+import { useIsLargeText } from "../../ui/text/useIsLargeText";
 import { TextInput, type TextInputProps } from "../../ui/TextInput";
 import { spacing } from "../../ui/theme/tokens";
 import { ComposerCard } from "./ComposerCard";
@@ -39,6 +40,7 @@ export function Composer({
   onSend,
 }: ComposerProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <ComposerCard>
       {header}
@@ -56,7 +58,11 @@ export function Composer({
           onChangeText={onChangeText}
           aria-label={placeholder}
           placeholder={placeholder}
-          style={[styles.input, !leading && styles.firstInput]}
+          style={[
+            styles.input,
+            !leading && styles.firstInput,
+            isLargeText && styles.largeInput,
+          ]}
           {...inputProps}
         />
         {trailing || (
@@ -88,9 +94,11 @@ const styles = StyleSheet.create({
     flex: 1,
     maxHeight: 142,
     marginVertical: 6,
-    marginStart: spacing.xs,
+    marginHorizontal: spacing.xs,
     paddingTop: 5,
     paddingBottom: 5,
   },
   firstInput: { marginStart: 15 },
+  // One line of large text is already as high as the buttons.
+  largeInput: { marginVertical: 0 },
 });

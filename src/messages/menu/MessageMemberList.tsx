@@ -7,11 +7,11 @@ import { QueryPlaceholder } from "../../connection/QueryPlaceholder";
 import { useMembers } from "../../conversations/data/useMembers";
 import type { PublicUser } from "../../friends/types";
 import { formatCount } from "../../i18n/formatting";
-import { joinDetails } from "../../i18n/joinDetails";
 import { UserAvatar } from "../../ui/avatar/UserAvatar";
 import { ListRow } from "../../ui/ListRow";
 import { SectionLabel } from "../../ui/SectionLabel";
 import { ListSkeleton } from "../../ui/states/ListSkeleton";
+import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/theme/tokens";
 import type { Message } from "../data/types";
 import { groupMembersByReaction, groupMembersByReceipt } from "./groupMembers";
@@ -30,10 +30,12 @@ interface MessageMemberListProps {
 
 function renderSectionHeader({ title, data }: Section) {
   return (
-    <SectionLabel
-      title={joinDetails([title, formatCount(data.length)])}
-      style={styles.label}
-    />
+    <View accessible style={styles.header}>
+      <SectionLabel title={title} />
+      <Text variant="label" tone="muted">
+        {formatCount(data.length)}
+      </Text>
+    </View>
   );
 }
 
@@ -103,7 +105,9 @@ export function MessageMemberList({
 
 const styles = StyleSheet.create({
   section: { marginHorizontal: -spacing.gutter },
-  label: {
+  header: {
+    flexDirection: "row",
+    justifyContent: "space-between",
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,

@@ -2,6 +2,8 @@ const COLLAPSED_LINE_COUNT = 12;
 const COLLAPSED_CODE_POINT_COUNT = 500;
 /** Text must exceed a limit by this factor, so that expanding it never reveals only a few words. */
 const MIN_OVERFLOW_FACTOR = 1.5;
+/** Bounded, because some scripts have no spaces between words. */
+const LAST_WORD_PATTERN = /\s\S{1,20}$/;
 
 /** Returns how many UTF-16 units of `text` are shown while collapsed: all of them for short text. */
 export function getCollapsedLength(text: string): number {
@@ -13,8 +15,11 @@ export function getCollapsedLength(text: string): number {
     return text.length;
   }
   const leadingLines = lines.slice(0, COLLAPSED_LINE_COUNT).join("\n");
-  return Array.from(leadingLines)
+  const prefix = Array.from(leadingLines)
     .slice(0, COLLAPSED_CODE_POINT_COUNT)
-    .join("")
-    .trimEnd().length;
+    .join("");
+  const isInsideWord = /\S/.test(text.charAt(prefix.length));
+  return (
+    isInsideWord ? prefix.replace(LAST_WORD_PATTERN, "") : prefix
+  ).trimEnd().length;
 }

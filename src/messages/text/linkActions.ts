@@ -40,11 +40,13 @@ export function showPhoneActions(phone: string): void {
       {
         label: t("links.call"),
         icon: PhoneIcon,
+        iconHue: "paid",
         onPress: () => openKeypad(phone),
       },
       {
         label: t("links.sendSms"),
         icon: ChatTextIcon,
+        iconHue: "paid",
         onPress: () => openSmsThread(phone),
       },
       {
