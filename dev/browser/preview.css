@@ -22,3 +22,10 @@ div:has(> [data-testid="swipe-actions"]) {
 [dir="rtl"] [data-testid="swipe-actions"] {
   direction: rtl;
 }
+
+/* A covered screen keeps its layout, as on a phone. Without one, its rows would
+   measure 0 high, and a virtualized list would render all of them. */
+[inert][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
