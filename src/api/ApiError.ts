@@ -6,27 +6,26 @@ import type { Schemas } from "./types";
  */
 export type ApiErrorCode = Schemas["ErrorCode"] | "offline" | "canceled";
 
-interface HttpErrorDetails {
+interface ErrorDetails {
   status?: number;
-  retryAfterSeconds?: number;
+  retryAfterSeconds?: number | null;
+  maxSizeBytes?: number | null;
 }
 
 /** The failure of an HTTP request or a socket event. */
 export class ApiError extends Error {
   readonly code: ApiErrorCode;
   readonly status?: number;
-  readonly retryAfterSeconds?: number;
+  readonly retryAfterSeconds?: number | null;
+  readonly maxSizeBytes?: number | null;
 
-  constructor(
-    code: ApiErrorCode,
-    message: string,
-    details: HttpErrorDetails = {},
-  ) {
+  constructor(code: ApiErrorCode, message: string, details: ErrorDetails = {}) {
     super(message);
     this.name = "ApiError";
     this.code = code;
     this.status = details.status;
     this.retryAfterSeconds = details.retryAfterSeconds;
+    this.maxSizeBytes = details.maxSizeBytes;
   }
 }
 
@@ -37,7 +36,7 @@ export function hasErrorCode(
   return error instanceof ApiError && codes.includes(error.code);
 }
 
-/** Returns the response's `Retry-After` value, or 0 if it had none. */
+/** Returns the wait that the server requires before a retry, or 0. */
 export function getRetryAfterSeconds(error: unknown): number {
   return error instanceof ApiError ? (error.retryAfterSeconds ?? 0) : 0;
 }

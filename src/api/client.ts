@@ -148,15 +148,11 @@ function expandPathTemplate(
 
 function parseErrorResponse({
   data,
-  headers,
   status,
 }: AxiosResponse<unknown>): ApiError {
   if (isErrorResponse(data)) {
-    const retryAfterSeconds = Number(headers["retry-after"]) || undefined;
-    return new ApiError(data.error.code, data.error.message, {
-      status,
-      retryAfterSeconds,
-    });
+    const { code, message, ...details } = data.error;
+    return new ApiError(code, message, { ...details, status });
   }
   const code = GATEWAY_ERROR_STATUSES.includes(status)
     ? "offline"

@@ -15,14 +15,15 @@ test("resolves with the acknowledgement", async () => {
   });
 });
 
-test("rejects with the code of an error acknowledgement", async () => {
+test("rejects with the code and retry time of an error acknowledgement", async () => {
   fakeServer.onEvent(
     "message:read",
-    new ApiError("not_found", "unknown conversation"),
+    new ApiError("rate_limited", "limit exceeded", { retryAfterSeconds: 30 }),
   );
 
   await expect(emitEvent("message:read", RECEIPT)).rejects.toMatchObject({
-    code: "not_found",
+    code: "rate_limited",
+    retryAfterSeconds: 30,
   });
 });
 

@@ -118,10 +118,8 @@ export async function emitEvent<Name extends keyof ClientEvents>(
   }
 
   if (isErrorResponse(acknowledgement)) {
-    throw new ApiError(
-      acknowledgement.error.code,
-      acknowledgement.error.message,
-    );
+    const { code, message, ...details } = acknowledgement.error;
+    throw new ApiError(code, message, details);
   }
   return acknowledgement as ClientAcks[Name];
 }

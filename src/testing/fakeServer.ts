@@ -167,11 +167,7 @@ class FakeServer {
     const path = { ...route.pattern.exec(request.url)?.groups };
     const result = await resolveResponse(route.response, { ...request, path });
     return result instanceof ApiError
-      ? [
-          result.status ?? 400,
-          serializeError(result),
-          { "retry-after": result.retryAfterSeconds },
-        ]
+      ? [result.status ?? 400, serializeError(result)]
       : [200, result];
   }
 }
@@ -215,8 +211,13 @@ function compilePathTemplate(pathTemplate: string): RegExp {
   return new RegExp(`^${pathTemplate.replace(/\{(\w+)\}/g, "(?<$1>[^/]+)")}$`);
 }
 
-function serializeError({ code, message }: ApiError) {
-  return { error: { code, message } };
+function serializeError({
+  code,
+  message,
+  retryAfterSeconds,
+  maxSizeBytes,
+}: ApiError) {
+  return { error: { code, message, retryAfterSeconds, maxSizeBytes } };
 }
 
 function createNetworkError() {

@@ -1,12 +1,12 @@
 """Converts any exception to the error envelope of the wire contract."""
 
 import structlog
-from flask import Response, jsonify
+from flask import Response, jsonify, request
 from pydantic import ValidationError
 from redis import RedisError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
-from werkzeug.exceptions import HTTPException
+from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
 
 from linnet.errors import ApiError, ErrorCode
 from linnet.schemas import ErrorDetail, ErrorResponse
@@ -19,7 +19,6 @@ ERROR_CODE_BY_HTTP_STATUS: dict[int | None, ErrorCode] = {
     403: ErrorCode.FORBIDDEN,
     404: ErrorCode.NOT_FOUND,
     405: ErrorCode.METHOD_NOT_ALLOWED,
-    413: ErrorCode.PAYLOAD_TOO_LARGE,
 }
 
 
@@ -50,6 +49,12 @@ def handle_http_exception(exception: Exception) -> Response:
 def _convert_exception(exception: Exception) -> ApiError:
     if isinstance(exception, ApiError):
         return exception
+    if isinstance(exception, RequestEntityTooLarge):
+        return ApiError(
+            ErrorCode.PAYLOAD_TOO_LARGE,
+            f"The body exceeds max_size_bytes={request.max_content_length}",
+            max_size_bytes=request.max_content_length,
+        )
     if isinstance(exception, HTTPException):
         code = ERROR_CODE_BY_HTTP_STATUS.get(exception.code, ErrorCode.INVALID_REQUEST)
         return ApiError(code, exception.description or exception.name)

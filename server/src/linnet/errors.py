@@ -72,9 +72,15 @@ class ApiError(Exception):
     """A failure that is reported to the client, over HTTP or in an acknowledgement."""
 
     def __init__(
-        self, code: ErrorCode, message: str, *, retry_after_seconds: int | None = None
+        self,
+        code: ErrorCode,
+        message: str,
+        *,
+        retry_after_seconds: int | None = None,
+        max_size_bytes: int | None = None,
     ) -> None:
         super().__init__(message)
         self.code = code
         self.message = message
         self.retry_after_seconds = retry_after_seconds
+        self.max_size_bytes = max_size_bytes

@@ -46,6 +46,7 @@ class ErrorDetail(Schema):
     code: ErrorCode
     message: str
     retry_after_seconds: int | None = None
+    max_size_bytes: int | None = None
 
 
 class ErrorResponse(Schema):

@@ -25,12 +25,13 @@ def test_form_sent_to_a_json_route_is_an_invalid_request(anonymous_client):
     assert response.json["error"]["code"] == "invalid_request"
 
 
-def test_oversized_body_is_refused(anonymous_client):
+def test_oversized_body_is_refused_with_the_limit(anonymous_client):
     body = {"phone": "1" * MAX_REQUEST_SIZE_BYTES}
 
     response = anonymous_client.post("/auth/code", json=body)
 
     assert response.json["error"]["code"] == "payload_too_large"
+    assert response.json["error"]["maxSizeBytes"] == MAX_REQUEST_SIZE_BYTES
 
 
 def test_validation_error_names_the_field_without_its_value(anonymous_client):
