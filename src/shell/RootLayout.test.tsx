@@ -154,3 +154,14 @@ describe("drafts", () => {
     expect(await screen.findByLabelText("Message")).toHaveDisplayValue("");
   });
 });
+
+test("the end of a session closes its dialog", async () => {
+  const { services } = await launchSignedIn("/me");
+  await pressButton("New PIN");
+
+  await act(() => endSession(services));
+
+  expect(
+    await screen.findByRole("button", { name: "Send me a code" }),
+  ).toBeOnTheScreen();
+});

@@ -15,6 +15,7 @@ import { startLanguageSync } from "../settings/startLanguageSync";
 import { startSmsDrafts } from "../sms/composer/smsDraftStore";
 import { startSync } from "../sync/startSync";
 import { startRecentStickers } from "../stickers/recentStickerStore";
+import { closeOverlays } from "../ui/overlays/closeOverlays";
 import { startPlaybackInterruptions } from "../voiceNotes/playback/playback";
 import { startQuickActions } from "./quickActions";
 
@@ -43,7 +44,8 @@ const SESSION_TASKS: SessionTask[] = [
 ];
 
 export function startSessionTasks(services: Services): () => void {
-  return combineCleanups(
-    SESSION_TASKS.map((startTask) => startTask(services)).reverse(),
-  );
+  return combineCleanups([
+    closeOverlays,
+    ...SESSION_TASKS.map((startTask) => startTask(services)).reverse(),
+  ]);
 }

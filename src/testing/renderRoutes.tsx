@@ -5,14 +5,12 @@ import type { ComponentType } from "react";
 import { queryClient } from "../api/queryClient";
 import type { Services } from "../services/Services";
 import { ServicesContext } from "../services/ServicesContext";
-import { closeActionSheet } from "../ui/overlays/actionSheetStore";
-import { resolveConfirmation } from "../ui/overlays/dialogStore";
+import { closeOverlays } from "../ui/overlays/closeOverlays";
 import { dismissToast } from "../ui/overlays/toastStore";
 
 beforeEach(() => {
   queryClient.clear();
-  closeActionSheet();
-  resolveConfirmation(false);
+  closeOverlays();
   dismissToast();
 });
 

@@ -11,14 +11,11 @@ import { pressAndroidBack } from "../testing/androidBack";
 import { Badge } from "./Badge";
 import { Button } from "./Button";
 import {
-  closeActionSheet,
   showActionSheet,
   useActionSheetStore,
 } from "./overlays/actionSheetStore";
-import {
-  requestConfirmation,
-  resolveConfirmation,
-} from "./overlays/dialogStore";
+import { closeOverlays } from "./overlays/closeOverlays";
+import { requestConfirmation } from "./overlays/dialogStore";
 import { Sheet } from "./overlays/Sheet";
 import { dismissToast, showToast } from "./overlays/toastStore";
 import { Text } from "./Text";
@@ -48,8 +45,7 @@ async function openDialog() {
 beforeEach(() => {
   setLanguage("en");
   useAppearanceStore.getState().setAppearance("system");
-  closeActionSheet();
-  resolveConfirmation(false);
+  closeOverlays();
   dismissToast();
 });
 
@@ -184,6 +180,18 @@ describe("text", () => {
       });
     },
   );
+
+  test.each([
+    ["body", 2],
+    ["title", 1.5],
+  ])("the %s variant grows up to %d times", async (variant, expectedScale) => {
+    await renderUi(<Text variant={variant}>Chats</Text>);
+
+    expect(screen.getByText("Chats")).toHaveProp(
+      "maxFontSizeMultiplier",
+      expectedScale,
+    );
+  });
 
   test("a theme scope overrides the appearance preference", async () => {
     useAppearanceStore.getState().setAppearance("light");
