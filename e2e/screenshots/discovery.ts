@@ -13,6 +13,10 @@ test("discover", async ({ openApp, captureScreen, t }) => {
   await page.getByRole("button", { name: t("search"), exact: true }).click();
   await captureScreen(page, "discover-search-empty");
 
+  await page.getByRole("searchbox").fill("atlantis");
+  await page.getByText(t("discovery:search.noResults")).waitFor();
+  await captureScreen(page, "discover-search-no-results");
+
   await page.getByRole("searchbox").fill("@minh");
   await page.getByRole("button", { name: "@minh" }).waitFor();
   await captureScreen(page, "discover-search-handle");
@@ -22,6 +26,39 @@ test("discover", async ({ openApp, captureScreen, t }) => {
     .getByRole("heading", { name: t("friends:profile.mutualFriendsTitle") })
     .waitFor();
   await captureScreen(page, "user-profile-mutual-friends");
+});
+
+test("discover-states", async ({ openApp, captureScreen, t }) => {
+  const failure = Promise.withResolvers<void>();
+  const page = await openApp({
+    session: await createUser("Hana Sato"),
+    path: "/discover",
+    devSettings: {
+      permissions: { contacts: "undetermined", camera: "denied" },
+    },
+    preparePage: (newPage) =>
+      newPage.route(/recommendations|trending/, (route) =>
+        failure.promise.then(() => route.abort()),
+      ),
+  });
+  const retryButton = page.getByRole("button", { name: t("retry") }).last();
+  await page
+    .getByText(t("discovery:recommended.title"), { exact: true })
+    .waitFor();
+  await captureScreen(page, "discover-loading");
+
+  failure.resolve();
+  await retryButton.waitFor();
+  await captureScreen(page, "discover-error");
+
+  await page.unrouteAll();
+  await retryButton.click();
+  await page.getByText(t("discovery:recommended.empty")).waitFor();
+  await captureScreen(page, "discover-empty");
+
+  await page.getByRole("button", { name: t("discovery:pin.title") }).click();
+  await page.getByRole("tab", { name: t("discovery:pin.scan") }).click();
+  await captureScreen(page, "find-by-pin-camera-denied");
 });
 
 test("nearby", async ({ openApp, captureScreen, t }) => {

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { createFriendship, createUser, requestApi } from "../harness/api";
 import { test } from "../harness/fixtures";
 
@@ -25,6 +27,13 @@ test("friends", async ({ openApp, captureScreen, t }) => {
   await sendFriendRequest(session, await createUser("Nguyễn Đức"));
   await page.getByText("Nguyễn Đức").waitFor();
   await captureScreen(page, "friends-list");
+
+  await page.context().setOffline(true);
+  await page
+    .getByLabel(t("friends:list.acceptLabel", { name: "Hana Sato" }))
+    .click();
+  await page.getByText(t("errors:offline")).waitFor();
+  await captureScreen(page, "friends-offline");
 });
 
 test("user-profile", async ({ openApp, captureScreen, t }) => {
@@ -78,4 +87,8 @@ test("user-profile-states", async ({ openApp, captureScreen, t }) => {
   await page.getByRole("button", { name: t("retry") }).click();
   await page.getByText(LONG_NAME).waitFor();
   await captureScreen(page, "user-profile-long-name");
+
+  await page.goto(`/users/${randomUUID()}`);
+  await page.getByText(t("friends:profile.notFoundTitle")).waitFor();
+  await captureScreen(page, "user-profile-not-found");
 });

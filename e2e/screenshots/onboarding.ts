@@ -1,9 +1,10 @@
+import { LANGUAGES } from "../../src/i18n/languages";
 import { generatePhone, waitForSignInCode } from "../harness/api";
 import { test } from "../harness/fixtures";
 
 const WRONG_CODE_LIMIT = 5;
 
-test("welcome", async ({ openApp, captureScreen, t }) => {
+test("welcome", async ({ openApp, captureScreen, t, language }) => {
   const page = await openApp();
   const phoneInput = page.getByLabel(t("phone:phoneNumber"));
   const submitButton = page.getByLabel(t("auth:welcome.sendCode"));
@@ -20,9 +21,22 @@ test("welcome", async ({ openApp, captureScreen, t }) => {
   await page.getByText(t("errors:offline")).waitFor();
   await captureScreen(page, "welcome-offline");
 
+  await page.route("**/auth/code", (route) =>
+    route.fulfill({
+      status: 429,
+      json: { error: { code: "rate_limited", retryAfterSeconds: 1500 } },
+    }),
+  );
+  await submitButton.click();
+  await page.getByText(t("errors:retryAfter.minutes", { count: 25 })).waitFor();
+  await captureScreen(page, "welcome-rate-limited");
+
   await page.route("**/auth/code", () => undefined);
   await submitButton.click();
   await captureScreen(page, "welcome-submitting");
+
+  await page.getByText(LANGUAGES[language].nativeName).click();
+  await captureScreen(page, "welcome-language");
 });
 
 test("country-picker", async ({ openApp, captureScreen, t }) => {

@@ -6,6 +6,7 @@ test("me-tab", async ({ openApp, captureScreen, t }) => {
     session: await signInDemoUser("sam"),
     path: "/me",
   });
+  await page.context().grantPermissions(["clipboard-write"]);
   const qrCodeButton = page.getByLabel(t("profile:pin.showQrCode"));
   await qrCodeButton.waitFor();
   await captureScreen(page, "me");
@@ -13,6 +14,12 @@ test("me-tab", async ({ openApp, captureScreen, t }) => {
   await qrCodeButton.click();
   await page.getByText(t("profile:pin.description")).waitFor();
   await captureScreen(page, "me-qr-code");
+
+  await page.getByRole("button", { name: t("copy") }).click();
+  await captureScreen(page, "me-pin-copied");
+
+  await page.getByRole("button", { name: t("profile:pin.regenerate") }).click();
+  await captureScreen(page, "me-pin-confirmation");
 });
 
 test("me-long-name-offline", async ({ openApp, captureScreen, t }) => {
@@ -32,4 +39,12 @@ test("edit-profile", async ({ openApp, captureScreen, t }) => {
   });
   await page.getByLabel(t("profile:form.handle")).waitFor();
   await captureScreen(page, "edit-profile");
+
+  await page.getByLabel(t("profile:form.handle")).fill("sam okafor");
+  await page.getByRole("button", { name: t("back"), exact: true }).click();
+  await captureScreen(page, "edit-profile-discard");
+
+  await page.getByRole("button", { name: t("cancel"), exact: true }).click();
+  await page.getByRole("button", { name: t("media:avatar.add") }).click();
+  await captureScreen(page, "edit-profile-photo");
 });

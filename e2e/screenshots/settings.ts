@@ -4,9 +4,10 @@ import { test } from "../harness/fixtures";
 const DEVICE_SESSIONS = [
   { deviceName: "iPhone 17", systemName: "iOS 26.1", isCurrent: true },
   { deviceName: "Pixel 9", systemName: "Android 16", isCurrent: false },
-].map((session) => ({
+  { deviceName: null, systemName: null, isCurrent: false },
+].map((session, index) => ({
   ...session,
-  id: session.deviceName,
+  id: String(index),
   lastActiveAt: new Date().toISOString(),
 }));
 
@@ -29,14 +30,26 @@ test("settings", async ({ openApp, captureScreen, t }) => {
 
   for (const [key, name] of [
     ["settings:language", "settings-language"],
-    ["settings:devices.title", "devices"],
     ["settings:blocked.title", "blocked-users-empty"],
-    ["settings:deletion.title", "delete-account"],
   ]) {
     await pressButton(key);
     await captureScreen(page, name);
     await page.goBack();
   }
+
+  await pressButton("settings:devices.title");
+  await captureScreen(page, "devices");
+  await page.getByRole("button", { name: "Pixel 9" }).click();
+  await captureScreen(page, "devices-confirmation");
+  await pressButton("cancel");
+  await page.goBack();
+
+  await pressButton("settings:deletion.title");
+  await captureScreen(page, "delete-account");
+  await pressButton("settings:deletion.submit");
+  await captureScreen(page, "delete-account-confirmation");
+  await pressButton("cancel");
+  await page.goBack();
 
   await pressButton("settings:signOut.action");
   await captureScreen(page, "settings-sign-out");
