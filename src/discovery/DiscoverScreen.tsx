@@ -11,6 +11,7 @@ import { useRefetchOnFocus } from "../connection/useRefetchOnFocus";
 import { IconButton } from "../ui/IconButton";
 import { Screen } from "../ui/Screen";
 import { TabHeader } from "../ui/TabHeader";
+import { useIsLargeText } from "../ui/text/useIsLargeText";
 import { spacing } from "../ui/theme/tokens";
 import { DiscoveryTile } from "./DiscoveryTile";
 import { RecommendedSection } from "./recommendations/RecommendedSection";
@@ -18,6 +19,7 @@ import { useRecommendations } from "./recommendations/useRecommendations";
 
 export function DiscoverScreen() {
   const { t } = useTranslation(["discovery", "common"]);
+  const isLargeText = useIsLargeText();
   const recommendationQuery = useRecommendations();
   useRefetchOnFocus(recommendationQuery);
 
@@ -44,7 +46,7 @@ export function DiscoverScreen() {
         onRefresh={recommendationQuery.refetch}
         header={
           <>
-            <View style={styles.tiles}>
+            <View style={[styles.tiles, !isLargeText && styles.row]}>
               <DiscoveryTile
                 icon={MapPinIcon}
                 hue="success"
@@ -70,9 +72,6 @@ export function DiscoverScreen() {
 
 const styles = StyleSheet.create({
   banner: { marginBottom: spacing.md },
-  tiles: {
-    flexDirection: "row",
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-  },
+  tiles: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  row: { flexDirection: "row" },
 });

@@ -27,7 +27,10 @@ describe("Recommended", () => {
   };
   let stopContacts;
 
-  async function renderDiscover(contactsPermission = "denied") {
+  async function renderDiscover(
+    contactsPermission = "denied",
+    recommendations = [friendOfFriend],
+  ) {
     const services = createTestServices();
     services.permissions.setStatus("contacts", contactsPermission);
     services.addressBook.listEntries.mockResolvedValue([
@@ -39,8 +42,8 @@ describe("Recommended", () => {
     });
     fakeServer.onRequest("post", "/recommendations", ({ body }) => ({
       items: body.contactUserIds.includes(contact.user.id)
-        ? [friendOfFriend, contact]
-        : [friendOfFriend],
+        ? [...recommendations, contact]
+        : recommendations,
     }));
     await startTestSession(services);
     stopContacts = startContacts(services);
@@ -66,6 +69,22 @@ describe("Recommended", () => {
 
     expect(await services.permissions.get("contacts")).toBe("undetermined");
     expect(services.addressBook.listEntries).not.toHaveBeenCalled();
+  });
+
+  test("an empty list leads to Contacts before the permission is requested", async () => {
+    const { getPathname } = await renderDiscover("undetermined", []);
+
+    await pressButton("Find friends in my contacts");
+
+    await waitFor(() => expect(getPathname()).toBe("/calls"));
+  });
+
+  test("an empty list does not mention contacts after a denial", async () => {
+    await renderDiscover("denied", []);
+
+    await screen.findByText(/^As you add friends/);
+
+    expect(screen.queryByText(/contacts/)).not.toBeOnTheScreen();
   });
 
   test("Add friend confirms the request", async () => {

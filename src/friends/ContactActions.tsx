@@ -1,5 +1,6 @@
 import { ChatTeardropTextIcon } from "phosphor-react-native/src/icons/ChatTeardropText";
 import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
+import { VideoCameraIcon } from "phosphor-react-native/src/icons/VideoCamera";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -10,6 +11,7 @@ import { Card } from "../ui/Card";
 import { Icon, type IconComponent } from "../ui/Icon";
 import { Spinner } from "../ui/Spinner";
 import { Text } from "../ui/Text";
+import { useIsLargeText } from "../ui/text/useIsLargeText";
 import { spacing } from "../ui/theme/tokens";
 import type { PublicUser } from "./types";
 
@@ -31,6 +33,11 @@ export function ContactActions({ user }: { user: PublicUser }) {
         label={t("profile.call")}
         onPress={() => startCall(user, "app_voice")}
       />
+      <ContactButton
+        icon={VideoCameraIcon}
+        label={t("profile.video")}
+        onPress={() => startCall(user, "app_video")}
+      />
     </View>
   );
 }
@@ -46,8 +53,13 @@ function ContactButton({
   isLoading,
   onPress,
 }: ContactButtonProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <Card accessibilityLabel={label} onPress={onPress} style={styles.button}>
+    <Card
+      accessibilityLabel={label}
+      onPress={onPress}
+      style={[styles.button, isLargeText && styles.fullWidth]}
+    >
       {isLoading ? (
         <Spinner size={24} />
       ) : (
@@ -61,7 +73,8 @@ function ContactButton({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: spacing.md },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  fullWidth: { minWidth: "100%" },
   button: {
     flex: 1,
     alignItems: "center",

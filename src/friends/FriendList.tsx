@@ -43,7 +43,7 @@ export function FriendList({ searchText }: { searchText: string }) {
       <QueryPlaceholder
         error={error}
         onRetry={refetchLists}
-        skeleton={<ListSkeleton rowCount={6} />}
+        skeleton={<ListSkeleton rowCount={6} avatarSize={48} />}
       />
     );
   }

@@ -84,21 +84,30 @@ test("Message opens the private conversation", async () => {
   );
 });
 
-test("Call reports that the server refused the invitation", async () => {
-  const profile = createUserProfile("Ana");
-  await startTestSync([]);
-  fakeServer.onEvent("call:invite", new ApiError("recipient_unavailable", ""));
-  await renderProfile(profile);
+test.each([
+  ["Call", "app_voice"],
+  ["Video", "app_video"],
+])(
+  "%s reports that the server refused the invitation",
+  async (buttonName, kind) => {
+    const profile = createUserProfile("Ana");
+    await startTestSync([]);
+    fakeServer.onEvent(
+      "call:invite",
+      new ApiError("recipient_unavailable", ""),
+    );
+    await renderProfile(profile);
 
-  await pressButton("Call");
+    await pressButton(buttonName);
 
-  expect(
-    await screen.findByText("This person is unavailable."),
-  ).toBeOnTheScreen();
-  expect(fakeServer.getEvents("call:invite")).toMatchObject([
-    { calleeId: profile.id, kind: "app_voice" },
-  ]);
-});
+    expect(
+      await screen.findByText("This person is unavailable."),
+    ).toBeOnTheScreen();
+    expect(fakeServer.getEvents("call:invite")).toMatchObject([
+      { calleeId: profile.id, kind },
+    ]);
+  },
+);
 
 test("the user's own profile has no actions", async () => {
   await renderProfile({ relationship: "self" });

@@ -103,6 +103,14 @@ describe("the flow", () => {
     expect(await screen.findByText(title)).toBeOnTheScreen();
   });
 
+  test("the language step lists the device's language first", async () => {
+    await launchAtStep("language");
+
+    const [firstOption] = await screen.findAllByRole("radio");
+
+    expect(firstOption).toHaveTextContent(/^English/);
+  });
+
   test("the selected language is applied and sent to the server", async () => {
     await launchAtStep("language");
 

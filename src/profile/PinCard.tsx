@@ -8,6 +8,7 @@ import { LtrText } from "../ui/LtrText";
 import { QrCode } from "../ui/QrCode";
 import { ScalePressable } from "../ui/ScalePressable";
 import { Text } from "../ui/Text";
+import { MAX_COMPACT_FONT_SCALE } from "../ui/text/typography";
 import { spacing } from "../ui/theme/tokens";
 import { createPinLink, formatPin } from "./pin";
 import { PinActions } from "./PinActions";
@@ -22,7 +23,9 @@ export function PinCard() {
         <Text variant="label" tone="muted">
           {t("pin.title")}
         </Text>
-        <LtrText variant="pin">{formatPin(pin)}</LtrText>
+        <LtrText variant="pin" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          {formatPin(pin)}
+        </LtrText>
         <PinActions />
       </View>
       <ScalePressable

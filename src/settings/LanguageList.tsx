@@ -5,18 +5,27 @@ const SORTED_LANGUAGES = [...LANGUAGE_CODES].sort((first, second) =>
 );
 
 import { LANGUAGE_CODES, LANGUAGES } from "../i18n/languages";
-import { setLanguage, useLanguage } from "../i18n/languageStore";
+import {
+  getDeviceLanguage,
+  setLanguage,
+  useLanguage,
+} from "../i18n/languageStore";
 import { SettingsGroup } from "../ui/settings/SettingsGroup";
 import { SettingsRadioRow } from "../ui/settings/SettingsRadioRow";
 
-/** Applies a language as soon as it is selected. */
+/** Lists the device's language first, and applies a language as soon as it is selected. */
 export function LanguageList({ onSelect }: { onSelect?: () => void }) {
   const { t } = useTranslation("settings");
   const selectedLanguage = useLanguage();
+  const deviceLanguage = getDeviceLanguage();
+  const languages = [
+    deviceLanguage,
+    ...SORTED_LANGUAGES.filter((language) => language !== deviceLanguage),
+  ];
 
   return (
     <SettingsGroup footnote={t("languageRestartNotice")}>
-      {SORTED_LANGUAGES.map((language) => (
+      {languages.map((language) => (
         <SettingsRadioRow
           key={language}
           label={LANGUAGES[language].nativeName}

@@ -1,6 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
-import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { ChatTeardropTextIcon } from "phosphor-react-native/src/icons/ChatTeardropText";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -13,7 +12,7 @@ import { getUserProfileOptions } from "../../friends/useUserProfile";
 import { UserAvatar } from "../../ui/avatar/UserAvatar";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
-import { Icon } from "../../ui/Icon";
+import { DisclosureIcon } from "../../ui/DisclosureIcon";
 import { ListRow } from "../../ui/ListRow";
 import { ListSkeleton } from "../../ui/states/ListSkeleton";
 import { Text } from "../../ui/Text";
@@ -43,15 +42,7 @@ export function PinOwnerCard({
         }
         title={profile.displayName}
         subtitle={`@${profile.handle}`}
-        trailing={
-          <Icon
-            icon={CaretRightIcon}
-            size={16}
-            tone="muted"
-            weight="bold"
-            isDirectional
-          />
-        }
+        trailing={<DisclosureIcon />}
         onPress={() => router.navigate(`/users/${profile.id}`)}
         style={styles.row}
       />

@@ -5,8 +5,8 @@ import { getErrorMessage } from "../../api/getErrorMessage";
 import { Banner } from "../../ui/Banner";
 import { SectionLabel } from "../../ui/SectionLabel";
 import { Skeleton } from "../../ui/states/Skeleton";
-import { Text } from "../../ui/Text";
 import { radii, spacing } from "../../ui/theme/tokens";
+import { EmptyRecommendations } from "./EmptyRecommendations";
 import {
   CARD_HEIGHT,
   CARD_WIDTH,
@@ -45,11 +45,7 @@ function RecommendationList({ query }: RecommendedSectionProps) {
     );
   }
   if (recommendations?.length === 0) {
-    return (
-      <Text variant="secondary" tone="muted" style={styles.inset}>
-        {t("recommended.empty")}
-      </Text>
-    );
+    return <EmptyRecommendations />;
   }
   return (
     <ScrollView

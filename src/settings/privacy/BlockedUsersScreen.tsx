@@ -1,10 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { ProhibitIcon } from "phosphor-react-native/src/icons/Prohibit";
 import { useTranslation } from "react-i18next";
 
 import { ConnectionBanner } from "../../connection/ConnectionBanner";
-import { QueryPlaceholder } from "../../connection/QueryPlaceholder";
+import { PagedList } from "../../connection/PagedList";
 import type { PublicUser } from "../../friends/types";
 import { useRelationshipAction } from "../../friends/useRelationshipAction";
 import { UserRow } from "../../friends/UserRow";
@@ -13,56 +12,35 @@ import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { EmptyState } from "../../ui/states/EmptyState";
 import { ListSkeleton } from "../../ui/states/ListSkeleton";
-import { useBottomInset } from "../../ui/useBottomInset";
 import { useBlockedUsers } from "./useBlockedUsers";
 
 export function BlockedUsersScreen() {
   const { t } = useTranslation("settings");
+  const query = useBlockedUsers();
   return (
     <Screen header={<ScreenHeader title={t("blocked.title")} />}>
       <ConnectionBanner />
-      <BlockedUserList />
+      <PagedList
+        query={query}
+        items={query.data}
+        keyExtractor={(user) => user.id}
+        renderItem={({ item: user }) => (
+          <UserRow user={user} actions={<UnblockButton user={user} />} />
+        )}
+        skeleton={<ListSkeleton rowCount={3} avatarSize={48} />}
+        emptyState={
+          <EmptyState
+            icon={ProhibitIcon}
+            title={t("blocked.emptyTitle")}
+            message={t("blocked.emptyMessage")}
+            secondaryAction={{
+              label: t("blocked.backToSettings"),
+              onPress: () => router.dismissTo("/settings"),
+            }}
+          />
+        }
+      />
     </Screen>
-  );
-}
-
-function BlockedUserList() {
-  const { t } = useTranslation("settings");
-  const bottomInset = useBottomInset();
-  const { data: users, error, refetch, loadNextPage } = useBlockedUsers();
-
-  if (!users) {
-    return (
-      <QueryPlaceholder
-        error={error}
-        onRetry={refetch}
-        skeleton={<ListSkeleton rowCount={3} />}
-      />
-    );
-  }
-  if (users.length === 0) {
-    return (
-      <EmptyState
-        icon={ProhibitIcon}
-        title={t("blocked.emptyTitle")}
-        message={t("blocked.emptyMessage")}
-        secondaryAction={{
-          label: t("blocked.backToSettings"),
-          onPress: () => router.dismissTo("/settings"),
-        }}
-      />
-    );
-  }
-  return (
-    <FlashList
-      data={users}
-      keyExtractor={(user) => user.id}
-      renderItem={({ item: user }) => (
-        <UserRow user={user} actions={<UnblockButton user={user} />} />
-      )}
-      onEndReached={loadNextPage}
-      contentContainerStyle={{ paddingBottom: bottomInset }}
-    />
   );
 }
 
