@@ -6,12 +6,17 @@ import { useQuote } from "../rates/useQuote";
 import { countAffordableUnits } from "./countAffordableUnits";
 import { useCredit } from "./useCredit";
 
-/** Says what `creditCents` buys for the user's usual destination, or else for their own country. */
-export function useCreditEstimate(creditCents: number): string | undefined {
+/** Says what `creditCents` buys for `destinationPhone`, the user's usual destination, or else their own country. */
+export function useCreditEstimate(
+  creditCents: number,
+  destinationPhone?: string,
+): string | undefined {
   const { t } = useTranslation("credit");
   const { phone: ownPhone } = useCurrentUser();
   const { data: credit } = useCredit();
-  const { data: quote } = useQuote(credit && (credit.usualPhone ?? ownPhone));
+  const { data: quote } = useQuote(
+    credit && (destinationPhone ?? credit.usualPhone ?? ownPhone),
+  );
 
   if (!quote || creditCents <= 0) {
     return undefined;

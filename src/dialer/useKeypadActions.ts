@@ -35,13 +35,13 @@ export function useKeypadActions(
       price: formatCents(perMinuteCents),
     });
     if (!free && credit && credit.balanceCents < perMinuteCents) {
-      return promptForCredit(creditMessage);
+      return promptForCredit(creditMessage, phone);
     }
     try {
       await startPhoneCall({ phone, perMinuteCents });
     } catch (error) {
       if (hasErrorCode(error, "insufficient_credit")) {
-        await promptForCredit(creditMessage);
+        await promptForCredit(creditMessage, phone);
       } else if (hasErrorCode(error, "price_changed")) {
         await confirmNewRate(await refreshQuote(phone));
       } else {

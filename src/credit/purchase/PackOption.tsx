@@ -9,6 +9,7 @@ import { Text } from "../../ui/Text";
 import { createThemedStyles } from "../../ui/theme/createThemedStyles";
 import { radii, spacing } from "../../ui/theme/tokens";
 import { useCreditEstimate } from "../useCreditEstimate";
+import { useBuyCreditStore } from "./buyCreditStore";
 import type { CreditPack } from "./useCreditPacks";
 
 const OPTION_HEIGHT = 80;
@@ -27,7 +28,8 @@ export function PackOption({
   onPress,
 }: PackOptionProps) {
   const styles = useStyles();
-  const estimate = useCreditEstimate(pack.creditCents);
+  const destinationPhone = useBuyCreditStore((state) => state.destinationPhone);
+  const estimate = useCreditEstimate(pack.creditCents, destinationPhone);
 
   return (
     <ScalePressable

@@ -3,11 +3,19 @@ import { create } from "zustand";
 import { i18n } from "../../i18n/i18n";
 import { requestConfirmation } from "../../ui/overlays/dialogStore";
 
-export const useBuyCreditStore = create(() => ({ isOpen: false }));
+interface BuyCreditState {
+  isOpen: boolean;
+  /** The number that the user is trying to reach, for the packs' estimates. */
+  destinationPhone?: string;
+}
+
+export const useBuyCreditStore = create<BuyCreditState>(() => ({
+  isOpen: false,
+}));
 
 /** The sheet opens over the current screen, which keeps its number or draft. */
 export function openBuyCredit(): void {
-  useBuyCreditStore.setState({ isOpen: true });
+  useBuyCreditStore.setState({ isOpen: true, destinationPhone: undefined });
 }
 
 export function closeBuyCredit(): void {
@@ -15,7 +23,10 @@ export function closeBuyCredit(): void {
 }
 
 /** Says that the balance is too low, with `message` giving the price, and offers Buy credit. */
-export async function promptForCredit(message: string): Promise<void> {
+export async function promptForCredit(
+  message: string,
+  destinationPhone: string,
+): Promise<void> {
   const t = i18n.getFixedT(null, "credit");
   const isConfirmed = await requestConfirmation({
     title: t("insufficientTitle"),
@@ -24,6 +35,6 @@ export async function promptForCredit(message: string): Promise<void> {
     isPaid: true,
   });
   if (isConfirmed) {
-    openBuyCredit();
+    useBuyCreditStore.setState({ isOpen: true, destinationPhone });
   }
 }

@@ -45,7 +45,7 @@ export async function sendSms({
     storeNewSms(record);
   } catch (error) {
     if (hasErrorCode(error, "insufficient_credit")) {
-      await promptForCredit(t("insufficientCredit", { cost }));
+      await promptForCredit(t("insufficientCredit", { cost }), quote.phone);
     } else if (hasErrorCode(error, "price_changed")) {
       const newQuote = await refreshQuote(quote.phone);
       await sendSms({ quote: newQuote, body, confirmation: "priceChanged" });
