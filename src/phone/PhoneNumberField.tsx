@@ -25,6 +25,7 @@ import {
 interface PhoneNumberFieldProps {
   value: PhoneEntry;
   error?: string | null;
+  autoFocus?: boolean;
   onChange: (entry: PhoneEntry) => void;
   onSubmit?: () => void;
 }
@@ -32,6 +33,7 @@ interface PhoneNumberFieldProps {
 export function PhoneNumberField({
   value,
   error,
+  autoFocus,
   onChange,
   onSubmit,
 }: PhoneNumberFieldProps) {
@@ -77,6 +79,7 @@ export function PhoneNumberField({
             variant="bodyMedium"
             inputMode="tel"
             autoComplete="tel"
+            autoFocus={autoFocus}
             value={formatPhoneEntry(value)}
             onChangeText={(text) =>
               onChange(parsePhoneEntry(text, value.region))

@@ -28,6 +28,7 @@ export function ProfileFields({ form }: { form: ProfileForm }) {
         }
         value={form.nameText}
         onChangeText={form.changeName}
+        autoFocus={form.nameText === ""}
         autoCapitalize="words"
         autoComplete="name"
         enterKeyHint="next"

@@ -37,6 +37,10 @@ describe("profile setup", () => {
     await renderScreen(<ProfileSetupScreen />, { services });
   });
 
+  test("starts in the name field", () => {
+    expect(screen.getByLabelText("Name")).toHaveProp("autoFocus", true);
+  });
+
   test("prefills the handle from the name", async () => {
     await enterText("Name", "ليلى");
 

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { AddressBookIcon } from "phosphor-react-native/src/icons/AddressBook";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -25,6 +26,12 @@ import { Text } from "../ui/Text";
 import { spacing } from "../ui/theme/tokens";
 import { openSmsThread } from "./openSmsThread";
 
+/** Back then leads to the tabs, not through the screens that chose the recipient. */
+function showThread(phone: string): void {
+  router.dismissTo("/");
+  openSmsThread(phone);
+}
+
 export function NewSmsScreen() {
   const { t } = useTranslation(["sms", "contacts", "errors"]);
   const { phone: ownPhone } = useCurrentUser();
@@ -46,7 +53,7 @@ export function NewSmsScreen() {
     const number = parsePhoneNumber(entry.digits, entry.region);
     setIsInvalid(!number);
     if (number && !refusalMessage) {
-      openSmsThread(number.phone, "replace");
+      showThread(number.phone);
     }
   }
 
@@ -67,6 +74,7 @@ export function NewSmsScreen() {
     >
       <Text tone="muted">{t("explanation")}</Text>
       <PhoneNumberField
+        autoFocus
         value={entry}
         error={isInvalid ? t("errors:invalid_phone") : refusalMessage}
         onChange={changeEntry}
@@ -93,7 +101,7 @@ export function NewSmsScreen() {
       <ContactPickerSheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
-        onSelect={({ phone }) => openSmsThread(phone, "replace")}
+        onSelect={({ phone }) => showThread(phone)}
       />
     </Screen>
   );

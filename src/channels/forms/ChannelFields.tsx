@@ -28,6 +28,7 @@ export function ChannelFields({ form }: { form: ChannelForm }) {
         }
         value={form.nameText}
         onChangeText={form.setNameText}
+        autoFocus={form.nameText === ""}
         autoCapitalize="words"
         enterKeyHint="next"
         submitBehavior="submit"

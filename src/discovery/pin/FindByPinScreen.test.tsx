@@ -52,6 +52,14 @@ test("the owner of a typed PIN can be added as a friend", async () => {
   expect(await screen.findByText("Request sent")).toBeOnTheScreen();
 });
 
+test("accepting the owner's request confirms the friendship", async () => {
+  await renderFindByPin({ initialPin: PIN, relationship: "request_received" });
+
+  await pressButton("Accept");
+
+  expect(await screen.findByText("You’re friends")).toBeOnTheScreen();
+});
+
 test("a PIN from a link is looked up at once", async () => {
   await renderFindByPin({ initialPin: PIN });
 

@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { ChatTeardropTextIcon } from "phosphor-react-native/src/icons/ChatTeardropText";
+import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -10,6 +11,7 @@ import { RelationshipControls } from "../../friends/RelationshipControls";
 import type { UserProfile } from "../../friends/types";
 import { getUserProfileOptions } from "../../friends/useUserProfile";
 import { UserAvatar } from "../../ui/avatar/UserAvatar";
+import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { DisclosureIcon } from "../../ui/DisclosureIcon";
@@ -28,7 +30,7 @@ export function PinOwnerCard({
     ...getUserProfileOptions(initialProfile.id),
     initialData: initialProfile,
   });
-  const { openConversation, isOpening } = useOpenConversation();
+  const { openConversation, isOpening } = useOpenConversation("replace");
 
   return (
     <Card style={styles.card}>
@@ -48,6 +50,14 @@ export function PinOwnerCard({
       />
       <View style={styles.actions}>
         <RelationshipControls profile={profile} />
+        {profile.relationship === "friend" && (
+          <Banner
+            hue="success"
+            icon={CheckCircleIcon}
+            message={t("pin.friends")}
+            style={styles.banner}
+          />
+        )}
         {profile.relationship === "self" && (
           <Text variant="secondary" tone="muted">
             {t("pin.own")}
@@ -78,6 +88,8 @@ export function PinOwnerSkeleton() {
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: "hidden" },
+  // As high as the controls that it replaces, so that Message does not move.
+  banner: { minHeight: 52 },
   skeleton: { paddingVertical: spacing.sm },
   row: { paddingVertical: spacing.lg },
   actions: {
