@@ -26,7 +26,9 @@ function describePackage(name: string) {
     .join("\n\n");
   return {
     name,
-    license: readManifest(directory).license ?? "",
+    // A reference to a file says nothing on a screen that shows the file's text.
+    license:
+      readManifest(directory).license?.replace(/^SEE LICENSE IN .*/, "") ?? "",
     text: unwrapParagraphs(text),
   };
 }

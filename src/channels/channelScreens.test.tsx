@@ -67,7 +67,7 @@ describe("the Channels tab", () => {
     serveChannel(channel);
     fakeServer.onRequest("get", "/feed", offlineError);
     await renderScreen(<ChannelsScreen />);
-    await screen.findByText("Something went wrong");
+    await screen.findByText("No connection");
     serveChannel(channel, [post]);
 
     await pressButton("Retry");

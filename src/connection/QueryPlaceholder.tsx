@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 
-import { getErrorMessage } from "../api/getErrorMessage";
-import { ErrorState } from "../ui/states/ErrorState";
+import { RequestErrorState } from "./RequestErrorState";
 
 interface QueryPlaceholderProps {
   error: Error | null;
@@ -16,10 +15,7 @@ export function QueryPlaceholder({
   skeleton,
 }: QueryPlaceholderProps) {
   return error ? (
-    <ErrorState
-      message={getErrorMessage(error)}
-      onRetry={() => void onRetry()}
-    />
+    <RequestErrorState error={error} onRetry={() => void onRetry()} />
   ) : (
     skeleton
   );

@@ -104,7 +104,7 @@ test("the empty state leads to Find by PIN", async () => {
 test("Retry loads the list after a failure", async () => {
   fakeServer.setReachable(false);
   await renderList([createUserProfile("Ana", "friend")]);
-  await screen.findByText(/^Offline/);
+  await screen.findByText("No connection");
   fakeServer.setReachable(true);
 
   await pressButton("Retry");

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { UserIcon } from "phosphor-react-native/src/icons/User";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
@@ -32,7 +33,7 @@ export function UserProfileScreen({ userId }: { userId: string }) {
 }
 
 function UserProfileContent({ userId }: { userId: string }) {
-  const { t } = useTranslation("friends");
+  const { t } = useTranslation(["friends", "common"]);
   const { data: profile, error, refetch } = useUserProfile(userId);
   const bottomInset = useBottomInset();
 
@@ -42,6 +43,10 @@ function UserProfileContent({ userId }: { userId: string }) {
         icon={UserIcon}
         title={t("profile.notFoundTitle")}
         message={t("profile.notFoundMessage")}
+        secondaryAction={{
+          label: t("common:back"),
+          onPress: () => router.back(),
+        }}
       />
     );
   }

@@ -7,7 +7,7 @@ import { createJSONStorage, persist } from "zustand/middleware";
 import { getLanguageCode } from "./getLanguageCode";
 import { DEFAULT_LANGUAGE, isLanguage, type Language } from "./languages";
 
-export function getDeviceLanguage(): Language {
+function getDeviceLanguage(): Language {
   const languageCodes = getLocales().map((locale) =>
     getLanguageCode(locale.languageTag),
   );

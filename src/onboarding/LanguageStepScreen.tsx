@@ -8,7 +8,7 @@ import { LanguageList } from "../settings/LanguageList";
 import { Button } from "../ui/Button";
 import { IconCircle } from "../ui/IconCircle";
 import { Screen } from "../ui/Screen";
-import { spacing } from "../ui/theme/tokens";
+import { SCREEN_HEADER_HEIGHT, spacing } from "../ui/theme/tokens";
 import { StepHeading } from "./StepHeading";
 
 export function LanguageStepScreen() {
@@ -40,5 +40,5 @@ export function LanguageStepScreen() {
 
 const styles = StyleSheet.create({
   // The top padding aligns the heading with those of the steps that have a header.
-  content: { gap: spacing.xxl, paddingTop: 62 },
+  content: { gap: spacing.xxl, paddingTop: SCREEN_HEADER_HEIGHT },
 });

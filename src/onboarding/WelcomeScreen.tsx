@@ -12,6 +12,7 @@ import { parsePhoneNumber } from "../phone/phoneNumbers";
 import { Button } from "../ui/Button";
 import { Screen } from "../ui/Screen";
 import { Text } from "../ui/Text";
+import { useIsLargeText } from "../ui/text/useIsLargeText";
 import { spacing } from "../ui/theme/tokens";
 import { LanguageSwitch } from "./LanguageSwitch";
 import { LockoutNotice } from "./LockoutNotice";
@@ -22,6 +23,7 @@ import { WelcomeIllustration } from "./WelcomeIllustration";
 
 export function WelcomeScreen() {
   const { t } = useTranslation(["auth", "common"]);
+  const isLargeText = useIsLargeText();
   const phoneEntry = useSignInStore((state) => state.phoneEntry);
   const phone = parsePhoneNumber(phoneEntry.digits, phoneEntry.region)?.phone;
   const lockoutSeconds = useLockoutSeconds(phone);
@@ -61,7 +63,7 @@ export function WelcomeScreen() {
 
   return (
     <Screen isScrollable isPadded footer={footer} style={styles.content}>
-      <WelcomeIllustration />
+      {isLargeText ? <View style={styles.spacer} /> : <WelcomeIllustration />}
       <LanguageSwitch style={styles.languageSwitch} />
       <View style={styles.introduction}>
         <Text role="heading" variant="display" align="center">
@@ -91,6 +93,7 @@ export function WelcomeScreen() {
 
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.lg, paddingBottom: 0 },
+  spacer: { flexGrow: 1, minHeight: spacing.xxxl },
   languageSwitch: { position: "absolute", top: 0, end: spacing.gutter },
   introduction: {
     gap: spacing.xs,

@@ -8,6 +8,7 @@ import {
 import { router } from "expo-router";
 
 import { ApiError } from "../api/ApiError";
+import { setLanguage } from "../i18n/languageStore";
 import { createTestServices } from "../testing/createTestServices";
 import { fakeServer } from "../testing/fakeServer";
 import { enterText, pressButton } from "../testing/interactions";
@@ -103,12 +104,13 @@ describe("the flow", () => {
     expect(await screen.findByText(title)).toBeOnTheScreen();
   });
 
-  test("the language step lists the device's language first", async () => {
+  test("the language step lists the current language first", async () => {
+    setLanguage("ja");
     await launchAtStep("language");
 
     const [firstOption] = await screen.findAllByRole("radio");
 
-    expect(firstOption).toHaveTextContent(/^English/);
+    expect(firstOption).toHaveTextContent(/^日本語/);
   });
 
   test("the selected language is applied and sent to the server", async () => {

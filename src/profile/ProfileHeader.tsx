@@ -2,22 +2,21 @@ import { router } from "expo-router";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { useCurrentUser } from "../auth/sessionStore";
 import { UserAvatar } from "../ui/avatar/UserAvatar";
 import { IconButton } from "../ui/IconButton";
 import { LtrText } from "../ui/LtrText";
 import { spacing } from "../ui/theme/tokens";
+import { useIsCompactLayout } from "../ui/useIsCompactLayout";
 import { UserText } from "../ui/UserText";
 
 const MAX_TITLE_LENGTH = 14;
-const MIN_TITLE_SCREEN_WIDTH = 360;
 
 export function ProfileHeader() {
   const { t } = useTranslation("profile");
   const user = useCurrentUser();
-  const isNarrow = useSafeAreaFrame().width < MIN_TITLE_SCREEN_WIDTH;
+  const isCompact = useIsCompactLayout();
 
   return (
     <View style={styles.header}>
@@ -27,7 +26,7 @@ export function ProfileHeader() {
           role="heading"
           text={user.displayName}
           variant={
-            user.displayName.length > MAX_TITLE_LENGTH || isNarrow
+            user.displayName.length > MAX_TITLE_LENGTH || isCompact
               ? "heading"
               : "title"
           }

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 const SORTED_LANGUAGES = [...LANGUAGE_CODES].sort((first, second) =>
@@ -5,22 +6,19 @@ const SORTED_LANGUAGES = [...LANGUAGE_CODES].sort((first, second) =>
 );
 
 import { LANGUAGE_CODES, LANGUAGES } from "../i18n/languages";
-import {
-  getDeviceLanguage,
-  setLanguage,
-  useLanguage,
-} from "../i18n/languageStore";
+import { setLanguage, useLanguage } from "../i18n/languageStore";
 import { SettingsGroup } from "../ui/settings/SettingsGroup";
 import { SettingsRadioRow } from "../ui/settings/SettingsRadioRow";
 
-/** Lists the device's language first, and applies a language as soon as it is selected. */
+/** Lists the current language first, and applies a language as soon as it is selected. */
 export function LanguageList({ onSelect }: { onSelect?: () => void }) {
   const { t } = useTranslation("settings");
   const selectedLanguage = useLanguage();
-  const deviceLanguage = getDeviceLanguage();
+  // The order stays fixed, so that a row does not move when it is selected.
+  const [initialLanguage] = useState(selectedLanguage);
   const languages = [
-    deviceLanguage,
-    ...SORTED_LANGUAGES.filter((language) => language !== deviceLanguage),
+    initialLanguage,
+    ...SORTED_LANGUAGES.filter((language) => language !== initialLanguage),
   ];
 
   return (

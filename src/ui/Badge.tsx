@@ -1,4 +1,8 @@
-import type { StyleProp, ViewStyle } from "react-native";
+import {
+  type StyleProp,
+  useWindowDimensions,
+  type ViewStyle,
+} from "react-native";
 import { Badge as PaperBadge } from "react-native-paper";
 
 import { formatBadgeCount } from "../i18n/formatting";
@@ -6,6 +10,8 @@ import { MAX_COMPACT_FONT_SCALE } from "./text/typography";
 import { useTextStyle } from "./text/useTextStyle";
 import { createThemedStyles } from "./theme/createThemedStyles";
 import { radii } from "./theme/tokens";
+
+const SIZE = 20;
 
 interface BadgeProps {
   count: number;
@@ -16,6 +22,7 @@ interface BadgeProps {
 /** Shows `count`, capped at 99+. Renders nothing for zero. */
 export function Badge({ count, isMuted, style }: BadgeProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const textStyle = useTextStyle({
     variant: "badge",
     tone: isMuted ? "inverse" : "onAccent",
@@ -26,6 +33,8 @@ export function Badge({ count, isMuted, style }: BadgeProps) {
   }
   return (
     <PaperBadge
+      // The minimum width grows with the line height, so that one digit stays in a circle.
+      size={SIZE * Math.min(fontScale, MAX_COMPACT_FONT_SCALE)}
       maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       style={[textStyle, styles.badge, isMuted && styles.muted, style]}
     >
@@ -38,7 +47,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   badge: {
     alignSelf: "auto",
     height: "auto",
-    lineHeight: 20,
+    lineHeight: SIZE,
     paddingHorizontal: 5,
     borderRadius: radii.pill,
     backgroundColor: colors.accent.fill,

@@ -18,21 +18,21 @@ import { useTheme } from "./theme/useTheme";
 const SIZES = {
   large: {
     minHeight: 52,
-    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
     iconSize: 20,
     textVariant: "bodyStrong",
     maxFontScale: MAX_FONT_SCALE,
   },
   medium: {
     minHeight: 44,
-    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
     iconSize: 20,
     textVariant: "secondaryStrong",
     maxFontScale: MAX_FONT_SCALE,
   },
   small: {
     minHeight: 36,
-    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
     iconSize: 16,
     textVariant: "secondaryStrong",
     // It shares a header or a row with a title.
@@ -129,7 +129,7 @@ const styles = StyleSheet.create({
   container: {
     borderRadius: radii.pill,
     justifyContent: "center",
-    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.lg,
   },
   content: {
     flexDirection: "row",

@@ -61,7 +61,9 @@ export function ListRow({
                 text={subtitle}
                 variant="secondary"
                 tone="muted"
-                numberOfLines={subtitleLineCount * lineCountFactor}
+                numberOfLines={
+                  subtitleLineCount * (actions ? 1 : lineCountFactor)
+                }
               />
             ) : (
               subtitle
@@ -86,7 +88,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: 10,
   },
-  contentBeforeActions: { paddingEnd: spacing.xs },
+  contentBeforeActions: { paddingEnd: spacing.sm },
   texts: { flex: 1, gap: spacing.xxs },
   actions: {
     flexDirection: "row",

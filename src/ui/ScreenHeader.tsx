@@ -8,7 +8,7 @@ import { IconButton } from "./IconButton";
 import { ScalePressable } from "./ScalePressable";
 import { MAX_COMPACT_FONT_SCALE } from "./text/typography";
 import { createThemedStyles } from "./theme/createThemedStyles";
-import { MIN_TOUCH_SIZE, spacing } from "./theme/tokens";
+import { MIN_TOUCH_SIZE, SCREEN_HEADER_HEIGHT, spacing } from "./theme/tokens";
 import type { Tone } from "./theme/tones";
 import { UserText } from "./UserText";
 
@@ -95,7 +95,7 @@ export function ScreenHeader({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   header: {
-    minHeight: 62,
+    minHeight: SCREEN_HEADER_HEIGHT,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,

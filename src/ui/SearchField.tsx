@@ -5,6 +5,7 @@ import { type StyleProp, View, type ViewStyle } from "react-native";
 
 import { Icon } from "./Icon";
 import { ScalePressable } from "./ScalePressable";
+import { MAX_COMPACT_FONT_SCALE } from "./text/typography";
 import { TextInput, type TextInputProps } from "./TextInput";
 import { createThemedStyles } from "./theme/createThemedStyles";
 import { MIN_TOUCH_SIZE, radii, spacing } from "./theme/tokens";
@@ -30,7 +31,8 @@ export function SearchField({ style, ...inputProps }: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={[styles.input, value === "" && styles.emptyInput]}
         {...inputProps}
       />
       {value !== "" && (
@@ -60,6 +62,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   input: { flex: 1, minHeight: MIN_TOUCH_SIZE },
+  emptyInput: { marginEnd: spacing.md },
   clearButton: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

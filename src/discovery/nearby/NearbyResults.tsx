@@ -5,34 +5,18 @@ import { useTransition } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { getErrorMessage } from "../../api/getErrorMessage";
+import { RequestErrorState } from "../../connection/RequestErrorState";
 import { UserRow } from "../../friends/UserRow";
-import { SettingsGroup } from "../../ui/settings/SettingsGroup";
 import { EmptyState } from "../../ui/states/EmptyState";
-import { ErrorState } from "../../ui/states/ErrorState";
 import { ListSkeleton } from "../../ui/states/ListSkeleton";
 import { Skeleton } from "../../ui/states/Skeleton";
 import { radii, spacing } from "../../ui/theme/tokens";
 import { useBottomInset } from "../../ui/useBottomInset";
 import { LocationError } from "./locationSharing";
 import { MAP_HEIGHT, NearbyMap } from "./NearbyMap";
-import { NearbyVisibilityRow } from "./NearbyVisibilityRow";
 import { useNearbyUsers } from "./useNearbyUsers";
 
 export function NearbyResults() {
-  return (
-    <>
-      <View style={styles.section}>
-        <SettingsGroup>
-          <NearbyVisibilityRow />
-        </SettingsGroup>
-      </View>
-      <NearbyList />
-    </>
-  );
-}
-
-function NearbyList() {
   const { t } = useTranslation(["discovery", "common"]);
   const { data, error, refetch } = useNearbyUsers();
   const bottomInset = useBottomInset();
@@ -77,9 +61,7 @@ function NearbyList() {
     );
   }
   if (error && !isSearching) {
-    return (
-      <ErrorState message={getErrorMessage(error)} onRetry={searchAgain} />
-    );
+    return <RequestErrorState error={error} onRetry={searchAgain} />;
   }
   if (data && !isSearching) {
     return (

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createTestServices } from "../../testing/createTestServices";
 import { fakeServer } from "../../testing/fakeServer";
@@ -127,4 +127,18 @@ test("opting out removes the results", async () => {
 
   expect(await screen.findByText("Turn on Nearby")).toBeOnTheScreen();
   expect(screen.queryByText("Ana")).not.toBeOnTheScreen();
+});
+
+test("a user who has revoked the permission can still opt out", async () => {
+  services.permissions.setStatus("location", "denied");
+  await renderNearby();
+  await screen.findByText("Location access is off");
+
+  await fireEvent.press(screen.getByRole("switch"));
+
+  await waitFor(() =>
+    expect(fakeServer.getRequests("patch", "/me")).toMatchObject([
+      { body: { nearbyVisible: false } },
+    ]),
+  );
 });

@@ -1,14 +1,18 @@
 import { MapPinIcon } from "phosphor-react-native/src/icons/MapPin";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { ConnectionBanner } from "../../connection/ConnectionBanner";
 import { usePermission } from "../../services/usePermission";
 import { Button } from "../../ui/Button";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
+import { SettingsGroup } from "../../ui/settings/SettingsGroup";
 import { PermissionDeniedState } from "../../ui/states/PermissionDeniedState";
+import { spacing } from "../../ui/theme/tokens";
 import { NearbyIntroduction } from "./NearbyIntroduction";
 import { NearbyResults } from "./NearbyResults";
+import { NearbyVisibilityRow } from "./NearbyVisibilityRow";
 import { useNearbyVisibility } from "./useNearbyVisibility";
 
 export function NearbyScreen() {
@@ -39,6 +43,11 @@ export function NearbyScreen() {
     >
       <ConnectionBanner />
       {needsOptIn && <NearbyIntroduction />}
+      {isVisible && !needsOptIn && (
+        <SettingsGroup style={styles.visibility}>
+          <NearbyVisibilityRow />
+        </SettingsGroup>
+      )}
       {status === "denied" && (
         <PermissionDeniedState
           icon={MapPinIcon}
@@ -51,3 +60,7 @@ export function NearbyScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  visibility: { paddingHorizontal: spacing.gutter, paddingVertical: 6 },
+});

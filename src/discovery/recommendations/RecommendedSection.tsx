@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { getErrorMessage } from "../../api/getErrorMessage";
-import { Banner } from "../../ui/Banner";
+import { RequestErrorBanner } from "../../connection/RequestErrorBanner";
 import { SectionLabel } from "../../ui/SectionLabel";
 import { Skeleton } from "../../ui/states/Skeleton";
 import { radii, spacing } from "../../ui/theme/tokens";
@@ -31,17 +30,13 @@ export function RecommendedSection({ query }: RecommendedSectionProps) {
 }
 
 function RecommendationList({ query }: RecommendedSectionProps) {
-  const { t } = useTranslation(["discovery", "common"]);
   const { data: recommendations, error, refetch } = query;
 
   if (!recommendations && error) {
     return (
-      <Banner
-        hue="neutral"
-        message={getErrorMessage(error)}
-        action={{ label: t("common:retry"), onPress: () => void refetch() }}
-        style={styles.inset}
-      />
+      <View style={styles.inset}>
+        <RequestErrorBanner error={error} onRetry={() => void refetch()} />
+      </View>
     );
   }
   if (recommendations?.length === 0) {

@@ -3,10 +3,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { getErrorMessage } from "../../api/getErrorMessage";
 import { useChannelSearch } from "../../channels/data/channelQueries";
 import { ChannelSection } from "../../channels/discovery/ChannelSection";
 import { MAX_NAME_LENGTH } from "../../channels/forms/channelValidation";
+import { RequestErrorState } from "../../connection/RequestErrorState";
 import { UserRow } from "../../friends/UserRow";
 import { hasVisibleCharacter } from "../../i18n/userInput";
 import { Screen } from "../../ui/Screen";
@@ -14,7 +14,6 @@ import { ScreenHeader } from "../../ui/ScreenHeader";
 import { SearchField } from "../../ui/SearchField";
 import { SectionLabel } from "../../ui/SectionLabel";
 import { EmptyState } from "../../ui/states/EmptyState";
-import { ErrorState } from "../../ui/states/ErrorState";
 import { ListSkeleton } from "../../ui/states/ListSkeleton";
 import { NoResultsState } from "../../ui/states/NoResultsState";
 import { spacing } from "../../ui/theme/tokens";
@@ -27,8 +26,9 @@ function SearchResults({ searchText }: { searchText: string }) {
   const channelSearch = useChannelSearch(searchText);
   const handleSearch = useHandleSearch(searchText);
   const failedSearches = [channelSearch, handleSearch].filter(
-    ({ error }) => error,
+    (search) => search.error,
   );
+  const error = failedSearches[0]?.error;
 
   if (channelSearch.channels.length > 0 || handleSearch.user) {
     return (
@@ -54,10 +54,10 @@ function SearchResults({ searchText }: { searchText: string }) {
   if (channelSearch.isSearching || handleSearch.isSearching) {
     return <ListSkeleton rowCount={4} avatarSize={48} />;
   }
-  if (failedSearches.length > 0) {
+  if (error) {
     return (
-      <ErrorState
-        message={getErrorMessage(channelSearch.error ?? handleSearch.error)}
+      <RequestErrorState
+        error={error}
         onRetry={() => failedSearches.forEach(({ refetch }) => void refetch())}
       />
     );

@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { DisclosureIcon } from "../../ui/DisclosureIcon";
 import { ListRow } from "../../ui/ListRow";
 import { Sheet } from "../../ui/overlays/Sheet";
 import { Screen } from "../../ui/Screen";
@@ -31,7 +32,9 @@ export function LicensesScreen() {
         renderItem={({ item }) => (
           <ListRow
             title={item.name}
-            subtitle={item.license}
+            titleLineCount={2}
+            subtitle={item.license || undefined}
+            trailing={<DisclosureIcon />}
             onPress={() => showLicense(item)}
           />
         )}

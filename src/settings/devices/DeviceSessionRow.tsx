@@ -1,10 +1,13 @@
 import { DeviceMobileIcon } from "phosphor-react-native/src/icons/DeviceMobile";
+import { SignOutIcon } from "phosphor-react-native/src/icons/SignOut";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { formatListTimestamp } from "../../i18n/formatting";
-import { Button } from "../../ui/Button";
+import { Divider } from "../../ui/Divider";
+import { IconButton } from "../../ui/IconButton";
 import { IconCircle } from "../../ui/IconCircle";
+import { ListRow } from "../../ui/ListRow";
 import { requestConfirmation } from "../../ui/overlays/dialogStore";
 import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/theme/tokens";
@@ -13,6 +16,8 @@ import {
   type DeviceSession,
   useDeviceSessionRevocation,
 } from "./useDeviceSessions";
+
+const ICON_SIZE = 44;
 
 export function DeviceSessionRow({ session }: { session: DeviceSession }) {
   const { t } = useTranslation("settings");
@@ -23,7 +28,7 @@ export function DeviceSessionRow({ session }: { session: DeviceSession }) {
     const isConfirmed = await requestConfirmation({
       title: t("devices.revokeTitle", { name }),
       message: t("devices.revokeMessage"),
-      confirmLabel: t("signOut.action"),
+      confirmLabel: t("devices.revokeConfirm"),
       isDestructive: true,
     });
     if (isConfirmed) {
@@ -32,54 +37,59 @@ export function DeviceSessionRow({ session }: { session: DeviceSession }) {
   }
 
   return (
-    <View style={styles.row}>
-      <IconCircle
-        icon={DeviceMobileIcon}
-        size={44}
-        hue={session.isCurrent ? "accent" : "neutral"}
-      />
-      <View style={styles.texts}>
-        <UserText text={name} variant="bodyStrong" numberOfLines={2} />
-        {session.systemName !== null && (
-          <UserText
-            text={session.systemName}
-            variant="secondary"
-            tone="muted"
-            numberOfLines={1}
+    <>
+      <Divider style={styles.divider} />
+      <ListRow
+        leading={
+          <IconCircle
+            icon={DeviceMobileIcon}
+            size={ICON_SIZE}
+            hue={session.isCurrent ? "accent" : "neutral"}
           />
-        )}
-        <Text variant="caption" tone={session.isCurrent ? "success" : "muted"}>
-          {session.isCurrent
-            ? t("devices.activeNow")
-            : t("devices.lastActive", {
-                time: formatListTimestamp(session.lastActiveAt),
-              })}
-        </Text>
-      </View>
-      {!session.isCurrent && (
-        <Button
-          variant="soft"
-          hue="danger"
-          size="small"
-          label={t("signOut.action")}
-          accessibilityLabel={t("devices.revoke", { name })}
-          isLoading={revocation.isPending}
-          onPress={() => void confirmRevocation()}
-        />
-      )}
-    </View>
+        }
+        title={name}
+        titleLineCount={2}
+        subtitle={
+          <>
+            {session.systemName !== null && (
+              <UserText
+                text={session.systemName}
+                variant="secondary"
+                tone="muted"
+                numberOfLines={1}
+              />
+            )}
+            <Text
+              variant="caption"
+              tone={session.isCurrent ? "success" : "muted"}
+            >
+              {session.isCurrent
+                ? t("devices.activeNow")
+                : t("devices.lastActive", {
+                    time: formatListTimestamp(session.lastActiveAt),
+                  })}
+            </Text>
+          </>
+        }
+        actions={
+          !session.isCurrent && (
+            <IconButton
+              icon={SignOutIcon}
+              label={t("devices.revoke", { name })}
+              variant="soft"
+              hue="danger"
+              weight="bold"
+              isDirectional
+              isDisabled={revocation.isPending}
+              onPress={() => void confirmRevocation()}
+            />
+          )
+        }
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "flex-end",
-    alignItems: "center",
-    columnGap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
-  texts: { flexGrow: 1, flexBasis: 120 },
+  divider: { marginStart: spacing.lg + ICON_SIZE + spacing.md },
 });

@@ -6,8 +6,9 @@ import { QueryPlaceholder } from "../../connection/QueryPlaceholder";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { SettingsGroup } from "../../ui/settings/SettingsGroup";
-import { ListSkeleton } from "../../ui/states/ListSkeleton";
-import { spacing } from "../../ui/theme/tokens";
+import { Skeleton } from "../../ui/states/Skeleton";
+import { SkeletonGroup } from "../../ui/states/SkeletonGroup";
+import { radii, spacing } from "../../ui/theme/tokens";
 import { DeviceSessionRow } from "./DeviceSessionRow";
 import { type DeviceSession, useDeviceSessions } from "./useDeviceSessions";
 
@@ -40,7 +41,12 @@ function DeviceSessionGroups() {
       <QueryPlaceholder
         error={error}
         onRetry={refetch}
-        skeleton={<ListSkeleton rowCount={2} />}
+        skeleton={
+          <SkeletonGroup style={styles.skeleton}>
+            <Skeleton width={96} height={18} />
+            <Skeleton height={84} radius={radii.card} />
+          </SkeletonGroup>
+        }
       />
     );
   }
@@ -68,5 +74,6 @@ function DeviceSessionGroups() {
 }
 
 const styles = StyleSheet.create({
+  skeleton: { gap: spacing.sm },
   content: { gap: spacing.xl, paddingTop: spacing.sm },
 });

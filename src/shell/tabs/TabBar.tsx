@@ -1,19 +1,16 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { GlassSurface } from "../../ui/GlassSurface";
 import { SelectionIndicator } from "../../ui/SelectionIndicator";
 import { spacing } from "../../ui/theme/tokens";
+import { useIsCompactLayout } from "../../ui/useIsCompactLayout";
 import { TabBarItem } from "./TabBarItem";
 import {
   getTabBarOffset,
   TAB_BAR_HEIGHT,
   TAB_BAR_MARGIN,
 } from "./tabBarLayout";
-
-// Below this window width the full margin would truncate the labels.
-const MIN_WIDTH_FOR_FULL_MARGIN = 360;
 
 export function TabBar({
   state,
@@ -22,9 +19,8 @@ export function TabBar({
   navigateToTab,
   insets,
 }: BottomTabBarProps) {
-  const { width } = useSafeAreaFrame();
-  const margin =
-    width < MIN_WIDTH_FOR_FULL_MARGIN ? spacing.sm : TAB_BAR_MARGIN;
+  // The full margin would truncate the labels.
+  const margin = useIsCompactLayout() ? spacing.sm : TAB_BAR_MARGIN;
 
   function selectTab(routeKey: string, isSelected: boolean) {
     // Lists subscribe to this event to scroll to the top when their tab is pressed again.

@@ -10,7 +10,12 @@ import { Icon } from "../Icon";
 import { Text } from "../Text";
 import { createThemedStyles } from "../theme/createThemedStyles";
 import { ThemeScope } from "../theme/ThemeScope";
-import { durations, radii, spacing } from "../theme/tokens";
+import {
+  durations,
+  radii,
+  SCREEN_HEADER_HEIGHT,
+  spacing,
+} from "../theme/tokens";
 import { useTheme } from "../theme/useTheme";
 import { dismissToast, useToastStore } from "./toastStore";
 
@@ -40,7 +45,8 @@ export function ToastHost() {
   return (
     <View
       pointerEvents="box-none"
-      style={[styles.host, { top: insets.top + spacing.sm }]}
+      // Below the header, whose back button and actions stay reachable.
+      style={[styles.host, { top: insets.top + SCREEN_HEADER_HEIGHT }]}
     >
       {toast && (
         <Animated.View
@@ -81,7 +87,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.bubble,
-    // Inverted, to stand out from the header that it covers.
+    // Inverted, to stand out from the content that it covers.
     backgroundColor: colors.neutral.fill,
   },
   message: { flexShrink: 1 },

@@ -28,5 +28,6 @@ export const durations = {
   toastMs: 4000,
 } as const;
 
+export const SCREEN_HEADER_HEIGHT = 62;
 export const MIN_TOUCH_SIZE = 44;
 export const DISABLED_OPACITY = 0.45;
