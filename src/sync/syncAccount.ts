@@ -15,8 +15,9 @@ import { restoreDrafts } from "../conversations/data/drafts";
 import { fetchPresence } from "../conversations/data/presence";
 import { restoreProfiles } from "../conversations/data/profiles";
 import { mergeState } from "../conversations/data/recordMerging";
+import { saveValue, selectValue } from "../database/keyValueTable";
 import { restoreOutbox } from "../messages/data/outbox";
-import { applyAccountRevision, selectAccountRevision } from "./accountRevision";
+import { applyAccountRevision } from "./accountRevision";
 import {
   addConversations,
   markReadOnly,
@@ -28,6 +29,8 @@ import type { SyncContext } from "./syncContext";
 
 /** The server's limit for the `ids` parameter of `GET /conversations`. */
 const MAX_IDS_PER_REQUEST = 100;
+/** Distinguishes an account without conversations from one that has not been fetched yet. */
+const HAS_SYNCHRONIZED_KEY = "hasSynchronized";
 
 /** Compares every conversation with the server, and schedules whatever either side lacks. */
 export async function syncAccount(context: SyncContext): Promise<void> {
@@ -36,7 +39,9 @@ export async function syncAccount(context: SyncContext): Promise<void> {
       await restoreStores(context);
     }
     await reconcileAccount(context);
-    useConversationStore.setState({ loadState: "ready" });
+    if (!isListReady()) {
+      await markSynchronized(context);
+    }
   } catch (error) {
     if (!context.signal.aborted && !isListReady()) {
       useConversationStore.setState({ loadState: "error" });
@@ -47,6 +52,15 @@ export async function syncAccount(context: SyncContext): Promise<void> {
 
 function isListReady(): boolean {
   return useConversationStore.getState().loadState === "ready";
+}
+
+function markSynchronized({ database }: SyncContext): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    await saveValue(transaction, HAS_SYNCHRONIZED_KEY, "true");
+    transaction.runAfterCommit(() =>
+      useConversationStore.setState({ loadState: "ready" }),
+    );
+  });
 }
 
 /** The top of the list is published first, so that it draws while the rest is read. */
@@ -60,7 +74,8 @@ async function restoreStores(context: SyncContext): Promise<void> {
   });
   await context.database.runTransaction(async (transaction) => {
     const records = await selectRecords(transaction);
-    const hasSynchronized = (await selectAccountRevision(transaction)) !== null;
+    const hasSynchronized =
+      (await selectValue(transaction, HAS_SYNCHRONIZED_KEY)) !== null;
     transaction.runAfterCommit(() => {
       publishRecords(records);
       if (hasSynchronized || records.length > 0) {

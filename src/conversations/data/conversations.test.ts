@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
 
+import { ApiError } from "../../api/ApiError";
 import { sendMessage } from "../../messages/data/actions";
 import { SYNC_INTERVAL_MS } from "../../sync/startSyncEngine";
-import { startTestSync } from "../../testing/chatFixtures";
+import { startTestSync, stopTestSync } from "../../testing/chatFixtures";
+import { createTestServices } from "../../testing/createTestServices";
 import { FakeConversation } from "../../testing/FakeConversation";
 import { fakeServer } from "../../testing/fakeServer";
 import {
@@ -130,6 +132,35 @@ describe("useConversations", () => {
       { isReadOnly: false },
       { isReadOnly: false },
     ]);
+  });
+
+  test("does not report an empty list when only account:changed has arrived", async () => {
+    fakeServer.setReachable(false);
+    const result = await listConversations(createConversations(1));
+    fakeServer.onRequest(
+      "get",
+      "/sync",
+      new ApiError("server_busy", "Timeout"),
+    );
+    await runAndFlush(() => fakeServer.setReachable(true));
+
+    await runAndFlush(() =>
+      fakeServer.publishEvent("account:changed", { accountRevision: 1 }),
+    );
+    await advanceTime(SYNC_INTERVAL_MS);
+
+    expect(result.current.loadState).toBe("error");
+  });
+
+  test("reports an account without conversations as empty after an offline restart", async () => {
+    const services = createTestServices();
+    await startTestSync([], services);
+    stopTestSync();
+    fakeServer.setReachable(false);
+
+    await startTestSync([], services);
+
+    expect((await renderConversationList()).current.loadState).toBe("ready");
   });
 
   test("reports a failed first synchronization, and recovers by itself", async () => {
