@@ -41,7 +41,8 @@ export function FriendSelectionScreen({
 }: FriendSelectionScreenProps) {
   const { t } = useTranslation(["groups", "errors"]);
   const [searchText, setSearchText] = useState("");
-  const { data: friends = [] } = useFriends();
+  const { data: friends = [], isSuccess } = useFriends();
+  const hasNoFriends = isSuccess && friends.length === 0;
   const excludedIds = new Set(memberIds);
   const selectedIds = new Set(selectedUsers.map(({ id }) => id));
   const hasSelection = selectedIds.size > 0;
@@ -98,11 +99,13 @@ export function FriendSelectionScreen({
         ListHeaderComponent={
           <View style={styles.header}>
             {children}
-            <SearchField
-              value={searchText}
-              onChangeText={setSearchText}
-              placeholder={t("picker.search")}
-            />
+            {(!hasNoFriends || searchText !== "") && (
+              <SearchField
+                value={searchText}
+                onChangeText={setSearchText}
+                placeholder={t("picker.search")}
+              />
+            )}
           </View>
         }
         ListEmptyComponent={

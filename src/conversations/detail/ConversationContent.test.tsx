@@ -1,5 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-import { Linking } from "react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo, Linking } from "react-native";
 
 import {
   createUserProfile,
@@ -107,4 +107,20 @@ test("a notice replaces the composer after the peer has deleted their account", 
   await renderConversation(conversation);
 
   expect(screen.getByText(/no longer send messages/)).toBeOnTheScreen();
+});
+
+test("a screen reader announces incoming messages only", async () => {
+  const conversation = createFriendConversation();
+  await renderConversation(conversation);
+  const announceSpy = jest
+    .spyOn(AccessibilityInfo, "announceForAccessibility")
+    .mockClear();
+
+  await act(async () => {
+    conversation.publishMessage(OUTGOING_FIELDS);
+    conversation.publishMessage({ body: "On my way" });
+  });
+
+  await screen.findByText("On my way");
+  expect(announceSpy.mock.calls).toEqual([["Ana: On my way"]]);
 });

@@ -7,6 +7,7 @@ import { TimelineSkeleton } from "../../messages/timeline/TimelineSkeleton";
 import { ErrorState } from "../../ui/states/ErrorState";
 import type { Conversation } from "../data/types";
 import { EmptyConversation } from "./EmptyConversation";
+import { useMessageAnnouncements } from "./useMessageAnnouncements";
 import { useReadMarking } from "./useReadMarking";
 
 interface ConversationHistoryProps {
@@ -19,6 +20,7 @@ export function ConversationHistory({
   history,
 }: ConversationHistoryProps) {
   const { t } = useTranslation("conversations");
+  useMessageAnnouncements(conversation.id);
 
   if (history.loadState === "loading") {
     return <TimelineSkeleton />;

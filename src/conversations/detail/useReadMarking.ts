@@ -1,20 +1,15 @@
-import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
 
-import { selectIsFullScreen, useCallStore } from "../../calls/callStore";
-import { useIsForeground } from "../../services/useIsForeground";
 import { markConversationRead } from "../data/actions";
 import type { Conversation } from "../data/types";
+import { useIsScreenVisible } from "./useIsScreenVisible";
 
 /** Marks the messages through `visibleSequence` as read, only while the user can see the screen. */
 export function useReadMarking(
   conversation: Conversation,
   visibleSequence: number,
 ): void {
-  const isForeground = useIsForeground();
-  const isFocused = useIsFocused();
-  const isCoveredByCall = useCallStore(selectIsFullScreen);
-  const isVisible = isForeground && isFocused && !isCoveredByCall;
+  const isVisible = useIsScreenVisible();
 
   useEffect(() => {
     if (

@@ -1,13 +1,17 @@
 import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
+import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { showErrorToast } from "../../connection/showErrorToast";
 import { ConversationAvatar } from "../../conversations/ConversationAvatar";
+import { openPrivateConversation } from "../../conversations/data/actions";
 import { useConversations } from "../../conversations/data/useConversations";
-import { getConversationTitle } from "../../conversations/getConversationTitle";
+import { useFriends } from "../../friends/useFriends";
 import { matchesSearch } from "../../i18n/search";
+import { UserAvatar } from "../../ui/avatar/UserAvatar";
 import { Button } from "../../ui/Button";
 import { Divider } from "../../ui/Divider";
 import { ListRow } from "../../ui/ListRow";
@@ -19,6 +23,7 @@ import { spacing } from "../../ui/theme/tokens";
 import { Quote } from "../bubble/Quote";
 import { forwardMessage } from "../data/actions";
 import type { Message } from "../data/types";
+import { listRecipients, type Recipient } from "./listRecipients";
 
 const MAX_RECIPIENT_COUNT = 10;
 
@@ -27,11 +32,31 @@ interface ForwardFormProps {
   onForwarded: () => void;
 }
 
+function resolveConversationId(recipient: Recipient): Promise<string> {
+  return "friend" in recipient
+    ? openPrivateConversation(recipient.friend.id)
+    : Promise.resolve(recipient.conversation.id);
+}
+
+function renderAvatar(recipient: Recipient) {
+  return "friend" in recipient ? (
+    <UserAvatar
+      userId={recipient.friend.id}
+      photoUrl={recipient.friend.avatarUrl}
+      size={44}
+    />
+  ) : (
+    <ConversationAvatar conversation={recipient.conversation} size={44} />
+  );
+}
+
 /** Selects the conversations to forward `message` to, as the content of a full-height sheet. */
 export function ForwardForm({ message, onForwarded }: ForwardFormProps) {
   const { t } = useTranslation(["messages", "common"]);
   const insets = useSafeAreaInsets();
   const { conversations } = useConversations();
+  const { data: friends = [] } = useFriends();
+  const recipients = listRecipients(conversations, friends);
   const [searchText, setSearchText] = useState("");
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
 
@@ -48,12 +73,21 @@ export function ForwardForm({ message, onForwarded }: ForwardFormProps) {
     }
   }
 
-  function submitSelection(): void {
-    forwardMessage(message, selectedIds);
-    setSelectedIds([]);
-    showToast({ message: t("forwarding.done"), kind: "success" });
-    onForwarded();
-  }
+  const { mutate: submitSelection, isPending } = useMutation({
+    mutationFn: () =>
+      Promise.all(
+        recipients
+          .filter(({ id }) => selectedIds.includes(id))
+          .map(resolveConversationId),
+      ),
+    onSuccess: (conversationIds) => {
+      forwardMessage(message, conversationIds);
+      setSelectedIds([]);
+      showToast({ message: t("forwarding.done"), kind: "success" });
+      onForwarded();
+    },
+    onError: showErrorToast,
+  });
 
   return (
     <>
@@ -64,10 +98,8 @@ export function ForwardForm({ message, onForwarded }: ForwardFormProps) {
         style={styles.search}
       />
       <BottomSheetFlatList
-        data={conversations.filter(
-          (item) =>
-            !item.isReadOnly &&
-            matchesSearch(getConversationTitle(item), searchText),
+        data={recipients.filter(({ title }) =>
+          matchesSearch(title, searchText),
         )}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
@@ -75,8 +107,8 @@ export function ForwardForm({ message, onForwarded }: ForwardFormProps) {
           <ListRow
             accessibilityRole="checkbox"
             aria-checked={selectedIds.includes(item.id)}
-            leading={<ConversationAvatar conversation={item} size={44} />}
-            title={getConversationTitle(item)}
+            leading={renderAvatar(item)}
+            title={item.title}
             trailing={
               <SelectionIcon isSelected={selectedIds.includes(item.id)} />
             }
@@ -102,7 +134,8 @@ export function ForwardForm({ message, onForwarded }: ForwardFormProps) {
               : t("actions.forward")
           }
           isDisabled={selectedIds.length === 0}
-          onPress={submitSelection}
+          isLoading={isPending}
+          onPress={() => submitSelection()}
         />
       </View>
     </>

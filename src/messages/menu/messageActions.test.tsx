@@ -7,8 +7,10 @@ import {
 
 import { ApiError } from "../../api/ApiError";
 import { pressAndroidBack } from "../../testing/androidBack";
+import { serveConversations } from "../../testing/chatFixtures";
 import { FakeConversation } from "../../testing/FakeConversation";
 import { fakeServer } from "../../testing/fakeServer";
+import { serveUserProfiles } from "../../testing/friendFixtures";
 import { enterText, pressButton } from "../../testing/interactions";
 import {
   createFriendConversation,
@@ -191,6 +193,21 @@ describe("the message menu", () => {
       body: "Door 4411",
       isForwarded: true,
     });
+  });
+
+  test("Forward starts a conversation with a friend who has none", async () => {
+    const source = createFriendConversation();
+    const destination = new FakeConversation({ displayName: "Leila" });
+    await renderConversation(source);
+    serveUserProfiles([{ ...destination.peer, relationship: "friend" }]);
+    serveConversations([source, destination]);
+    fakeServer.onRequest("post", "/conversations", destination.getSnapshot());
+
+    await selectAction("Forward");
+    await fireEvent.press(await screen.findByText("Leila"));
+    await pressButton("Forward");
+
+    await expectSentMessage({ conversationId: destination.id });
   });
 });
 
