@@ -34,6 +34,7 @@ export function LeaveGroupRow({ group }: { group: Conversation }) {
     <SettingsRow
       isDestructive
       icon={SignOutIcon}
+      isIconDirectional
       label={t("leave.label")}
       onPress={() => void confirmLeaving().catch(showErrorToast)}
     />

@@ -68,6 +68,7 @@ export function SettingsScreen() {
         <SettingsRow
           isDestructive
           icon={SignOutIcon}
+          isIconDirectional
           label={t("signOut.action")}
           onPress={() => void confirmSignOut(services)}
         />

@@ -33,7 +33,10 @@ export function ChatsScreen() {
   const smsThreadRows = useSmsThreadRows();
   useAndroidBack(useIsFocused() && searchText !== "", () => setSearchText(""));
   const isSearchVisible =
-    conversations.length > 0 || friends.length > 0 || searchText !== "";
+    conversations.length > 0 ||
+    smsThreadRows.length > 0 ||
+    friends.length > 0 ||
+    searchText !== "";
 
   function renderSegment() {
     if (segment === "friends") {

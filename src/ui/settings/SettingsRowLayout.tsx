@@ -15,6 +15,7 @@ import { UserText } from "../UserText";
 export interface SettingsRowContent {
   icon?: IconComponent;
   iconHue?: "accent" | "paid";
+  isIconDirectional?: boolean;
   label: string;
   description?: string;
   isDisabled?: boolean;
@@ -31,6 +32,7 @@ type SettingsRowLayoutProps = SettingsRowContent &
 export function SettingsRowLayout({
   icon,
   iconHue = "accent",
+  isIconDirectional,
   label,
   description,
   value,
@@ -60,6 +62,7 @@ export function SettingsRowLayout({
           icon={icon}
           size={20}
           weight="fill"
+          isDirectional={isIconDirectional}
           tone={isDestructive ? "danger" : iconHue}
         />
       )}
