@@ -12,6 +12,9 @@ import {
   type Session,
 } from "../harness/api";
 
+const DRAG_STEP_COUNT = 20;
+const DRAG_DURATION_SECONDS = 0.3;
+
 interface FilePayload {
   name: string;
   mimeType: string;
@@ -114,16 +117,26 @@ export async function sendMedia(
   });
 }
 
-/** Drags by `distance`, through the center of the page. */
+/** Drags by `distance` through the center of the page. Fixed timestamps keep the velocity independent of the load. */
 export async function dragPointer(
   page: Page,
   distance: { x: number; y: number },
 ) {
   const { width, height } = page.viewportSize();
-  await page.mouse.move((width - distance.x) / 2, (height - distance.y) / 2);
-  await page.mouse.down();
-  await page.mouse.move((width + distance.x) / 2, (height + distance.y) / 2, {
-    steps: 10,
-  });
-  await page.mouse.up();
+  const devTools = await page.context().newCDPSession(page);
+  const startTimeSeconds = Date.now() / 1000;
+  const dispatchMouseEvent = (type, progress: number) =>
+    devTools.send("Input.dispatchMouseEvent", {
+      type,
+      button: "left",
+      x: width / 2 + distance.x * (progress ** 2 - 0.5),
+      y: height / 2 + distance.y * (progress ** 2 - 0.5),
+      timestamp: startTimeSeconds + progress * DRAG_DURATION_SECONDS,
+    });
+
+  await dispatchMouseEvent("mousePressed", 0);
+  for (let step = 1; step <= DRAG_STEP_COUNT; step += 1) {
+    await dispatchMouseEvent("mouseMoved", step / DRAG_STEP_COUNT);
+  }
+  await dispatchMouseEvent("mouseReleased", 1);
 }

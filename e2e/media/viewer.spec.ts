@@ -63,3 +63,25 @@ test("the viewer seeks a video, and closes with a vertical drag", async ({
 
   await expect(page).toHaveURL(`${path}/media`);
 });
+
+test("a zoomed photo pans instead of closing the viewer", async ({
+  openApp,
+}) => {
+  const { sender, recipient, conversationId, path } =
+    await createFriendConversation();
+  await sendMedia(sender, conversationId, createPhoto());
+  const page = await openApp({ session: recipient, path: `${path}/media` });
+  const photo = page.getByLabel("Media viewer").locator("img").last();
+  const expectZoomedPhoto = () =>
+    expect
+      .poll(async () => (await photo.boundingBox()).width)
+      .toBe(4 * page.viewportSize().width);
+  await page.getByLabel("Open Photo").click();
+  await expect(page.getByRole("button", { name: "Share" })).toBeEnabled();
+
+  await page.getByLabel("Media viewer").dblclick({ delay: 40 });
+  await expectZoomedPhoto();
+  await dragPointer(page, { x: 0, y: 300 });
+
+  await expectZoomedPhoto();
+});

@@ -32,7 +32,11 @@ test("channels", async ({ openApp, captureScreen, t, language }) => {
     .waitFor();
   await captureScreen(page, "channels-search");
 
-  await page.setExtraHTTPHeaders({ "Accept-Language": language });
+  await page.route("**/c/*", async (route) =>
+    route.fulfill({
+      response: await route.fetch({ headers: { "Accept-Language": language } }),
+    }),
+  );
   await page.goto(`${process.env.E2E_SERVER_URL}/c/trail_notes`);
   await captureScreen(page, "channel-public-page");
 

@@ -36,8 +36,10 @@ test("voice-note", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "voice-note-held");
 
   // Moving up locks the recording.
-  await dispatchTouch("touchMove", -40);
-  await dispatchTouch("touchMove", -200);
+  for (const offsetY of [-20, -80, -140, -200]) {
+    await dispatchTouch("touchMove", offsetY);
+  }
+  await getButton("voiceNotes:stop").waitFor();
   await dispatchTouch("touchEnd", -200);
   await captureScreen(page, "voice-note-recording");
 

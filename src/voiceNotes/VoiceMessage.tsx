@@ -59,33 +59,31 @@ export function VoiceMessage({ message }: { message: Message }) {
           </BubblePressable>
         </View>
         <View style={styles.details}>
-          {media && (
-            <Text
-              variant="caption"
-              tone="muted"
-              style={message.effect === "none" && styles.soleDetail}
-            >
-              {formatDuration((positionMs || durationMs) / 1000)}
-            </Text>
-          )}
-          {message.effect !== "none" && (
-            <View style={styles.effect}>
-              <Icon
-                icon={VOICE_EFFECT_ICONS[message.effect]}
-                size={16}
-                tone="muted"
-                weight="fill"
-              />
-              <Text
-                variant="caption"
-                tone="muted"
-                numberOfLines={1}
-                style={styles.effectName}
-              >
-                {t(`effects.${message.effect}`)}
+          <View style={styles.description}>
+            {media && (
+              <Text variant="caption" tone="muted">
+                {formatDuration((positionMs || durationMs) / 1000)}
               </Text>
-            </View>
-          )}
+            )}
+            {message.effect !== "none" && (
+              <View style={styles.effect}>
+                <Icon
+                  icon={VOICE_EFFECT_ICONS[message.effect]}
+                  size={16}
+                  tone="muted"
+                  weight="fill"
+                />
+                <Text
+                  variant="caption"
+                  tone="muted"
+                  numberOfLines={1}
+                  style={styles.effectName}
+                >
+                  {t(`effects.${message.effect}`)}
+                </Text>
+              </View>
+            )}
+          </View>
           <View style={styles.metadata}>
             <MessageMetadata message={message} />
           </View>
@@ -121,9 +119,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: "flex-end",
     columnGap: 6,
   },
-  soleDetail: { flexGrow: 1 },
+  description: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+  },
   effect: {
-    flex: 1,
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.xxs,

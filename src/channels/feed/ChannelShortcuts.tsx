@@ -1,6 +1,7 @@
 import { BellSlashIcon } from "phosphor-react-native/src/icons/BellSlash";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
+import { clamp } from "react-native-reanimated";
 
 import { Badge } from "../../ui/Badge";
 import { IconCircle } from "../../ui/IconCircle";
@@ -12,16 +13,20 @@ import { ChannelPhoto } from "../ChannelPhoto";
 import type { Channel } from "../data/types";
 import { openChannel } from "../openChannel";
 
+const SHORTCUT_WIDTH = 80;
+
 function ChannelShortcut({ channel }: { channel: Channel }) {
   const { t } = useTranslation("channels");
   const { name, unreadCount, isMuted } = channel;
+  const { fontScale } = useWindowDimensions();
+  const width = SHORTCUT_WIDTH * clamp(fontScale, 1, MAX_COMPACT_FONT_SCALE);
   const hasBadge = unreadCount > 0 && !isMuted;
 
   return (
     <ScalePressable
       aria-label={hasBadge ? t("unreadLabel", { name, unreadCount }) : name}
       onPress={() => openChannel(channel)}
-      style={styles.shortcut}
+      style={[styles.shortcut, { width }]}
     >
       <ChannelPhoto channel={channel} size={60} />
       <UserText
@@ -55,7 +60,6 @@ export function ChannelShortcuts({ channels }: { channels: Channel[] }) {
 const styles = StyleSheet.create({
   list: { paddingHorizontal: 6, paddingBottom: spacing.lg },
   shortcut: {
-    width: 80,
     alignItems: "center",
     gap: 6,
     paddingTop: 6,

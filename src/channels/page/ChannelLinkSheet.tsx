@@ -28,7 +28,7 @@ export function ChannelLinkSheet({
     <Sheet title={name} description={t("link.description")} {...sheetProps}>
       <View style={styles.code}>
         <QrCode value={link} size={220} />
-        <LtrText variant="secondaryStrong" align="center">
+        <LtrText variant="secondaryStrong" align="center" style={styles.link}>
           {link}
         </LtrText>
       </View>
@@ -54,4 +54,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.xxl,
   },
+  link: { alignSelf: "stretch" },
 });

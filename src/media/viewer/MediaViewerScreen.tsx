@@ -30,10 +30,9 @@ export function MediaViewerScreen() {
 }
 
 function MediaViewer({ request }: { request: ViewerRequest }) {
-  const { items, currentIndex, setCurrentItemId } = useViewerItems(request);
+  const { items, currentItem, setCurrentItemId } = useViewerItems(request);
   const [player, setPlayer] = useState<VideoPlayer | null>(null);
   const [hasBars, setHasBars] = useState(true);
-  const currentItem = items[currentIndex];
   const isDeleted = currentItem === undefined;
 
   useEffect(() => {
@@ -53,7 +52,7 @@ function MediaViewer({ request }: { request: ViewerRequest }) {
     >
       <MediaPager
         items={items}
-        currentIndex={currentIndex}
+        currentItem={currentItem}
         isReversed={request.isChronological ?? false}
         renderItem={(item) => (
           <ViewerPage

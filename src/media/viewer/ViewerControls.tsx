@@ -135,7 +135,7 @@ export function ViewerControls({
           >
             {body ? (
               <ScrollView key={item.id} style={styles.caption}>
-                <UserText text={body} />
+                <UserText text={body} align="content" />
               </ScrollView>
             ) : null}
             {player && (

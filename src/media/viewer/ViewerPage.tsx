@@ -1,5 +1,5 @@
 import type { VideoPlayer as NativePlayer } from "expo-video";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { fitContainer } from "react-native-zoom-toolkit";
 
@@ -27,7 +27,7 @@ export function ViewerPage({
   const isVideo = media.kind === "video";
 
   return (
-    <View style={size}>
+    <View style={[size, styles.page]}>
       <MediaThumbnail media={media} shouldDownload={isVideo && uri !== null} />
       {uri !== null && !isVideo && (
         <MediaImage media={media} uri={uri} hasFullResolution />
@@ -38,3 +38,5 @@ export function ViewerPage({
     </View>
   );
 }
+
+const styles = StyleSheet.create({ page: { pointerEvents: "box-only" } });

@@ -24,7 +24,7 @@ function applyMessages(
   });
 }
 
-/** `currentIndex` is -1 once the current item's message is deleted. */
+/** `currentItem` is undefined once its message is deleted. */
 export function useViewerItems(request: ViewerRequest) {
   const { conversationId } = request;
   const isOffline = useIsOffline();
@@ -64,5 +64,5 @@ export function useViewerItems(request: ViewerRequest) {
       .catch(() => undefined);
   }, [conversationId, shouldFetch, oldestSequence, currentItemId]);
 
-  return { items, currentIndex, setCurrentItemId };
+  return { items, currentItem: items[currentIndex], setCurrentItemId };
 }
