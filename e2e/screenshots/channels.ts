@@ -1,5 +1,6 @@
 import { createChannel, createPost } from "../channels/channelApi";
 import { createUser, signInDemoUser } from "../harness/api";
+import { deferFailure } from "../harness/deferFailure";
 import { test } from "../harness/fixtures";
 import { createPhoto } from "../media/mediaFixtures";
 
@@ -112,14 +113,11 @@ test("channel-owner", async ({ openApp, captureScreen, t }) => {
 });
 
 test("channel-states", async ({ openApp, captureScreen, t }) => {
-  const failure = Promise.withResolvers<void>();
+  const { preparePage, failRequests } = deferFailure("/feed");
   const page = await openApp({
     session: await signInDemoUser("sam"),
     path: "/c/no_such_channel",
-    preparePage: (newPage) =>
-      newPage.route("**/feed", (route) =>
-        failure.promise.then(() => route.abort()),
-      ),
+    preparePage,
   });
   await page.getByText(t("channels:notFound.title")).waitFor();
   await captureScreen(page, "channel-not-found");
@@ -127,7 +125,7 @@ test("channel-states", async ({ openApp, captureScreen, t }) => {
   await page.getByRole("button", { name: t("common:back") }).click();
   await page.getByRole("tab", { name: t("shell:tabs.channels") }).click();
   await captureScreen(page, "channels-loading");
-  failure.resolve();
+  failRequests();
   await page.getByRole("button", { name: t("common:retry") }).waitFor();
   await captureScreen(page, "channels-error");
 });

@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { createConversation, signInDemoUser } from "../harness/api";
+import { deferFailure } from "../harness/deferFailure";
 import { test } from "../harness/fixtures";
 import {
   attachFiles,
@@ -140,21 +141,18 @@ test("media-sending", async ({ openApp, captureScreen, t }) => {
 
 test("shared-media", async ({ openApp, captureScreen, t }) => {
   const { session, path } = await getDemoConversation();
-  const failure = Promise.withResolvers<void>();
+  const { preparePage, failRequests } = deferFailure(`${path}/media`);
   const page = await openApp({
     session,
     path: `${path}/media`,
-    preparePage: (newPage) =>
-      newPage.route(/category=visual/, (route) =>
-        failure.promise.then(() => route.abort()),
-      ),
+    preparePage,
   });
   await page
     .getByRole("tab", { name: t("media:shared.files.label") })
     .waitFor();
   await captureScreen(page, "shared-media-loading");
 
-  failure.resolve();
+  failRequests();
   await page.getByLabel(t("retry")).waitFor();
   await captureScreen(page, "shared-media-error");
 

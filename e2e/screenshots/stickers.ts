@@ -1,14 +1,12 @@
 import { signInDemoUser } from "../harness/api";
+import { deferFailure } from "../harness/deferFailure";
 import { test } from "../harness/fixtures";
 
 test("sticker-picker", async ({ openApp, captureScreen, t }) => {
-  const failure = Promise.withResolvers<void>();
+  const { preparePage, failRequests } = deferFailure("/sticker-packs");
   const page = await openApp({
     session: await signInDemoUser("sam"),
-    preparePage: (newPage) =>
-      newPage.route("**/sticker-packs", (route) =>
-        failure.promise.then(() => route.abort()),
-      ),
+    preparePage,
   });
   await page.getByRole("button", { name: /^Leila Karimi/ }).click();
   await page.getByText("Tickets are booked").waitFor();
@@ -17,7 +15,7 @@ test("sticker-picker", async ({ openApp, captureScreen, t }) => {
     .click();
   await captureScreen(page, "sticker-picker-loading");
 
-  failure.resolve();
+  failRequests();
   const retryButton = page.getByRole("button", { name: t("retry") });
   await retryButton.waitFor();
   await captureScreen(page, "sticker-picker-error");

@@ -1,8 +1,9 @@
 import { chromium, expect } from "@playwright/test";
 
-import { signInDemoUser } from "../harness/api";
+import { sendMessage, signInDemoUser } from "../harness/api";
 import { test } from "../harness/fixtures";
 import { launchOptions } from "../harness/launchOptions";
+import { createFriendConversation } from "../media/mediaFixtures";
 
 test("voice-note", async ({ openApp, captureScreen, t }) => {
   await using browser = await chromium.launch({
@@ -13,15 +14,18 @@ test("voice-note", async ({ openApp, captureScreen, t }) => {
       "--use-fake-device-for-media-stream",
     ],
   });
+  const { sender, recipient, conversationId, path } =
+    await createFriendConversation();
+  await sendMessage(recipient, conversationId, "How did it go?");
   const page = await openApp({
     browser,
-    session: await signInDemoUser("sam"),
+    session: sender,
+    path,
     devSettings: { permissions: { microphone: "granted" } },
   });
   const getButton = (key) =>
     page.getByRole("button", { name: t(key), exact: true }).last();
-  await page.getByRole("button", { name: /^Leila Karimi/ }).click();
-  await getButton("media:playback.play").waitFor();
+  await page.getByTestId("message").waitFor();
 
   // A touch, because capturing moves the mouse.
   const devTools = await page.context().newCDPSession(page);

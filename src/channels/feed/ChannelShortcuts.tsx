@@ -28,7 +28,15 @@ function ChannelShortcut({ channel }: { channel: Channel }) {
       onPress={() => openChannel(channel)}
       style={[styles.shortcut, { width }]}
     >
-      <ChannelPhoto channel={channel} size={60} />
+      <View>
+        <ChannelPhoto channel={channel} size={60} />
+        <View style={styles.badge}>
+          {hasBadge && <Badge count={unreadCount} />}
+          {isMuted && (
+            <IconCircle icon={BellSlashIcon} hue="neutral" size={24} />
+          )}
+        </View>
+      </View>
       <UserText
         text={name}
         variant="caption"
@@ -37,10 +45,6 @@ function ChannelShortcut({ channel }: { channel: Channel }) {
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       />
-      <View style={styles.badge}>
-        {hasBadge && <Badge count={unreadCount} />}
-        {isMuted && <IconCircle icon={BellSlashIcon} hue="neutral" size={24} />}
-      </View>
     </ScalePressable>
   );
 }
@@ -65,5 +69,5 @@ const styles = StyleSheet.create({
     paddingTop: 6,
     paddingHorizontal: spacing.xxs,
   },
-  badge: { position: "absolute", top: 0, end: spacing.xs },
+  badge: { position: "absolute", top: -6, end: -6 },
 });
