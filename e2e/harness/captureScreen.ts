@@ -52,6 +52,8 @@ async function applyVariant(
   { theme, language, width, fontScale }: Variant,
 ) {
   await page.emulateMedia({ colorScheme: theme });
+  // react-native-web misses the change event if the app renders before the next frame.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.setViewportSize({ ...page.viewportSize(), width });
   await page.evaluate(
     ([languageCode, direction, scale]) => {
