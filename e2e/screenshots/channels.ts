@@ -60,7 +60,7 @@ test("channel-owner", async ({ openApp, captureScreen, t }) => {
   await page.getByText(t("channels:form.errors.slugTaken")).waitFor();
   await captureScreen(page, "channel-new");
   await pressButton("common:back");
-  await pressButton("profile:discard.confirm");
+  await pressButton("common:discard.confirm");
 
   const channel = await createChannel(
     owner,

@@ -4,12 +4,12 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "../ui/Button";
 import { showToast } from "../ui/overlays/toastStore";
+import { useDiscardConfirmation } from "../ui/overlays/useDiscardConfirmation";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { spacing } from "../ui/theme/tokens";
 import { ProfileFields } from "./ProfileFields";
 import { ProfilePhotoEditor } from "./ProfilePhotoEditor";
-import { useDiscardConfirmation } from "./useDiscardConfirmation";
 import { useProfileForm } from "./useProfileForm";
 
 export function EditProfileScreen() {

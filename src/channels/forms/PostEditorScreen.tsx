@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { RequestErrorBanner } from "../../connection/RequestErrorBanner";
-import { useDiscardConfirmation } from "../../profile/useDiscardConfirmation";
 import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
+import { useDiscardConfirmation } from "../../ui/overlays/useDiscardConfirmation";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { TextInput } from "../../ui/TextInput";

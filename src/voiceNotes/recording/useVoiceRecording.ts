@@ -3,8 +3,8 @@ import { useEffect, useLayoutEffect, useMemo } from "react";
 import { useStore } from "zustand";
 
 import { selectHasCall, useCallStore } from "../../calls/callStore";
-import { useDiscardConfirmation } from "../../profile/useDiscardConfirmation";
 import { useServices } from "../../services/useServices";
+import { useDiscardConfirmation } from "../../ui/overlays/useDiscardConfirmation";
 import { type RecordingPhase, VoiceRecording } from "./VoiceRecording";
 
 /** Owns a composer's recording. A call, another screen or the background ends it and keeps it for review. */

@@ -2,11 +2,11 @@ import { usePreventRemove } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { requestConfirmation } from "../ui/overlays/dialogStore";
+import { requestConfirmation } from "./dialogStore";
 
 /** Asks before the back button, Android back or a swipe closes a screen that has unsaved changes. */
 export function useDiscardConfirmation(hasChanges: boolean): void {
-  const { t } = useTranslation("profile");
+  const { t } = useTranslation("common");
   const [isDiscarded, setIsDiscarded] = useState(false);
 
   usePreventRemove(hasChanges && !isDiscarded, async ({ repeat }) => {
