@@ -36,6 +36,17 @@ test("Back from a new SMS thread returns to Chats", async ({ openApp }) => {
   ).toBeVisible();
 });
 
+test("an empty SMS thread starts in its composer", async ({ openApp }) => {
+  const page = await openApp({
+    session: await createUser("Maya Chen"),
+    path: "/sms/61491570159",
+  });
+
+  await expect(
+    page.getByRole("textbox", { name: "Text message" }),
+  ).toBeFocused();
+});
+
 test("the first purchase estimates the packs for the SMS recipient", async ({
   openApp,
 }) => {

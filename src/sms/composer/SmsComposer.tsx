@@ -1,6 +1,11 @@
 import { ArrowUpIcon } from "phosphor-react-native/src/icons/ArrowUp";
+import { type ComponentRef, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import {
+  StyleSheet,
+  type TextInput as NativeTextInput,
+  View,
+} from "react-native";
 
 import { useCredit } from "../../credit/useCredit";
 import { formatCents } from "../../i18n/formatting";
@@ -25,6 +30,8 @@ import { setSmsDraft, useSmsDraft } from "./smsDraftStore";
 interface SmsComposerProps {
   phone: string;
   quote: Quote | undefined;
+  /** The input takes focus in a thread that has nothing to read. */
+  isThreadEmpty: boolean;
   isSending: boolean;
   /** Omitted while nothing can be sent. The user can still write. */
   onSend?: (body: string) => void;
@@ -33,6 +40,7 @@ interface SmsComposerProps {
 export function SmsComposer({
   phone,
   quote,
+  isThreadEmpty,
   isSending,
   onSend,
 }: SmsComposerProps) {
@@ -45,11 +53,19 @@ export function SmsComposer({
   const isTooLong = segmentCount > MAX_SEGMENT_COUNT;
   const segments = t("composer.segments", { count: segmentCount });
   const setText = (newText: string) => setSmsDraft(phone, newText);
+  const inputRef = useRef<ComponentRef<typeof NativeTextInput>>(null);
+
+  useEffect(() => {
+    if (isThreadEmpty) {
+      inputRef.current?.focus();
+    }
+  }, [isThreadEmpty]);
 
   return (
     <ComposerCard>
       <View style={styles.content}>
         <TextInput
+          ref={inputRef}
           multiline
           value={text}
           onChangeText={setText}

@@ -82,6 +82,7 @@ function SmsThread({ phone }: { phone: string }) {
       <SmsComposer
         phone={phone}
         quote={quote}
+        isThreadEmpty={records?.length === 0}
         isSending={isPending}
         onSend={createSendHandler(
           quote?.lineType === "landline" ? "landline" : undefined,
