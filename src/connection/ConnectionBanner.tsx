@@ -5,6 +5,7 @@ import { type StyleProp, View, type ViewStyle } from "react-native";
 import { useIsOffline } from "../api/connectionStore";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
+import { MAX_COMPACT_FONT_SCALE } from "../ui/text/typography";
 import { createThemedStyles } from "../ui/theme/createThemedStyles";
 import { spacing } from "../ui/theme/tokens";
 
@@ -25,10 +26,18 @@ export function ConnectionBanner({ style }: { style?: StyleProp<ViewStyle> }) {
       style={[styles.banner, style]}
     >
       <Icon icon={CloudSlashIcon} size={16} tone="warning" weight="fill" />
-      <Text variant="label" tone="warning">
+      <Text
+        variant="label"
+        tone="warning"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {t("common:offline")}
       </Text>
-      <Text variant="caption" tone="warning">
+      <Text
+        variant="caption"
+        tone="warning"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {t("reconnecting")}
       </Text>
     </View>

@@ -87,6 +87,15 @@ describe("Recommended", () => {
     expect(screen.queryByText(/contacts/)).not.toBeOnTheScreen();
   });
 
+  test("the offline screen has one Retry", async () => {
+    fakeServer.setReachable(false);
+
+    await renderDiscover();
+
+    await screen.findByText("No connection");
+    expect(screen.getAllByRole("button", { name: "Retry" })).toHaveLength(1);
+  });
+
   test("Add friend confirms the request", async () => {
     await renderDiscover();
 

@@ -13,6 +13,7 @@ import { requestApi } from "../api/client";
 import { UserAvatar } from "../ui/avatar/UserAvatar";
 import { ScalePressable } from "../ui/ScalePressable";
 import { SectionLabel } from "../ui/SectionLabel";
+import { useIsLargeText } from "../ui/text/useIsLargeText";
 import { spacing } from "../ui/theme/tokens";
 import { UserText } from "../ui/UserText";
 import { RELATIONSHIPS_QUERY_KEY } from "./queryKeys";
@@ -27,6 +28,7 @@ export function MutualFriendsSection({
   style,
 }: MutualFriendsSectionProps) {
   const { t } = useTranslation("friends");
+  const isLargeText = useIsLargeText();
   const { data: page } = useQuery({
     queryKey: [...RELATIONSHIPS_QUERY_KEY, "mutualFriends", userId],
     queryFn: () =>
@@ -50,7 +52,7 @@ export function MutualFriendsSection({
         renderItem={({ item: friend }) => (
           <ScalePressable
             onPress={() => router.push(`/users/${friend.id}`)}
-            style={styles.item}
+            style={[styles.item, isLargeText && styles.wideItem]}
           >
             <UserAvatar
               userId={friend.id}
@@ -81,5 +83,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
   },
   item: { width: 80, gap: spacing.xs },
+  wideItem: { width: 144 },
   avatar: { alignSelf: "center" },
 });

@@ -1,7 +1,6 @@
 import { BellSlashIcon } from "phosphor-react-native/src/icons/BellSlash";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import type { StyleProp, ViewStyle } from "react-native";
 
 import { usePermission } from "../services/usePermission";
 import { Banner } from "../ui/Banner";
@@ -9,13 +8,11 @@ import { Banner } from "../ui/Banner";
 interface NotificationBannerProps {
   /** Shows the system prompt without a tap, if the user has never been asked. */
   shouldPrompt?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Warns while the app may not post notifications. */
 export function NotificationBanner({
   shouldPrompt = false,
-  style,
 }: NotificationBannerProps) {
   const { t } = useTranslation("notifications");
   const { status, requestPermission, openSettings } =
@@ -39,13 +36,13 @@ export function NotificationBanner({
   }
   return (
     <Banner
+      isCompact
       icon={BellSlashIcon}
       message={t("banner.message")}
       action={{
         label: t("banner.action"),
         onPress: () => void enableNotifications(),
       }}
-      style={style}
     />
   );
 }

@@ -4,6 +4,7 @@ import type { ButtonAction } from "./Button";
 import { Icon, type IconComponent } from "./Icon";
 import { ScalePressable } from "./ScalePressable";
 import { Text } from "./Text";
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE } from "./text/typography";
 import { useIsLargeText } from "./text/useIsLargeText";
 import type { ControlHue } from "./theme/themes";
 import { MIN_TOUCH_SIZE, radii, spacing } from "./theme/tokens";
@@ -16,6 +17,8 @@ interface BannerProps {
   hue?: ControlHue;
   icon?: IconComponent;
   action?: ButtonAction;
+  /** Limits text scaling, for a lasting banner that does not scroll away. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,21 +27,24 @@ export function Banner({
   hue = "warning",
   icon,
   action,
+  isCompact = false,
   style,
 }: BannerProps) {
   const { soft: backgroundColor, text: color } = useTheme().colors[hue];
-  const isLargeText = useIsLargeText();
+  const isStacked = useIsLargeText() && !isCompact;
+  const maxFontScale = isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE;
   useAnnouncement(message);
   const borderColor = applyOpacity(color, 0.2);
 
   return (
     <View style={[styles.banner, { backgroundColor, borderColor }, style]}>
       {icon && <Icon icon={icon} size={20} weight="fill" color={color} />}
-      <View style={[styles.content, !isLargeText && styles.inlineContent]}>
+      <View style={[styles.content, !isStacked && styles.inlineContent]}>
         <Text
           role="alert"
           aria-live="polite"
           variant="secondary"
+          maxFontSizeMultiplier={maxFontScale}
           style={[styles.message, { color }]}
         >
           {message}
@@ -46,11 +52,12 @@ export function Banner({
         {action && (
           <ScalePressable
             onPress={action.onPress}
-            style={[styles.action, !isLargeText && styles.inlineAction]}
+            style={[styles.action, !isStacked && styles.inlineAction]}
           >
             <Text
               variant="secondaryStrong"
-              align={isLargeText ? "start" : "end"}
+              maxFontSizeMultiplier={maxFontScale}
+              align={isStacked ? "start" : "end"}
               style={{ color }}
             >
               {action.label}

@@ -18,6 +18,7 @@ export function Text({
   const textStyle = useTextStyle({ variant, tone, align });
   return (
     <PaperText
+      lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[textStyle, style]}
       {...textProps}

@@ -22,6 +22,7 @@ export function UserText({
   const textStyle = useTextStyle({ variant, tone, align, content: text });
   return (
     <PaperText
+      lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[textStyle, style]}
       {...textProps}

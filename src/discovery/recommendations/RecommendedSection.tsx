@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { hasErrorCode } from "../../api/ApiError";
 import { RequestErrorBanner } from "../../connection/RequestErrorBanner";
 import { SectionLabel } from "../../ui/SectionLabel";
 import { Skeleton } from "../../ui/states/Skeleton";
@@ -21,6 +22,11 @@ interface RecommendedSectionProps {
 
 export function RecommendedSection({ query }: RecommendedSectionProps) {
   const { t } = useTranslation("discovery");
+
+  // The screen already says that it is offline.
+  if (!query.data && hasErrorCode(query.error, "offline")) {
+    return null;
+  }
   return (
     <View style={styles.section}>
       <SectionLabel title={t("recommended.title")} style={styles.inset} />
