@@ -34,7 +34,7 @@ export function ChatsScreen() {
   useAndroidBack(useIsFocused() && searchText !== "", () => setSearchText(""));
   const isSearchVisible =
     conversations.length > 0 ||
-    smsThreadRows.length > 0 ||
+    Boolean(smsThreadRows?.length) ||
     friends.length > 0 ||
     searchText !== "";
 
