@@ -18,6 +18,7 @@ export function BrowserVideoView({ track, isMirrored }: VideoViewProps) {
       playsInline
       style={{
         position: "absolute",
+        inset: 0,
         width: "100%",
         height: "100%",
         objectFit: "cover",

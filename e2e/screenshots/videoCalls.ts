@@ -15,6 +15,11 @@ test("calls-video", async ({ openCallDevice, captureScreen, t }) => {
   await sam.page.locator("video").nth(1).waitFor();
   await captureScreen(sam.page, "calls-video");
 
+  const peerTile = sam.page.getByRole("img", { name: "Ana Ribeiro" });
+  await peerTile.click();
+  await captureScreen(sam.page, "calls-video-expanded");
+
+  await peerTile.click();
   await pressButton(sam, t("calls:actions.minimize"));
   await captureScreen(sam.page, "calls-video-minimized");
 

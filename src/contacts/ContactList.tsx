@@ -94,7 +94,7 @@ export function ContactList({
                 }
                 title={item.name}
                 subtitle={
-                  <LtrText variant="secondary" tone="muted" numberOfLines={1}>
+                  <LtrText variant="secondary" tone="muted">
                     {formatPhoneNumber(item.phone)}
                   </LtrText>
                 }

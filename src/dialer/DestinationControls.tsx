@@ -10,13 +10,14 @@ import { ContactPickerSheet } from "../contacts/ContactPickerSheet";
 import { useLanguage } from "../i18n/languageStore";
 import { getCountry } from "../phone/countries";
 import { CountryPicker } from "../phone/CountryPicker";
-import { describeDestination } from "../rates/describeDestination";
+import { getQuoteCountry } from "../rates/describeDestination";
 import type { Quote } from "../rates/useQuote";
 import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
 import { showToast } from "../ui/overlays/toastStore";
 import { ScalePressable } from "../ui/ScalePressable";
 import { Text } from "../ui/Text";
+import { MAX_COMPACT_FONT_SCALE } from "../ui/text/typography";
 import { createThemedStyles } from "../ui/theme/createThemedStyles";
 import { radii, spacing } from "../ui/theme/tokens";
 import { type DialEntry, parseDialString, resolveRegion } from "./dialString";
@@ -27,7 +28,7 @@ interface DestinationControlsProps {
   quote: Quote | undefined;
 }
 
-/** The resolved country and line type, between Paste and the contact picker. */
+/** The resolved country, between Paste and the contact picker. */
 export function DestinationControls({
   entry,
   quote,
@@ -35,11 +36,8 @@ export function DestinationControls({
   const { t } = useTranslation(["dialer", "contacts", "phone"]);
   const styles = useStyles();
   const [picker, setPicker] = useState<"country" | "contact" | null>(null);
-  const { region, flag, name } = getCountry(
-    resolveRegion(entry),
-    useLanguage(),
-  );
-  const label = quote ? describeDestination(quote) : `${flag} ${name}`;
+  const country = getCountry(resolveRegion(entry), useLanguage());
+  const { flag, name } = quote ? getQuoteCountry(quote) : country;
   const closePicker = () => setPicker(null);
 
   async function pasteNumber() {
@@ -56,21 +54,22 @@ export function DestinationControls({
       <IconButton
         icon={ClipboardTextIcon}
         label={t("paste")}
+        isMuted
         onPress={() => void pasteNumber()}
       />
       <ScalePressable
-        aria-label={t("phone:selectedCountry", { name: label })}
+        aria-label={t("phone:selectedCountry", { name })}
         onPress={() => setPicker("country")}
         style={styles.countryButton}
       >
         <View style={styles.country}>
           <Text
             variant="label"
-            align="center"
-            numberOfLines={2}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.label}
           >
-            {label}
+            {flag} {name}
           </Text>
           <Icon icon={CaretDownIcon} size={16} tone="muted" weight="bold" />
         </View>
@@ -78,11 +77,12 @@ export function DestinationControls({
       <IconButton
         icon={AddressBookIcon}
         label={t("contacts:choose")}
+        isMuted
         onPress={() => setPicker("contact")}
       />
       <CountryPicker
         isOpen={picker === "country"}
-        selectedRegion={region}
+        selectedRegion={country.region}
         onSelect={selectRegion}
         onClose={closePicker}
       />

@@ -6,9 +6,9 @@ import { LtrView } from "../ui/LtrView";
 import { ScalePressable } from "../ui/ScalePressable";
 import { Text } from "../ui/Text";
 import { createThemedStyles } from "../ui/theme/createThemedStyles";
-import { radii } from "../ui/theme/tokens";
+import { MIN_TOUCH_SIZE, radii } from "../ui/theme/tokens";
 
-export const MAX_KEY_SIZE = 76;
+const MAX_KEY_SIZE = 76;
 /** The space between rows, as a fraction of the key size. */
 export const KEY_GAP_RATIO = 0.16;
 export const KEY_COLUMN_WIDTH = 100;
@@ -26,15 +26,21 @@ const LETTERS: Record<string, string> = {
   9: "WXYZ",
 };
 
+/** Keys shrink to fit `height`, but never below the touch size. */
+export function getKeySize(height: number, rowCount: number): number {
+  const fittingSize = Math.floor(height / rowCount / (1 + KEY_GAP_RATIO));
+  return Math.min(MAX_KEY_SIZE, Math.max(MIN_TOUCH_SIZE, fittingSize));
+}
+
 interface DialPadProps {
-  keySize?: number;
+  keySize: number;
   /** Lets a long press of 0 enter "+". */
   hasPlusKey?: boolean;
   onKeyPress: (key: string) => void;
 }
 
 export function DialPad({
-  keySize = MAX_KEY_SIZE,
+  keySize,
   hasPlusKey = false,
   onKeyPress,
 }: DialPadProps) {

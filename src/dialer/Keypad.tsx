@@ -2,11 +2,11 @@ import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { useQuote } from "../rates/useQuote";
-import { MIN_TOUCH_SIZE, spacing } from "../ui/theme/tokens";
+import { spacing } from "../ui/theme/tokens";
 import { useBottomInset } from "../ui/useBottomInset";
 import { DestinationControls } from "./DestinationControls";
 import { DialedNumberField } from "./DialedNumberField";
-import { DialPad, KEY_GAP_RATIO, MAX_KEY_SIZE } from "./DialPad";
+import { DialPad, getKeySize, KEY_GAP_RATIO } from "./DialPad";
 import { resolvePhone } from "./dialString";
 import { KeypadActions } from "./KeypadActions";
 import { appendKey, useDialEntry } from "./keypadStore";
@@ -22,12 +22,9 @@ export function Keypad() {
   const bottomInset = useBottomInset();
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [displayHeight, setDisplayHeight] = useState(0);
-
-  // The keys shrink to fit a short screen, which scrolls only when they cannot shrink further.
-  const rowHeight = (viewportHeight - displayHeight - bottomInset) / ROW_COUNT;
-  const keySize = Math.min(
-    MAX_KEY_SIZE,
-    Math.max(MIN_TOUCH_SIZE, Math.floor(rowHeight / (1 + KEY_GAP_RATIO))),
+  const keySize = getKeySize(
+    viewportHeight - displayHeight - bottomInset,
+    ROW_COUNT,
   );
 
   return (

@@ -20,7 +20,7 @@ interface RateSummaryProps {
   quoteQuery: UseQueryResult<Quote>;
 }
 
-/** The price of the dialed number, or why it has none. */
+/** The line type and price of the dialed number, or why it has none. */
 export function RateSummary({ phone, quoteQuery }: RateSummaryProps) {
   const { t } = useTranslation("dialer");
   const isOffline = useIsOffline();
@@ -77,13 +77,19 @@ function Rate({ quote }: { quote: Quote }) {
 
   return (
     <>
-      {contactName !== undefined && (
-        <UserText
-          text={contactName}
-          variant="secondaryStrong"
-          numberOfLines={1}
-        />
-      )}
+      <View style={styles.destination}>
+        {contactName !== undefined && (
+          <UserText
+            text={contactName}
+            variant="secondaryStrong"
+            numberOfLines={1}
+            style={styles.name}
+          />
+        )}
+        <Text variant="secondary" tone="muted">
+          {t(`rates:lineTypes.${quote.lineType}`)}
+        </Text>
+      </View>
       <Text variant="secondary" tone="muted" align="center">
         <Text
           variant="secondaryStrong"
@@ -110,4 +116,12 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
+  destination: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    columnGap: spacing.sm,
+  },
+  name: { flexShrink: 1 },
 });

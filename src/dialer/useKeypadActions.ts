@@ -35,13 +35,14 @@ export function useKeypadActions(
       price: formatCents(perMinuteCents),
     });
     if (!free && credit && credit.balanceCents < perMinuteCents) {
-      return promptForCredit(creditMessage, phone);
+      void promptForCredit(creditMessage, phone);
+      return;
     }
     try {
       await startPhoneCall({ phone, perMinuteCents });
     } catch (error) {
       if (hasErrorCode(error, "insufficient_credit")) {
-        await promptForCredit(creditMessage, phone);
+        void promptForCredit(creditMessage, phone);
       } else if (hasErrorCode(error, "price_changed")) {
         await confirmNewRate(await refreshQuote(phone));
       } else {
@@ -56,6 +57,7 @@ export function useKeypadActions(
       title: t("rateChanged.title"),
       message: t("rateChanged.message", { price }),
       confirmLabel: t("call"),
+      isPaid: true,
     });
     if (isConfirmed) {
       await dialQuotedNumber(quote);

@@ -9,6 +9,7 @@ import { LtrText } from "../ui/LtrText";
 import { Skeleton } from "../ui/states/Skeleton";
 import { SkeletonGroup } from "../ui/states/SkeletonGroup";
 import { Text } from "../ui/Text";
+import { useIsLargeText } from "../ui/text/useIsLargeText";
 import { spacing } from "../ui/theme/tokens";
 
 const COLUMNS = ["mobile", "landline", "sms"] as const;
@@ -21,6 +22,7 @@ interface CountryRatesCardProps {
 
 export function CountryRatesCard({ country, rates }: CountryRatesCardProps) {
   const { t } = useTranslation("rates");
+  const isLargeText = useIsLargeText();
 
   return (
     <Card style={styles.card}>
@@ -33,9 +35,13 @@ export function CountryRatesCard({ country, rates }: CountryRatesCardProps) {
           {country.callingCode}
         </LtrText>
       </View>
-      <View style={styles.prices}>
+      <View style={!isLargeText && styles.prices}>
         {COLUMNS.map((column) => (
-          <View accessible key={column} style={styles.price}>
+          <View
+            accessible
+            key={column}
+            style={isLargeText ? styles.priceLine : styles.price}
+          >
             <Text variant="caption" tone="muted">
               {t(`columns.${column}`)}
             </Text>
@@ -95,6 +101,12 @@ const styles = StyleSheet.create({
   heading: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   prices: { flexDirection: "row", gap: spacing.sm },
   price: { flex: 1, justifyContent: "space-between" },
+  priceLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
   fill: { flex: 1 },
   skeleton: {
     flexShrink: 1,

@@ -2,6 +2,7 @@ import { ChatCircleIcon } from "phosphor-react-native/src/icons/ChatCircle";
 import { ChatTextIcon } from "phosphor-react-native/src/icons/ChatText";
 import { DeviceMobileIcon } from "phosphor-react-native/src/icons/DeviceMobile";
 import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
+import { VideoCameraIcon } from "phosphor-react-native/src/icons/VideoCamera";
 import { useTranslation } from "react-i18next";
 
 import { useStartCall } from "../calls/useStartCall";
@@ -17,7 +18,7 @@ const ROW_ACTION_COUNT = 2;
 
 /** The Contacts segment of Calls. */
 export function ContactsSegment() {
-  const { t } = useTranslation("contacts");
+  const { t } = useTranslation(["contacts", "calls"]);
   const startCall = useStartCall();
   const { openConversation } = useOpenConversation();
 
@@ -34,11 +35,11 @@ export function ContactsSegment() {
         icon: user ? DeviceMobileIcon : PhoneIcon,
         onPress: () => openKeypad(phone),
       },
-    ];
+    ].map((action) => ({ ...action, iconHue: "paid" as const }));
     if (!user) {
       return paidActions;
     }
-    return [
+    const freeActions = [
       {
         label: t("actions.freeMessage"),
         icon: ChatCircleIcon,
@@ -49,8 +50,13 @@ export function ContactsSegment() {
         icon: PhoneIcon,
         onPress: () => startCall(user, "app_voice"),
       },
-      ...paidActions,
-    ];
+      {
+        label: t("calls:start.app_video"),
+        icon: VideoCameraIcon,
+        onPress: () => startCall(user, "app_video"),
+      },
+    ].map((action) => ({ ...action, iconHue: "accent" as const }));
+    return [...freeActions, ...paidActions];
   }
 
   return (
@@ -61,13 +67,13 @@ export function ContactsSegment() {
       renderActions={(contact) =>
         listActions(contact)
           .slice(0, ROW_ACTION_COUNT)
-          .map(({ label, icon, onPress }) => (
+          .map(({ label, icon, iconHue, onPress }) => (
             <IconButton
               key={label}
               icon={icon}
               label={t("actions.label", { action: label, name: contact.name })}
               variant="soft"
-              hue={contact.user ? "accent" : "paid"}
+              hue={iconHue}
               weight="fill"
               onPress={onPress}
             />

@@ -11,6 +11,7 @@ import { Icon } from "../../ui/Icon";
 import { IconButton } from "../../ui/IconButton";
 import { ListRow } from "../../ui/ListRow";
 import { Text } from "../../ui/Text";
+import { useIsLargeText } from "../../ui/text/useIsLargeText";
 import { radii, spacing } from "../../ui/theme/tokens";
 import { getParties, isStartedByViewer } from "../call";
 import { CallAvatar } from "../CallAvatar";
@@ -54,32 +55,7 @@ export function CallGroupRow({
         title={isMissed ? t("history.missed", { title }) : title}
         titleLineCount={isMissed ? 2 : 1}
         titleTone={isMissed ? "danger" : "default"}
-        subtitle={
-          <View aria-label={describeCall(newestCall, t)} style={styles.summary}>
-            <Icon
-              icon={
-                isStartedByViewer(newestCall)
-                  ? ArrowUpRightIcon
-                  : ArrowDownLeftIcon
-              }
-              size={16}
-              tone="muted"
-            />
-            <Text
-              variant="secondary"
-              tone="muted"
-              numberOfLines={1}
-              style={styles.fill}
-            >
-              {summarizeCalls(calls, t)}
-            </Text>
-          </View>
-        }
-        trailing={
-          <Text variant="caption" tone="muted">
-            {formatTime(newestCall.startedAt)}
-          </Text>
-        }
+        subtitle={<CallGroupSummary calls={calls} />}
         actions={
           callee && (
             <IconButton
@@ -101,7 +77,7 @@ export function CallGroupRow({
         <Card style={styles.entries}>
           {calls.map((call) => (
             <View key={call.ownParticipant.id} accessible style={styles.entry}>
-              <Text variant="secondary" tone="muted" style={styles.fill}>
+              <Text variant="secondary" tone="muted" style={styles.description}>
                 {describeCall(call, t)}
               </Text>
               <Text variant="secondary" tone="muted">
@@ -115,10 +91,49 @@ export function CallGroupRow({
   );
 }
 
+function CallGroupSummary({ calls }: Pick<CallGroup, "calls">) {
+  const { t } = useTranslation("calls");
+  const isLargeText = useIsLargeText();
+  const [newestCall] = calls;
+
+  return (
+    <View style={!isLargeText && styles.inlineDetails}>
+      <View aria-label={describeCall(newestCall, t)} style={styles.summary}>
+        <Icon
+          icon={
+            isStartedByViewer(newestCall) ? ArrowUpRightIcon : ArrowDownLeftIcon
+          }
+          size={16}
+          tone="muted"
+        />
+        <Text variant="secondary" tone="muted" style={styles.summaryText}>
+          {summarizeCalls(calls, t)}
+        </Text>
+      </View>
+      <Text variant="caption" tone="muted" style={styles.time}>
+        {formatTime(newestCall.startedAt)}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { paddingEnd: 10 },
-  summary: { flexDirection: "row", alignItems: "center", gap: spacing.xxs },
-  fill: { flex: 1 },
+  inlineDetails: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.sm,
+  },
+  summary: {
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xxs,
+  },
+  summaryText: { flexShrink: 1 },
+  time: { flexShrink: 0 },
+  description: { flexGrow: 1, flexShrink: 1 },
   entries: {
     gap: 10,
     marginStart: spacing.gutter + AVATAR_SIZE + spacing.md,
@@ -128,5 +143,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: radii.field,
   },
-  entry: { flexDirection: "row", gap: spacing.sm },
+  entry: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
 });

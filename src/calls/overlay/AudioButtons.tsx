@@ -7,26 +7,32 @@ import { setMuted, setSpeakerOn } from "../callActions";
 import { useCallStore } from "../callStore";
 import { CallButton } from "./CallButton";
 
-export function MuteButton() {
+interface AudioButtonProps {
+  size?: "large" | "xlarge";
+}
+
+export function MuteButton({ size }: AudioButtonProps) {
   const { t } = useTranslation("calls");
   const isMuted = useCallStore((state) => state.isMuted);
   return (
     <CallButton
       icon={isMuted ? MicrophoneSlashIcon : MicrophoneIcon}
       label={t("actions.mute")}
+      size={size}
       isSelected={isMuted}
       onPress={() => setMuted(!isMuted)}
     />
   );
 }
 
-export function SpeakerButton() {
+export function SpeakerButton({ size }: AudioButtonProps) {
   const { t } = useTranslation("calls");
   const isSpeakerOn = useCallStore((state) => state.isSpeakerOn);
   return (
     <CallButton
       icon={SpeakerHighIcon}
       label={t("actions.speaker")}
+      size={size}
       isSelected={isSpeakerOn}
       onPress={() => setSpeakerOn(!isSpeakerOn)}
     />

@@ -7,15 +7,16 @@ import { MAX_COMPACT_FONT_SCALE } from "../../ui/text/typography";
 
 /** A round control with a caption. */
 export function CallButton({
+  size = "large",
   style,
   ...buttonProps
 }: ComponentProps<typeof IconButton>) {
   return (
     <View style={[styles.container, style]}>
-      <IconButton variant="soft" size="large" weight="fill" {...buttonProps} />
+      <IconButton variant="soft" size={size} weight="fill" {...buttonProps} />
       <Text
         aria-hidden
-        variant={buttonProps.size === "xlarge" ? "secondary" : "caption"}
+        variant={size === "xlarge" ? "secondary" : "caption"}
         tone="muted"
         align="center"
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}

@@ -9,7 +9,6 @@ import { StyleSheet, View } from "react-native";
 import { openBuyCredit } from "../../credit/purchase/buyCreditStore";
 import { Button } from "../../ui/Button";
 import { spacing } from "../../ui/theme/tokens";
-import { useBottomInset } from "../../ui/useBottomInset";
 import type { Call } from "../call";
 import { endCall, setCallHeld } from "../callActions";
 import { AddPersonButton } from "./AddPersonButton";
@@ -29,11 +28,10 @@ export function CallControls({
   onToggleKeypad,
 }: CallControlsProps) {
   const { t } = useTranslation("calls");
-  const bottomInset = useBottomInset();
   const { isHeld } = call.ownParticipant;
 
   return (
-    <View style={[styles.controls, { paddingBottom: bottomInset }]}>
+    <View style={styles.controls}>
       <View style={styles.row}>
         <MuteButton />
         <SpeakerButton />

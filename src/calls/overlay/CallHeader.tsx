@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useIsOffline } from "../../api/connectionStore";
 import { Text } from "../../ui/Text";
+import { MAX_COMPACT_FONT_SCALE } from "../../ui/text/typography";
 import { spacing } from "../../ui/theme/tokens";
 import { UserText } from "../../ui/UserText";
 import { getParties } from "../call";
@@ -34,12 +35,18 @@ export function CallHeader({ call }: { call: LiveCall }) {
           text={names}
           variant="header"
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         />
         <View style={styles.statusLine}>
           {call.joinedAtMs !== null && (
             <CallTimer joinedAtMs={call.joinedAtMs} />
           )}
-          <Text aria-hidden variant="caption" tone="muted">
+          <Text
+            aria-hidden
+            variant="caption"
+            tone="muted"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {t("separator", { ns: "common" }).trim()}
           </Text>
           <Text
@@ -50,6 +57,7 @@ export function CallHeader({ call }: { call: LiveCall }) {
                 ? "warning"
                 : "muted"
             }
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {status === "connected"
               ? formatRate(perMinuteCents)
@@ -68,6 +76,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: 10,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.gutter - spacing.xxs,
   },
   titles: { flex: 1 },

@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { pressAndroidBack } from "../../testing/androidBack";
 import { fakeServer } from "../../testing/fakeServer";
@@ -71,6 +71,32 @@ test("without camera access a video call can still be answered by voice", async 
 
   expect(await screen.findByText("Free call")).toBeOnTheScreen();
   expect(webRtc.openDevice.mock.calls).toEqual([["microphone"]]);
+});
+
+describe("a press on the video", () => {
+  async function pressVideo() {
+    await renderCalls([
+      createActiveCall("Ana", { peer: { isCameraOn: true } }),
+    ]);
+    await fireEvent.press(await screen.findByRole("img", { name: "Ana" }));
+  }
+
+  test("hides the controls", async () => {
+    await pressVideo();
+
+    expect(screen.queryByRole("button", { name: "End" })).toBeNull();
+  });
+
+  test.each([
+    ["the video stops", createActiveCall("Ana")],
+    ["another call arrives", createIncomingCall("Kenji")],
+  ])("lasts until %s", async (_name, call) => {
+    await pressVideo();
+
+    await act(() => publishCall(call));
+
+    expect(screen.getByRole("button", { name: "End" })).toBeOnTheScreen();
+  });
 });
 
 test("Android's picture-in-picture window shows only the peer", async () => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -17,7 +17,11 @@ import { usePartyNames } from "../partyNames";
 import { PartyGradient } from "./PartyGradient";
 import { RingingIndicator } from "./RingingIndicator";
 
-const AVATAR_SIZE = 132;
+const MAX_AVATAR_SIZE = 132;
+/** The largest share of the portrait's height that the avatar takes, which keeps the status in view. */
+const AVATAR_HEIGHT_RATIO = 0.26;
+/** Room for the ringing indicator, as a fraction of the avatar's size. */
+const AVATAR_MARGIN_RATIO = 0.36;
 
 interface CallPortraitLayoutProps {
   parties: Party[];
@@ -49,6 +53,11 @@ export function CallPortraitLayout({
   const { VideoView } = useServices().webRtc;
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const [portraitHeight, setPortraitHeight] = useState(Infinity);
+  const avatarSize = Math.min(
+    MAX_AVATAR_SIZE,
+    portraitHeight * AVATAR_HEIGHT_RATIO,
+  );
   useAnnouncement(joinDetails([status, names]));
 
   return (
@@ -58,7 +67,10 @@ export function CallPortraitLayout({
         { paddingTop: top + spacing.sm, paddingBottom: bottomInset },
       ]}
     >
-      <View style={styles.portrait}>
+      <View
+        onLayout={(event) => setPortraitHeight(event.nativeEvent.layout.height)}
+        style={styles.portrait}
+      >
         {parties[0] && (
           <View style={[styles.backdrop, !isRinging && styles.dimmed]}>
             <PartyGradient party={parties[0]} />
@@ -74,9 +86,14 @@ export function CallPortraitLayout({
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
         >
-          <View style={styles.avatar}>
+          <View
+            style={[
+              styles.avatar,
+              { marginVertical: avatarSize * AVATAR_MARGIN_RATIO },
+            ]}
+          >
             {isRinging && <RingingIndicator />}
-            <CallAvatar parties={parties.slice(0, 1)} size={AVATAR_SIZE} />
+            <CallAvatar parties={parties.slice(0, 1)} size={avatarSize} />
           </View>
           <UserText
             role="heading"
@@ -133,10 +150,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: "space-between",
     pointerEvents: "box-none",
   },
-  avatar: { alignSelf: "center", marginVertical: 48 },
+  avatar: { alignSelf: "center" },
   actions: {
     flexDirection: "row",
-    alignItems: "flex-end",
     paddingVertical: spacing.lg,
   },
 }));

@@ -1,8 +1,11 @@
 import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
+import { VideoCameraIcon } from "phosphor-react-native/src/icons/VideoCamera";
+import { WalletIcon } from "phosphor-react-native/src/icons/Wallet";
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
+import { openBuyCredit } from "../../credit/purchase/buyCreditStore";
 import { formatCents, formatDuration } from "../../i18n/formatting";
 import { joinDetails } from "../../i18n/joinDetails";
 import { useAndroidBack } from "../../ui/overlays/useAndroidBack";
@@ -40,6 +43,11 @@ export function EndedCallScreen({ call }: { call: Call }) {
     return () => clearTimeout(timer);
   }, [isPersistent]);
 
+  function redialParty() {
+    dismissEndedCall();
+    if (party) redial(party, call.kind);
+  }
+
   return (
     <CallPortraitLayout
       parties={parties}
@@ -60,19 +68,30 @@ export function EndedCallScreen({ call }: { call: Call }) {
         weight="bold"
         onPress={dismissEndedCall}
       />
-      {canRedial && party && (
-        <CallButton
-          icon={PhoneIcon}
-          label={t("actions.callAgain")}
-          variant="filled"
-          hue="success"
-          size="xlarge"
-          onPress={() => {
-            dismissEndedCall();
-            redial(party, call.kind);
-          }}
-        />
-      )}
+      {canRedial &&
+        (reason === "outOfCredit" ? (
+          <CallButton
+            icon={WalletIcon}
+            label={t("actions.buyCredit")}
+            variant="filled"
+            hue="paid"
+            size="xlarge"
+            onPress={() => {
+              // The Keypad keeps the number under the sheet.
+              redialParty();
+              openBuyCredit();
+            }}
+          />
+        ) : (
+          <CallButton
+            icon={call.kind === "app_video" ? VideoCameraIcon : PhoneIcon}
+            label={t("actions.callAgain")}
+            variant="filled"
+            hue="success"
+            size="xlarge"
+            onPress={redialParty}
+          />
+        ))}
     </CallPortraitLayout>
   );
 }

@@ -36,6 +36,7 @@ export function IncomingCallScreen({ call }: { call: Call }) {
         <CallButton
           icon={VideoCameraSlashIcon}
           label={t("actions.answerWithoutVideo")}
+          size="xlarge"
           isDisabled={answer.isPending}
           onPress={() => answer.mutate({ isVideo: false })}
         />

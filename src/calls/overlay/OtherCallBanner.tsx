@@ -8,6 +8,7 @@ import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { IconButton } from "../../ui/IconButton";
 import { Text } from "../../ui/Text";
+import { useIsLargeText } from "../../ui/text/useIsLargeText";
 import { spacing } from "../../ui/theme/tokens";
 import { useAnnouncement } from "../../ui/useAnnouncement";
 import { UserText } from "../../ui/UserText";
@@ -46,6 +47,7 @@ function WaitingCall({
 }) {
   const { t } = useTranslation(["calls", "common"]);
   const answer = useAnswerCall(call);
+  const isLargeText = useIsLargeText();
 
   return (
     <>
@@ -60,14 +62,14 @@ function WaitingCall({
           onPress={() => endCall(call.id)}
         />
       </View>
-      <View style={styles.row}>
+      <View style={isLargeText ? styles.column : styles.row}>
         <Button
           label={t("actions.endAndAnswer")}
           variant="soft"
           size="medium"
           isDisabled={answer.isPending}
           onPress={() => answer.mutate({ callIdToEnd: currentCallId })}
-          style={styles.fill}
+          style={!isLargeText && styles.fill}
         />
         <Button
           label={t("actions.holdAndAnswer")}
@@ -75,7 +77,7 @@ function WaitingCall({
           size="medium"
           isDisabled={answer.isPending}
           onPress={() => answer.mutate({})}
-          style={styles.fill}
+          style={!isLargeText && styles.fill}
         />
       </View>
     </>
@@ -118,6 +120,7 @@ function CallSummary({ call, status }: { call: Call; status: string }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  column: { gap: spacing.sm },
   texts: { flex: 1, marginStart: spacing.xs },
   fill: { flex: 1 },
 });

@@ -49,7 +49,7 @@ export function OutgoingCallScreen({
       }
       banner={<OtherCallBanner />}
     >
-      <MuteButton />
+      <MuteButton size="xlarge" />
       <CallButton
         icon={PhoneDisconnectIcon}
         label={t("actions.end")}
@@ -58,7 +58,7 @@ export function OutgoingCallScreen({
         size="xlarge"
         onPress={onCancel}
       />
-      <SpeakerButton />
+      <SpeakerButton size="xlarge" />
     </CallPortraitLayout>
   );
 }

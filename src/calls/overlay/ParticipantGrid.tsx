@@ -41,8 +41,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: "absolute",
     top: spacing.md,
     end: spacing.md,
-    width: 116,
-    height: 156,
+    // Shrinks with the grid, so that it does not cover the peer's avatar.
+    height: "30%",
+    minHeight: 96,
+    maxHeight: 156,
+    aspectRatio: 116 / 156,
     borderWidth: SELF_VIEW_BORDER_WIDTH,
     borderRadius: radii.card + SELF_VIEW_BORDER_WIDTH,
     borderColor: colors.background,

@@ -1,4 +1,5 @@
 import { MicrophoneSlashIcon } from "phosphor-react-native/src/icons/MicrophoneSlash";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -6,6 +7,7 @@ import { useServices } from "../../services/useServices";
 import type { VideoViewProps } from "../../services/WebRtc";
 import { Icon } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
+import { MAX_COMPACT_FONT_SCALE } from "../../ui/text/typography";
 import { createThemedStyles } from "../../ui/theme/createThemedStyles";
 import { radii, spacing } from "../../ui/theme/tokens";
 import { UserText } from "../../ui/UserText";
@@ -14,9 +16,14 @@ import { CallAvatar } from "../CallAvatar";
 import { PartyGradient } from "./PartyGradient";
 import { SpeakingRing } from "./SpeakingRing";
 
-const AVATAR_SIZES = { small: 52, medium: 76, large: 120 };
+const MAX_AVATAR_SIZES = { small: 52, medium: 76, large: 120 };
+/** A tile without room for this size shows no avatar. */
+const MIN_AVATAR_SIZE = 28;
+/** The heights that the avatar leaves free. */
+const NAME_CLEARANCE = 56;
+const STATUS_CLEARANCE = 40;
 
-export type TileSize = keyof typeof AVATAR_SIZES;
+export type TileSize = keyof typeof MAX_AVATAR_SIZES;
 
 interface ParticipantTileProps {
   party: Party;
@@ -45,9 +52,20 @@ export function ParticipantTile({
     .filter(Boolean)
     .join(t("nameSeparator"));
   const isAudible = isSpeaking && !isMuted;
+  const [height, setHeight] = useState(Infinity);
+  const avatarSize = Math.min(
+    MAX_AVATAR_SIZES[size],
+    height - NAME_CLEARANCE - (status ? STATUS_CLEARANCE : 0),
+  );
 
   return (
-    <View accessible role="img" aria-label={label} style={styles.tile}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      style={styles.tile}
+    >
       <PartyGradient party={party} />
       {video ? (
         <>
@@ -57,13 +75,20 @@ export function ParticipantTile({
           )}
         </>
       ) : (
-        <SpeakingRing isSpeaking={isAudible}>
-          <CallAvatar parties={[party]} size={AVATAR_SIZES[size]} />
-        </SpeakingRing>
+        avatarSize >= MIN_AVATAR_SIZE && (
+          <SpeakingRing isSpeaking={isAudible}>
+            <CallAvatar parties={[party]} size={avatarSize} />
+          </SpeakingRing>
+        )
       )}
       {status && (
         <View style={[styles.label, styles.scrim]}>
-          <Text variant="label" tone="onMedia" align="center">
+          <Text
+            variant="label"
+            tone="onMedia"
+            align="center"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {status}
           </Text>
         </View>
@@ -75,6 +100,7 @@ export function ParticipantTile({
             variant="secondaryStrong"
             tone="onMedia"
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.name}
           />
           {isMuted && (
@@ -97,6 +123,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.sm,
+    paddingBottom: spacing.lg,
     borderRadius: radii.card,
     overflow: "hidden",
   },

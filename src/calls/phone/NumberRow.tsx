@@ -2,11 +2,11 @@ import { useTranslation } from "react-i18next";
 
 import { getErrorMessage } from "../../api/getErrorMessage";
 import { isolateLeftToRight } from "../../i18n/direction";
-import { joinDetails } from "../../i18n/joinDetails";
 import { formatPhoneNumber } from "../../phone/phoneNumbers";
 import { useQuote } from "../../rates/useQuote";
 import { PhoneAvatar } from "../../ui/avatar/PhoneAvatar";
 import { ListRow } from "../../ui/ListRow";
+import { LtrText } from "../../ui/LtrText";
 import { Text } from "../../ui/Text";
 import type { RatedNumber } from "../call";
 import { formatRate } from "./formatRate";
@@ -21,20 +21,25 @@ interface NumberRowProps {
 export function NumberRow({ phone, name, onSelect }: NumberRowProps) {
   const { t } = useTranslation("common");
   const { data: quote, error } = useQuote(phone);
-  const formattedPhone = isolateLeftToRight(formatPhoneNumber(phone));
+  const formattedPhone = formatPhoneNumber(phone);
   const pendingText = error ? getErrorMessage(error) : t("loading");
+  const rateTone = quote?.free ? "accent" : "paid";
 
   return (
     <ListRow
       leading={<PhoneAvatar size={48} />}
-      title={name ?? formattedPhone}
+      title={name ?? isolateLeftToRight(formattedPhone)}
       subtitle={
-        <Text variant="secondary" tone={quote ? "paid" : "muted"}>
-          {joinDetails([
-            name && formattedPhone,
-            quote ? formatRate(quote.perMinuteCents) : pendingText,
-          ])}
-        </Text>
+        <>
+          {name && (
+            <LtrText variant="secondary" tone="muted">
+              {formattedPhone}
+            </LtrText>
+          )}
+          <Text variant="secondary" tone={quote ? rateTone : "muted"}>
+            {quote ? formatRate(quote.perMinuteCents) : pendingText}
+          </Text>
+        </>
       }
       isDisabled={!quote}
       onPress={() => quote && onSelect(quote)}

@@ -22,6 +22,7 @@ export function PhoneFallbackCard({ userId }: { userId: string }) {
     <SettingsGroup>
       <SettingsRow
         icon={DeviceMobileIcon}
+        iconHue={quote.free ? "accent" : "paid"}
         label={t("fallback.call")}
         description={formatRate(quote.perMinuteCents)}
         onPress={() => {
@@ -31,6 +32,7 @@ export function PhoneFallbackCard({ userId }: { userId: string }) {
       />
       <SettingsRow
         icon={ChatTextIcon}
+        iconHue="paid"
         label={t("fallback.sms")}
         description={formatCents(quote.smsCents)}
         onPress={() => {

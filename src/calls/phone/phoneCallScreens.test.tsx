@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { useBuyCreditStore } from "../../credit/purchase/buyCreditStore";
 import { fakeServer } from "../../testing/fakeServer";
 import { pressButton } from "../../testing/interactions";
 import { createPhoneCall } from "../testing/callFactories";
@@ -55,4 +56,14 @@ test("the summary gives the reason, the duration and the cost", async () => {
 
   expect(screen.getByText("Your credit ran out")).toBeOnTheScreen();
   expect(screen.getByText("2:00 · $0.20")).toBeOnTheScreen();
+});
+
+test("running out of credit leads to Buy credit", async () => {
+  await renderCalls([createPhoneCall()]);
+  await act(() => publishCall(createPhoneCall(CUT_OFF_LEG, ENDED)));
+
+  await pressButton("Buy credit");
+
+  expect(useBuyCreditStore.getState().isOpen).toBe(true);
+  expect(screen.queryByText("Your credit ran out")).toBeNull();
 });

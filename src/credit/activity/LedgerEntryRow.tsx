@@ -14,6 +14,7 @@ import { formatPhoneNumber } from "../../phone/phoneNumbers";
 import { IconCircle } from "../../ui/IconCircle";
 import { ListRow } from "../../ui/ListRow";
 import { Text } from "../../ui/Text";
+import { useIsLargeText } from "../../ui/text/useIsLargeText";
 import { spacing } from "../../ui/theme/tokens";
 
 type LedgerEntry = Schemas["LedgerEntryResponse"];
@@ -48,6 +49,15 @@ export function LedgerEntryRow({ entry }: { entry: LedgerEntry }) {
   const contactName = useContactName(entry.phone);
   const number =
     entry.phone && isolateLeftToRight(formatPhoneNumber(entry.phone));
+  const isLargeText = useIsLargeText();
+  const amountAndTime = (
+    <View style={isLargeText ? styles.line : styles.trailing}>
+      <Amount cents={entry.amountCents} />
+      <Text variant="caption" tone="muted">
+        {formatTime(entry.createdAt)}
+      </Text>
+    </View>
+  );
 
   return (
     <ListRow
@@ -56,18 +66,14 @@ export function LedgerEntryRow({ entry }: { entry: LedgerEntry }) {
       leading={<IconCircle {...REASON_ICONS[entry.reason]} size={48} />}
       title={contactName ?? number ?? t("activity.creditPack")}
       subtitle={
-        <Text variant="secondary" tone="muted">
-          {describeEntry(entry, t)}
-        </Text>
-      }
-      trailing={
-        <View style={styles.trailing}>
-          <Amount cents={entry.amountCents} />
-          <Text variant="caption" tone="muted">
-            {formatTime(entry.createdAt)}
+        <>
+          <Text variant="secondary" tone="muted">
+            {describeEntry(entry, t)}
           </Text>
-        </View>
+          {isLargeText && amountAndTime}
+        </>
       }
+      trailing={!isLargeText && amountAndTime}
     />
   );
 }
@@ -91,5 +97,11 @@ function Amount({ cents }: { cents: number }) {
 }
 
 const styles = StyleSheet.create({
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
   trailing: { alignItems: "flex-end", gap: spacing.xxs },
 });

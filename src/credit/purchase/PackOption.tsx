@@ -13,6 +13,7 @@ import { useBuyCreditStore } from "./buyCreditStore";
 import type { CreditPack } from "./useCreditPacks";
 
 const OPTION_HEIGHT = 80;
+const BUY_BUTTON_HEIGHT = 52;
 
 interface PackOptionProps {
   pack: CreditPack;
@@ -61,6 +62,7 @@ export function PackOptionsSkeleton() {
       {option}
       {option}
       {option}
+      <Skeleton height={BUY_BUTTON_HEIGHT} radius={radii.pill} />
     </SkeletonGroup>
   );
 }

@@ -1,4 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
+import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -73,6 +74,7 @@ export function PurchaseForm({ onCredited }: PurchaseFormProps) {
       {packsQuery.isLoadingError && !isOffline && (
         <Banner
           hue="danger"
+          icon={WarningCircleIcon}
           message={describeError(packsQuery.error)}
           action={{
             label: t("common:retry"),

@@ -120,8 +120,8 @@ export function SmsComposer({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, paddingHorizontal: 18, paddingTop: 14 },
-  // Grows to five lines, then scrolls.
-  input: { maxHeight: 110 },
+  // Grows to six lines, or three at twice the text size, then scrolls.
+  input: { maxHeight: 132 },
   footer: {
     flexDirection: "row",
     alignItems: "flex-end",

@@ -9,34 +9,36 @@ import { measureSms } from "../segmentation";
 import { storeNewSms } from "../smsQueries";
 import { confirmSmsRequest, prepareSmsRequest } from "./smsDraftStore";
 
-export interface SendSmsOptions {
+export interface QuotedSms {
   quote: Quote;
   body: string;
-  /** A question that the user must accept first. */
-  confirmation?: "landline" | "priceChanged" | "resend";
 }
 
-/** Sends `body` at the quoted price and no other. Too little credit or a new price prompts the user. */
-export async function sendSms({
-  quote,
-  body,
-  confirmation,
-}: SendSmsOptions): Promise<void> {
-  const t = i18n.getFixedT(null, "sms");
-  const expectedCostCents = measureSms(body).segmentCount * quote.smsCents;
-  const cost = formatCents(expectedCostCents);
-  const isConfirmed =
-    !confirmation ||
-    (await requestConfirmation({
-      title: t(`confirmations.${confirmation}.title`),
-      message: t(`confirmations.${confirmation}.message`, { cost }),
-      confirmLabel: t("confirmations.submit", { cost }),
-      isPaid: true,
-    }));
-  if (!isConfirmed) {
-    return;
-  }
+export type SmsConfirmation = "landline" | "priceChanged" | "resend";
 
+function getCostCents({ quote, body }: QuotedSms): number {
+  return measureSms(body).segmentCount * quote.smsCents;
+}
+
+/** Resolves with whether the user accepts sending `sms` at its price. */
+export function requestSmsConfirmation(
+  sms: QuotedSms,
+  confirmation: SmsConfirmation,
+): Promise<boolean> {
+  const t = i18n.getFixedT(null, "sms");
+  const cost = formatCents(getCostCents(sms));
+  return requestConfirmation({
+    title: t(`confirmations.${confirmation}.title`),
+    message: t(`confirmations.${confirmation}.message`, { cost }),
+    confirmLabel: t("confirmations.submit", { cost }),
+    isPaid: true,
+  });
+}
+
+/** Sends `sms` at the quoted price and no other. Too little credit or a new price prompts the user. */
+export async function sendSms(sms: QuotedSms): Promise<void> {
+  const { quote, body } = sms;
+  const expectedCostCents = getCostCents(sms);
   try {
     const record = await requestApi("post", "/sms", {
       body: { ...prepareSmsRequest(quote.phone, body), expectedCostCents },
@@ -45,10 +47,13 @@ export async function sendSms({
     storeNewSms(record);
   } catch (error) {
     if (hasErrorCode(error, "insufficient_credit")) {
-      await promptForCredit(t("insufficientCredit", { cost }), quote.phone);
+      const cost = formatCents(expectedCostCents);
+      void promptForCredit(i18n.t("insufficientCredit", { ns: "sms", cost }), quote.phone);
     } else if (hasErrorCode(error, "price_changed")) {
-      const newQuote = await refreshQuote(quote.phone);
-      await sendSms({ quote: newQuote, body, confirmation: "priceChanged" });
+      const requotedSms = { quote: await refreshQuote(quote.phone), body };
+      if (await requestSmsConfirmation(requotedSms, "priceChanged")) {
+        await sendSms(requotedSms);
+      }
     } else {
       throw error;
     }

@@ -77,6 +77,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   status: {
     minHeight: 28,
+    paddingTop: spacing.xs,
     flexDirection: "row",
     flexWrap: "wrap",
     alignContent: "center",
@@ -87,7 +88,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   resend: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: "center",
-    marginVertical: -spacing.sm,
+    marginVertical: -10,
     paddingStart: spacing.xs,
   },
 }));

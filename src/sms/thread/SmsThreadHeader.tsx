@@ -1,5 +1,6 @@
 import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { useContactName } from "../../contacts/useContactName";
 import { openKeypad } from "../../dialer/openKeypad";
@@ -10,15 +11,20 @@ import { PhoneAvatar } from "../../ui/avatar/PhoneAvatar";
 import { IconButton } from "../../ui/IconButton";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 
+/** In a narrower header, the avatar would truncate the number. */
+const MIN_AVATAR_HEADER_WIDTH = 350;
+
 export function SmsThreadHeader({ phone }: { phone: string }) {
   const { t } = useTranslation(["sms", "contacts"]);
   const contactName = useContactName(phone);
   const number = isolateLeftToRight(formatPhoneNumber(phone));
+  const { width, fontScale } = useWindowDimensions();
+  const hasAvatar = width / fontScale >= MIN_AVATAR_HEADER_WIDTH;
 
   return (
     <ScreenHeader
       hasDivider
-      leading={<PhoneAvatar size={40} />}
+      leading={hasAvatar && <PhoneAvatar size={40} />}
       title={contactName ?? number}
       subtitle={joinDetails([contactName && number, t("label")])}
       actions={

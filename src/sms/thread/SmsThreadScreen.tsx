@@ -13,7 +13,12 @@ import { getRefusalMessage } from "../../rates/getRefusalMessage";
 import { useQuote } from "../../rates/useQuote";
 import { Screen } from "../../ui/Screen";
 import { spacing } from "../../ui/theme/tokens";
-import { sendSms, type SendSmsOptions } from "../composer/sendSms";
+import {
+  type QuotedSms,
+  requestSmsConfirmation,
+  sendSms,
+  type SmsConfirmation,
+} from "../composer/sendSms";
 import { SmsComposer } from "../composer/SmsComposer";
 import { confirmSmsRequest } from "../composer/smsDraftStore";
 import { useSmsRecords } from "../smsQueries";
@@ -51,9 +56,15 @@ function SmsThread({ phone }: { phone: string }) {
     [records],
   );
 
-  function createSendHandler(confirmation: SendSmsOptions["confirmation"]) {
+  async function submitSms(sms: QuotedSms, confirmation?: SmsConfirmation) {
+    if (!confirmation || (await requestSmsConfirmation(sms, confirmation))) {
+      mutate(sms);
+    }
+  }
+
+  function createSendHandler(confirmation?: SmsConfirmation) {
     return quote && !isOffline && !isPending
-      ? (body: string) => mutate({ quote, body, confirmation })
+      ? (body: string) => void submitSms({ quote, body }, confirmation)
       : undefined;
   }
 

@@ -53,7 +53,7 @@ export function SmsTimeline({
       <QueryPlaceholder
         error={error}
         onRetry={refetch}
-        skeleton={<TimelineSkeleton />}
+        skeleton={<TimelineSkeleton isOutgoingOnly />}
       />
     );
   }
