@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { Icon, type IconComponent } from "./Icon";
 import { ScalePressable } from "./ScalePressable";
 import { Text } from "./Text";
+import { MAX_COMPACT_FONT_SCALE } from "./text/typography";
 import type { ControlHue } from "./theme/themes";
 import { MIN_TOUCH_SIZE, radii, spacing } from "./theme/tokens";
 import { useTheme } from "./theme/useTheme";
@@ -38,7 +39,12 @@ export function Chip({
           color={color}
         />
       )}
-      <Text variant="label" numberOfLines={1} style={[styles.label, { color }]}>
+      <Text
+        variant="label"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={[styles.label, { color }]}
+      >
         {label}
       </Text>
     </View>
