@@ -42,6 +42,7 @@ export function CreditCard() {
             hue="neutral"
             size="medium"
             onPress={openBuyCredit}
+            style={styles.button}
           />
         </View>
         <Text variant="secondary" tone="onAccent">
@@ -73,6 +74,7 @@ function CardGradient() {
 
 const styles = StyleSheet.create({
   card: { padding: 18, borderRadius: radii.card, overflow: "hidden" },
+  button: { maxWidth: "100%" },
   balanceRow: {
     flexDirection: "row",
     flexWrap: "wrap",

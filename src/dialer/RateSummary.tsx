@@ -87,6 +87,7 @@ function Rate({ quote }: { quote: Quote }) {
           />
         )}
         <Text variant="secondary" tone="muted">
+          {contactName !== undefined && t("separator", { ns: "common" })}
           {t(`rates:lineTypes.${quote.lineType}`)}
         </Text>
       </View>
@@ -116,12 +117,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  destination: {
-    maxWidth: "100%",
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "center",
-    columnGap: spacing.sm,
-  },
+  destination: { maxWidth: "100%", flexDirection: "row" },
   name: { flexShrink: 1 },
 });

@@ -10,6 +10,7 @@ import { HighlightPressable } from "../ui/HighlightPressable";
 import { Icon } from "../ui/Icon";
 import { LtrView } from "../ui/LtrView";
 import { Text } from "../ui/Text";
+import { MAX_COMPACT_FONT_SCALE } from "../ui/text/typography";
 import { TextInput } from "../ui/TextInput";
 import { createThemedStyles } from "../ui/theme/createThemedStyles";
 import { spacing } from "../ui/theme/tokens";
@@ -61,7 +62,7 @@ export function PhoneNumberField({
           <Text variant="header">{country.flag}</Text>
           <Text
             variant="bodyMedium"
-            numberOfLines={1}
+            numberOfLines={2}
             style={styles.countryName}
           >
             {country.name}
@@ -71,13 +72,16 @@ export function PhoneNumberField({
         <Divider />
         <LtrView style={styles.row}>
           {!value.digits.startsWith("+") && (
-            <Text tone="muted">{country.callingCode}</Text>
+            <Text tone="muted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+              {country.callingCode}
+            </Text>
           )}
           <TextInput
             aria-label={t("phoneNumber")}
             placeholder={t("phoneNumber")}
             variant="bodyMedium"
             inputMode="tel"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             autoComplete="tel"
             autoFocus={autoFocus}
             value={formatPhoneEntry(value)}

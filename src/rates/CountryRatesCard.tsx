@@ -42,7 +42,11 @@ export function CountryRatesCard({ country, rates }: CountryRatesCardProps) {
             key={column}
             style={isLargeText ? styles.priceLine : styles.price}
           >
-            <Text variant="caption" tone="muted">
+            <Text
+              variant="caption"
+              tone="muted"
+              style={isLargeText && styles.fill}
+            >
               {t(`columns.${column}`)}
             </Text>
             <Price range={rates[column]} />
@@ -101,12 +105,7 @@ const styles = StyleSheet.create({
   heading: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   prices: { flexDirection: "row", gap: spacing.sm },
   price: { flex: 1, justifyContent: "space-between" },
-  priceLine: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-  },
+  priceLine: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   fill: { flex: 1 },
   skeleton: {
     flexShrink: 1,

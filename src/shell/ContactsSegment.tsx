@@ -13,6 +13,7 @@ import { openKeypad } from "../dialer/openKeypad";
 import { openSmsThread } from "../sms/openSmsThread";
 import { IconButton } from "../ui/IconButton";
 import { showActionSheet } from "../ui/overlays/actionSheetStore";
+import { useIsLargeText } from "../ui/text/useIsLargeText";
 
 const ROW_ACTION_COUNT = 2;
 
@@ -21,6 +22,8 @@ export function ContactsSegment() {
   const { t } = useTranslation(["contacts", "calls"]);
   const startCall = useStartCall();
   const { openConversation } = useOpenConversation();
+  // With large text a row has no room for buttons. Its action sheet has all of them.
+  const rowActionCount = useIsLargeText() ? 0 : ROW_ACTION_COUNT;
 
   /** The free actions come first. */
   function listActions({ phone, user }: MatchedContact) {
@@ -66,7 +69,7 @@ export function ContactsSegment() {
       }
       renderActions={(contact) =>
         listActions(contact)
-          .slice(0, ROW_ACTION_COUNT)
+          .slice(0, rowActionCount)
           .map(({ label, icon, iconHue, onPress }) => (
             <IconButton
               key={label}

@@ -8,6 +8,7 @@ import { StyleSheet, View } from "react-native";
 
 import { openBuyCredit } from "../../credit/purchase/buyCreditStore";
 import { Button } from "../../ui/Button";
+import { useIsLargeText } from "../../ui/text/useIsLargeText";
 import { spacing } from "../../ui/theme/tokens";
 import type { Call } from "../call";
 import { endCall, setCallHeld } from "../callActions";
@@ -64,23 +65,34 @@ export function CallControls({
           onPress={() => setCallHeld(call.id, !isHeld)}
         />
         <View style={styles.endColumn}>
-          <Button
-            icon={PhoneDisconnectIcon}
-            iconWeight="fill"
-            label={t("actions.end")}
-            hue="danger"
-            onPress={() => endCall(call.id)}
-            style={styles.endButton}
-          />
+          <EndButton callId={call.id} />
         </View>
       </View>
     </View>
   );
 }
 
+/** At a large text size the label does not fit a pill, so it becomes a caption. */
+function EndButton({ callId }: { callId: string }) {
+  const { t } = useTranslation("calls");
+  const buttonProps = {
+    icon: PhoneDisconnectIcon,
+    label: t("actions.end"),
+    variant: "filled",
+    hue: "danger",
+    onPress: () => endCall(callId),
+  } as const;
+
+  return useIsLargeText() ? (
+    <CallButton {...buttonProps} />
+  ) : (
+    <Button {...buttonProps} iconWeight="fill" style={styles.endButton} />
+  );
+}
+
 const styles = StyleSheet.create({
   controls: { gap: spacing.md, paddingTop: 6 },
   row: { flexDirection: "row" },
-  endColumn: { flex: 2 },
-  endButton: { minHeight: 56, marginHorizontal: spacing.xxs },
+  endColumn: { flex: 2, flexDirection: "row", alignItems: "flex-start" },
+  endButton: { flex: 1, minHeight: 56, marginHorizontal: spacing.xxs },
 });

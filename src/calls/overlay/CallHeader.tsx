@@ -47,10 +47,11 @@ export function CallHeader({ call }: { call: LiveCall }) {
             tone="muted"
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
-            {t("separator", { ns: "common" }).trim()}
+            {t("separator", { ns: "common" }).trimEnd()}
           </Text>
           <Text
             aria-live="polite"
+            style={styles.status}
             variant="caption"
             tone={
               status === "reconnecting" || status === "held"
@@ -80,5 +81,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter - spacing.xxs,
   },
   titles: { flex: 1 },
-  statusLine: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xs },
+  statusLine: { flexDirection: "row", flexWrap: "wrap" },
+  status: { marginStart: spacing.xs },
 });

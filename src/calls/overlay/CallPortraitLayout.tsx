@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { joinDetails } from "../../i18n/joinDetails";
@@ -20,6 +20,8 @@ import { RingingIndicator } from "./RingingIndicator";
 const MAX_AVATAR_SIZE = 132;
 /** The largest share of the portrait's height that the avatar takes, which keeps the status in view. */
 const AVATAR_HEIGHT_RATIO = 0.26;
+/** In a shorter portrait, the text needs all of the height. */
+const MIN_AVATAR_PORTRAIT_HEIGHT = 180;
 /** Room for the ringing indicator, as a fraction of the avatar's size. */
 const AVATAR_MARGIN_RATIO = 0.36;
 
@@ -58,6 +60,8 @@ export function CallPortraitLayout({
     MAX_AVATAR_SIZE,
     portraitHeight * AVATAR_HEIGHT_RATIO,
   );
+  const { fontScale } = useWindowDimensions();
+  const hasAvatar = portraitHeight / fontScale >= MIN_AVATAR_PORTRAIT_HEIGHT;
   useAnnouncement(joinDetails([status, names]));
 
   return (
@@ -86,15 +90,17 @@ export function CallPortraitLayout({
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
         >
-          <View
-            style={[
-              styles.avatar,
-              { marginVertical: avatarSize * AVATAR_MARGIN_RATIO },
-            ]}
-          >
-            {isRinging && <RingingIndicator />}
-            <CallAvatar parties={parties.slice(0, 1)} size={avatarSize} />
-          </View>
+          {hasAvatar && (
+            <View
+              style={[
+                styles.avatar,
+                { marginVertical: avatarSize * AVATAR_MARGIN_RATIO },
+              ]}
+            >
+              {isRinging && <RingingIndicator />}
+              <CallAvatar parties={parties.slice(0, 1)} size={avatarSize} />
+            </View>
+          )}
           <UserText
             role="heading"
             text={names}

@@ -8,6 +8,7 @@ import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { IconButton } from "../../ui/IconButton";
 import { Text } from "../../ui/Text";
+import { MAX_COMPACT_FONT_SCALE } from "../../ui/text/typography";
 import { useIsLargeText } from "../../ui/text/useIsLargeText";
 import { spacing } from "../../ui/theme/tokens";
 import { useAnnouncement } from "../../ui/useAnnouncement";
@@ -62,11 +63,11 @@ function WaitingCall({
           onPress={() => endCall(call.id)}
         />
       </View>
-      <View style={isLargeText ? styles.column : styles.row}>
+      <View style={!isLargeText && styles.row}>
         <Button
           label={t("actions.endAndAnswer")}
           variant="soft"
-          size="medium"
+          size={isLargeText ? "small" : "medium"}
           isDisabled={answer.isPending}
           onPress={() => answer.mutate({ callIdToEnd: currentCallId })}
           style={!isLargeText && styles.fill}
@@ -74,7 +75,7 @@ function WaitingCall({
         <Button
           label={t("actions.holdAndAnswer")}
           hue="success"
-          size="medium"
+          size={isLargeText ? "small" : "medium"}
           isDisabled={answer.isPending}
           onPress={() => answer.mutate({})}
           style={!isLargeText && styles.fill}
@@ -108,8 +109,17 @@ function CallSummary({ call, status }: { call: Call; status: string }) {
     <>
       <CallAvatar parties={parties} size={40} />
       <View style={styles.texts}>
-        <UserText text={names} variant="bodyStrong" numberOfLines={1} />
-        <Text variant="caption" tone="muted">
+        <UserText
+          text={names}
+          variant="bodyStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        />
+        <Text
+          variant="caption"
+          tone="muted"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {status}
         </Text>
       </View>
@@ -120,7 +130,6 @@ function CallSummary({ call, status }: { call: Call; status: string }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  column: { gap: spacing.sm },
   texts: { flex: 1, marginStart: spacing.xs },
   fill: { flex: 1 },
 });

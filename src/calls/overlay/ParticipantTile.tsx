@@ -28,6 +28,8 @@ export type TileSize = keyof typeof MAX_AVATAR_SIZES;
 interface ParticipantTileProps {
   party: Party;
   name: string;
+  /** Without it, only screen readers get the name. */
+  hasName?: boolean;
   status: string | null;
   isMuted: boolean;
   isSpeaking: boolean;
@@ -39,6 +41,7 @@ interface ParticipantTileProps {
 export function ParticipantTile({
   party,
   name,
+  hasName = true,
   status,
   isMuted,
   isSpeaking,
@@ -55,7 +58,8 @@ export function ParticipantTile({
   const [height, setHeight] = useState(Infinity);
   const avatarSize = Math.min(
     MAX_AVATAR_SIZES[size],
-    height - NAME_CLEARANCE - (status ? STATUS_CLEARANCE : 0),
+    height / 2,
+    height - (hasName ? NAME_CLEARANCE : 0) - (status ? STATUS_CLEARANCE : 0),
   );
 
   return (
@@ -64,7 +68,7 @@ export function ParticipantTile({
       role="img"
       aria-label={label}
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-      style={styles.tile}
+      style={[styles.tile, hasName && styles.namedTile]}
     >
       <PartyGradient party={party} />
       {video ? (
@@ -93,26 +97,30 @@ export function ParticipantTile({
           </Text>
         </View>
       )}
-      <View style={styles.caption}>
-        <View style={[styles.label, video && styles.scrim]}>
-          <UserText
-            text={name}
-            variant="secondaryStrong"
-            tone="onMedia"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            style={styles.name}
-          />
-          {isMuted && (
-            <Icon
-              icon={MicrophoneSlashIcon}
-              size={16}
-              tone="onMedia"
-              weight="fill"
-            />
-          )}
+      {(hasName || isMuted) && (
+        <View style={styles.caption}>
+          <View style={[styles.label, video && styles.scrim]}>
+            {hasName && (
+              <UserText
+                text={name}
+                variant="secondaryStrong"
+                tone="onMedia"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                style={styles.name}
+              />
+            )}
+            {isMuted && (
+              <Icon
+                icon={MicrophoneSlashIcon}
+                size={16}
+                tone="onMedia"
+                weight="fill"
+              />
+            )}
+          </View>
         </View>
-      </View>
+      )}
     </View>
   );
 }
@@ -123,10 +131,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.sm,
-    paddingBottom: spacing.lg,
     borderRadius: radii.card,
     overflow: "hidden",
   },
+  namedTile: { paddingBottom: spacing.lg },
   speakingBorder: {
     position: "absolute",
     inset: 0,

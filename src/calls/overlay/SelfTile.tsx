@@ -20,6 +20,7 @@ export function SelfTile({ call, size }: { call: Call; size: TileSize }) {
     <ParticipantTile
       party={call.ownParticipant}
       name={t("you")}
+      hasName={size !== "small"}
       status={call.ownParticipant.isHeld ? t("status.held") : videoStatus}
       isMuted={isMuted}
       isSpeaking={isSpeaking}

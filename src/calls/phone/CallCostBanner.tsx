@@ -10,6 +10,7 @@ import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { Icon } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
+import { MAX_COMPACT_FONT_SCALE } from "../../ui/text/typography";
 import type { LiveCall } from "../callStore";
 import { CUTOFF_WARNING_SECONDS, getCallUsage } from "../callUsage";
 import { useElapsedSeconds } from "../useElapsedSeconds";
@@ -45,13 +46,22 @@ export function CallCostBanner({ call }: { call: LiveCall }) {
         weight="fill"
       />
       <View style={styles.texts}>
-        <Text variant="bodyStrong" tone={hue}>
+        <Text
+          variant="bodyStrong"
+          tone={hue}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {isEnding
             ? t("cost.endsIn", { time: formatDuration(remainingSeconds) })
             : cost}
         </Text>
         {isEnding && (
-          <Text role="alert" variant="caption" tone={hue}>
+          <Text
+            role="alert"
+            variant="caption"
+            tone={hue}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {needsCredit ? cost : t("cost.dailyLimit")}
           </Text>
         )}
@@ -66,7 +76,11 @@ export function CallCostBanner({ call }: { call: LiveCall }) {
           />
         )
       ) : (
-        <Text variant="secondary" tone={hue}>
+        <Text
+          variant="secondary"
+          tone={hue}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {t("cost.minutesLeft", { value: Math.floor(remainingSeconds / 60) })}
         </Text>
       )}

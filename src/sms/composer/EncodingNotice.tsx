@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Chip } from "../../ui/Chip";
 import { Text } from "../../ui/Text";
+import { MAX_COMPACT_FONT_SCALE } from "../../ui/text/typography";
 import {
   findExtensionCharacter,
   findNonGsmCharacter,
@@ -38,7 +39,11 @@ export function EncodingNotice({ text, onChangeText }: EncodingNoticeProps) {
     const extensionCharacter = findExtensionCharacter(body);
     return (
       extensionCharacter !== undefined && (
-        <Text variant="caption" tone="muted">
+        <Text
+          variant="caption"
+          tone="muted"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {t("encoding.extension", { character: extensionCharacter })}
         </Text>
       )
@@ -46,7 +51,12 @@ export function EncodingNotice({ text, onChangeText }: EncodingNoticeProps) {
   }
   return (
     <View style={styles.notice}>
-      <Text aria-live="polite" variant="caption" tone="warning">
+      <Text
+        aria-live="polite"
+        variant="caption"
+        tone="warning"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {t(`encoding.${classifyCharacter(character)}`, { character })}
       </Text>
       {irreplaceableCharacter === undefined && (

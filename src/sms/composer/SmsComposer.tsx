@@ -16,6 +16,7 @@ import { Chip } from "../../ui/Chip";
 import { IconButton } from "../../ui/IconButton";
 import { Spinner } from "../../ui/Spinner";
 import { Text } from "../../ui/Text";
+import { MAX_COMPACT_FONT_SCALE } from "../../ui/text/typography";
 import { TextInput } from "../../ui/TextInput";
 import { TextSpan } from "../../ui/TextSpan";
 import { MIN_TOUCH_SIZE, spacing } from "../../ui/theme/tokens";
@@ -75,7 +76,12 @@ export function SmsComposer({
         />
         <EncodingNotice text={text} onChangeText={setText} />
         {isTooLong && (
-          <Text role="alert" variant="label" tone="danger">
+          <Text
+            role="alert"
+            variant="label"
+            tone="danger"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {t("composer.tooLong", { limit: MAX_SEGMENT_COUNT })}
           </Text>
         )}
@@ -86,7 +92,11 @@ export function SmsComposer({
             label={joinDetails([segments, quote && formatCents(costCents)])}
             hue={isTooLong ? "danger" : "paid"}
           />
-          <Text variant="caption" tone="muted">
+          <Text
+            variant="caption"
+            tone="muted"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {t("composer.remaining", { total: remainingUnitCount })}
             {credit && (
               <TextSpan

@@ -37,14 +37,20 @@ export function SmsBubble({ record, onResend }: SmsBubbleProps) {
         <UserText selectable text={record.body} align="content" />
       </View>
       <View style={styles.status}>
-        <Icon size={16} {...STATUS_ICONS[record.status]} />
-        <Text variant="caption" tone={isFailed ? "danger" : "muted"}>
-          {t(isFailed ? "thread.refunded" : "thread.charged", {
-            status: t(`status.${record.status}`),
-            time: formatTime(record.createdAt),
-            cost: formatCents(record.costCents),
-          })}
-        </Text>
+        <View style={styles.statusLine}>
+          <Icon size={16} {...STATUS_ICONS[record.status]} />
+          <Text
+            variant="caption"
+            tone={isFailed ? "danger" : "muted"}
+            style={styles.statusText}
+          >
+            {t(isFailed ? "thread.refunded" : "thread.charged", {
+              status: t(`status.${record.status}`),
+              time: formatTime(record.createdAt),
+              cost: formatCents(record.costCents),
+            })}
+          </Text>
+        </View>
         {isFailed && (
           <ScalePressable
             disabled={!onResend}
@@ -76,6 +82,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.paid.soft,
   },
   status: {
+    alignSelf: "stretch",
     minHeight: 28,
     paddingTop: spacing.xs,
     flexDirection: "row",
@@ -85,6 +92,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: "flex-end",
     columnGap: spacing.xs,
   },
+  statusLine: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+  },
+  statusText: { flexShrink: 1 },
   resend: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: "center",
