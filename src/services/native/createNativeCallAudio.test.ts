@@ -87,6 +87,13 @@ test("stopping the ringback on iOS keeps the call's audio session", async () => 
   expect(mockPlayer.remove).not.toHaveBeenCalled();
 });
 
+test("a call on iOS retains the audio session with a paused player", () => {
+  createNativeCallAudio().startSession({ isVideo: false });
+
+  expect(mockPlayer.play).toHaveBeenCalledTimes(1);
+  expect(mockPlayer.pause).toHaveBeenCalledTimes(1);
+});
+
 test("a ringback that is stopped while it starts does not play", async () => {
   const callAudio = createNativeCallAudio();
 

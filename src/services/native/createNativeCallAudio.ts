@@ -18,19 +18,26 @@ const RING_UNTIL_STOPPED = -1;
 const ANDROID_12_API_LEVEL = 31;
 
 /**
- * The player is never released. On iOS, expo-audio deactivates the audio session when a player is
- * released, or stops without `keepAudioSessionActive`, and that would silence the call.
+ * On iOS, expo-audio deactivates the audio session, which silences a call, when it releases the
+ * last player that has played with `keepAudioSessionActive`. This player is therefore never released.
  */
 function createSound(source: number, { loop }: { loop: boolean }) {
   let player: AudioPlayer | undefined;
   let isStopped = true;
 
-  async function startPlayer() {
+  function getPlayer(): AudioPlayer {
     player ??= createAudioPlayer(source, { keepAudioSessionActive: true });
-    player.loop = loop;
+    return player;
+  }
+
+  async function startPlayer() {
+    getPlayer().loop = loop;
     // The end of a voice note disables every expo-audio player until audio is enabled again.
-    await Promise.all([setIsAudioActiveAsync(true), player.seekTo(0, 0, 0)]);
-    if (!isStopped) player.play();
+    await Promise.all([
+      setIsAudioActiveAsync(true),
+      getPlayer().seekTo(0, 0, 0),
+    ]);
+    if (!isStopped) getPlayer().play();
   }
 
   return {
@@ -43,6 +50,11 @@ function createSound(source: number, { loop }: { loop: boolean }) {
     stop() {
       isStopped = true;
       player?.pause();
+    },
+    /** Keeps the session active when the player of a paused voice note is released. */
+    retainAudioSession() {
+      getPlayer().play();
+      getPlayer().pause();
     },
   };
 }
@@ -70,6 +82,7 @@ export function createNativeCallAudio(): CallAudio {
     startSession({ isVideo }) {
       isSpeakerDefault = isVideo;
       InCallManager.start({ media: isVideo ? "video" : "audio" });
+      if (Platform.OS === "ios") alert.retainAudioSession();
     },
     stopSession: () => InCallManager.stop(),
     setSpeakerOn(isSpeakerOn) {
