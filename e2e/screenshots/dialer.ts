@@ -52,6 +52,10 @@ test("keypad-refusals", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "contacts-permission");
 
   await page.getByRole("tab", { name: t("dialer:segments.keypad") }).click();
+  await page.getByRole("button", { name: t("dialer:paste") }).click();
+  await page.getByText(t("dialer:nothingToPaste")).waitFor();
+  await captureScreen(page, "keypad-nothing-to-paste");
+
   await page.getByRole("textbox").fill("+61491570159");
   await page.getByText(t("dialer:creditNeeded")).waitFor();
   await callButton.click();

@@ -46,7 +46,7 @@ function getNumberField() {
 
 async function enterQuotedNumber() {
   await enterText("Phone number", MOBILE_PHONE);
-  await screen.findByText("Mobile");
+  await screen.findByText(/Mobile$/);
 }
 
 function refuseQuotes(code) {

@@ -122,6 +122,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
   },
-  countryName: { flex: 1 },
+  countryName: { flex: 1, paddingVertical: spacing.xs },
   input: { flex: 1, alignSelf: "stretch" },
 }));

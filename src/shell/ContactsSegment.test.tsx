@@ -9,6 +9,7 @@ import {
 import { fakeServer } from "../testing/fakeServer";
 import { enterText, pressButton } from "../testing/interactions";
 import { renderScreen } from "../testing/renderScreen";
+import { setFontScale } from "../testing/setFontScale";
 import { ContactsSegment } from "./ContactsSegment";
 
 const ZOE = { name: "Zoe", phoneNumbers: ["202 555 0143"] };
@@ -23,11 +24,24 @@ async function renderContacts(permissionStatus = "granted") {
   return renderScreen(<ContactsSegment />, { services });
 }
 
+beforeEach(() => setFontScale(1));
+
 test("a Linnet user's row offers the free call instead of the paid one", async () => {
   await renderContacts();
 
   expect(await screen.findByLabelText("Free call: Zoe")).toBeOnTheScreen();
   expect(screen.queryByLabelText("Call their phone: Zoe")).toBeNull();
+});
+
+test("with large text, a contact's actions are only in its sheet", async () => {
+  setFontScale(2);
+  await renderContacts();
+  await screen.findByText("On Linnet · free");
+  expect(screen.queryByLabelText("Free call: Zoe")).toBeNull();
+
+  await pressButton(/^Zoe/);
+
+  expect(await screen.findByText("Video call")).toBeOnTheScreen();
 });
 
 test("only numbers are sent to the server", async () => {

@@ -63,7 +63,7 @@ function WaitingCall({
           onPress={() => endCall(call.id)}
         />
       </View>
-      <View style={!isLargeText && styles.row}>
+      <View style={isLargeText ? styles.column : styles.row}>
         <Button
           label={t("actions.endAndAnswer")}
           variant="soft"
@@ -130,6 +130,7 @@ function CallSummary({ call, status }: { call: Call; status: string }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  column: { gap: spacing.xs },
   texts: { flex: 1, marginStart: spacing.xs },
   fill: { flex: 1 },
 });

@@ -48,7 +48,10 @@ export async function sendSms(sms: QuotedSms): Promise<void> {
   } catch (error) {
     if (hasErrorCode(error, "insufficient_credit")) {
       const cost = formatCents(expectedCostCents);
-      void promptForCredit(i18n.t("insufficientCredit", { ns: "sms", cost }), quote.phone);
+      void promptForCredit(
+        i18n.t("insufficientCredit", { ns: "sms", cost }),
+        quote.phone,
+      );
     } else if (hasErrorCode(error, "price_changed")) {
       const requotedSms = { quote: await refreshQuote(quote.phone), body };
       if (await requestSmsConfirmation(requotedSms, "priceChanged")) {

@@ -42,6 +42,7 @@ export function SmsBubble({ record, onResend }: SmsBubbleProps) {
           <Text
             variant="caption"
             tone={isFailed ? "danger" : "muted"}
+            align="end"
             style={styles.statusText}
           >
             {t(isFailed ? "thread.refunded" : "thread.charged", {
