@@ -103,7 +103,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   resend: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: "center",
+    // The touch target extends beyond the line without making it taller.
     marginVertical: -10,
+    paddingVertical: spacing.md,
     paddingStart: spacing.xs,
   },
 }));
