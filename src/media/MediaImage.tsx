@@ -9,15 +9,15 @@ import { isServerMedia, type Media } from "./types";
 interface MediaImageProps {
   media: Media;
   uri: string | null;
-  /** Decodes every pixel instead of only those that the view shows, for zooming. */
-  hasFullResolution?: boolean;
+  /** Decodes every pixel, for zooming, and plays an animation even with reduced motion. */
+  isFullScreen?: boolean;
 }
 
 /** Fills its parent with the image at `uri`, or with the blurred placeholder until there is one. */
 export function MediaImage({
   media,
   uri,
-  hasFullResolution = false,
+  isFullScreen = false,
 }: MediaImageProps) {
   const isMotionReduced = useReducedMotion();
   const blurhash = isServerMedia(media) ? media.blurhash : null;
@@ -30,8 +30,8 @@ export function MediaImage({
       recyclingKey={getContentSource(media).key}
       // The file is already on disk, where sign-out and Clear cache can delete it.
       cachePolicy="memory"
-      allowDownscaling={!hasFullResolution}
-      autoplay={!isMotionReduced}
+      allowDownscaling={!isFullScreen}
+      autoplay={isFullScreen || !isMotionReduced}
       transition={durations.fadeMs}
       style={StyleSheet.absoluteFill}
     />

@@ -14,6 +14,7 @@ import {
 } from "./downloads/downloadSettingsStore";
 import { resetFileStatuses } from "./downloads/fileStatusStore";
 import { AutoDownloadScreen } from "./settings/AutoDownloadScreen";
+import { SharedMediaList } from "./shared/SharedMediaList";
 import { startMedia } from "./startMedia";
 
 const PICKED_PHOTO = {
@@ -291,6 +292,35 @@ describe("receiving", () => {
     await waitFor(async () =>
       expect(await services.files.cache.findFile(DOCUMENT.mediaKey)).toBeNull(),
     );
+    stopMedia();
+  });
+
+  test("a message deleted for all leaves the shared files", async () => {
+    const conversation = new FakeConversation();
+    const message = conversation.addMessage({
+      kind: "file",
+      media: DOCUMENT,
+      mediaKey: DOCUMENT.mediaKey,
+    });
+    const path = "/conversations/{conversation_id}/media";
+    await startTestSync([conversation], services);
+    const stopMedia = startMedia(services);
+    fakeServer.onRequest("get", path, { items: [message] });
+    await renderScreen(
+      <SharedMediaList conversationId={conversation.id} category="files" />,
+      { services },
+    );
+    await screen.findByText(DOCUMENT.fileName);
+    fakeServer.onRequest("get", path, { items: [] });
+
+    await act(() =>
+      fakeServer.publishEvent(
+        "message:updated",
+        conversation.deleteMessage(message.sequence, "all"),
+      ),
+    );
+
+    expect(await screen.findByText("No files yet")).toBeOnTheScreen();
     stopMedia();
   });
 

@@ -9,6 +9,8 @@ import { MAX_LEVEL, resampleWaveform } from "./levels";
 const HEIGHT = 26;
 const BAR_WIDTH = 3;
 const BAR_STRIDE = 5;
+/** A narrower waveform would look like punctuation. */
+const MIN_WIDTH = 20;
 
 interface WaveformProps {
   levels: readonly number[];
@@ -27,7 +29,7 @@ function buildBarPath(level: number, index: number): string {
 export function Waveform({ levels, progress, isLive = false }: WaveformProps) {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
-  const barCount = Math.max(1, Math.floor(width / BAR_STRIDE));
+  const barCount = width < MIN_WIDTH ? 0 : Math.floor(width / BAR_STRIDE);
   const barLevels = isLive
     ? Array.from(
         { length: barCount },

@@ -33,9 +33,13 @@ function createPhotoFields(name) {
 }
 
 /** Opens the second of three photos, which have a text message between them. */
-async function openSecondPhoto() {
+async function openSecondPhoto(relationship = "friend") {
   const services = createTestServices();
   await startTestSync([conversation], services);
+  fakeServer.onRequest("get", "/users/{id}", {
+    ...conversation.peers[0],
+    relationship,
+  });
   const result = await renderScreen(
     <ConversationScreen conversationId={conversation.id} />,
     {
@@ -118,6 +122,17 @@ test("paging continues into media that only the server has", async () => {
 test("a photo that the policy refuses is downloaded only if it was the one tapped", async () => {
   updateDownloadPolicy("wifi", { photos: false });
   await openSecondPhoto();
+
+  await performAction("increment");
+
+  expect(
+    await screen.findByLabelText("Download Photo, 2 KB"),
+  ).toBeOnTheScreen();
+  expect(fakeServer.getRequests("get", "/media/{key}")).toHaveLength(1);
+});
+
+test("paging downloads nothing from a non-friend", async () => {
+  await openSecondPhoto("none");
 
   await performAction("increment");
 

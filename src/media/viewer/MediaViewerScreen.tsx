@@ -68,7 +68,9 @@ function MediaViewer({ request }: { request: ViewerRequest }) {
       <ViewerControls
         item={currentItem}
         autoDownload={
-          currentItem.id === request.initialItemId ? "always" : "policy"
+          currentItem.id === request.initialItemId
+            ? "always"
+            : request.autoDownload
         }
         player={player}
         hasBars={hasBars}

@@ -31,7 +31,7 @@ const MAX_CAPTION_HEIGHT = 132;
 
 interface ViewerControlsProps {
   item: ViewerItem;
-  autoDownload: AutoDownload;
+  autoDownload?: AutoDownload;
   player: VideoPlayer | null;
   /** Shows the header and the footer. */
   hasBars: boolean;

@@ -30,7 +30,7 @@ export function ViewerPage({
     <View style={[size, styles.page]}>
       <MediaThumbnail media={media} shouldDownload={isVideo && uri !== null} />
       {uri !== null && !isVideo && (
-        <MediaImage media={media} uri={uri} hasFullResolution />
+        <MediaImage media={media} uri={uri} isFullScreen />
       )}
       {uri !== null && isVideo && isCurrent && (
         <VideoPlayer key={uri} uri={uri} onPlayerChange={onPlayerChange} />

@@ -3,6 +3,7 @@ import { Keyboard } from "react-native";
 import { create } from "zustand";
 
 import type { MediaItem } from "../MediaItem";
+import type { AutoDownload } from "../useMediaFile";
 
 /** Only `id` and `media` are required, because a post's media has no message. */
 export type ViewerItem = Pick<MediaItem, "id" | "media"> & Partial<MediaItem>;
@@ -11,6 +12,8 @@ export interface ViewerRequest {
   /** Newest first, so that loading older items changes no index. */
   items: ViewerItem[];
   initialItemId: string;
+  /** Applies to every item but the initial one, which always downloads. */
+  autoDownload?: AutoDownload;
   /** The conversation whose older media follows `items`. */
   conversationId?: string;
   /** Puts older items towards the start edge, as on a timeline, instead of following the order of `items`. */

@@ -4,17 +4,17 @@ import { toUnsentMessage } from "../../messages/data/toMessage";
 import type { Message } from "../../messages/data/types";
 import { getSyncContext } from "../../sync/syncContext";
 import { toMediaItems } from "../MediaItem";
+import type { AutoDownload } from "../useMediaFile";
 import { openMediaViewer } from "./mediaViewerStore";
 
 const VISUAL_KINDS: Message["kind"][] = ["image", "animation", "video"];
 const MAX_STORED_ITEM_COUNT = 400;
 
 /** Opens the viewer on `message`, among the conversation's photos and videos on this device. */
-export async function openMessageMedia({
-  id,
-  conversationId,
-  sequence,
-}: Message): Promise<void> {
+export async function openMessageMedia(
+  { id, conversationId, sequence }: Message,
+  autoDownload: AutoDownload,
+): Promise<void> {
   // Read first: a message that is acknowledged meanwhile is then in both lists rather than neither.
   const unsentMessages = useOutboxStore
     .getState()
@@ -43,6 +43,7 @@ export async function openMessageMedia({
     ]),
     initialItemId: id,
     conversationId,
+    autoDownload,
     isChronological: true,
   });
 }

@@ -20,12 +20,14 @@ export function MessageMediaHost({ message, children }: MessageMediaHostProps) {
   const progress = useUploadProgress(message.id) ?? 0;
   const isUploading = message.attachment && message.status === "sending";
 
+  const autoDownload = allowsAutoDownload ? "policy" : "never";
   const host: MediaHost = {
-    autoDownload: allowsAutoDownload ? "policy" : "never",
+    autoDownload,
     upload: isUploading
       ? { progress, onCancel: () => discardMessage(message.id) }
       : null,
-    openViewer: () => void openMessageMedia(message).catch(showErrorToast),
+    openViewer: () =>
+      void openMessageMedia(message, autoDownload).catch(showErrorToast),
     Pressable: BubblePressable,
   };
   return <MediaHostContext value={host}>{children}</MediaHostContext>;
