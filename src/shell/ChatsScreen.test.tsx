@@ -43,6 +43,15 @@ function enterSearch(text) {
   );
 }
 
+test("an account without chats shows the empty state and no search field", async () => {
+  await startTestSync([]);
+
+  await renderScreen(<ChatsScreen />);
+
+  expect(await screen.findByText(/No chats yet/)).toBeOnTheScreen();
+  expect(screen.queryByPlaceholderText("Search chats and messages")).toBeNull();
+});
+
 describe("a row", () => {
   test("names the sender in a group", async () => {
     await renderChats();

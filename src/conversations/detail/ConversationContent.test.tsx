@@ -63,6 +63,18 @@ describe("groups", () => {
     expect(screen.getByLabelText("Message")).toHaveDisplayValue("Ask @kenji ");
   });
 
+  test("Read by lists the members of a large group", async () => {
+    const otherPeers = [...GROUP.otherPeers, ...Array(20).fill({})];
+    await renderConversation(
+      createFriendConversation(OUTGOING_FIELDS, { ...GROUP, otherPeers }),
+    );
+
+    await fireEvent(screen.getByText("Door 4411"), "longPress");
+    await pressButton("Read by");
+
+    expect(await screen.findByText("Kenji Mori")).toBeOnTheScreen();
+  });
+
   test.each([0, 1])("Read by counts %d readers", async (readCount) => {
     const conversation = createFriendConversation(OUTGOING_FIELDS, GROUP);
     conversation.addReceipt(conversation.peer.id, { read: readCount });

@@ -7,6 +7,7 @@ import { useUserProfile } from "../../friends/useUserProfile";
 import { openReportSheet } from "../../moderation/reportStore";
 import { Button } from "../../ui/Button";
 import { Text } from "../../ui/Text";
+import { MAX_COMPACT_FONT_SCALE } from "../../ui/text/typography";
 import { createThemedStyles } from "../../ui/theme/createThemedStyles";
 import { spacing } from "../../ui/theme/tokens";
 
@@ -39,7 +40,12 @@ export function RelationshipBar({ userId }: { userId: string }) {
 
   return (
     <View style={styles.bar}>
-      <Text variant="secondary" tone="muted" align="center">
+      <Text
+        variant="secondary"
+        tone="muted"
+        align="center"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {t(`relationship.${relationship}`)}
       </Text>
       <View style={styles.buttons}>

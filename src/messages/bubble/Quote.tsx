@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useCurrentUser } from "../../auth/sessionStore";
+import { getLatestProfile } from "../../conversations/data/profiles";
 import { getDisplayName } from "../../friends/getDisplayName";
 import { Icon } from "../../ui/Icon";
 import { createThemedStyles } from "../../ui/theme/createThemedStyles";
@@ -24,11 +25,12 @@ export function Quote({ source, title }: QuoteProps) {
   const { t } = useTranslation("messages");
   const styles = useStyles();
   const { id: userId } = useCurrentUser();
+  // The outbox and the composer hold their own copy of a quoted message.
   const heading =
     title ??
     (source?.sender.id === userId
       ? t("you")
-      : source && getDisplayName(source.sender));
+      : source && getDisplayName(getLatestProfile(source.sender)));
   const icon = source && getMessageIcon(source);
 
   return (
