@@ -3,14 +3,14 @@ import { useTranslation } from "react-i18next";
 
 import { formatCents } from "../i18n/formatting";
 import { Button } from "../ui/Button";
-import { useIsLargeText } from "../ui/text/useIsLargeText";
+import { useIsNarrowScreen } from "../ui/useIsNarrowScreen";
 import { openBuyCredit } from "./purchase/buyCreditStore";
 import { useCredit } from "./useCredit";
 
 export function BalanceButton() {
   const { t } = useTranslation("credit");
   const { data: credit } = useCredit();
-  const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
   const balance = credit && formatCents(credit.balanceCents);
 
   return (
@@ -19,7 +19,7 @@ export function BalanceButton() {
       accessibilityLabel={
         balance ? t("balanceButton", { balance }) : t("buy.title")
       }
-      icon={isLargeText ? undefined : WalletIcon}
+      icon={isNarrowScreen ? undefined : WalletIcon}
       iconWeight="fill"
       variant="soft"
       hue="paid"

@@ -1,6 +1,5 @@
 import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 
 import { useContactName } from "../../contacts/useContactName";
 import { openKeypad } from "../../dialer/openKeypad";
@@ -10,16 +9,14 @@ import { formatPhoneNumber } from "../../phone/phoneNumbers";
 import { PhoneAvatar } from "../../ui/avatar/PhoneAvatar";
 import { IconButton } from "../../ui/IconButton";
 import { ScreenHeader } from "../../ui/ScreenHeader";
-
-/** In a narrower header, the avatar would truncate the number. */
-const MIN_AVATAR_HEADER_WIDTH = 350;
+import { useIsNarrowScreen } from "../../ui/useIsNarrowScreen";
 
 export function SmsThreadHeader({ phone }: { phone: string }) {
   const { t } = useTranslation(["sms", "contacts"]);
   const contactName = useContactName(phone);
   const number = isolateLeftToRight(formatPhoneNumber(phone));
-  const { width, fontScale } = useWindowDimensions();
-  const hasAvatar = width / fontScale >= MIN_AVATAR_HEADER_WIDTH;
+  // On a narrow screen, the avatar would truncate the number.
+  const hasAvatar = !useIsNarrowScreen();
 
   return (
     <ScreenHeader
