@@ -40,6 +40,12 @@ test("edit-profile", async ({ openApp, captureScreen, t }) => {
   await page.getByLabel(t("profile:form.handle")).waitFor();
   await captureScreen(page, "edit-profile");
 
+  await page.route("**/me", (route) => route.abort());
+  await page.getByLabel(t("profile:form.handle")).fill("sam_okafor");
+  await page.getByRole("button", { name: t("save") }).click();
+  await page.getByText(t("errors:offline")).waitFor();
+  await captureScreen(page, "edit-profile-offline");
+
   await page.getByLabel(t("profile:form.handle")).fill("sam okafor");
   await page.getByRole("button", { name: t("back"), exact: true }).click();
   await captureScreen(page, "edit-profile-discard");

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { updateSession } from "../auth/session";
+import { RequestErrorBanner } from "../connection/RequestErrorBanner";
 import { ProfileFields } from "../profile/ProfileFields";
 import { ProfilePhotoEditor } from "../profile/ProfilePhotoEditor";
 import { useProfileForm } from "../profile/useProfileForm";
@@ -31,11 +32,14 @@ export function ProfileSetupScreen() {
       isPadded
       header={<ScreenHeader onBack={returnToLanguageStep} />}
       footer={
-        <Button
-          label={t("profileSetup.submit")}
-          isLoading={form.isSaving}
-          onPress={form.submitForm}
-        />
+        <>
+          <RequestErrorBanner error={form.requestError} />
+          <Button
+            label={t("profileSetup.submit")}
+            isLoading={form.isSaving}
+            onPress={form.submitForm}
+          />
+        </>
       }
       style={styles.content}
     >

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "../ui/Text";
+import { MAX_COMPACT_FONT_SCALE } from "../ui/text/typography";
 import { spacing } from "../ui/theme/tokens";
 
 interface StepHeadingProps {
@@ -10,6 +11,7 @@ interface StepHeadingProps {
   description: string;
 }
 
+/** Its text grows less than the form below it, which must stay in view on a small screen. */
 export function StepHeading({
   illustration,
   title,
@@ -18,10 +20,19 @@ export function StepHeading({
   return (
     <View style={styles.heading}>
       <View style={styles.illustration}>{illustration}</View>
-      <Text role="heading" variant="title" align="center">
+      <Text
+        role="heading"
+        variant="title"
+        align="center"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {title}
       </Text>
-      <Text tone="muted" align="center">
+      <Text
+        tone="muted"
+        align="center"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {description}
       </Text>
     </View>

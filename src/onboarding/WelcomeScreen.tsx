@@ -12,6 +12,7 @@ import { parsePhoneNumber } from "../phone/phoneNumbers";
 import { Button } from "../ui/Button";
 import { Screen } from "../ui/Screen";
 import { Text } from "../ui/Text";
+import { MAX_COMPACT_FONT_SCALE } from "../ui/text/typography";
 import { useIsLargeText } from "../ui/text/useIsLargeText";
 import { spacing } from "../ui/theme/tokens";
 import { LanguageSwitch } from "./LanguageSwitch";
@@ -55,7 +56,12 @@ export function WelcomeScreen() {
         isDisabled={lockoutSeconds > 0}
         onPress={submitPhone}
       />
-      <Text variant="caption" tone="muted" align="center">
+      <Text
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        variant="caption"
+        tone="muted"
+        align="center"
+      >
         {t("welcome.smsNotice")}
       </Text>
     </>
@@ -66,10 +72,19 @@ export function WelcomeScreen() {
       {isLargeText ? <View style={styles.spacer} /> : <WelcomeIllustration />}
       <LanguageSwitch style={styles.languageSwitch} />
       <View style={styles.introduction}>
-        <Text role="heading" variant="display" align="center">
+        <Text
+          role="heading"
+          variant="display"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          align="center"
+        >
           {t("common:appName")}
         </Text>
-        <Text tone="muted" align="center">
+        <Text
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          tone="muted"
+          align="center"
+        >
           {t("welcome.tagline")}
         </Text>
       </View>

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { RequestErrorBanner } from "../connection/RequestErrorBanner";
 import { Button } from "../ui/Button";
 import { showToast } from "../ui/overlays/toastStore";
 import { useDiscardConfirmation } from "../ui/overlays/useDiscardConfirmation";
@@ -28,12 +29,15 @@ export function EditProfileScreen() {
       isPadded
       header={<ScreenHeader title={t("edit")} />}
       footer={
-        <Button
-          label={t("common:save")}
-          isLoading={form.isSaving}
-          isDisabled={!form.hasChanges}
-          onPress={form.submitForm}
-        />
+        <>
+          <RequestErrorBanner error={form.requestError} />
+          <Button
+            label={t("common:save")}
+            isLoading={form.isSaving}
+            isDisabled={!form.hasChanges}
+            onPress={form.submitForm}
+          />
+        </>
       }
     >
       <View style={styles.avatar}>

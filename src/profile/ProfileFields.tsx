@@ -2,7 +2,6 @@ import { type ComponentRef, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextInput, View } from "react-native";
 
-import { RequestErrorBanner } from "../connection/RequestErrorBanner";
 import { SlugField } from "../ui/SlugField";
 import { TextField } from "../ui/TextField";
 import { spacing } from "../ui/theme/tokens";
@@ -55,7 +54,6 @@ export function ProfileFields({ form }: { form: ProfileForm }) {
         enterKeyHint="done"
         onSubmitEditing={form.submitForm}
       />
-      <RequestErrorBanner error={form.requestError} />
     </View>
   );
 }

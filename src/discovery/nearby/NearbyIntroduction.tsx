@@ -10,6 +10,7 @@ import { UserAvatar } from "../../ui/avatar/UserAvatar";
 import { Card } from "../../ui/Card";
 import { IconCircle } from "../../ui/IconCircle";
 import { Text } from "../../ui/Text";
+import { useIsLargeText } from "../../ui/text/useIsLargeText";
 import { createThemedStyles } from "../../ui/theme/createThemedStyles";
 import { radii, spacing } from "../../ui/theme/tokens";
 import { applyOpacity } from "../../ui/theme/tones";
@@ -29,21 +30,25 @@ const AVATARS = [
 export function NearbyIntroduction() {
   const { t } = useTranslation("discovery");
   const styles = useStyles();
+  // The facts must be in view when the user opts in, so large text replaces the illustration.
+  const isLargeText = useIsLargeText();
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <View aria-hidden style={styles.ring}>
-        <View style={styles.ring}>
-          <IconCircle icon={MapPinIcon} hue="success" size={88} />
+      {!isLargeText && (
+        <View aria-hidden style={styles.ring}>
+          <View style={styles.ring}>
+            <IconCircle icon={MapPinIcon} hue="success" size={88} />
+          </View>
+          {AVATARS.map(({ seed, size, ...offsets }) => (
+            <UserAvatar
+              key={seed}
+              userId={seed}
+              size={size}
+              style={[styles.avatar, offsets]}
+            />
+          ))}
         </View>
-        {AVATARS.map(({ seed, size, ...offsets }) => (
-          <UserAvatar
-            key={seed}
-            userId={seed}
-            size={size}
-            style={[styles.avatar, offsets]}
-          />
-        ))}
-      </View>
+      )}
       <Text role="heading" variant="heading" align="center">
         {t("nearby.introduction")}
       </Text>
