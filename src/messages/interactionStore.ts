@@ -9,7 +9,7 @@ export type ComposerMode =
 export type MessageOverlayType =
   "menu" | "emojiPicker" | "forward" | "readBy" | "reactions";
 
-export interface InteractionState {
+interface InteractionState {
   composerMode: ComposerMode | null;
   overlayType: MessageOverlayType | null;
   /** The subject of the overlay. It is kept after closing, for the exit animation. */

@@ -18,7 +18,7 @@ function updatePages(
   }));
 }
 
-export function flattenPosts(data: PostPages | undefined): Post[] {
+function flattenPosts(data: PostPages | undefined): Post[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
 }
 

@@ -5,5 +5,5 @@ import type { Schemas } from "../../api/types";
 export type Channel = Schemas["ChannelResponse"];
 export type ChannelSummary = Schemas["ChannelSummary"];
 export type Post = Schemas["PostResponse"];
-export type PostPage = Schemas["PostPage"];
+type PostPage = Schemas["PostPage"];
 export type PostPages = InfiniteData<PostPage>;

@@ -5,10 +5,9 @@ import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { NextPageStatus } from "../../connection/PagedList";
 import { QueryPlaceholder } from "../../connection/QueryPlaceholder";
-import { RequestErrorBanner } from "../../connection/RequestErrorBanner";
 import { Button } from "../../ui/Button";
-import { Spinner } from "../../ui/Spinner";
 import { spacing } from "../../ui/theme/tokens";
 import { useBottomInset } from "../../ui/useBottomInset";
 import type { PostQuery } from "../data/postQueries";
@@ -88,17 +87,7 @@ export function PostList({
         renderItem={renderPost}
         ListHeaderComponent={header}
         ListEmptyComponent={renderEmptyList()}
-        ListFooterComponent={
-          <View style={styles.footer}>
-            {query.isFetchingNextPage && <Spinner />}
-            {query.isFetchNextPageError && !query.isFetchingNextPage && (
-              <RequestErrorBanner
-                error={query.error}
-                onRetry={query.loadNextPage}
-              />
-            )}
-          </View>
-        }
+        ListFooterComponent={<NextPageStatus query={query} />}
         contentContainerStyle={{ paddingBottom: bottomInset }}
         maintainVisibleContentPosition={{ disabled: !isDeferring }}
         onEndReached={query.loadNextPage}
@@ -126,7 +115,6 @@ export function PostList({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  footer: { paddingHorizontal: spacing.gutter },
   newPostsButton: {
     position: "absolute",
     top: spacing.xs,
