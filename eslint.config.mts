@@ -90,6 +90,11 @@ export default defineConfig(
           message:
             "The package index adds 5 MB to the bundle. Import phosphor-react-native/src/icons/<Name>.",
         },
+        {
+          name: "@shopify/flash-list",
+          importNames: ["FlashList"],
+          message: "Use src/ui/VirtualList, which prevents a crash.",
+        },
       ],
       "import-x/no-cycle": ["error", { ignoreExternal: true }],
       "import-x/no-restricted-paths": [

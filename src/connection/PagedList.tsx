@@ -1,4 +1,5 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { FlashListProps } from "@shopify/flash-list";
+import { VirtualList } from "../ui/VirtualList";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -48,7 +49,7 @@ export function PagedList<Item>({
     return emptyState;
   }
   return (
-    <FlashList
+    <VirtualList
       {...listProps}
       ref={listRef}
       data={items}

@@ -1,4 +1,5 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { FlashListProps } from "@shopify/flash-list";
+import { VirtualList } from "../ui/VirtualList";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -68,7 +69,7 @@ export function ContactList({
       {items.length === 0 ? (
         <NoResultsState message={t("noResults")} />
       ) : (
-        <FlashList
+        <VirtualList
           ref={listRef}
           data={items}
           keyExtractor={(contact) => contact.phone}

@@ -1,4 +1,4 @@
-import { FlashList } from "@shopify/flash-list";
+import { VirtualList } from "../ui/VirtualList";
 import { router } from "expo-router";
 import { UserPlusIcon } from "phosphor-react-native/src/icons/UserPlus";
 import { useTranslation } from "react-i18next";
@@ -67,7 +67,7 @@ export function FriendList({ searchText }: { searchText: string }) {
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={items}
       keyExtractor={(item) => item.key}

@@ -1,4 +1,5 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
+import { VirtualList } from "../ui/VirtualList";
 import { type ReactNode, type Ref, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -83,7 +84,7 @@ export function FriendSelectionScreen({
       }
     >
       <ConnectionBanner />
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={filterUsers(friends, searchText).filter(
           ({ id }) => !excludedIds.has(id),

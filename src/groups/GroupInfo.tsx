@@ -1,4 +1,4 @@
-import { FlashList } from "@shopify/flash-list";
+import { VirtualList } from "../ui/VirtualList";
 import { router } from "expo-router";
 import { UserPlusIcon } from "phosphor-react-native/src/icons/UserPlus";
 import { useState } from "react";
@@ -45,7 +45,7 @@ function MemberList({ group }: { group: Conversation }) {
   const isSearching = searchText !== "";
 
   return (
-    <FlashList
+    <VirtualList
       data={buildMemberListItems(members, userId, searchText)}
       keyExtractor={({ user }) => user.id}
       renderItem={({ item }) => (

@@ -1,4 +1,4 @@
-import { FlashList } from "@shopify/flash-list";
+import { VirtualList } from "../ui/VirtualList";
 import { useQuery } from "@tanstack/react-query";
 import { GlobeIcon } from "phosphor-react-native/src/icons/Globe";
 import { useMemo } from "react";
@@ -52,7 +52,7 @@ export function RateList({ searchText }: { searchText: string }) {
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={({ country }) => country.region}
       renderItem={({ item }) => <CountryRatesCard {...item} />}

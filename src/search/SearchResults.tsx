@@ -1,4 +1,5 @@
-import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
+import type { ListRenderItemInfo } from "@shopify/flash-list";
+import { VirtualList } from "../ui/VirtualList";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -83,7 +84,7 @@ export function SearchResults({ searchText }: { searchText: string }) {
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}

@@ -1,4 +1,5 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
+import { VirtualList } from "../../ui/VirtualList";
 import { useScrollToTop } from "expo-router";
 import { ArrowUpIcon } from "phosphor-react-native/src/icons/ArrowUp";
 import { type ReactElement, useRef, useState } from "react";
@@ -79,7 +80,7 @@ export function PostList({
 
   return (
     <View style={styles.container}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         aria-label={t("post.listLabel")}
         data={visiblePosts}

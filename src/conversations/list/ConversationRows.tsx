@@ -1,4 +1,5 @@
-import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
+import type { ListRenderItemInfo } from "@shopify/flash-list";
+import { VirtualList } from "../../ui/VirtualList";
 import type { ReactElement } from "react";
 
 import { closeSwipeableRow } from "../../ui/swipe/SwipeableRow";
@@ -24,7 +25,7 @@ export function ConversationRows({ items, header }: ConversationRowsProps) {
   const bottomInset = useBottomInset();
   const listRef = useScrollToTopRef<ListItem>();
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={items}
       renderItem={renderItem}

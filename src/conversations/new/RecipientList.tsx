@@ -1,4 +1,4 @@
-import { FlashList } from "@shopify/flash-list";
+import { VirtualList } from "../../ui/VirtualList";
 import { UsersIcon } from "phosphor-react-native/src/icons/Users";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -26,7 +26,7 @@ export function RecipientList({ searchText }: { searchText: string }) {
 
   const matchingFriends = filterUsers(friends, searchText);
   return (
-    <FlashList
+    <VirtualList
       data={matchingFriends}
       keyExtractor={(friend) => friend.id}
       renderItem={({ item: friend }) => (

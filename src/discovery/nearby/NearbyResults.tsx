@@ -1,4 +1,4 @@
-import { FlashList } from "@shopify/flash-list";
+import { VirtualList } from "../../ui/VirtualList";
 import { GpsSlashIcon } from "phosphor-react-native/src/icons/GpsSlash";
 import { UsersIcon } from "phosphor-react-native/src/icons/Users";
 import { useTransition } from "react";
@@ -40,7 +40,7 @@ export function NearbyResults() {
   }
   if (data && data.items.length > 0) {
     return (
-      <FlashList
+      <VirtualList
         data={data.items}
         keyExtractor={({ user }) => user.id}
         renderItem={({ item: { user, distanceKm } }) => (

@@ -1,4 +1,4 @@
-import { FlashList } from "@shopify/flash-list";
+import { VirtualList } from "../../ui/VirtualList";
 import { router } from "expo-router";
 import { FilesIcon } from "phosphor-react-native/src/icons/Files";
 import { ImagesIcon } from "phosphor-react-native/src/icons/Images";
@@ -99,7 +99,7 @@ export function SharedMediaList({
   }
   return (
     <MediaHostContext value={LIST_MEDIA_HOST}>
-      <FlashList
+      <VirtualList
         data={buildSharedMediaRows(query.data, isGrid ? GRID_COLUMN_COUNT : 1)}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}

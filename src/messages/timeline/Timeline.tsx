@@ -1,4 +1,5 @@
-import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
+import type { ListRenderItemInfo } from "@shopify/flash-list";
+import { VirtualList } from "../../ui/VirtualList";
 import { useCallback, useEffect, useMemo, useState } from "react";
 
 import { ComposerScrollView } from "../composer/ComposerScrollView";
@@ -103,7 +104,7 @@ export function Timeline({
 
   return (
     <>
-      <FlashList
+      <VirtualList
         ref={listRef}
         testID="timeline"
         data={items}

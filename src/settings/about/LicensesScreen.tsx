@@ -1,4 +1,4 @@
-import { FlashList } from "@shopify/flash-list";
+import { VirtualList } from "../../ui/VirtualList";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -26,7 +26,7 @@ export function LicensesScreen() {
 
   return (
     <Screen header={<ScreenHeader title={t("about.licenses")} />}>
-      <FlashList
+      <VirtualList
         data={packageLicenses}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => (

@@ -1,4 +1,5 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
+import { VirtualList } from "../../ui/VirtualList";
 import {
   type ReactElement,
   useCallback,
@@ -58,7 +59,7 @@ export function SmsTimeline({
     );
   }
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       testID="sms-timeline"
       data={records}
