@@ -18,12 +18,15 @@ const TIMING = {
 interface SelectionIndicatorProps {
   selectedIndex: number;
   itemCount: number;
+  /** How far the indicator extends beyond each side of the selected item. */
+  outset?: number;
 }
 
 /** Slides behind the selected one of `itemCount` equally wide siblings. */
 export function SelectionIndicator({
   selectedIndex,
   itemCount,
+  outset = 0,
 }: SelectionIndicatorProps) {
   const { colors } = useTheme();
   const { direction } = useInterfaceScript();
@@ -38,18 +41,19 @@ export function SelectionIndicator({
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.track]}>
-      <Animated.View
-        style={[
-          styles.indicator,
-          { width: `${100 / itemCount}%`, backgroundColor: colors.indicator },
-          offsetStyle,
-        ]}
-      />
+      <Animated.View style={[{ width: `${100 / itemCount}%` }, offsetStyle]}>
+        <View
+          style={[
+            styles.indicator,
+            { marginHorizontal: -outset, backgroundColor: colors.indicator },
+          ]}
+        />
+      </Animated.View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   track: { flexDirection: "row", pointerEvents: "none" },
-  indicator: { borderRadius: radii.pill },
+  indicator: { flex: 1, borderRadius: radii.pill },
 });

@@ -12,6 +12,9 @@ import {
   TAB_BAR_MARGIN,
 } from "./tabBarLayout";
 
+// Keeps a label as wide as its tab inside the indicator's rounded ends.
+const INDICATOR_OUTSET = spacing.xs;
+
 export function TabBar({
   state,
   descriptors,
@@ -45,6 +48,7 @@ export function TabBar({
         <SelectionIndicator
           selectedIndex={state.index}
           itemCount={state.routes.length}
+          outset={INDICATOR_OUTSET}
         />
         {state.routes.map(({ key }, index) => (
           <TabBarItem
@@ -65,7 +69,8 @@ const styles = StyleSheet.create({
   bar: {
     position: "absolute",
     height: TAB_BAR_HEIGHT,
-    padding: spacing.xs,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.xs + INDICATOR_OUTSET,
     borderRadius: TAB_BAR_HEIGHT / 2,
   },
   items: { flex: 1, flexDirection: "row" },

@@ -7,6 +7,7 @@ import { ScalePressable } from "../../ui/ScalePressable";
 import { Text } from "../../ui/Text";
 import { MAX_COMPACT_FONT_SCALE } from "../../ui/text/typography";
 import { useTheme } from "../../ui/theme/useTheme";
+import { useIsCompactLayout } from "../../ui/useIsCompactLayout";
 
 const ICON_SIZE = 24;
 const MAX_REGULAR_LABEL_LENGTH = 9;
@@ -20,6 +21,7 @@ interface TabBarItemProps {
 export function TabBarItem({ options, isSelected, onPress }: TabBarItemProps) {
   const { t } = useTranslation("shell");
   const { colors } = useTheme();
+  const isCompactLayout = useIsCompactLayout();
   const { title = "", tabBarIcon, tabBarBadge = 0 } = options;
   const badgeCount = Number(tabBarBadge);
   const color = isSelected ? colors.accent.text : colors.muted;
@@ -41,7 +43,7 @@ export function TabBarItem({ options, isSelected, onPress }: TabBarItemProps) {
         </View>
       </View>
       <Text
-        variant="tabLabel"
+        variant={isCompactLayout ? "tabLabelCompact" : "tabLabel"}
         align="center"
         numberOfLines={1}
         adjustsFontSizeToFit
@@ -59,7 +61,8 @@ export function TabBarItem({ options, isSelected, onPress }: TabBarItemProps) {
 
 const styles = StyleSheet.create({
   item: { flex: 1, alignItems: "center", justifyContent: "center" },
-  longLabel: { letterSpacing: -0.5 },
+  // A box of the text's own width would clip the last letter.
+  longLabel: { alignSelf: "stretch", letterSpacing: -0.5 },
   // Wider than the icon, which would otherwise wrap "99+".
   badgeAnchor: {
     position: "absolute",

@@ -19,6 +19,7 @@ export const typography = {
   label: { fontSize: 13, lineHeight: 18, fontWeight: "600" },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: "400" },
   tabLabel: { fontSize: 11, lineHeight: 14, fontWeight: "600" },
+  tabLabelCompact: { fontSize: 10, lineHeight: 14, fontWeight: "600" },
   badge: { fontSize: 11, lineHeight: 14, fontWeight: "700" },
   key: { fontSize: 28, lineHeight: 36, fontWeight: "500" },
   pin: { fontSize: 24, lineHeight: 32, fontWeight: "600" },
