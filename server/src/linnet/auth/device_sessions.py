@@ -1,6 +1,7 @@
 """Device sessions. A token only names one; its row decides whether it is valid."""
 
 from datetime import datetime, timedelta
+from functools import lru_cache
 from typing import NamedTuple
 from uuid import UUID
 
@@ -20,6 +21,7 @@ from linnet.users.models import IS_ACTIVE_USER, User
 
 IDLE_TIMEOUT = timedelta(days=180)
 MAX_LISTED_SESSION_COUNT = 100
+MAX_CACHED_TOKEN_COUNT = 10_000
 # Keeps a burst of reconnections from writing one row for each socket.
 ACTIVITY_WRITE_INTERVAL = timedelta(hours=1)
 
@@ -75,12 +77,8 @@ def create_device_session(
 
 
 def authenticate_token(token: str, *, for_update: bool = False) -> AuthenticatedSession:
-    try:
-        claims = decode_token(token)
-    except (PyJWTError, JWTExtendedException):
-        raise ApiError(ErrorCode.UNAUTHORIZED, "token is missing or invalid") from None
     query = LOCK_SESSION_QUERY if for_update else SESSION_QUERY
-    row = query.run_in_transaction({"session_id": UUID(claims["sub"])}).first()
+    row = query.run_in_transaction({"session_id": _decode_session_id(token)}).first()
     if row is None:
         raise ApiError(ErrorCode.UNAUTHORIZED, "token is revoked or expired")
     if row.suspended_at is not None:
@@ -145,3 +143,12 @@ def list_device_sessions(
         .limit(MAX_LISTED_SESSION_COUNT)
     )
     return [DeviceSessionResponse.model_validate(row) for row in rows]
+
+
+# A token has no expiry time, so its result never changes. Failures are not cached.
+@lru_cache(maxsize=MAX_CACHED_TOKEN_COUNT)
+def _decode_session_id(token: str) -> UUID:
+    try:
+        return UUID(decode_token(token)["sub"])
+    except (PyJWTError, JWTExtendedException):
+        raise ApiError(ErrorCode.UNAUTHORIZED, "token is missing or invalid") from None

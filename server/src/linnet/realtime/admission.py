@@ -10,7 +10,7 @@ from threading import Semaphore
 
 from linnet.errors import ApiError, ErrorCode
 
-MAX_CONCURRENT_HANDSHAKE_COUNT = 4
+MAX_CONCURRENT_HANDSHAKE_COUNT = 8
 # Shorter than the 45 s after which Engine.IO closes a socket whose pong is unread.
 ADMISSION_TIMEOUT_SECONDS = 35
 

@@ -8,8 +8,8 @@ from blinker import Signal
 
 from linnet.extensions import socketio
 
-BATCH_SIZE = 50
-BATCH_INTERVAL_SECONDS = 0.04
+BATCH_SIZE = 100
+BATCH_INTERVAL_SECONDS = 0.15
 
 
 @dataclass(slots=True)

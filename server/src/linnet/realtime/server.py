@@ -51,8 +51,13 @@ class RedisClientManager(RedisManager, LocalClientManager):
     """Forwards each event to the LocalClientManager of every web process."""
 
     def __init__(self, redis_url: str) -> None:
-        # Pub/sub ignores the database number, so the channel name carries it.
-        super().__init__(redis_url, channel=f"socketio{urlsplit(redis_url).path}")
+        super().__init__(
+            redis_url,
+            # Pub/sub ignores the database number, so the channel name carries it.
+            channel=f"socketio{urlsplit(redis_url).path}",
+            # One greenlet publishes at a time, so a pool would only add work.
+            redis_options={"single_connection_client": True},
+        )
         self._pending_messages: deque[object] = deque()
         self._publish_lock = Lock()
 
