@@ -23,7 +23,7 @@ test("sticker-picker", async ({ openApp, captureScreen, t }) => {
   await page.unrouteAll();
   await retryButton.click();
   await page
-    .getByRole("tab", { name: "Animals" })
+    .getByRole("button", { name: t("stickers:names.on-my-way") })
     .locator("img")
     .first()
     .waitFor();

@@ -9,6 +9,7 @@ import { ScalePressable } from "../ui/ScalePressable";
 import { createThemedStyles } from "../ui/theme/createThemedStyles";
 import { MIN_TOUCH_SIZE, radii, spacing } from "../ui/theme/tokens";
 import { UserText } from "../ui/UserText";
+import { getStickerLabel } from "./getStickerLabel";
 import { addRecentSticker, useRecentStickerStore } from "./recentStickerStore";
 import { StickerImage } from "./StickerImage";
 
@@ -17,11 +18,6 @@ const RECENT_PACK_ID = "recent";
 interface StickerPackTabsProps {
   packs: Schemas["StickerPackResponse"][];
   onSelect: (mediaKey: string) => void;
-}
-
-/** Turns an id such as "03-thumbs-up" into "thumbs up". */
-function getStickerLabel(stickerId: string): string {
-  return stickerId.replace(/^\d+[-_]/, "").replace(/[-_]/g, " ");
 }
 
 export function StickerPackTabs({ packs, onSelect }: StickerPackTabsProps) {

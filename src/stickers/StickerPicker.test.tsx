@@ -43,7 +43,7 @@ beforeEach(async () => {
 test("pressing a sticker selects its media key", async () => {
   await renderPicker();
 
-  await pressButton("good night");
+  await pressButton("Good night");
 
   expect(onSelect).toHaveBeenCalledWith("night-key");
 });
@@ -54,7 +54,7 @@ test("the picker opens on the recent stickers", async () => {
   await renderPicker();
 
   expect(await screen.findByRole("tab", { name: "Recent" })).toBeSelected();
-  expect(screen.queryByLabelText("hello")).toBeNull();
+  expect(screen.queryByLabelText("Hello")).toBeNull();
 });
 
 test.each([

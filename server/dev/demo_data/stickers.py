@@ -1,5 +1,3 @@
-import unicodedata
-
 from dev.config import REPOSITORY_DIRECTORY
 from linnet.stickers.service import find_sticker_files, import_pack
 
@@ -16,8 +14,7 @@ def create_demo_sticker_packs() -> None:
     import_pack("Linnet", find_sticker_files(LINNET_PACK_DIRECTORY))
     for name, characters in EMOJI_PACKS.items():
         paths_by_id = {
-            f"{index:02}-{unicodedata.name(character).lower()}": EMOJI_DIRECTORY
-            / f"{ord(character):x}.webp"
+            f"{index:02}-{character}": EMOJI_DIRECTORY / f"{ord(character):x}.webp"
             for index, character in enumerate(characters)
         }
         import_pack(name, paths_by_id)
