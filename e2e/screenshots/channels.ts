@@ -90,6 +90,10 @@ test("channel-owner", async ({ openApp, captureScreen, t }) => {
   );
   await removeButton.waitFor();
   await captureScreen(page, "channel-post-photo");
+  await deferFailure("/media").preparePage(page);
+  await pressButton("channels:editor.submit");
+  await captureScreen(page, "channel-post-uploading");
+  await pressButton("media:cancelUpload");
   await removeButton.click();
   await pressButton("common:back");
 
@@ -99,6 +103,12 @@ test("channel-owner", async ({ openApp, captureScreen, t }) => {
     `Minutes: https://example.com/minutes_may\n\n${"The bees are well and the shed is not. ".repeat(20)}`,
   );
   await page.getByText(t("channels:post.readMore")).last().waitFor();
+  await pressButton("channels:post.options");
+  await pressButton("channels:post.delete");
+  await page.getByText(t("channels:post.deleteMessage")).waitFor();
+  await captureScreen(page, "channel-post-delete");
+  await pressButton("common:cancel");
+
   await page.context().setOffline(true);
   await pressButton("channels:post.options");
   await captureScreen(page, "channel-post-menu");
@@ -110,6 +120,18 @@ test("channel-owner", async ({ openApp, captureScreen, t }) => {
   await pressButton("common:save");
   await page.getByText(t("errors:offline")).waitFor();
   await captureScreen(page, "channel-post-offline");
+});
+
+test("channel-muted", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({
+    session: await createUser("Ines Duarte"),
+    path: "/c/trail_notes",
+  });
+  for (const key of ["channels:follow", "channels:mute"]) {
+    await page.getByText(t(key), { exact: true }).click();
+  }
+  await page.getByText(t("channels:muted")).waitFor();
+  await captureScreen(page, "channel-muted");
 });
 
 test("channel-states", async ({ openApp, captureScreen, t }) => {

@@ -266,6 +266,31 @@ describe("the forms", () => {
     await waitFor(() => expect(listBodies()).toEqual([expected, expected]));
   });
 
+  test("an uploading photo shows its progress and can be canceled", async () => {
+    const services = createTestServices();
+    services.mediaPicker.pickFromLibrary.mockResolvedValue([
+      {
+        kind: "image",
+        uri: "file:///photo",
+        fileName: "image.jpeg",
+        mimeType: "image/jpeg",
+      },
+    ]);
+    const uploadFile = jest
+      .spyOn(services.files, "uploadFile")
+      .mockReturnValue(new Promise(() => undefined));
+    await renderScreen(<PostEditorScreen channel={channel} />, { services });
+    await pressButton("Photo or video");
+    await pressButton("Photos and videos");
+    await screen.findByLabelText("Remove Photo");
+    await pressButton("Post");
+    await screen.findByText("Uploading 0%");
+
+    await pressButton("Cancel sending");
+
+    expect(uploadFile.mock.lastCall[2].signal.aborted).toBe(true);
+  });
+
   test("an oversized post names the limit and cannot be sent", async () => {
     await renderScreen(<PostEditorScreen channel={channel} />);
 

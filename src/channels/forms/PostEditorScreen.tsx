@@ -28,7 +28,7 @@ export function PostEditorScreen({ channel }: { channel: Channel }) {
   const editor = usePostEditor(channel.id, post, () => router.back());
   const { excessLength, isSaving, media } = editor;
   useDiscardConfirmation(
-    editor.hasChanges && (!isSaving || media.uploadProgress !== null),
+    editor.hasChanges && (!isSaving || media.upload !== null),
   );
 
   return (

@@ -10,27 +10,16 @@ import {
 } from "../../media/attachments/showAttachmentSources";
 import { StagedFileTile } from "../../media/attachments/StagedFileTile";
 import { MediaPreview } from "../../media/MediaPreview";
-import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { IconButton } from "../../ui/IconButton";
+import { Text } from "../../ui/Text";
+import { MAX_COMPACT_FONT_SCALE } from "../../ui/text/typography";
 import { radii, spacing } from "../../ui/theme/tokens";
 import type { PostMedia } from "./usePostMedia";
 
 export function PostMediaField({ media }: { media: PostMedia }) {
-  const { t } = useTranslation(["channels", "common"]);
+  const { t } = useTranslation("channels");
 
-  if (media.uploadProgress !== null) {
-    const progress = getNumberFormat({ style: "percent" }).format(
-      media.uploadProgress,
-    );
-    return (
-      <Banner
-        hue="neutral"
-        message={t("editor.uploading", { progress })}
-        action={{ label: t("common:cancel"), onPress: media.cancelUpload }}
-      />
-    );
-  }
   if (media.uploadedMedia) {
     return (
       <View style={styles.row}>
@@ -50,8 +39,23 @@ export function PostMediaField({ media }: { media: PostMedia }) {
       <View style={styles.row}>
         <StagedFileTile
           file={stagedFile}
+          upload={media.upload}
           onRemove={() => media.attachments.removeFile(stagedFile)}
         />
+        {media.upload && (
+          <Text
+            variant="secondary"
+            tone="muted"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.progress}
+          >
+            {t("editor.uploading", {
+              progress: getNumberFormat({ style: "percent" }).format(
+                media.upload.progress,
+              ),
+            })}
+          </Text>
+        )}
       </View>
     );
   }
@@ -76,5 +80,7 @@ export function PostMediaField({ media }: { media: PostMedia }) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   preview: { width: 84, aspectRatio: 1, borderRadius: radii.card },
+  // Without a width of its own, the label wraps instead of pushing the submit button to a new row.
+  progress: { width: 0, flexGrow: 1 },
   addButton: { flexShrink: 1 },
 });

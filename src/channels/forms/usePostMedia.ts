@@ -36,11 +36,16 @@ export function usePostMedia(initialMedia: ServerMedia | null) {
   return {
     attachments,
     uploadedMedia,
-    uploadProgress,
+    upload:
+      uploadProgress === null
+        ? null
+        : {
+            progress: uploadProgress,
+            onCancel: () => abortControllerRef.current?.abort(),
+          },
     isAttached: stagedFile !== undefined || uploadedMedia !== null,
     isChanged: stagedFile !== undefined || uploadedMedia !== initialMedia,
     resolveMediaKey,
-    cancelUpload: () => abortControllerRef.current?.abort(),
     removeUploadedMedia: () => setUploadedMedia(null),
   };
 }

@@ -13,6 +13,8 @@ import { MIN_TOUCH_SIZE, radii, spacing } from "../../ui/theme/tokens";
 import { UserText } from "../../ui/UserText";
 import { formatFileSize } from "../formatFileSize";
 import { getFileIcon } from "../getFileIcon";
+import type { MediaHost } from "../MediaHostContext";
+import { MediaOverlayButton } from "../MediaOverlayButton";
 import type { StagedFile } from "../types";
 import { useVideoThumbnail } from "../useVideoThumbnail";
 
@@ -29,13 +31,18 @@ export function PendingFileTile() {
   );
 }
 
+interface StagedFileTileProps {
+  file: StagedFile;
+  /** Replaces the remove button with a progress ring that cancels the upload. */
+  upload?: MediaHost["upload"];
+  onRemove: () => void;
+}
+
 export function StagedFileTile({
   file,
+  upload,
   onRemove,
-}: {
-  file: StagedFile;
-  onRemove: () => void;
-}) {
+}: StagedFileTileProps) {
   const { t } = useTranslation("media");
   const styles = useStyles();
   const isVideo = file.kind === "video";
@@ -59,20 +66,31 @@ export function StagedFileTile({
           style={StyleSheet.absoluteFill}
         />
       )}
-      {isVideo && (
+      {isVideo && !upload && (
         <View style={styles.videoBadge}>
           <Icon icon={PlayIcon} size={16} tone="onMedia" weight="fill" />
         </View>
       )}
-      <ScalePressable
-        aria-label={t("attachments.remove", { name })}
-        onPress={onRemove}
-        style={styles.removeButton}
-      >
-        <View style={styles.removeIcon}>
-          <Icon icon={XIcon} size={16} tone="onMedia" weight="bold" />
+      {upload ? (
+        <View style={styles.overlay}>
+          <MediaOverlayButton
+            icon={XIcon}
+            label={t("cancelUpload")}
+            progress={upload.progress}
+            onPress={upload.onCancel}
+          />
         </View>
-      </ScalePressable>
+      ) : (
+        <ScalePressable
+          aria-label={t("attachments.remove", { name })}
+          onPress={onRemove}
+          style={styles.removeButton}
+        >
+          <View style={styles.removeIcon}>
+            <Icon icon={XIcon} size={16} tone="onMedia" weight="bold" />
+          </View>
+        </ScalePressable>
+      )}
     </View>
   );
 }
@@ -92,6 +110,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  overlay: { alignItems: "center" },
   videoBadge: {
     position: "absolute",
     start: 6,
