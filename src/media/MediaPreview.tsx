@@ -1,3 +1,4 @@
+import { PlayIcon } from "phosphor-react-native/src/icons/Play";
 import { use } from "react";
 import { useTranslation } from "react-i18next";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
@@ -5,7 +6,6 @@ import { clamp } from "react-native-reanimated";
 
 import { createThemedStyles } from "../ui/theme/createThemedStyles";
 import { getAspectRatio } from "./getAspectRatio";
-import { InlineVideo } from "./InlineVideo";
 import { MediaBadge } from "./MediaBadge";
 import { MediaHostContext } from "./MediaHostContext";
 import { MediaImage } from "./MediaImage";
@@ -59,7 +59,12 @@ export function MediaPreview({ media, style }: MediaPreviewProps) {
       <MediaBadge media={media} hasSize={transferAction !== null} />
       {transferAction && <MediaOverlayButton {...transferAction} />}
       {!transferAction && isVideo && file.uri !== null && (
-        <InlineVideo key={file.uri} uri={file.uri} />
+        <MediaOverlayButton
+          icon={PlayIcon}
+          weight="fill"
+          label={t("playVideo")}
+          onPress={() => openViewer(media)}
+        />
       )}
     </View>
   );

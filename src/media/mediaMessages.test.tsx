@@ -9,6 +9,10 @@ import { fakeServer } from "../testing/fakeServer";
 import { enterText, pressButton } from "../testing/interactions";
 import { renderScreen } from "../testing/renderScreen";
 import {
+  seekNote,
+  useNotePlaybackStore,
+} from "../voiceNotes/playback/playback";
+import {
   resetDownloadSettings,
   updateDownloadPolicy,
 } from "./downloads/downloadSettingsStore";
@@ -16,6 +20,7 @@ import { resetFileStatuses } from "./downloads/fileStatusStore";
 import { AutoDownloadScreen } from "./settings/AutoDownloadScreen";
 import { SharedMediaList } from "./shared/SharedMediaList";
 import { startMedia } from "./startMedia";
+import { MediaViewerScreen } from "./viewer/MediaViewerScreen";
 
 const PICKED_PHOTO = {
   kind: "image",
@@ -65,6 +70,7 @@ async function renderConversation({
   });
   return renderScreen(<ConversationScreen conversationId={conversation.id} />, {
     services,
+    otherRoutes: { "./media-viewer.tsx": { default: MediaViewerScreen } },
   });
 }
 
@@ -334,10 +340,38 @@ describe("receiving", () => {
 
     expect(await screen.findByLabelText("Open 見積書.pdf")).toBeOnTheScreen();
   });
+});
+
+describe("video playback", () => {
+  beforeEach(() => {
+    fakeServer.onRequest("get", "/conversations/{conversation_id}/media", {
+      items: [],
+    });
+  });
+
+  test("the play button opens the viewer", async () => {
+    const { getPathname } = await renderConversation({ media: VIDEO });
+
+    await pressButton("Play video");
+
+    await waitFor(() => expect(getPathname()).toBe("/media-viewer"));
+  });
+
+  test("a video stops the current voice note", async () => {
+    await renderConversation({ media: VIDEO });
+    await act(() => seekNote("note", 1000));
+
+    await pressButton("Play video");
+
+    await waitFor(() =>
+      expect(useNotePlaybackStore.getState().noteId).toBeNull(),
+    );
+  });
 
   test("a call stops a playing video", async () => {
     await renderConversation({ media: VIDEO });
     await pressButton("Play video");
+    await screen.findByRole("slider", { name: "Video" });
 
     await act(() => useCallStore.setState({ pendingCall: { id: "call" } }));
 

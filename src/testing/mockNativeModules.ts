@@ -46,6 +46,11 @@ jest.mock("expo-linking", () => ({
 }));
 
 jest.mock("expo-video", () => ({
-  useVideoPlayer: () => ({ play: jest.fn() }),
+  useVideoPlayer: jest
+    .fn()
+    .mockReturnValue({
+      play: jest.fn(),
+      addListener: () => ({ remove: jest.fn() }),
+    }),
   VideoView: "VideoView",
 }));

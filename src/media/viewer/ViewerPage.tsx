@@ -8,7 +8,7 @@ import { MediaImage } from "../MediaImage";
 import { MediaThumbnail } from "../MediaThumbnail";
 import type { Media } from "../types";
 import { useMediaFile } from "../useMediaFile";
-import { VideoPlayer } from "../VideoPlayer";
+import { VideoPlayer } from "./VideoPlayer";
 
 interface ViewerPageProps {
   media: Media;

@@ -3,13 +3,11 @@ import { create } from "zustand";
 
 import { selectHasCall, useCallStore } from "../../calls/callStore";
 import { i18n } from "../../i18n/i18n";
-import { startPlayback, subscribeToPlayer } from "../../media/playbackStore";
 import type { Services } from "../../services/Services";
 import type { VoiceAudio, VoicePlayer } from "../../services/VoiceAudio";
 import { showToast } from "../../ui/overlays/toastStore";
 import { acquireAudioSession, releaseAudioSession } from "../audioSession";
 
-const PLAYER_ID = "voiceNote";
 const RATES = [1, 1.5, 2];
 
 interface PlaybackState {
@@ -98,7 +96,6 @@ export async function playNote(
     const { noteId: selectedNoteId, rate } = useNotePlaybackStore.getState();
     if (isAcquired && selectedNoteId === noteId) {
       const player = loadedNote?.player ?? loadNote(voiceAudio, uri);
-      startPlayback(PLAYER_ID);
       player.setPlaybackRate(rate, "high");
       player.play();
       useNotePlaybackStore.setState({ isPlaying: true });
@@ -135,7 +132,7 @@ export function cyclePlaybackRate(): void {
   loadedNote?.player.setPlaybackRate(rate, "high");
 }
 
-/** The session task that pauses playback for a call or a video, and in the background. */
+/** The session task that pauses playback for a call and in the background. */
 export function startPlaybackInterruptions({
   appLifecycle,
 }: Pick<Services, "appLifecycle">): () => void {
@@ -151,13 +148,7 @@ export function startPlaybackInterruptions({
       pauseNote();
     }
   });
-  const unsubscribeFromPlayer = subscribeToPlayer((playerId) => {
-    if (playerId !== PLAYER_ID) {
-      pauseNote();
-    }
-  });
   return () => {
-    unsubscribeFromPlayer();
     unsubscribeFromCalls();
     unsubscribeFromLifecycle();
     stopNote();

@@ -7,15 +7,15 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { selectHasCall, useCallStore } from "../calls/callStore";
-import { Text } from "../ui/Text";
-import { createThemedStyles } from "../ui/theme/createThemedStyles";
-import { spacing } from "../ui/theme/tokens";
+import { selectHasCall, useCallStore } from "../../calls/callStore";
+import { Text } from "../../ui/Text";
+import { createThemedStyles } from "../../ui/theme/createThemedStyles";
+import { spacing } from "../../ui/theme/tokens";
 
 interface VideoPlayerProps {
   uri: string;
-  /** Hides the system's controls, and passes the player to the caller's own. It must be stable. */
-  onPlayerChange?: (player: NativePlayer | null) => void;
+  /** Passes the player to the caller's controls. It must be stable. */
+  onPlayerChange: (player: NativePlayer | null) => void;
 }
 
 /** Fills its parent and starts playing, except during a call, whose audio session it would replace. */
@@ -42,15 +42,15 @@ function VideoPlayback({ uri, onPlayerChange }: VideoPlayerProps) {
 
   useEffect(() => player.play(), [player]);
   useEffect(() => {
-    onPlayerChange?.(player);
-    return () => onPlayerChange?.(null);
+    onPlayerChange(player);
+    return () => onPlayerChange(null);
   }, [player, onPlayerChange]);
 
-  // A SurfaceView ignores rounded corners and transforms on Android.
+  // A SurfaceView ignores transforms on Android.
   return (
     <VideoView
       player={player}
-      nativeControls={!onPlayerChange}
+      nativeControls={false}
       surfaceType="textureView"
       playsInline
       style={styles.fill}
