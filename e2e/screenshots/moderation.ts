@@ -1,3 +1,5 @@
+import { expect } from "@playwright/test";
+
 import {
   createConversation,
   createUser,
@@ -31,6 +33,7 @@ test("moderation-app", async ({
     exact: true,
   });
   await reportButton.waitFor();
+  await page.getByTestId("message").waitFor();
   await captureScreen(page, "moderation-bar");
 
   await reportButton.click();
@@ -70,4 +73,19 @@ test("moderation-console", async ({ captureScreen, page }) => {
 
   await page.getByRole("button", { name: "Remove content" }).first().click();
   await captureScreen(page, "console-confirmation");
+
+  await page.setViewportSize({ width: 1000, height: 700 });
+  await page.goto(`${process.env.E2E_SERVER_URL}/console`);
+  const dismissButtons = page.getByRole("button", { name: "Dismiss" });
+  for (let count = await dismissButtons.count(); count > 0; count--) {
+    await dismissButtons.first().click();
+    await expect(dismissButtons).toHaveCount(count - 1);
+  }
+  await page.getByText("No open reports").waitFor();
+  await captureScreen(page, "console-empty");
+
+  await page.goto(
+    `${process.env.E2E_SERVER_URL}/console/reports/${crypto.randomUUID()}/media`,
+  );
+  await captureScreen(page, "console-error");
 });

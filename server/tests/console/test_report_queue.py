@@ -49,6 +49,13 @@ def test_action_is_recorded_with_its_operator(action, expected_text):
     assert "No open reports" in client.get("/console").text
 
 
+def test_outdated_form_is_explained_without_field_names():
+    response = create_console_client().post("/console/sign-out")
+
+    assert "The page was out of date" in response.text
+    assert "csrf_token" not in response.text
+
+
 def test_action_requires_the_csrf_token():
     report = create_message_report()
 

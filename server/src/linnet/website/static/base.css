@@ -123,6 +123,22 @@ a {
 
 .empty {
   padding-block: 64px;
+  text-wrap: balance;
+}
+
+.status-icon {
+  margin-bottom: 8px;
+  border-radius: 50%;
+  background: var(--accent-soft);
+  fill: none;
+  stroke: var(--accent-text);
+  stroke-width: 5;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+
+.empty .button {
+  margin-top: 12px;
 }
 
 .button {

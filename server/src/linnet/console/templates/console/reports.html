@@ -1,5 +1,6 @@
 {% extends "console/layout.html" %}
 {% from "console/report.html" import ACTION_RESULTS, render_report with context %}
+{% from "status_icon.html" import render_status_icon %}
 
 {% block title %}Reports{% endblock %}
 
@@ -28,6 +29,7 @@
     {{ render_report(report) }}
   {% else %}
     <section class="card stack centered empty">
+      {{ render_status_icon("success") }}
       {% if status == "open" %}
         <h2>No open reports</h2>
         <p class="muted">You will get an email when a new one arrives.</p>
