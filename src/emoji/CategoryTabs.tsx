@@ -5,6 +5,7 @@ import { Icon } from "../ui/Icon";
 import { ScalePressable } from "../ui/ScalePressable";
 import { createThemedStyles } from "../ui/theme/createThemedStyles";
 import { MIN_TOUCH_SIZE, radii, spacing } from "../ui/theme/tokens";
+import { useIsCompactLayout } from "../ui/useIsCompactLayout";
 import { EMOJI_CATEGORIES, type EmojiCategoryId } from "./emojiCategories";
 
 interface CategoryTabsProps {
@@ -15,6 +16,7 @@ interface CategoryTabsProps {
 export function CategoryTabs({ selectedId, onSelect }: CategoryTabsProps) {
   const { t } = useTranslation("emoji");
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
 
   return (
     <ScrollView
@@ -23,7 +25,10 @@ export function CategoryTabs({ selectedId, onSelect }: CategoryTabsProps) {
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.tabs}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[
+        styles.content,
+        isCompact && styles.compactContent,
+      ]}
     >
       {EMOJI_CATEGORIES.map(({ id, icon }) => (
         <ScalePressable
@@ -58,6 +63,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: 10,
     paddingBottom: spacing.sm,
   },
+  // Cuts the last visible tab in half at a width of 320, which shows that the row scrolls.
+  compactContent: { gap: spacing.xs },
   tab: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -5,6 +5,7 @@ import { Icon } from "../../ui/Icon";
 import { ScalePressable } from "../../ui/ScalePressable";
 import { Text } from "../../ui/Text";
 import { MAX_COMPACT_FONT_SCALE } from "../../ui/text/typography";
+import { useIsLargeText } from "../../ui/text/useIsLargeText";
 import { createThemedStyles } from "../../ui/theme/createThemedStyles";
 import { radii, spacing } from "../../ui/theme/tokens";
 import {
@@ -21,6 +22,7 @@ interface EffectPickerProps {
 export function EffectPicker({ selectedEffect, onSelect }: EffectPickerProps) {
   const { t } = useTranslation("voiceNotes");
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" style={styles.picker}>
       {VOICE_EFFECTS.map((effect) => {
@@ -32,7 +34,11 @@ export function EffectPicker({ selectedEffect, onSelect }: EffectPickerProps) {
             accessibilityRole="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(effect)}
-            style={[styles.option, isSelected && styles.selected]}
+            style={[
+              styles.option,
+              isLargeText && styles.wideOption,
+              isSelected && styles.selected,
+            ]}
           >
             <Icon
               icon={VOICE_EFFECT_ICONS[effect]}
@@ -57,17 +63,21 @@ export function EffectPicker({ selectedEffect, onSelect }: EffectPickerProps) {
 const useStyles = createThemedStyles(({ colors }) => ({
   picker: {
     flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
     padding: spacing.sm,
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
   option: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     alignItems: "center",
     gap: spacing.xs,
     paddingHorizontal: spacing.xxs,
     paddingVertical: 10,
     borderRadius: radii.card,
   },
+  wideOption: { flexGrow: 0, flexBasis: "33%" },
   selected: { backgroundColor: colors.outgoingBubble },
 }));

@@ -1,5 +1,5 @@
 import { CaretUpIcon } from "phosphor-react-native/src/icons/CaretUp";
-import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
+import { LockKeyIcon } from "phosphor-react-native/src/icons/LockKey";
 import { MicrophoneIcon } from "phosphor-react-native/src/icons/Microphone";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -78,7 +78,7 @@ export function RecordButton({ recording, isHeld }: RecordButtonProps) {
         </Animated.View>
         {isHeld && (
           <View style={styles.lockHint}>
-            <Icon icon={LockSimpleIcon} size={20} weight="fill" />
+            <Icon icon={LockKeyIcon} size={20} weight="fill" />
             <Icon icon={CaretUpIcon} size={16} tone="muted" weight="bold" />
           </View>
         )}
