@@ -26,22 +26,33 @@ function Profile() {
   return <Button title="Message" onPress={() => openConversation("ana")} />;
 }
 
+function PinOwner() {
+  const { openConversation } = useOpenConversation("replace");
+  return <Button title="Message" onPress={() => openConversation("ana")} />;
+}
+
+function renderStack() {
+  return renderRoutes({
+    Layout,
+    routes: {
+      "./index.tsx": { default: () => null },
+      "./conversations/new.tsx": { default: () => null },
+      "./conversations/[id]/index.tsx": { default: () => null },
+      "./find-by-pin.tsx": { default: PinOwner },
+      "./users/[id].tsx": { default: Profile },
+    },
+    services: createTestServices(),
+    url: "/",
+  });
+}
+
 test.each([
   ["/conversations/with-ana", "/"],
   ["/conversations/group", "/users/ana"],
 ])(
   "after %s, the profile and Message, Back leads to %s",
   async (firstPath, expectedPath) => {
-    const { getPathname } = await renderRoutes({
-      Layout,
-      routes: {
-        "./index.tsx": { default: () => null },
-        "./conversations/[id]/index.tsx": { default: () => null },
-        "./users/[id].tsx": { default: Profile },
-      },
-      services: createTestServices(),
-      url: "/",
-    });
+    const { getPathname } = await renderStack();
     await act(() => router.push(firstPath));
     await act(() => router.push("/users/ana"));
 
@@ -52,3 +63,15 @@ test.each([
     expect(getPathname()).toBe(expectedPath);
   },
 );
+
+test("after New chat, Find by PIN and Message, Back leads to the tabs", async () => {
+  const { getPathname } = await renderStack();
+  await act(() => router.push("/conversations/new"));
+  await act(() => router.push("/find-by-pin"));
+
+  await pressButton("Message");
+  await waitFor(() => expect(getPathname()).toBe("/conversations/with-ana"));
+  await act(() => router.back());
+
+  expect(getPathname()).toBe("/");
+});

@@ -5,6 +5,7 @@ import { showErrorToast } from "../connection/showErrorToast";
 import { openPrivateConversation } from "./data/actions";
 
 const CONVERSATION_ROUTE_NAME = "conversations/[id]/index";
+const NEW_CONVERSATION_ROUTE_NAME = "conversations/new";
 
 interface ConversationOpener {
   openConversation: (userId: string) => void;
@@ -32,9 +33,16 @@ export function useOpenConversation(
     );
     if (depth > 0) {
       router.dismiss(depth);
-    } else {
-      router[navigationMethod](`/conversations/${conversationId}`);
+      return;
     }
+    // A screen opened from New chat completes that flow, so both leave the stack.
+    if (
+      navigationMethod === "replace" &&
+      routes[1]?.name === NEW_CONVERSATION_ROUTE_NAME
+    ) {
+      router.dismiss();
+    }
+    router[navigationMethod](`/conversations/${conversationId}`);
   }
 
   function openConversation(userId: string): void {
