@@ -24,8 +24,6 @@ async function renderContacts(permissionStatus = "granted") {
   return renderScreen(<ContactsSegment />, { services });
 }
 
-beforeEach(() => setFontScale(1));
-
 test("a Linnet user's row offers the free call instead of the paid one", async () => {
   await renderContacts();
 

@@ -1,6 +1,6 @@
 import { Dimensions } from "react-native";
 
-/** Call it before rendering. React Native's Jest preset reports a font scale of 2. */
+/** Call it before rendering. Each test starts with a `fontScale` of 1. */
 export function setFontScale(fontScale: number): void {
   Dimensions.set({ window: { ...Dimensions.get("window"), fontScale } });
 }

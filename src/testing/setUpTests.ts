@@ -6,6 +6,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { queryClient } from "../api/queryClient";
 import { DEFAULT_LANGUAGE } from "../i18n/languages";
 import { setLanguage } from "../i18n/languageStore";
+import { setFontScale } from "./setFontScale";
 
 // The real library, configured on first import, so that tests without it do not load React Native.
 jest.mock("@testing-library/react-native", () => {
@@ -23,5 +24,7 @@ queryClient.setDefaultOptions({
 
 beforeEach(async () => {
   setLanguage(DEFAULT_LANGUAGE);
+  // React Native's Jest preset reports 2, which selects the large-text layouts.
+  setFontScale(1);
   await AsyncStorage.clear();
 });
