@@ -1,6 +1,6 @@
 import { test } from "../harness/fixtures";
 
-test("dev-tools", async ({ openApp, captureScreen }) => {
+test("dev-tools", async ({ openApp, captureScreen, t }) => {
   const page = await openApp({ devSettings: { isToolbarHidden: false } });
   await page.getByRole("button", { name: "Sam Okafor" }).waitFor();
   await captureScreen(page, "dev-toolbar");
@@ -9,6 +9,7 @@ test("dev-tools", async ({ openApp, captureScreen }) => {
   await captureScreen(page, "dev-menu");
 
   await page.getByRole("button", { name: "Sam Okafor" }).click();
+  await page.getByRole("heading", { name: t("shell:tabs.chats") }).waitFor();
   await page.getByText("Kenji Mori").waitFor();
   await captureScreen(page, "dev-signed-in");
 });

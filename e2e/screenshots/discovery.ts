@@ -1,5 +1,10 @@
 import { createUser, requestApi, signInDemoUser } from "../harness/api";
+import { deferFailure } from "../harness/deferFailure";
 import { test } from "../harness/fixtures";
+
+function setNearbyVisibility(session, nearbyVisible) {
+  return requestApi("patch", "/me", { session, body: { nearbyVisible } });
+}
 
 test("discover", async ({ openApp, captureScreen, t }) => {
   const page = await openApp({
@@ -77,6 +82,20 @@ test("nearby", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "nearby");
 });
 
+test("nearby-states", async ({ openApp, captureScreen, t }) => {
+  const { preparePage, failRequests } = deferFailure("/nearby");
+  const session = await createUser("Hana Sato");
+  await setNearbyVisibility(session, true);
+  const page = await openApp({ session, path: "/nearby", preparePage });
+  await page.getByRole("progressbar").waitFor();
+  await captureScreen(page, "nearby-loading");
+
+  failRequests();
+  await page.getByRole("button", { name: t("retry") }).waitFor();
+  await captureScreen(page, "nearby-error");
+  await setNearbyVisibility(session, false);
+});
+
 const DEV_SETTINGS_BY_NEARBY_STATE = {
   denied: { permissions: { location: "denied" } },
   servicesOff: { location: "off" },
@@ -88,13 +107,11 @@ for (const [state, devSettings] of Object.entries(
 )) {
   test(`nearby-${state}`, async ({ openApp, captureScreen, t }) => {
     const session = await createUser("Hana Sato");
-    const setVisibility = (nearbyVisible) =>
-      requestApi("patch", "/me", { session, body: { nearbyVisible } });
-    await setVisibility(true);
+    await setNearbyVisibility(session, true);
     const page = await openApp({ session, path: "/nearby", devSettings });
     await page.getByText(t(`discovery:nearby.${state}.title`)).waitFor();
     await captureScreen(page, `nearby-${state}`);
-    await setVisibility(false);
+    await setNearbyVisibility(session, false);
   });
 }
 

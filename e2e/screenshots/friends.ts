@@ -37,6 +37,23 @@ test("friends", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "friends-offline");
 });
 
+test("friends-states", async ({ openApp, captureScreen, t }) => {
+  const { preparePage, failRequests } = deferFailure("/friends");
+  const page = await openApp({
+    session: await createUser("Noor Rahman"),
+    preparePage,
+  });
+  await page
+    .getByRole("tab", { name: t("conversations:segments.friends") })
+    .click();
+  await page.getByRole("progressbar").waitFor();
+  await captureScreen(page, "friends-loading");
+
+  failRequests();
+  await page.getByRole("button", { name: t("retry") }).waitFor();
+  await captureScreen(page, "friends-error");
+});
+
 test("user-profile", async ({ openApp, captureScreen, t }) => {
   const session = await createUser("Noor Rahman");
   const peer = await createUser("Inês Duarte");

@@ -1,4 +1,5 @@
 import { createUser, requestApi, signInDemoUser } from "../harness/api";
+import { deferFailure } from "../harness/deferFailure";
 import { test } from "../harness/fixtures";
 
 const DEVICE_SESSIONS = [
@@ -83,3 +84,23 @@ test("blocked-users", async ({ openApp, captureScreen }) => {
   await page.getByText(user.displayName).waitFor();
   await captureScreen(page, "blocked-users");
 });
+
+for (const [name, apiPath] of [
+  ["devices", "/auth/sessions"],
+  ["blocked-users", "/blocks"],
+]) {
+  test(`${name}-states`, async ({ openApp, captureScreen, t }) => {
+    const { preparePage, failRequests } = deferFailure(apiPath);
+    const page = await openApp({
+      session: await createUser("Alice Moreau"),
+      path: `/settings/${name}`,
+      preparePage,
+    });
+    await page.getByRole("progressbar").waitFor();
+    await captureScreen(page, `${name}-loading`);
+
+    failRequests();
+    await page.getByRole("button", { name: t("retry") }).waitFor();
+    await captureScreen(page, `${name}-error`);
+  });
+}
