@@ -33,8 +33,11 @@ def configure_celery(app: Flask, settings: Settings) -> None:
         broker_url=settings.redis_url,
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
+        # With emulation, Celery 5.7 exits if Redis fails while it holds a task. Without
+        # it, a killed worker's tasks are lost, and the periodic tasks repeat that work.
+        broker_transport_options={"ack_emulation": False},
         task_ignore_result=True,
-        # A killed worker's task is delivered again, so every task is idempotent.
+        # A killed pool process's task is delivered again, so every task is idempotent.
         task_acks_late=True,
         task_reject_on_worker_lost=True,
         worker_prefetch_multiplier=1,
