@@ -32,7 +32,7 @@ def post_worker_init(worker: "Worker") -> None:
     # A debugging aid that would copy a stack trace for each greenlet of each socket.
     gevent.config.track_greenlet_tree = False
     # A collection pauses every socket, and a full one takes 0.1 ms for each. Exempt the
-    # loaded code, and run a full collection only once in 1,000.
+    # loaded code, and run a full collection only about once in 1,000.
     gc.freeze()
     gc.set_threshold(2_000, 3, 200)
     start_periodic_jobs(worker.wsgi)

@@ -22,8 +22,10 @@ def demo_client(server_url, demo_user):
 
 
 def test_demo_user_reads_and_answers_a_message(
-    demo_user, demo_client, connect_raw_socket
+    demo_user, demo_client, connect_raw_socket, monkeypatch
 ):
+    # It would answer the same message again, in a thread that outlives the test.
+    monkeypatch.setattr(Responder, "process_missed_events", lambda _responder: None)
     user = create_user()
     conversation = create_private_conversation(user, demo_user)
     socket = connect_raw_socket(user)
