@@ -5,7 +5,7 @@ const firebaseFiles = require("./firebaseFiles");
 const CONFIGURE_CALL = "FirebaseApp.configure()";
 const INSERTION_ANCHOR = "let delegate = ReactNativeDelegate()";
 
-/** Firebase's own plugin finds no place for this call in a scene-based app delegate, and only warns. */
+/** Firebase's own plugin finds no insertion point for this call in a scene-based app delegate, and only warns. */
 function withConfigureCall(config) {
   return withAppDelegate(config, (delegateConfig) => {
     const { modResults } = delegateConfig;

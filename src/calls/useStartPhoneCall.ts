@@ -1,9 +1,9 @@
 import { useServices } from "../services/useServices";
 import type { RatedNumber } from "./call";
-import { placeCall } from "./placeCall";
+import { initiateCall } from "./initiateCall";
 
 /** Returns a function that calls a number. It rejects with the `ApiError` of a refused call. */
 export function useStartPhoneCall(): (number: RatedNumber) => Promise<void> {
   const services = useServices();
-  return (phoneLeg) => placeCall(services, { user: null, phoneLeg }, "pstn");
+  return (phoneLeg) => initiateCall(services, { user: null, phoneLeg }, "pstn");
 }

@@ -5,7 +5,7 @@ import { checkCallPreconditions } from "./callPreconditions";
 import { useCallStore } from "./callStore";
 
 /** Dials `callee`, or returns to a call that already includes them. Rejects with the server's `ApiError`. */
-export async function placeCall(
+export async function initiateCall(
   services: Services,
   callee: Party,
   kind: CallKind,
