@@ -17,6 +17,7 @@ export interface DevSettings {
   networkType: Override<NetworkType>;
   callMedia: "automatic" | "real" | "fake";
   location: "london" | "suva" | "off";
+  addressBook: "demo" | "empty" | "unreadable";
   permissions: Partial<Record<PermissionName, Override<PermissionStatus>>>;
 }
 
@@ -27,6 +28,7 @@ export const useDevSettingsStore = create<DevSettings>()(
       networkType: "device",
       callMedia: "automatic",
       location: "london",
+      addressBook: "demo",
       permissions: {},
     }),
     { name: "devSettings", storage: createJSONStorage(() => AsyncStorage) },

@@ -9,6 +9,7 @@ import { spacing } from "../../src/ui/theme/tokens";
 import { CallMediaSection } from "../calls/CallMediaSection";
 import { LocationSection } from "../discovery/LocationSection";
 import { NotificationsSection } from "../notifications/NotificationsSection";
+import { AddressBookSection } from "./AddressBookSection";
 import { closeDevMenu } from "./devMenuStore";
 import { NetworkSection } from "./NetworkSection";
 import { PermissionsSection } from "./PermissionsSection";
@@ -29,6 +30,7 @@ export function DevMenu() {
         <NetworkSection />
         <CallMediaSection />
         <LocationSection />
+        <AddressBookSection />
         <NotificationsSection />
         <PermissionsSection />
       </ScrollView>

@@ -12,6 +12,7 @@ import {
   signInDemoUser,
 } from "../harness/api";
 import { deferFailure } from "../harness/deferFailure";
+import { disableToastTimeout } from "../harness/disableToastTimeout";
 import { test } from "../harness/fixtures";
 
 const devSettings = { callMedia: "fake" };
@@ -44,6 +45,7 @@ test("calls-history", async ({ openApp, captureScreen, t }) => {
   await page.getByRole("button", { name: t("cancel"), exact: true }).click();
   await page.context().setOffline(true);
   await page.getByText(t("offline"), { exact: true }).waitFor();
+  await disableToastTimeout(page);
   await page
     .getByRole("button", {
       name: t("calls:history.call", { name: "Robin Hale" }),
@@ -114,10 +116,12 @@ test("calls-incoming", async ({ openApp, captureScreen, t }) => {
 
   await pressButton("end");
   await page.getByRole("img", { name: /^Kenji Mori/ }).waitFor();
+  await disableToastTimeout(page);
   await pressButton("addPerson");
   await page.getByText(t("errors:call_full")).waitFor();
   await captureScreen(page, "calls-full");
 
+  await page.getByText(t("errors:call_full")).click();
   await pressButton("hold");
   await page.getByText(t("calls:actions.resume")).waitFor();
   await captureScreen(page, "calls-on-hold");
@@ -215,4 +219,32 @@ test("calls-unanswered", async ({ openApp, captureScreen, t }) => {
   backdateCall(callId, 45);
   await page.getByText(t("calls:fallback.sms")).waitFor();
   await captureScreen(page, "calls-unanswered");
+});
+
+test("calls-notices", async ({ openApp, captureScreen, t }) => {
+  const [sam, ana, kenji] = await Promise.all(
+    ["Sam Okafor", "Ana Ribeiro", "Kenji Mori"].map(createUser),
+  );
+  const callId = await inviteUser(ana, sam);
+  const page = await openApp({ session: sam, path: "/calls", devSettings });
+  const pressButton = (name: string) =>
+    page.getByRole("button", { name, exact: true }).click();
+  await pressButton(t("calls:actions.answer"));
+  await page.getByText(t("calls:cost.free")).waitFor();
+
+  await inviteUser(ana, kenji, { callId });
+  await emitEvent(kenji, "call:answer", { callId });
+  await page.getByRole("img", { name: /Kenji Mori/ }).waitFor();
+  await disableToastTimeout(page);
+  await emitEvent(kenji, "call:end", { callId });
+  await page.getByRole("alert").filter({ hasText: "Kenji" }).waitFor();
+  await captureScreen(page, "calls-departure");
+
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException("Device in use", "NotReadableError"));
+  });
+  await pressButton(t("calls:actions.camera"));
+  await page.getByText(t("calls:notices.cameraFailed")).waitFor();
+  await captureScreen(page, "calls-camera-failed");
 });

@@ -54,6 +54,17 @@ test("credit-purchase", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "credit-buy-failed");
 
   await buyButton.click();
+  await page.getByText("Cancel", { exact: true }).click();
+  await page.getByText(t("credit:buy.notices.canceled")).waitFor();
+  await captureScreen(page, "credit-buy-canceled");
+
+  await buyButton.click();
+  await page.getByRole("radio", { name: "restore it" }).click();
+  await page.getByRole("button", { name: /^Pay/ }).click();
+  await page.getByText(t("credit:buy.notices.pending")).waitFor();
+  await captureScreen(page, "credit-buy-pending");
+
+  await buyButton.click();
   await page.getByRole("button", { name: /^Pay/ }).click();
   await page.getByRole("button", { name: t("done"), exact: true }).waitFor();
   await captureScreen(page, "credit-buy-success");
@@ -72,6 +83,9 @@ test("credit-unavailable", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "rates-loading");
 
   rates.failRequests();
+  await page.getByRole("button", { name: t("retry") }).waitFor();
+  await captureScreen(page, "rates-error");
+
   await page.goBack();
   await page.getByRole("button", { name: t("credit:buy.title") }).click();
   await captureScreen(page, "credit-buy-loading");

@@ -1,4 +1,6 @@
+import { serveOutdatedQuotes } from "../credit/serveOutdatedQuotes";
 import { signInDemoUser } from "../harness/api";
+import { disableToastTimeout } from "../harness/disableToastTimeout";
 import { test } from "../harness/fixtures";
 
 test("contacts-and-keypad", async ({ openApp, captureScreen, t }) => {
@@ -52,10 +54,12 @@ test("keypad-refusals", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "contacts-permission");
 
   await page.getByRole("tab", { name: t("dialer:segments.keypad") }).click();
+  await disableToastTimeout(page);
   await page.getByRole("button", { name: t("dialer:paste") }).click();
   await page.getByText(t("dialer:nothingToPaste")).waitFor();
   await captureScreen(page, "keypad-nothing-to-paste");
 
+  await page.getByText(t("dialer:nothingToPaste")).click();
   await page.getByRole("textbox").fill("+61491570159");
   await page.getByText(t("dialer:creditNeeded")).waitFor();
   await callButton.click();
@@ -72,4 +76,40 @@ test("keypad-refusals", async ({ openApp, captureScreen, t }) => {
   await page.getByRole("textbox").fill("+449098790123");
   await page.getByText(t("errors:premium_number")).waitFor();
   await captureScreen(page, "keypad-premium-small");
+});
+
+test("contacts-empty", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({
+    session: await signInDemoUser("leila"),
+    path: "/calls?segment=contacts",
+    devSettings: { addressBook: "empty" },
+  });
+  await page.getByText(t("contacts:emptyTitle")).waitFor();
+  await captureScreen(page, "contacts-empty");
+});
+
+test("contacts-error", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({
+    session: await signInDemoUser("leila"),
+    path: "/calls?segment=contacts",
+    devSettings: { addressBook: "unreadable" },
+  });
+  await page.getByText(t("contacts:loadError")).waitFor();
+  await captureScreen(page, "contacts-error");
+});
+
+test("keypad-price-changed", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({
+    session: await signInDemoUser("sam"),
+    path: "/calls?segment=keypad",
+    preparePage: serveOutdatedQuotes,
+  });
+  await page.getByRole("textbox").fill("+61491570159");
+  await page.getByText(t("rates:lineTypes.mobile")).waitFor();
+  await page.unrouteAll({ behavior: "wait" });
+  await page
+    .getByRole("button", { name: t("dialer:call"), exact: true })
+    .click();
+  await page.getByText(t("dialer:rateChanged.title")).waitFor();
+  await captureScreen(page, "keypad-price-changed");
 });

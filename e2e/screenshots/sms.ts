@@ -1,3 +1,4 @@
+import { serveOutdatedQuotes } from "../credit/serveOutdatedQuotes";
 import { signInDemoUser } from "../harness/api";
 import { deferFailure } from "../harness/deferFailure";
 import { test } from "../harness/fixtures";
@@ -84,4 +85,22 @@ test("sms-unavailable", async ({ openApp, captureScreen, t }) => {
   await page.reload();
   await page.getByText(t("sms:thread.onLinnet")).waitFor();
   await captureScreen(page, "sms-on-linnet");
+});
+
+test("sms-price-changed", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({
+    session: await signInDemoUser("sam"),
+    path: "/sms/61491570158",
+    preparePage: serveOutdatedQuotes,
+  });
+  const sendButton = page.getByRole("button", {
+    name: t("sms:send"),
+    disabled: false,
+  });
+  await page.getByRole("textbox").fill("Can you come on Tuesday?");
+  await sendButton.waitFor();
+  await page.unrouteAll({ behavior: "wait" });
+  await sendButton.click();
+  await page.getByText(t("sms:confirmations.priceChanged.title")).waitFor();
+  await captureScreen(page, "sms-price-changed");
 });
