@@ -1,5 +1,4 @@
 import type { FlashListProps } from "@shopify/flash-list";
-import { VirtualList } from "../ui/VirtualList";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -17,12 +16,15 @@ import { NoResultsState } from "../ui/states/NoResultsState";
 import { spacing } from "../ui/theme/tokens";
 import { useBottomInset } from "../ui/useBottomInset";
 import { useScrollToTopRef } from "../ui/useScrollToTopRef";
+import { VirtualList } from "../ui/VirtualList";
 import { searchContacts } from "./buildContacts";
 import { EmptyContactList } from "./EmptyContactList";
 import { type MatchedContact, useContacts } from "./useContacts";
 
 interface ContactListProps {
   onSelect: (contact: MatchedContact) => void;
+  /** The action of an empty address book. */
+  onEnterNumber: () => void;
   renderActions?: (contact: MatchedContact) => ReactNode;
   renderScrollComponent?: FlashListProps<MatchedContact>["renderScrollComponent"];
 }
@@ -34,6 +36,7 @@ function getSection({ user }: MatchedContact) {
 /** A searchable list of the device's contacts, with Linnet users first. */
 export function ContactList({
   onSelect,
+  onEnterNumber,
   renderActions,
   renderScrollComponent,
 }: ContactListProps) {
@@ -44,7 +47,7 @@ export function ContactList({
   const [searchText, setSearchText] = useState("");
 
   if (contacts.length === 0) {
-    return <EmptyContactList />;
+    return <EmptyContactList onEnterNumber={onEnterNumber} />;
   }
 
   const results = searchContacts(contacts, searchText);

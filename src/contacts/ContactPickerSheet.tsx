@@ -28,6 +28,7 @@ export function ContactPickerSheet({
     <Sheet isFullHeight isOpen={isOpen} onClose={onClose} title={t("choose")}>
       <ContactList
         onSelect={selectContact}
+        onEnterNumber={onClose}
         renderScrollComponent={SheetScrollView}
       />
     </Sheet>

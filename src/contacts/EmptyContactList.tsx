@@ -8,8 +8,12 @@ import { ListSkeleton } from "../ui/states/ListSkeleton";
 import { PermissionDeniedState } from "../ui/states/PermissionDeniedState";
 import { loadContacts, requestContacts, useContactStore } from "./contactStore";
 
+interface EmptyContactListProps {
+  onEnterNumber: () => void;
+}
+
 /** Explains why there is no contact to list. */
-export function EmptyContactList() {
+export function EmptyContactList({ onEnterNumber }: EmptyContactListProps) {
   const { t } = useTranslation("contacts");
   const services = useServices();
   const status = useContactStore((state) => state.status);
@@ -52,6 +56,7 @@ export function EmptyContactList() {
           icon={AddressBookIcon}
           title={t("emptyTitle")}
           message={t("emptyMessage")}
+          action={{ label: t("enterNumber"), onPress: onEnterNumber }}
         />
       );
   }

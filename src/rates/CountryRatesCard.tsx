@@ -9,8 +9,8 @@ import { LtrText } from "../ui/LtrText";
 import { Skeleton } from "../ui/states/Skeleton";
 import { SkeletonGroup } from "../ui/states/SkeletonGroup";
 import { Text } from "../ui/Text";
-import { useIsLargeText } from "../ui/text/useIsLargeText";
 import { spacing } from "../ui/theme/tokens";
+import { useIsCompactLayout } from "../ui/useIsCompactLayout";
 
 const COLUMNS = ["mobile", "landline", "sms"] as const;
 const SKELETON_CARD_COUNT = 6;
@@ -22,7 +22,7 @@ interface CountryRatesCardProps {
 
 export function CountryRatesCard({ country, rates }: CountryRatesCardProps) {
   const { t } = useTranslation("rates");
-  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompactLayout();
 
   return (
     <Card style={styles.card}>
@@ -35,17 +35,17 @@ export function CountryRatesCard({ country, rates }: CountryRatesCardProps) {
           {country.callingCode}
         </LtrText>
       </View>
-      <View style={!isLargeText && styles.prices}>
+      <View style={!isCompact && styles.prices}>
         {COLUMNS.map((column) => (
           <View
             accessible
             key={column}
-            style={isLargeText ? styles.priceLine : styles.price}
+            style={isCompact ? styles.priceLine : styles.price}
           >
             <Text
               variant="caption"
               tone="muted"
-              style={isLargeText && styles.fill}
+              style={isCompact && styles.fill}
             >
               {t(`columns.${column}`)}
             </Text>

@@ -60,6 +60,17 @@ test("calling a contact's phone opens the Keypad instead of dialing", async () =
   expect(fakeServer.getEvents("call:invite")).toEqual([]);
 });
 
+test("an empty address book leads to the Keypad", async () => {
+  const services = await startCreditSession({ addressBookEntries: [] });
+  services.permissions.setStatus("contacts", "granted");
+  await loadContacts(services);
+  const { getPathname } = await renderScreen(<ContactsSegment />, { services });
+
+  await pressButton("Enter a number");
+
+  expect(getPathname()).toBe("/calls");
+});
+
 test("a search without a match says so", async () => {
   await renderContacts();
 

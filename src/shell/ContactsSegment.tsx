@@ -67,6 +67,7 @@ export function ContactsSegment() {
       onSelect={(contact) =>
         showActionSheet({ title: contact.name, actions: listActions(contact) })
       }
+      onEnterNumber={() => openKeypad()}
       renderActions={(contact) =>
         listActions(contact)
           .slice(0, rowActionCount)

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useIsOffline } from "../../api/connectionStore";
 import { Text } from "../../ui/Text";
 import { MAX_COMPACT_FONT_SCALE } from "../../ui/text/typography";
-import { spacing } from "../../ui/theme/tokens";
+import { SCREEN_HEADER_HEIGHT, spacing } from "../../ui/theme/tokens";
 import { UserText } from "../../ui/UserText";
 import { getParties } from "../call";
 import { getCallStatus } from "../callStatus";
@@ -73,7 +73,7 @@ export function CallHeader({ call }: { call: LiveCall }) {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 60,
+    minHeight: SCREEN_HEADER_HEIGHT,
     flexDirection: "row",
     alignItems: "center",
     gap: 10,

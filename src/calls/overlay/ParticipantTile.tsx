@@ -17,6 +17,8 @@ import { PartyGradient } from "./PartyGradient";
 import { SpeakingRing } from "./SpeakingRing";
 
 const MAX_AVATAR_SIZES = { small: 52, medium: 76, large: 120 };
+/** A large tile also leaves room for the self view. */
+const MAX_AVATAR_HEIGHT_RATIOS = { small: 0.5, medium: 0.5, large: 0.36 };
 /** A tile without room for this size shows no avatar. */
 const MIN_AVATAR_SIZE = 28;
 /** The heights that the avatar leaves free. */
@@ -58,7 +60,7 @@ export function ParticipantTile({
   const [height, setHeight] = useState(Infinity);
   const avatarSize = Math.min(
     MAX_AVATAR_SIZES[size],
-    height / 2,
+    height * MAX_AVATAR_HEIGHT_RATIOS[size],
     height - (hasName ? NAME_CLEARANCE : 0) - (status ? STATUS_CLEARANCE : 0),
   );
 

@@ -11,6 +11,7 @@ import { Card } from "../../ui/Card";
 import { Icon } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
 import { MAX_COMPACT_FONT_SCALE } from "../../ui/text/typography";
+import { useIsNarrowScreen } from "../../ui/useIsNarrowScreen";
 import type { LiveCall } from "../callStore";
 import { CUTOFF_WARNING_SECONDS, getCallUsage } from "../callUsage";
 import { useElapsedSeconds } from "../useElapsedSeconds";
@@ -18,6 +19,7 @@ import { useElapsedSeconds } from "../useElapsedSeconds";
 /** The running cost and remaining time of the numbers that the user pays for. */
 export function CallCostBanner({ call }: { call: LiveCall }) {
   const { t } = useTranslation("calls");
+  const isNarrowScreen = useIsNarrowScreen();
   const balanceCents = useCredit().data?.balanceCents ?? 0;
   const ageSeconds = useElapsedSeconds(call.receivedAtMs);
   const { costCents, perMinuteCents, remainingSeconds } = getCallUsage(
@@ -39,15 +41,17 @@ export function CallCostBanner({ call }: { call: LiveCall }) {
 
   return (
     <Card hue={hue} style={styles.card}>
-      <Icon
-        icon={isEnding ? WarningIcon : WalletIcon}
-        size={20}
-        tone={hue}
-        weight="fill"
-      />
+      {!isNarrowScreen && (
+        <Icon
+          icon={isEnding ? WarningIcon : WalletIcon}
+          size={20}
+          tone={hue}
+          weight="fill"
+        />
+      )}
       <View style={styles.texts}>
         <Text
-          variant="bodyStrong"
+          variant={isNarrowScreen ? "secondaryStrong" : "bodyStrong"}
           tone={hue}
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >

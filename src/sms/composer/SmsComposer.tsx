@@ -147,6 +147,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: spacing.sm,
     rowGap: spacing.xs,
+    paddingVertical: spacing.xs,
   },
   spinner: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
 });
