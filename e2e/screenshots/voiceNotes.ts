@@ -59,6 +59,8 @@ test("voice-note", async ({ openApp, captureScreen, t }) => {
     .getByTestId("message")
     .filter({ hasText: t("voiceNotes:effects.robot") })
     .last();
+  // The play button is replaced during the upload.
+  await sentMessage.getByLabel(t("messages:status.sent")).waitFor();
   await sentMessage
     .getByLabel(t("media:playback.play"), { exact: true })
     .click();

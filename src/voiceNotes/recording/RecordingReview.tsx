@@ -18,6 +18,7 @@ import { IconButton } from "../../ui/IconButton";
 import { LtrView } from "../../ui/LtrView";
 import { Spinner } from "../../ui/Spinner";
 import { Text } from "../../ui/Text";
+import { MAX_COMPACT_FONT_SCALE } from "../../ui/text/typography";
 import { MIN_TOUCH_SIZE, spacing } from "../../ui/theme/tokens";
 import { resampleWaveform } from "../levels";
 import { pauseNote, playNote, stopNote } from "../playback/playback";
@@ -116,7 +117,12 @@ export function RecordingReview({ recording, header }: RecordingReviewProps) {
               durationMs={durationMs}
             />
           </View>
-          <Text variant="label" tone="muted" style={styles.duration}>
+          <Text
+            variant="label"
+            tone="muted"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.duration}
+          >
             {formatDuration((positionMs || durationMs) / 1000)}
           </Text>
         </LtrView>

@@ -40,7 +40,12 @@ export function RecordingStatus({ recording, isLocked }: RecordingStatusProps) {
           />
         )}
         <View style={[styles.indicator, !isLocked && styles.firstItem]} />
-        <Text role="timer" variant="secondaryStrong" style={styles.duration}>
+        <Text
+          role="timer"
+          variant="secondaryStrong"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.duration}
+        >
           {formatDuration(durationMs / 1000)}
         </Text>
         <View style={styles.waveform}>
@@ -97,7 +102,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.danger.fill,
   },
   firstItem: { marginStart: 15 },
-  duration: { minWidth: 32, fontVariant: ["tabular-nums"] },
+  duration: { flexShrink: 0, minWidth: 32, fontVariant: ["tabular-nums"] },
   waveform: { flex: 1 },
   hint: {
     flexShrink: 1,
