@@ -10,40 +10,42 @@ import { ScalePressable } from "../ui/ScalePressable";
 import { Text } from "../ui/Text";
 import { MAX_COMPACT_FONT_SCALE } from "../ui/text/typography";
 import { spacing } from "../ui/theme/tokens";
+import { useIsCompactLayout } from "../ui/useIsCompactLayout";
 import { createPinLink, formatPin } from "./pin";
 import { PinActions } from "./PinActions";
 
 export function PinCard() {
   const { t } = useTranslation("profile");
   const { pin } = useCurrentUser();
+  const isCompactLayout = useIsCompactLayout();
 
   return (
     <Card style={styles.card}>
-      <View style={styles.details}>
-        <Text variant="label" tone="muted">
-          {t("pin.title")}
-        </Text>
-        <LtrText variant="pin" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-          {formatPin(pin)}
-        </LtrText>
-        <PinActions />
+      <View style={[styles.row, isCompactLayout && styles.compactRow]}>
+        <View style={styles.details}>
+          <Text variant="label" tone="muted">
+            {t("pin.title")}
+          </Text>
+          <LtrText variant="pin" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            {formatPin(pin)}
+          </LtrText>
+          {!isCompactLayout && <PinActions />}
+        </View>
+        <ScalePressable
+          aria-label={t("pin.showQrCode")}
+          onPress={() => router.navigate("/my-qr-code")}
+        >
+          <QrCode value={createPinLink(pin)} size={isCompactLayout ? 64 : 92} />
+        </ScalePressable>
       </View>
-      <ScalePressable
-        aria-label={t("pin.showQrCode")}
-        onPress={() => router.navigate("/my-qr-code")}
-      >
-        <QrCode value={createPinLink(pin)} size={92} />
-      </ScalePressable>
+      {isCompactLayout && <PinActions />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
-    paddingVertical: spacing.sm,
-  },
+  card: { paddingVertical: spacing.sm },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  compactRow: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   details: { flex: 1, paddingTop: spacing.sm },
 });
