@@ -16,7 +16,7 @@ import { spacing } from "../../ui/theme/tokens";
 const ASSET_CREDITS = [
   {
     name: "Atkinson Hyperlegible",
-    author: "The Atkinson Hyperlegible Next and Mono Project Authors",
+    author: "Braille Institute of America",
     license: "OFL-1.1",
   },
   {

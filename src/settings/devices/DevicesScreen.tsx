@@ -14,6 +14,7 @@ import { type DeviceSession, useDeviceSessions } from "./useDeviceSessions";
 
 export function DevicesScreen() {
   const { t } = useTranslation("settings");
+  const { isLoadingError } = useDeviceSessions();
   const header = (
     <>
       <ScreenHeader title={t("devices.title")} />
@@ -22,7 +23,12 @@ export function DevicesScreen() {
   );
 
   return (
-    <Screen isScrollable isPadded header={header} style={styles.content}>
+    <Screen
+      isScrollable
+      isPadded={!isLoadingError}
+      header={header}
+      style={styles.content}
+    >
       <DeviceSessionGroups />
     </Screen>
   );
