@@ -10,8 +10,6 @@ import { createThemedStyles } from "../../ui/theme/createThemedStyles";
 import { durations, spacing } from "../../ui/theme/tokens";
 import { applyOpacity } from "../../ui/theme/tones";
 import { useTheme } from "../../ui/theme/useTheme";
-import { BubbleContext } from "../bubble/BubbleContext";
-import { MessageContent } from "../bubble/MessageContent";
 import { useConversationContext } from "../ConversationContext";
 import type { Message } from "../data/types";
 import {
@@ -19,9 +17,9 @@ import {
   QuickReactions,
 } from "../reactions/QuickReactions";
 import { getUserReaction } from "../reactions/toggleReaction";
-import { MessageLayout } from "../timeline/MessageLayout";
 import { canRespond } from "./listMessageActions";
 import { MessageActionList } from "./MessageActionList";
+import { MessagePreview } from "./MessagePreview";
 
 const GAP = spacing.sm;
 
@@ -86,16 +84,7 @@ export function MessageMenu({
           />
         )}
         <View aria-hidden style={styles.message}>
-          <BubbleContext
-            value={{
-              hasSenderName: context.isGroup && !message.isOutgoing,
-              isLastInGroup: true,
-            }}
-          >
-            <MessageLayout message={message} isLastInGroup>
-              <MessageContent message={message} />
-            </MessageLayout>
-          </BubbleContext>
+          <MessagePreview message={message} />
         </View>
         <MessageActionList message={message} onClose={onClose} />
       </View>
@@ -118,7 +107,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexShrink: 1000,
     alignSelf: "stretch",
     marginVertical: GAP,
-    overflow: "hidden",
     pointerEvents: "none",
   },
 }));
