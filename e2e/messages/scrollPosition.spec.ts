@@ -8,6 +8,8 @@ import {
   sendMessage,
 } from "../harness/api";
 import { test } from "../harness/fixtures";
+import { getButton, openConversation } from "./conversationPage";
+import { pauseRequests } from "./pauseRequests";
 
 const MESSAGE_COUNT = 120;
 
@@ -37,11 +39,7 @@ test("the scroll position holds when history loads and when a message arrives", 
   await expect(page.getByText("Note 117", { exact: true })).toBeInViewport();
 
   // The latest page starts at message 71. The one before it is held until the list rests at its top.
-  const historyResponse = Promise.withResolvers();
-  await page.route(/\/messages\?/, async (route) => {
-    await historyResponse.promise;
-    await route.continue();
-  });
+  const resumeHistory = await pauseRequests(page, /\/messages\?/);
   const anchor = page.getByText("Note 75", { exact: true });
   await timeline.hover();
   await expect(async () => {
@@ -55,7 +53,7 @@ test("the scroll position holds when history loads and when a message arrives", 
   await anchor.hover();
   const expectedBox = await anchor.boundingBox();
 
-  historyResponse.resolve();
+  resumeHistory();
   await expect.poll(getScrollTop).toBeGreaterThan(1000);
   await expect.poll(() => anchor.boundingBox()).toEqual(expectedBox);
 
@@ -64,4 +62,31 @@ test("the scroll position holds when history loads and when a message arrives", 
     page.getByRole("button", { name: "1 unread message", exact: true }),
   ).toBeVisible();
   expect(await anchor.boundingBox()).toEqual(expectedBox);
+});
+
+test("a non-friend's conversation stays at the unread separator when the profile loads", async ({
+  openApp,
+}) => {
+  const session = await createUser("Sam Okafor");
+  const peerSession = await createUser("Ana Ribeiro");
+  const { id } = await createConversation(peerSession, session);
+  // These fit the screen only without the relationship bar.
+  for (let sequence = 1; sequence <= 14; sequence += 1) {
+    await sendMessage(peerSession, id, `Note ${sequence}`);
+  }
+  const page = await openApp({ session });
+  const resumeProfile = await pauseRequests(
+    page,
+    `**/users/${peerSession.user.id}`,
+  );
+  await openConversation(page, "Ana Ribeiro");
+  const separator = page.getByText("Unread messages", { exact: true });
+  await separator.hover();
+  const expectedBox = await separator.boundingBox();
+
+  resumeProfile();
+  await getButton(page, "Add friend").click({ trial: true });
+
+  await expect(separator).toBeInViewport({ ratio: 1 });
+  expect(await separator.boundingBox()).toEqual(expectedBox);
 });

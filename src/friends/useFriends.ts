@@ -1,4 +1,4 @@
-import { useQuery } from "@tanstack/react-query";
+import { queryOptions, useQuery } from "@tanstack/react-query";
 
 import { requestApi } from "../api/client";
 import { fetchAllPages } from "../api/fetchAllPages";
@@ -16,10 +16,16 @@ async function fetchFriends(): Promise<PublicUser[]> {
   return friends;
 }
 
+const FRIENDS_QUERY_OPTIONS = queryOptions({
+  queryKey: [...RELATIONSHIPS_QUERY_KEY, "friends"],
+  queryFn: fetchFriends,
+});
+
 export function useFriends() {
-  return useQuery({
-    queryKey: [...RELATIONSHIPS_QUERY_KEY, "friends"],
-    queryFn: fetchFriends,
-    select: sortUsersByName,
-  });
+  return useQuery({ ...FRIENDS_QUERY_OPTIONS, select: sortUsersByName });
+}
+
+/** Makes no request, so the result is undefined until another screen has loaded the list. */
+export function useCachedFriends(): PublicUser[] | undefined {
+  return useQuery({ ...FRIENDS_QUERY_OPTIONS, enabled: false }).data;
 }

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { confirmRelationshipChange } from "../../friends/confirmRelationshipChange";
+import { useCachedFriends } from "../../friends/useFriends";
 import { useRelationshipAction } from "../../friends/useRelationshipAction";
 import { useUserProfile } from "../../friends/useUserProfile";
 import { openReportSheet } from "../../moderation/reportStore";
@@ -15,25 +16,28 @@ import { spacing } from "../../ui/theme/tokens";
 export function RelationshipBar({ userId }: { userId: string }) {
   const { t } = useTranslation(["messages", "friends", "moderation", "common"]);
   const styles = useStyles();
-  const { data: profile } = useUserProfile(userId);
+  const { data: profile, isLoading } = useUserProfile(userId);
+  const friends = useCachedFriends();
   const { runAction, pendingAction } = useRelationshipAction(userId);
 
-  if (
-    !profile ||
-    profile.relationship === "friend" ||
-    profile.relationship === "self"
-  ) {
+  // A bar that appeared only with the profile would resize the timeline, which scrolls it past the unread separator.
+  const isPlaceholder = isLoading && friends?.every(({ id }) => id !== userId);
+  const relationship = isPlaceholder ? "none" : profile?.relationship;
+  if (!relationship || relationship === "friend" || relationship === "self") {
     return null;
   }
-  const { relationship, displayName } = profile;
   const buttonProps = {
     size: "small",
     variant: "soft",
+    isDisabled: isPlaceholder,
     style: styles.button,
   } as const;
 
   async function confirmBlock(): Promise<void> {
-    if (await confirmRelationshipChange("block", displayName)) {
+    if (
+      profile &&
+      (await confirmRelationshipChange("block", profile.displayName))
+    ) {
       runAction("block");
     }
   }
