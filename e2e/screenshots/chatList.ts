@@ -18,6 +18,19 @@ async function dragRow(page, row, distance) {
   await page.mouse.up();
 }
 
+/** Corrupts the search statement on its way to the SQLite worker. */
+function injectSearchFailure(page) {
+  return page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message, ...options) {
+      if (message.data?.source?.includes("instr(search_text")) {
+        message.data.source = "SELECT data FROM missing_table";
+      }
+      postMessage.call(this, message, ...options);
+    };
+  });
+}
+
 test("chats", async ({ openApp, captureScreen, t }) => {
   const session = await signInDemoUser("sam");
   const anaSession = await signInDemoUser("ana");
@@ -116,4 +129,13 @@ test("chats-error", async ({ openApp, captureScreen, t }) => {
   await getButton(page, t("back")).click();
   await page.getByText(t("conversations:list.error")).waitFor();
   await captureScreen(page, "chats-error");
+});
+
+test("chats-search-error", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({ session: await signInDemoUser("sam") });
+  await getConversationRow(page, "Ana Ribeiro").waitFor();
+  await injectSearchFailure(page);
+  await page.getByPlaceholder(t("conversations:search.chats")).fill("lunch");
+  await page.getByText(t("chats:search.error")).waitFor();
+  await captureScreen(page, "chats-search-error");
 });

@@ -13,6 +13,7 @@ import {
   getMessage,
   openConversation,
 } from "../messages/conversationPage";
+import { pauseRequests } from "../messages/pauseRequests";
 
 async function sendText(page, t, text) {
   await getComposerInput(page, t).fill(text);
@@ -124,4 +125,22 @@ test("conversation-history", async ({ openApp, captureScreen, t }) => {
   await page.getByRole("heading", { name: "Inés Duarte" }).click();
   await page.getByText(t("friends:block.label")).waitFor();
   await captureScreen(page, "conversation-info");
+});
+
+test("conversation-loading", async ({ openApp, captureScreen, t }) => {
+  const { session, peerSession, id, path } =
+    await createFriendConversation("Inés Duarte");
+  await sendMessage(peerSession, id, "Are you going to the market?");
+  const page = await openApp({
+    session,
+    path,
+    preparePage: (newPage) => pauseRequests(newPage, /\/sync$/),
+  });
+  await page
+    .getByRole("heading", {
+      name: t("conversations:detail.title"),
+      exact: true,
+    })
+    .waitFor();
+  await captureScreen(page, "conversation-loading");
 });

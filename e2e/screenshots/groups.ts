@@ -5,7 +5,8 @@ import {
   signInDemoUser,
 } from "../harness/api";
 import { test } from "../harness/fixtures";
-import { getButton } from "../messages/conversationPage";
+import { getButton, openConversation } from "../messages/conversationPage";
+import { pauseRequests } from "../messages/pauseRequests";
 
 const LONG_TITLE =
   "Neighbours of Rua das Flores, building committee and friends";
@@ -64,7 +65,11 @@ test("group-states", async ({ openApp, captureScreen, t }) => {
   );
   await page.getByRole("checkbox").click();
   await page.getByLabel(t("groups:name.label")).fill("Neighbours");
+  const resumeCreation = await pauseRequests(page, /\/conversations$/);
   await pressButton("groups:new.submit");
+  await captureScreen(page, "group-new-submitting");
+
+  resumeCreation();
   await page.getByRole("heading", { name: "Neighbours" }).click();
   await pressButton("groups:rename");
   await page
@@ -83,4 +88,25 @@ test("group-states", async ({ openApp, captureScreen, t }) => {
   await pressButton("back");
   await page.getByText(t("conversations:detail.readOnly")).waitFor();
   await captureScreen(page, "group-read-only");
+});
+
+test("group-members-states", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({ session: await signInDemoUser("sam") });
+  const membersPattern = /\/members$/;
+  await page.route(membersPattern, (route) => route.abort());
+  const resumeMembers = await pauseRequests(page, membersPattern);
+  await openConversation(page, "Sunday lunch");
+  await page.getByRole("heading", { name: "Sunday lunch" }).click();
+  await page.getByLabel(t("groups:members.search")).waitFor();
+  await captureScreen(page, "group-members-loading");
+
+  resumeMembers();
+  await getButton(page, t("retry")).scrollIntoViewIfNeeded();
+  await captureScreen(page, "group-members-error");
+
+  await pauseRequests(page, membersPattern);
+  await getButton(page, t("groups:members.add")).click();
+  await page.getByRole("checkbox").first().click();
+  await getButton(page, t("groups:members.submit")).click();
+  await captureScreen(page, "group-add-members-submitting");
 });
