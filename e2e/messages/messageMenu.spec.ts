@@ -2,7 +2,7 @@ import { expect } from "@playwright/test";
 
 import { createConversation, createUser, sendMessage } from "../harness/api";
 import { test } from "../harness/fixtures";
-import { getButton, LONG_PRESS } from "./conversationPage";
+import { getButton, getMessage, LONG_PRESS } from "./conversationPage";
 
 test("the menu shows all of a message that is taller than its space", async ({
   openApp,
@@ -15,10 +15,11 @@ test("the menu shows all of a message that is taller than its space", async ({
   await sendMessage(session, id, `Shopping list${"\nApples".repeat(17)}`);
   const page = await openApp({ session, path: `/conversations/${id}` });
   await page.setViewportSize({ width: 390, height: 700 });
-  const body = page.getByText(/^Shopping list/).last();
 
-  await body.click(LONG_PRESS);
+  await getMessage(page, "Shopping list").click(LONG_PRESS);
 
   await expect(getButton(page, "Delete")).toBeInViewport({ ratio: 0.9 });
-  await expect(body).toBeInViewport({ ratio: 0.99 });
+  await expect(
+    page.locator("[aria-modal]").getByText(/^Shopping list/),
+  ).toBeInViewport({ ratio: 0.99 });
 });
