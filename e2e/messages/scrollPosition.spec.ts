@@ -8,8 +8,8 @@ import {
   sendMessage,
 } from "../harness/api";
 import { test } from "../harness/fixtures";
-import { getButton, openConversation } from "./conversationPage";
-import { pauseRequests } from "./pauseRequests";
+import { pauseRequests } from "../harness/pauseRequests";
+import { getButton, getMessage, openConversation } from "./conversationPage";
 
 const MESSAGE_COUNT = 120;
 
@@ -70,7 +70,7 @@ test("a non-friend's conversation stays at the unread separator when the profile
   const session = await createUser("Sam Okafor");
   const peerSession = await createUser("Ana Ribeiro");
   const { id } = await createConversation(peerSession, session);
-  // These fit the screen only without the relationship bar.
+  // These overflow the list by less than the height of the relationship bar.
   for (let sequence = 1; sequence <= 14; sequence += 1) {
     await sendMessage(peerSession, id, `Note ${sequence}`);
   }
@@ -81,12 +81,35 @@ test("a non-friend's conversation stays at the unread separator when the profile
   );
   await openConversation(page, "Ana Ribeiro");
   const separator = page.getByText("Unread messages", { exact: true });
-  await separator.hover();
-  const expectedBox = await separator.boundingBox();
+  await expect(separator).toBeInViewport();
 
   resumeProfile();
   await getButton(page, "Add friend").click({ trial: true });
 
-  await expect(separator).toBeInViewport({ ratio: 1 });
-  expect(await separator.boundingBox()).toEqual(expectedBox);
+  await expect(separator).toBeInViewport();
+  await expect(getMessage(page, "Note 14")).not.toBeInViewport({ ratio: 0.9 });
+});
+
+test("a conversation that opens at its last unread message follows new ones", async ({
+  openApp,
+}) => {
+  const session = await createUser("Sam Okafor");
+  const peerSession = await createUser("Ana Ribeiro");
+  await createFriendship(session, peerSession);
+  const { id } = await createConversation(peerSession, session);
+  for (let sequence = 1; sequence <= 30; sequence += 1) {
+    await sendMessage(peerSession, id, `Note ${sequence}`);
+  }
+  await emitEvent(session, "message:read", {
+    conversationId: id,
+    sequence: 29,
+  });
+  const page = await openApp({ session, path: `/conversations/${id}` });
+  await expect(getMessage(page, "Note 30")).toBeInViewport();
+
+  await sendMessage(peerSession, id, `A new message${"\nMore".repeat(9)}`);
+
+  await expect(getMessage(page, "A new message")).toBeInViewport({
+    ratio: 0.9,
+  });
 });

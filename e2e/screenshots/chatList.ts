@@ -1,6 +1,7 @@
 import { LANGUAGES } from "../../src/i18n/languages";
 import { createConversation, emitEvent, signInDemoUser } from "../harness/api";
 import { test } from "../harness/fixtures";
+import { pauseRequests } from "../harness/pauseRequests";
 import {
   getButton,
   getComposerInput,
@@ -96,19 +97,17 @@ test("chats-actions", async ({ openApp, captureScreen, t, language }) => {
 });
 
 test("chats-empty", async ({ openApp, captureScreen, t }) => {
-  const syncResponse = Promise.withResolvers();
+  let resumeSync;
   const page = await openApp({
     session: await signInDemoUser("noor"),
-    preparePage: (newPage) =>
-      newPage.route(/\/sync$/, async (route) => {
-        await syncResponse.promise;
-        await route.continue();
-      }),
+    preparePage: async (newPage) => {
+      resumeSync = await pauseRequests(newPage, /\/sync$/);
+    },
   });
   await getButton(page, t("conversations:list.new")).waitFor();
   await captureScreen(page, "chats-loading");
 
-  syncResponse.resolve();
+  resumeSync();
   await page.getByText(t("conversations:list.emptyTitle")).waitFor();
   await captureScreen(page, "chats-empty");
 

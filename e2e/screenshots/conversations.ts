@@ -7,13 +7,13 @@ import {
   signInDemoUser,
 } from "../harness/api";
 import { test } from "../harness/fixtures";
+import { pauseRequests } from "../harness/pauseRequests";
 import {
   getButton,
   getComposerInput,
   getMessage,
   openConversation,
 } from "../messages/conversationPage";
-import { pauseRequests } from "../messages/pauseRequests";
 
 async function sendText(page, t, text) {
   await getComposerInput(page, t).fill(text);

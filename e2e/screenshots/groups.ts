@@ -5,8 +5,8 @@ import {
   signInDemoUser,
 } from "../harness/api";
 import { test } from "../harness/fixtures";
+import { pauseRequests } from "../harness/pauseRequests";
 import { getButton, openConversation } from "../messages/conversationPage";
-import { pauseRequests } from "../messages/pauseRequests";
 
 const LONG_TITLE =
   "Neighbours of Rua das Flores, building committee and friends";

@@ -28,6 +28,7 @@ test("message-actions", async ({ openApp, captureScreen, t }) => {
   const pressButton = (key) => getButton(page, t(key)).click();
   const body = "Who has a picnic blanket?";
   await openConversation(page, "Sunday lunch");
+  await page.getByText("This is the salad I meant").waitFor();
   await captureScreen(page, "group-conversation");
 
   await getButton(
@@ -102,7 +103,8 @@ test("message-variants", async ({ openApp, captureScreen, t }) => {
     body: { emoji: "😍" },
   });
 
-  const page = await openApp({ session, path: `/conversations/${id}` });
+  const page = await openApp({ session });
+  await openConversation(page, "Inés Duarte");
   await page.getByText(t("messages:relationship.none")).waitFor();
   await page.getByText(t("messages:readMore")).waitFor();
   await captureScreen(page, "message-variants");

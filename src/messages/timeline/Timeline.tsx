@@ -13,7 +13,7 @@ import { MessageRow } from "./MessageRow";
 import { SystemMessageRow } from "./SystemMessageRow";
 import { UnreadSeparator } from "./UnreadSeparator";
 import { useOlderPageLoading } from "./useOlderPageLoading";
-import { END_THRESHOLD, useTimelineScroll } from "./useTimelineScroll";
+import { useTimelineScroll } from "./useTimelineScroll";
 
 interface TimelineProps {
   history: MessageHistory;
@@ -47,10 +47,8 @@ export function Timeline({
       buildTimeline(messages, { hasOlder, firstUnreadSequence, pageStartIds }),
     [messages, hasOlder, firstUnreadSequence, pageStartIds],
   );
-  const { listRef, isLoaded, isAtEnd, scrollProps } = useTimelineScroll(
-    items,
-    startsAtUnread,
-  );
+  const { listRef, isLoaded, isAtEnd, endThreshold, scrollProps } =
+    useTimelineScroll(items, startsAtUnread);
   const olderPageProps = useOlderPageLoading(listRef, isLoaded, history);
 
   const isLatestVisible = isLoaded && isAtEnd && !hasNewer;
@@ -117,7 +115,7 @@ export function Timeline({
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
           // An appended page of history must not be scrolled past.
-          autoscrollToBottomThreshold: hasNewer ? undefined : END_THRESHOLD,
+          autoscrollToBottomThreshold: hasNewer ? undefined : endThreshold,
           // The intermediate offsets of an animated scroll would count as leaving the end.
           animateAutoScrollToBottom: false,
         }}

@@ -7,19 +7,20 @@ import { useConversationContext } from "../ConversationContext";
 import type { TimelineItem } from "./buildTimeline";
 
 /** Within this fraction of the viewport from its end, the list follows new messages. */
-export const END_THRESHOLD = 0.2;
+const END_THRESHOLD = 0.2;
+/** Applies until the list first reaches its end, so that it holds an initial position just above the end. */
+const INITIAL_END_THRESHOLD = 0.02;
 const HIGHLIGHT_DURATION_MS = 1800;
 /** Leaves the preceding messages visible above a highlighted one. */
 const HIGHLIGHT_OFFSET = -160;
 
-function isNearEnd(
+/** Returns the distance as a fraction of `viewportHeight`. */
+function getDistanceFromEnd(
   offset: number,
   viewportHeight: number,
   contentHeight: number,
-): boolean {
-  return (
-    contentHeight - offset - viewportHeight <= viewportHeight * END_THRESHOLD
-  );
+): number {
+  return (contentHeight - offset - viewportHeight) / viewportHeight;
 }
 
 /** Positions the list at the highlighted message or the unread separator, and tracks whether it is at its end. */
@@ -52,6 +53,12 @@ export function useTimelineScroll(
   });
   const [isLoaded, setIsLoaded] = useState(false);
   const [isAtEnd, setIsAtEnd] = useState(initialScrollIndex === undefined);
+  const [endThreshold, setEndThreshold] = useState(
+    isAtEnd ? END_THRESHOLD : INITIAL_END_THRESHOLD,
+  );
+  if (isLoaded && isAtEnd && endThreshold !== END_THRESHOLD) {
+    setEndThreshold(END_THRESHOLD);
+  }
 
   const scrollToHighlight = useEffectEvent(() => {
     void listRef.current?.scrollToIndex({
@@ -80,11 +87,11 @@ export function useTimelineScroll(
       const contentHeight =
         list.getFirstItemOffset() + list.getChildContainerDimensions().height;
       setIsAtEnd(
-        isNearEnd(
+        getDistanceFromEnd(
           list.getAbsoluteLastScrollOffset(),
           list.getWindowSize().height,
           contentHeight,
-        ),
+        ) <= endThreshold,
       );
     }
     setIsLoaded(true);
@@ -95,7 +102,11 @@ export function useTimelineScroll(
   }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, layoutMeasurement, contentSize } = nativeEvent;
     setIsAtEnd(
-      isNearEnd(contentOffset.y, layoutMeasurement.height, contentSize.height),
+      getDistanceFromEnd(
+        contentOffset.y,
+        layoutMeasurement.height,
+        contentSize.height,
+      ) <= endThreshold,
     );
   }
 
@@ -103,6 +114,7 @@ export function useTimelineScroll(
     listRef,
     isLoaded,
     isAtEnd,
+    endThreshold,
     scrollProps: {
       initialScrollIndex,
       initialScrollIndexParams,
