@@ -22,7 +22,7 @@ export function FriendSelectionPlaceholder({
       <QueryPlaceholder
         error={error}
         onRetry={refetch}
-        skeleton={<ListSkeleton rowCount={6} />}
+        skeleton={<ListSkeleton rowCount={6} avatarSize={48} />}
       />
     );
   }

@@ -99,7 +99,7 @@ function MemberListPlaceholder({ groupId }: { groupId: string }) {
     <QueryPlaceholder
       error={error}
       onRetry={refetch}
-      skeleton={<ListSkeleton rowCount={4} />}
+      skeleton={<ListSkeleton rowCount={4} avatarSize={48} />}
     />
   );
 }

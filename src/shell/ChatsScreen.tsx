@@ -28,11 +28,12 @@ export function ChatsScreen() {
   const [segment, setSegment] = useState<Segment>("chats");
   const [searchText, setSearchText] = useState("");
   const receivedRequestCount = useReceivedRequestCount();
-  const { conversations } = useConversations();
+  const { conversations, loadState } = useConversations();
   const { data: friends = [] } = useFriends();
   const smsThreadRows = useSmsThreadRows();
   useAndroidBack(useIsFocused() && searchText !== "", () => setSearchText(""));
   const isSearchVisible =
+    loadState === "loading" ||
     conversations.length > 0 ||
     Boolean(smsThreadRows?.length) ||
     friends.length > 0 ||

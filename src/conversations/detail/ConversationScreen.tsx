@@ -3,6 +3,7 @@ import { ChatTeardropSlashIcon } from "phosphor-react-native/src/icons/ChatTeard
 import { useTranslation } from "react-i18next";
 
 import { ConnectionBanner } from "../../connection/ConnectionBanner";
+import { ComposerCard } from "../../messages/composer/ComposerCard";
 import { TimelineSkeleton } from "../../messages/timeline/TimelineSkeleton";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
@@ -36,7 +37,12 @@ export function ConversationScreen({
   return (
     <Screen header={<ScreenHeader title={t("detail.title")} />}>
       <ConnectionBanner />
-      {loadState === "loading" && <TimelineSkeleton />}
+      {loadState === "loading" && (
+        <>
+          <TimelineSkeleton />
+          <ComposerCard />
+        </>
+      )}
       {loadState === "error" && (
         <ErrorState
           message={t("detail.error")}

@@ -70,7 +70,7 @@ function RecipientListPlaceholder() {
       <QueryPlaceholder
         error={error}
         onRetry={refetch}
-        skeleton={<ListSkeleton rowCount={6} />}
+        skeleton={<ListSkeleton rowCount={6} avatarSize={48} />}
       />
     );
   }

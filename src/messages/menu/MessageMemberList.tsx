@@ -64,7 +64,11 @@ export function MessageMemberList({
       <QueryPlaceholder
         error={error}
         onRetry={refetch}
-        skeleton={<ListSkeleton rowCount={4} />}
+        skeleton={
+          <View style={!isFullHeight && styles.section}>
+            <ListSkeleton rowCount={4} avatarSize={40} />
+          </View>
+        }
       />
     );
   }
