@@ -15,8 +15,9 @@ test("the menu shows all of a message that is taller than its space", async ({
   await sendMessage(session, id, `Shopping list${"\nApples".repeat(17)}`);
   const page = await openApp({ session, path: `/conversations/${id}` });
   await page.setViewportSize({ width: 390, height: 700 });
+  await getButton(page, "Add friend").waitFor();
 
-  await getMessage(page, "Shopping list").click(LONG_PRESS);
+  await getMessage(page, "Shopping list").getByText("Apples").click(LONG_PRESS);
 
   await expect(getButton(page, "Delete")).toBeInViewport({ ratio: 0.9 });
   await expect(
