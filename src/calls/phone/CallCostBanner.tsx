@@ -31,9 +31,13 @@ export function CallCostBanner({ call }: { call: LiveCall }) {
 
   const isEnding = remainingSeconds <= CUTOFF_WARNING_SECONDS;
   const hue = isEnding ? "warning" : "paid";
+  const finalCostCents = getCallUsage(
+    call,
+    ageSeconds + remainingSeconds,
+  ).costCents;
   // With enough credit for another minute, only a daily limit can be ending the call.
   const needsCredit =
-    perMinuteCents > 0 && balanceCents - costCents < perMinuteCents;
+    perMinuteCents > 0 && balanceCents - finalCostCents < perMinuteCents;
   const cost =
     perMinuteCents > 0
       ? t("cost.soFar", { cost: formatCents(costCents) })

@@ -30,6 +30,14 @@ test("the last minute offers a top-up", async () => {
   expect(screen.getByRole("button", { name: "Top up" })).toBeOnTheScreen();
 });
 
+test("a top-up is offered before the last minute is charged", async () => {
+  fakeServer.onRequest("get", "/credit", { balanceCents: 25 });
+
+  await renderCalls([createPhoneCall({ durationSeconds: 60, costCents: 10 })]);
+
+  expect(screen.getByRole("button", { name: "Top up" })).toBeOnTheScreen();
+});
+
 test("the last minute of a daily limit says so", async () => {
   fakeServer.onRequest("get", "/credit", { balanceCents: 900 });
 
