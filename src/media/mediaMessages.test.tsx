@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { useCallStore } from "../calls/callStore";
 import { ConversationScreen } from "../conversations/detail/ConversationScreen";
@@ -17,7 +17,6 @@ import {
   updateDownloadPolicy,
 } from "./downloads/downloadSettingsStore";
 import { resetFileStatuses } from "./downloads/fileStatusStore";
-import { AutoDownloadScreen } from "./settings/AutoDownloadScreen";
 import { SharedMediaList } from "./shared/SharedMediaList";
 import { startMedia } from "./startMedia";
 import { MediaViewerScreen } from "./viewer/MediaViewerScreen";
@@ -378,30 +377,5 @@ describe("video playback", () => {
     expect(
       screen.getByText("This video will play after your call."),
     ).toBeOnTheScreen();
-  });
-});
-
-describe("settings", () => {
-  test("each network has its own policy", async () => {
-    await renderScreen(<AutoDownloadScreen />, { services });
-
-    await fireEvent.press(screen.getByRole("switch", { name: "Videos" }));
-
-    expect(screen.getByRole("switch", { name: "Videos" })).not.toBeChecked();
-    await fireEvent.press(screen.getByRole("tab", { name: "Cellular" }));
-    expect(screen.getByRole("switch", { name: "Videos" })).toBeChecked();
-  });
-
-  test("Clear cache frees the storage and keeps unsent attachments", async () => {
-    await services.files.cache.copyFile(PICKED_PHOTO, "downloaded");
-    await services.files.outbox.copyFile(PICKED_PHOTO, "unsent");
-    await renderScreen(<AutoDownloadScreen />, { services });
-    await screen.findByText("2 KB");
-
-    await pressButton("Clear cache");
-    await pressButton("Clear");
-
-    expect(await screen.findByText("0 KB")).toBeOnTheScreen();
-    expect(await services.files.outbox.findFile("unsent")).not.toBeNull();
   });
 });

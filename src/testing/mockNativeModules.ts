@@ -46,11 +46,9 @@ jest.mock("expo-linking", () => ({
 }));
 
 jest.mock("expo-video", () => ({
-  useVideoPlayer: jest
-    .fn()
-    .mockReturnValue({
-      play: jest.fn(),
-      addListener: () => ({ remove: jest.fn() }),
-    }),
+  useVideoPlayer: jest.fn().mockReturnValue({
+    play: jest.fn(),
+    addListener: () => ({ remove: jest.fn() }),
+  }),
   VideoView: "VideoView",
 }));
