@@ -29,3 +29,8 @@ div:has(> [data-testid="swipe-actions"]) {
   display: flex !important;
   visibility: hidden;
 }
+
+/* The browser ignores the app's lineBreakStrategyIOS. */
+:lang(ko) {
+  word-break: keep-all;
+}

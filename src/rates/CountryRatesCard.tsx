@@ -58,15 +58,17 @@ export function CountryRatesCard({ country, rates }: CountryRatesCardProps) {
 }
 
 export function CountryRatesSkeleton() {
+  const isCompact = useIsCompactLayout();
+
   return (
     <SkeletonGroup style={styles.skeleton}>
       {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
         <Card key={index} style={[styles.card, styles.skeletonCard]}>
           <Skeleton width="45%" height={16} />
-          <View style={styles.prices}>
+          <View style={isCompact ? styles.skeletonLines : styles.prices}>
             {COLUMNS.map((column) => (
-              <View key={column} style={styles.fill}>
-                <Skeleton width="70%" height={24} />
+              <View key={column} style={!isCompact && styles.fill}>
+                <Skeleton width="70%" height={isCompact ? 12 : 24} />
               </View>
             ))}
           </View>
@@ -113,5 +115,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xs,
   },
+  skeletonLines: { gap: spacing.sm },
   skeletonCard: { gap: spacing.lg, paddingVertical: spacing.lg },
 });

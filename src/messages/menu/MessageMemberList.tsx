@@ -18,6 +18,7 @@ import { groupMembersByReaction, groupMembersByReceipt } from "./groupMembers";
 
 interface Section {
   title: string;
+  isEmoji?: boolean;
   data: PublicUser[];
 }
 
@@ -28,10 +29,16 @@ interface MessageMemberListProps {
   isFullHeight: boolean;
 }
 
-function renderSectionHeader({ title, data }: Section) {
+function renderSectionHeader({ title, isEmoji, data }: Section) {
   return (
     <View accessible style={styles.header}>
-      <SectionLabel title={title} />
+      {isEmoji ? (
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+      ) : (
+        <SectionLabel title={title} />
+      )}
       <Text variant="label" tone="muted">
         {formatCount(data.length)}
       </Text>
@@ -80,6 +87,7 @@ export function MessageMemberList({
         }))
       : groupMembersByReaction(members, message).map(({ emoji, users }) => ({
           title: emoji,
+          isEmoji: true,
           data: users,
         }));
   // The first section stays when it is empty, to say that nobody has read the message.
@@ -111,6 +119,7 @@ const styles = StyleSheet.create({
   section: { marginHorizontal: -spacing.gutter },
   header: {
     flexDirection: "row",
+    alignItems: "center",
     justifyContent: "space-between",
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
