@@ -7,6 +7,7 @@ import {
   emitEvent,
   sendMessage,
 } from "../harness/api";
+import { expectVerticalPosition } from "../harness/expectVerticalPosition";
 import { test } from "../harness/fixtures";
 import { pauseRequests } from "../harness/pauseRequests";
 import { getButton, getMessage, openConversation } from "./conversationPage";
@@ -55,13 +56,13 @@ test("the scroll position holds when history loads and when a message arrives", 
 
   resumeHistory();
   await expect.poll(getScrollTop).toBeGreaterThan(1000);
-  await expect.poll(() => anchor.boundingBox()).toEqual(expectedBox);
+  await expectVerticalPosition(anchor, expectedBox.y);
 
   await sendMessage(peerSession, id, "A new message");
   await expect(
     page.getByRole("button", { name: "1 unread message", exact: true }),
   ).toBeVisible();
-  expect(await anchor.boundingBox()).toEqual(expectedBox);
+  await expectVerticalPosition(anchor, expectedBox.y);
 });
 
 test("a non-friend's conversation stays at the unread separator when the profile loads", async ({
@@ -74,7 +75,14 @@ test("a non-friend's conversation stays at the unread separator when the profile
   for (let sequence = 1; sequence <= 14; sequence += 1) {
     await sendMessage(peerSession, id, `Note ${sequence}`);
   }
-  const page = await openApp({ session });
+  const friendsResponse = Promise.withResolvers();
+  const page = await openApp({
+    session,
+    preparePage: async (newPage) =>
+      friendsResponse.resolve(newPage.waitForResponse("**/friends")),
+  });
+  // The relationship bar is drawn from the friend list until the profile has loaded.
+  await (await friendsResponse.promise).finished();
   const resumeProfile = await pauseRequests(
     page,
     `**/users/${peerSession.user.id}`,

@@ -2,6 +2,7 @@ import { expect } from "@playwright/test";
 
 import { executeSql } from "../calls/phoneCallSetup";
 import { createUser, type Session } from "../harness/api";
+import { expectVerticalPosition } from "../harness/expectVerticalPosition";
 import { test } from "../harness/fixtures";
 
 const PHONE = "+61491570159";
@@ -55,6 +56,6 @@ for (const [pageName, recordCount] of [
     olderPageResponse.resolve();
 
     await expect.poll(getScrollTop).toBeGreaterThan(1000);
-    await expect.poll(() => anchor.boundingBox()).toEqual(expectedBox);
+    await expectVerticalPosition(anchor, expectedBox.y);
   });
 }
