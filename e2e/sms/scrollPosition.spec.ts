@@ -8,12 +8,12 @@ import { test } from "../harness/fixtures";
 const PHONE = "+61491570159";
 const PAGE_SIZE = 50;
 
-/** Inserts SMS of three heights, five hours apart, so that a page also has date separators. */
+/** Inserts SMS of three heights, a day apart, so that a date separator lies between the pages. */
 function insertSmsRecords({ user }: Session, recordCount: number): void {
   executeSql(`
     INSERT INTO sms_records (id, user_id, "to", body, segments, cost_cents, status, created_at)
     SELECT gen_random_uuid(), '${user.id}', '${PHONE}', 'Note ' || n || repeat(E'\\nMore', n % 3),
-      1, 5, 'delivered', now() - (${recordCount} - n) * interval '5 hours'
+      1, 5, 'delivered', now() - (${recordCount} - n) * interval '1 day'
     FROM generate_series(1, ${recordCount}) AS n`);
 }
 

@@ -64,16 +64,21 @@ export function SmsTimeline({
       testID="sms-timeline"
       data={records}
       keyExtractor={(record) => record.id}
-      renderItem={({ item, index }) => (
-        <>
-          {index === 0 && !hasNextPage && header}
-          {(index > 0 || !hasNextPage) &&
-            isFirstOfDay(item, records[index - 1]) && (
-              <DateSeparator timestamp={item.createdAt} />
+      renderItem={({ item, index }) => {
+        const isOldest = index === 0 && !hasNextPage;
+        const nextRecord = records[index + 1];
+        // A separator ends the row before its day, so that an older page resizes no visible row.
+        return (
+          <>
+            {isOldest && header}
+            {isOldest && <DateSeparator timestamp={item.createdAt} />}
+            <SmsBubble record={item} onResend={onResend} />
+            {nextRecord && isFirstOfDay(nextRecord, item) && (
+              <DateSeparator timestamp={nextRecord.createdAt} />
             )}
-          <SmsBubble record={item} onResend={onResend} />
-        </>
-      )}
+          </>
+        );
+      }}
       renderScrollComponent={ComposerScrollView}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       // The list shrinks as the composer grows.
