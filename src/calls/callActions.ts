@@ -30,15 +30,25 @@ function sendInvitation(
   });
 }
 
+/** A video call starts on the speaker, without waiting for the camera. */
+function setInitialMedia(
+  callId: string,
+  { isVideo }: { isVideo: boolean },
+): void {
+  setCameraOn(callId, isVideo);
+  if (isVideo) setSpeakerOn(true);
+}
+
 export async function dialParty(callee: Party, kind: CallKind): Promise<void> {
   const pendingCall = { id: randomUUID(), callee };
+  const isVideo = kind === "app_video";
   const isPending = () => useCallStore.getState().pendingCall === pendingCall;
   useCallStore.setState({ pendingCall, endedCall: null, isMinimized: false });
-  setCameraOn(pendingCall.id, kind === "app_video");
+  setInitialMedia(pendingCall.id, { isVideo });
   try {
     // When two users call each other at once, this is the other user's call.
     const call = await sendInvitation(pendingCall.id, kind, callee);
-    setCameraOn(call.id, kind === "app_video");
+    setInitialMedia(call.id, { isVideo });
     applyBoundCall(call);
     if (!isPending()) {
       endCall(call.id);
@@ -55,7 +65,7 @@ export async function answerCall(
   callId: string,
   { isVideo }: { isVideo: boolean },
 ): Promise<void> {
-  setCameraOn(callId, isVideo);
+  setInitialMedia(callId, { isVideo });
   applyBoundCall(await emitEvent("call:answer", { callId }));
 }
 
@@ -87,16 +97,17 @@ export function setMuted(isMuted: boolean): void {
 }
 
 export function setSpeakerOn(isSpeakerOn: boolean): void {
-  useCallStore.setState({ isSpeakerOn });
+  useCallStore.setState({ isSpeakerOn, isSpeakerPending: false });
 }
 
 /** The choice is per call, so that swapping never shows the user to someone unexpectedly. */
 export function setCameraOn(callId: string, isCameraOn: boolean): void {
-  useCallStore.setState(({ cameraCallIds }) =>
-    isCameraOn
-      ? { cameraCallIds: [...cameraCallIds, callId], isSpeakerOn: true }
-      : { cameraCallIds: cameraCallIds.filter((id) => id !== callId) },
-  );
+  useCallStore.setState(({ cameraCallIds }) => ({
+    cameraCallIds: isCameraOn
+      ? [...cameraCallIds, callId]
+      : cameraCallIds.filter((id) => id !== callId),
+    isSpeakerPending: isCameraOn,
+  }));
 }
 
 export function flipCamera(): void {

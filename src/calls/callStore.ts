@@ -32,6 +32,8 @@ export interface CallStoreState {
   camera: CameraSource;
   isMuted: boolean;
   isSpeakerOn: boolean;
+  /** The speaker turns on once the camera has opened, so a camera failure keeps the audio route. */
+  isSpeakerPending: boolean;
   isMinimized: boolean;
   isInPictureInPicture: boolean;
 }
@@ -43,6 +45,7 @@ const INITIAL_CONTROLS = {
   camera: "frontCamera",
   isMuted: false,
   isSpeakerOn: false,
+  isSpeakerPending: false,
   isMinimized: false,
 } satisfies Partial<CallStoreState>;
 

@@ -5,7 +5,7 @@ import type { Services } from "../../services/Services";
 import type { IceConfiguration } from "../../services/WebRtc";
 import { showToast } from "../../ui/overlays/toastStore";
 import { type Call, RECONNECT_TIMEOUT_MS } from "../call";
-import { endCall } from "../callActions";
+import { endCall, setSpeakerOn } from "../callActions";
 import {
   selectBoundCalls,
   selectIsCameraActive,
@@ -40,8 +40,12 @@ export class CallEngine {
       },
     });
     this.camera = new CaptureController(services.webRtc, {
-      onTrackChange: (localVideoTrack) =>
-        useMediaStore.setState({ localVideoTrack }),
+      onTrackChange: (localVideoTrack) => {
+        useMediaStore.setState({ localVideoTrack });
+        if (localVideoTrack && useCallStore.getState().isSpeakerPending) {
+          setSpeakerOn(true);
+        }
+      },
       onError: () => {
         useCallStore.setState({ cameraCallIds: [] });
         showToast({

@@ -1,9 +1,16 @@
 import { createTestServices } from "../../testing/createTestServices";
 import { fakeServer } from "../../testing/fakeServer";
-import { flipCamera, setCameraOn, setMuted } from "../callActions";
+import {
+  answerCall,
+  flipCamera,
+  setCameraOn,
+  setMuted,
+  setSpeakerOn,
+} from "../callActions";
 import {
   createActiveCall,
   createCompletedCall,
+  createIncomingCall,
   createPhoneCall,
 } from "../testing/callFactories";
 import {
@@ -67,6 +74,48 @@ test("the call keeps its audio when the camera fails", async () => {
   expect(audioSender.track).toBe(webRtc.microphone.track);
   expect(fakeServer.getEvents("call:media").at(-1)).toMatchObject({
     isCameraOn: false,
+  });
+});
+
+describe("the speaker", () => {
+  test("turns on when the camera starts in a voice call", async () => {
+    const { callAudio } = await startVideoCall();
+
+    expect(callAudio.setSpeakerOn).toHaveBeenLastCalledWith(true);
+  });
+
+  test("stays off when the camera fails to start in a voice call", async () => {
+    const { callAudio, webRtc } = await startTestCalls([
+      createActiveCall("Ana"),
+    ]);
+    webRtc.openDevice.mockRejectedValue(new Error("NotReadableError"));
+
+    setCameraOn("call-ana", true);
+    await flushPromises();
+
+    expect(callAudio.setSpeakerOn).not.toHaveBeenCalledWith(true);
+  });
+
+  test("stays off after a flip if the user turned it off", async () => {
+    const { callAudio } = await startVideoCall();
+    setSpeakerOn(false);
+
+    flipCamera();
+    await flushPromises();
+
+    expect(callAudio.setSpeakerOn).toHaveBeenLastCalledWith(false);
+  });
+
+  test("is on from the start of a video call", async () => {
+    const { callAudio } = await startTestCalls([
+      createIncomingCall("Ana", { kind: "app_video" }),
+    ]);
+    fakeServer.onEvent("call:answer", createActiveCall("Ana"));
+
+    await answerCall("call-ana", { isVideo: true });
+    await flushPromises();
+
+    expect(callAudio.setSpeakerOn.mock.calls).toEqual([[true]]);
   });
 });
 
