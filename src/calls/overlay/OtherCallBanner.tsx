@@ -12,6 +12,7 @@ import { MAX_COMPACT_FONT_SCALE } from "../../ui/text/typography";
 import { useIsLargeText } from "../../ui/text/useIsLargeText";
 import { spacing } from "../../ui/theme/tokens";
 import { useAnnouncement } from "../../ui/useAnnouncement";
+import { useIsNarrowScreen } from "../../ui/useIsNarrowScreen";
 import { UserText } from "../../ui/UserText";
 import { type Call, getParties, isIncoming } from "../call";
 import { endCall, setCallHeld } from "../callActions";
@@ -87,12 +88,13 @@ function WaitingCall({
 
 function HeldCall({ call }: { call: Call }) {
   const { t } = useTranslation("calls");
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <View style={styles.row}>
       <CallSummary call={call} status={t("status.held")} />
       <Button
         label={t("actions.swap")}
-        icon={SwapIcon}
+        icon={isNarrowScreen ? undefined : SwapIcon}
         variant="soft"
         size="small"
         onPress={() => setCallHeld(call.id, false)}

@@ -16,6 +16,8 @@ import { CallAvatar } from "../CallAvatar";
 import { PartyGradient } from "./PartyGradient";
 import { SpeakingRing } from "./SpeakingRing";
 
+/** The largest size of the self view, which covers the bottom end corner of a large tile. */
+export const SELF_VIEW_SIZE = { width: 116, height: 156 };
 const MAX_AVATAR_SIZES = { small: 52, medium: 76, large: 120 };
 /** A large tile also leaves room for the self view. */
 const MAX_AVATAR_HEIGHT_RATIOS = { small: 0.5, medium: 0.5, large: 0.36 };
@@ -100,12 +102,18 @@ export function ParticipantTile({
         </View>
       )}
       {(hasName || isMuted) && (
-        <View style={styles.caption}>
+        <View
+          style={[
+            styles.caption,
+            size === "small" && hasName && !video && styles.smallCaption,
+            size === "large" && styles.largeCaption,
+          ]}
+        >
           <View style={[styles.label, video && styles.scrim]}>
             {hasName && (
               <UserText
                 text={name}
-                variant="secondaryStrong"
+                variant={size === "small" ? "label" : "secondaryStrong"}
                 tone="onMedia"
                 numberOfLines={1}
                 maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
@@ -161,5 +169,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     bottom: spacing.sm,
     alignItems: "flex-start",
   },
+  smallCaption: { start: 0, end: 0, alignItems: "center" },
+  largeCaption: { end: SELF_VIEW_SIZE.width + spacing.lg },
   name: { flexShrink: 1 },
 }));

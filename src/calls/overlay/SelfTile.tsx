@@ -6,7 +6,13 @@ import { useMediaStore } from "../mediaStore";
 import { ParticipantTile, type TileSize } from "./ParticipantTile";
 import { useLocalVideo } from "./useLocalVideo";
 
-export function SelfTile({ call, size }: { call: Call; size: TileSize }) {
+interface SelfTileProps {
+  call: Call;
+  size: TileSize;
+  hasName: boolean;
+}
+
+export function SelfTile({ call, size, hasName }: SelfTileProps) {
   const { t } = useTranslation("calls");
   const isMuted = useCallStore((state) => state.isMuted);
   const isCameraActive = useCallStore(selectIsCameraActive);
@@ -20,7 +26,7 @@ export function SelfTile({ call, size }: { call: Call; size: TileSize }) {
     <ParticipantTile
       party={call.ownParticipant}
       name={t("you")}
-      hasName={size !== "small"}
+      hasName={hasName}
       status={call.ownParticipant.isHeld ? t("status.held") : videoStatus}
       isMuted={isMuted}
       isSpeaking={isSpeaking}
