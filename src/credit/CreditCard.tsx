@@ -10,6 +10,7 @@ import { Text } from "../ui/Text";
 import { ThemeScope } from "../ui/theme/ThemeScope";
 import { radii, spacing } from "../ui/theme/tokens";
 import { useTheme } from "../ui/theme/useTheme";
+import { useIsNarrowScreen } from "../ui/useIsNarrowScreen";
 import { openBuyCredit } from "./purchase/buyCreditStore";
 import { useCredit } from "./useCredit";
 import { useCreditEstimate } from "./useCreditEstimate";
@@ -21,6 +22,7 @@ export function CreditCard() {
   const { t } = useTranslation("credit");
   const { data: credit, isPending, isLoadingError } = useCredit();
   const estimate = useCreditEstimate(credit?.balanceCents ?? 0);
+  const isNarrowScreen = useIsNarrowScreen();
 
   return (
     <ThemeScope scheme="light">
@@ -33,7 +35,10 @@ export function CreditCard() {
           {isPending ? (
             <Skeleton width={104} height={32} />
           ) : (
-            <Text variant="display" tone="onAccent">
+            <Text
+              variant={isNarrowScreen ? "title" : "display"}
+              tone="onAccent"
+            >
               {credit ? formatCents(credit.balanceCents) : UNKNOWN_BALANCE}
             </Text>
           )}
