@@ -72,6 +72,27 @@ describe("Buy credit", () => {
     ).toBeOnTheScreen();
   });
 
+  test("the result of a purchase replaces the sheet's title", async () => {
+    acceptPurchases(999);
+    await openSheet();
+
+    await pressButton("Buy for €9.99");
+    await screen.findByText("$9.99 added");
+
+    expect(screen.queryByRole("heading", { name: "Buy credit" })).toBeNull();
+  });
+
+  test("reopening after a purchase shows the packs", async () => {
+    acceptPurchases(999);
+    await openSheet();
+    await pressButton("Buy for €9.99");
+    await pressButton("Done");
+
+    await pressButton("Buy credit");
+
+    expect(await screen.findByText("Buy for €9.99")).toBeOnTheScreen();
+  });
+
   test("a canceled payment says that nothing was charged", async () => {
     services.billing.purchase.mockResolvedValue({ status: "canceled" });
     await openSheet();

@@ -1,5 +1,4 @@
 import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -10,34 +9,37 @@ import { Sheet } from "../../ui/overlays/Sheet";
 import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/theme/tokens";
 import { useCredit } from "../useCredit";
-import { closeBuyCredit, useBuyCreditStore } from "./buyCreditStore";
+import {
+  closeBuyCredit,
+  showPurchaseResult,
+  useBuyCreditStore,
+} from "./buyCreditStore";
 import { PurchaseForm } from "./PurchaseForm";
 
 export function BuyCreditSheet() {
   const { t } = useTranslation("credit");
-  const isOpen = useBuyCreditStore((state) => state.isOpen);
+  const { isOpen, addedCents } = useBuyCreditStore();
 
   return (
     <Sheet
       isOpen={isOpen}
       onClose={closeBuyCredit}
-      title={t("buy.title")}
+      title={addedCents === null ? t("buy.title") : undefined}
       description={t("buy.description")}
     >
-      <BuyCreditContent />
+      {addedCents === null ? (
+        <PurchaseForm onCredited={showPurchaseResult} />
+      ) : (
+        <PurchaseResult addedCents={addedCents} />
+      )}
     </Sheet>
   );
 }
 
-/** Mounted only while the sheet is open, so each opening starts with the packs. */
-function BuyCreditContent() {
+function PurchaseResult({ addedCents }: { addedCents: number }) {
   const { t } = useTranslation(["credit", "common"]);
   const { data: credit } = useCredit();
-  const [addedCents, setAddedCents] = useState<number | null>(null);
 
-  if (addedCents === null || !credit) {
-    return <PurchaseForm onCredited={setAddedCents} />;
-  }
   return (
     <>
       <View accessible role="alert" aria-live="polite" style={styles.result}>
@@ -45,9 +47,11 @@ function BuyCreditContent() {
         <Text variant="heading" align="center" style={styles.title}>
           {t("buy.added", { amount: formatCents(addedCents) })}
         </Text>
-        <Text tone="muted" align="center">
-          {t("buy.newBalance", { balance: formatCents(credit.balanceCents) })}
-        </Text>
+        {credit && (
+          <Text tone="muted" align="center">
+            {t("buy.newBalance", { balance: formatCents(credit.balanceCents) })}
+          </Text>
+        )}
       </View>
       <Button label={t("common:done")} hue="paid" onPress={closeBuyCredit} />
     </>

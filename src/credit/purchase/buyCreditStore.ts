@@ -7,15 +7,30 @@ interface BuyCreditState {
   isOpen: boolean;
   /** The number that the user is trying to reach, for the packs' estimates. */
   destinationPhone?: string;
+  /** The credit that was bought since the sheet opened. */
+  addedCents: number | null;
 }
 
 export const useBuyCreditStore = create<BuyCreditState>(() => ({
   isOpen: false,
+  addedCents: null,
 }));
+
+function showPacks(destinationPhone?: string): void {
+  useBuyCreditStore.setState({
+    isOpen: true,
+    destinationPhone,
+    addedCents: null,
+  });
+}
 
 /** The sheet opens over the current screen, which keeps its number or draft. */
 export function openBuyCredit(): void {
-  useBuyCreditStore.setState({ isOpen: true, destinationPhone: undefined });
+  showPacks();
+}
+
+export function showPurchaseResult(addedCents: number): void {
+  useBuyCreditStore.setState({ addedCents });
 }
 
 export function closeBuyCredit(): void {
@@ -35,6 +50,6 @@ export async function promptForCredit(
     isPaid: true,
   });
   if (isConfirmed) {
-    useBuyCreditStore.setState({ isOpen: true, destinationPhone });
+    showPacks(destinationPhone);
   }
 }
