@@ -61,7 +61,7 @@ export function CountryRatesSkeleton() {
   const isCompact = useIsCompactLayout();
 
   return (
-    <SkeletonGroup style={styles.skeleton}>
+    <SkeletonGroup>
       {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
         <Card key={index} style={[styles.card, styles.skeletonCard]}>
           <Skeleton width="45%" height={16} />
@@ -109,12 +109,6 @@ const styles = StyleSheet.create({
   price: { flex: 1, justifyContent: "space-between" },
   priceLine: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   fill: { flex: 1 },
-  skeleton: {
-    flexShrink: 1,
-    overflow: "hidden",
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
-  },
   skeletonLines: { gap: spacing.sm },
   skeletonCard: { gap: spacing.lg, paddingVertical: spacing.lg },
 });

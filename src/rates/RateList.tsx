@@ -3,7 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import { GlobeIcon } from "phosphor-react-native/src/icons/Globe";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { requestApi } from "../api/client";
 import { QueryPlaceholder } from "../connection/QueryPlaceholder";
@@ -24,13 +24,23 @@ export function RateList({ searchText }: { searchText: string }) {
     queryKey: ["rates"],
     queryFn: () => requestApi("get", "/rates"),
   });
+  const explanation = (
+    <Text variant="caption" tone="muted" style={styles.explanation}>
+      {t("explanation")}
+    </Text>
+  );
 
   if (!data) {
     return (
       <QueryPlaceholder
         error={error}
         onRetry={refetch}
-        skeleton={<CountryRatesSkeleton />}
+        skeleton={
+          <View style={styles.skeleton}>
+            {explanation}
+            <CountryRatesSkeleton />
+          </View>
+        }
       />
     );
   }
@@ -56,11 +66,7 @@ export function RateList({ searchText }: { searchText: string }) {
       data={items}
       keyExtractor={({ country }) => country.region}
       renderItem={({ item }) => <CountryRatesCard {...item} />}
-      ListHeaderComponent={
-        <Text variant="caption" tone="muted" style={styles.explanation}>
-          {t("explanation")}
-        </Text>
-      }
+      ListHeaderComponent={explanation}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       contentContainerStyle={{
@@ -73,4 +79,5 @@ export function RateList({ searchText }: { searchText: string }) {
 
 const styles = StyleSheet.create({
   explanation: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+  skeleton: { flex: 1, overflow: "hidden", paddingHorizontal: spacing.gutter },
 });
