@@ -104,6 +104,12 @@ describe("composer", () => {
     expect(screen.getByRole("button", { name: "Send SMS" })).toBeDisabled();
   });
 
+  test("a text over the limit shows no remaining character count", async () => {
+    await renderThread("x".repeat(1531));
+
+    expect(screen.queryByText(/\d+ left/)).toBeNull();
+  });
+
   test("sending is disabled offline", async () => {
     await renderThread("hi");
 

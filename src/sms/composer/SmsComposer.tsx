@@ -97,12 +97,13 @@ export function SmsComposer({
             tone="muted"
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
-            {t("composer.remaining", { total: remainingUnitCount })}
+            {!isTooLong &&
+              t("composer.remaining", { total: remainingUnitCount })}
             {credit && (
               <TextSpan
                 tone={credit.balanceCents < costCents ? "danger" : "muted"}
               >
-                {t("separator", { ns: "common" })}
+                {!isTooLong && t("separator", { ns: "common" })}
                 {t("composer.balance", {
                   balance: formatCents(credit.balanceCents),
                 })}
