@@ -19,6 +19,8 @@ import type { DialEntry } from "./dialString";
 import { deleteLastKey, setDialString } from "./keypadStore";
 import { useKeypadActions } from "./useKeypadActions";
 
+const MIN_KEY_SIZE_FOR_LARGE_ICON = 60;
+
 interface KeypadActionsProps {
   entry: DialEntry;
   quoteQuery: UseQueryResult<Quote>;
@@ -66,7 +68,12 @@ export function KeypadActions({
         {isDialing ? (
           <Spinner color={onFill} />
         ) : (
-          <Icon icon={PhoneIcon} size={32} weight="fill" color={onFill} />
+          <Icon
+            icon={PhoneIcon}
+            size={keySize < MIN_KEY_SIZE_FOR_LARGE_ICON ? 24 : 32}
+            weight="fill"
+            color={onFill}
+          />
         )}
       </ScalePressable>
       <ScalePressable
