@@ -29,7 +29,9 @@ export function ToastHost() {
   const styles = useStyles();
   const { scheme } = useTheme();
   const insets = useSafeAreaInsets();
-  const toast = useToastStore((state) => state.toast);
+  const { toast, topOffset } = useToastStore();
+  // Below the header, whose back button and actions stay reachable.
+  const top = insets.top + SCREEN_HEADER_HEIGHT + topOffset;
 
   useEffect(() => {
     if (!toast) {
@@ -44,9 +46,9 @@ export function ToastHost() {
 
   return (
     <View
+      testID="toast-host"
       pointerEvents="box-none"
-      // Below the header, whose back button and actions stay reachable.
-      style={[styles.host, { top: insets.top + SCREEN_HEADER_HEIGHT }]}
+      style={[styles.host, { top }]}
     >
       {toast && (
         <Animated.View

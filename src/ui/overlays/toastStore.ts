@@ -7,8 +7,15 @@ interface Toast {
   kind: ToastKind;
 }
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({
+interface ToastState {
+  toast: Toast | null;
+  /** The distance between the screen header and the toast. */
+  topOffset: number;
+}
+
+export const useToastStore = create<ToastState>(() => ({
   toast: null,
+  topOffset: 0,
 }));
 
 /** Shows `message` at the top of the screen, replacing the current toast. */
