@@ -34,3 +34,21 @@ div:has(> [data-testid="swipe-actions"]) {
 :lang(ko) {
   word-break: keep-all;
 }
+
+/* Chromium aligns a clamped line before it appends the ellipsis, so it clips the
+   ellipsis of text aligned against its own direction, such as a Latin name in the
+   Arabic interface. The scroll timeline selects text that overflows by a line. */
+[style*="line-clamp"][style*="direction: ltr"][style*="text-align: right"],
+[style*="line-clamp"][style*="direction: rtl"][style*="text-align: left"] {
+  overflow: hidden;
+  animation-name: align-truncated-text;
+  animation-timeline: scroll(self);
+  animation-range-start: calc(0.5lh - 100%);
+}
+
+@keyframes align-truncated-text {
+  from,
+  to {
+    text-align: start;
+  }
+}
