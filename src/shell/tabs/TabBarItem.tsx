@@ -1,13 +1,13 @@
 import type { BottomTabNavigationOptions } from "expo-router/js-tabs";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Badge } from "../../ui/Badge";
 import { ScalePressable } from "../../ui/ScalePressable";
 import { Text } from "../../ui/Text";
-import { MAX_COMPACT_FONT_SCALE } from "../../ui/text/typography";
 import { useTheme } from "../../ui/theme/useTheme";
 import { useIsCompactLayout } from "../../ui/useIsCompactLayout";
+import { getMaxTabLabelScale } from "./tabBarLayout";
 
 const ICON_SIZE = 24;
 const MAX_REGULAR_LABEL_LENGTH = 9;
@@ -21,6 +21,7 @@ interface TabBarItemProps {
 export function TabBarItem({ options, isSelected, onPress }: TabBarItemProps) {
   const { t } = useTranslation("shell");
   const { colors } = useTheme();
+  const { width } = useWindowDimensions();
   const isCompactLayout = useIsCompactLayout();
   const { title = "", tabBarIcon, tabBarBadge = 0 } = options;
   const badgeCount = Number(tabBarBadge);
@@ -33,6 +34,8 @@ export function TabBarItem({ options, isSelected, onPress }: TabBarItemProps) {
         badgeCount > 0 ? t("tabs.labelWithBadge", { title, badgeCount }) : title
       }
       aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={title}
       onPress={onPress}
       style={styles.item}
     >
@@ -47,7 +50,7 @@ export function TabBarItem({ options, isSelected, onPress }: TabBarItemProps) {
         align="center"
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        maxFontSizeMultiplier={getMaxTabLabelScale(width)}
         style={[
           { color },
           title.length > MAX_REGULAR_LABEL_LENGTH && styles.longLabel,
