@@ -3,6 +3,7 @@ import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { LtrView } from "../src/ui/LtrView";
 import { useIsUiReady } from "../src/ui/useIsUiReady";
 import { FakePaymentSheet } from "./billing/FakePaymentSheet";
 import { usePaymentSheetStore } from "./billing/paymentSheetStore";
@@ -29,10 +30,18 @@ export function DevTools({
           aria-hidden={isMenuOpen || payment !== null}
           style={styles.content}
         >
-          {hasToolbar && isUiReady && <DevToolbar />}
+          {hasToolbar && isUiReady && (
+            <LtrView>
+              <DevToolbar />
+            </LtrView>
+          )}
           {children}
         </View>
-        {isMenuOpen && <DevMenu />}
+        {isMenuOpen && (
+          <LtrView style={StyleSheet.absoluteFill}>
+            <DevMenu />
+          </LtrView>
+        )}
         {payment && <FakePaymentSheet {...payment} />}
       </QueryClientProvider>
     </SafeAreaProvider>
