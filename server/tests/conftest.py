@@ -7,7 +7,7 @@ from dev.gateways import create_fake_gateways
 from linnet.app import create_app
 from linnet.config import get_settings
 from linnet.extensions import db, get_redis
-from linnet.realtime.server import LocalClientManager
+from linnet.realtime.client_managers import LocalClientManager
 from linnet.task_queue import celery
 from tests.clients import HttpClient, SocketClient
 from tests.settings import create_test_settings

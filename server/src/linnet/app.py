@@ -16,7 +16,8 @@ from linnet.features import register_features
 from linnet.gateways import Gateways
 from linnet.logs import add_request_id_header, configure_logging
 from linnet.prepared_queries import AUTOCOMMIT_BIND_KEY
-from linnet.realtime.server import RedisClientManager, configure_socketio
+from linnet.realtime.client_managers import RedisClientManager
+from linnet.realtime.server import configure_socketio
 from linnet.task_queue import configure_celery
 
 MAX_REQUEST_SIZE_BYTES = 1_000_000

@@ -1,17 +1,14 @@
 """Configuration of the Socket.IO server."""
 
-from collections import deque
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable
 from functools import partial
-from threading import Lock
 from typing import Any
-from urllib.parse import urlsplit
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 import pydantic_core
 from flask import Flask
 from gevent.monkey import is_module_patched
-from socketio import Manager, RedisManager
+from socketio import Manager
 from socketio.packet import EVENT, Packet
 
 from linnet.extensions import socketio
@@ -21,58 +18,12 @@ from linnet.realtime.lifecycle import (
     handle_connect,
     handle_disconnect,
 )
-from linnet.realtime.publishing import SESSION_REVOKED
 
 MAX_FRAME_SIZE_BYTES = 1_000_000
 # Socket.IO would pass a client's event with one of these names to the server's own handler.
 RESERVED_EVENT_NAMES = {"connect", "disconnect", "*"}
 # No handler has this name, so the sender receives invalid_request.
 INVALID_EVENT_NAME = "invalid_event"
-
-
-class LocalClientManager(Manager):
-    """Delivers events to this process's sockets, and disconnects revoked ones."""
-
-    def emit(
-        self,
-        event: str,
-        data: object,
-        namespace: str,
-        room: object = None,
-        **options: object,
-    ) -> None:
-        super().emit(event, data, namespace, room=room, **options)
-        if event == SESSION_REVOKED.name:
-            for socket_id, _ in list(self.get_participants(namespace, room)):
-                self.server.disconnect(socket_id, namespace, ignore_queue=True)
-
-
-class RedisClientManager(RedisManager, LocalClientManager):
-    """Forwards each event to the LocalClientManager of every web process."""
-
-    def __init__(self, redis_url: str) -> None:
-        super().__init__(
-            redis_url,
-            # Pub/sub ignores the database number, so the channel name carries it.
-            channel=f"socketio{urlsplit(redis_url).path}",
-            # One greenlet publishes at a time, so a pool would only add work.
-            redis_options={"single_connection_client": True},
-        )
-        self._pending_messages: deque[object] = deque()
-        self._publish_lock = Lock()
-
-    def _publish(self, data: object) -> None:
-        """Messages that arrive during one round trip to Redis share the next."""
-        self._pending_messages.append(data)
-        with self._publish_lock:
-            message_count = len(self._pending_messages)
-            batch = [self._pending_messages.popleft() for _ in range(message_count)]
-            if batch:
-                super()._publish(batch)
-
-    def _listen(self) -> Iterator[object]:
-        for encoded_batch in super()._listen():
-            yield from pydantic_core.from_json(encoded_batch)
 
 
 class JsonCodec:
