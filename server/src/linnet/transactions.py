@@ -3,6 +3,7 @@
 from collections.abc import Callable
 
 import structlog
+from flask import g
 from sqlalchemy import event
 from sqlalchemy.orm import Session, SessionTransaction
 
@@ -15,12 +16,14 @@ CALLBACKS_KEY = "after_commit_callbacks"
 
 def run_after_commit(callback: Callable[[], object]) -> None:
     """Schedules `callback` for the next commit_transaction. A rollback discards it."""
-    db.session.info.setdefault(CALLBACKS_KEY, []).append(callback)
+    g.setdefault(CALLBACKS_KEY, []).append(callback)
 
 
 def commit_transaction() -> None:
-    db.session.commit()
-    for callback in db.session.info.pop(CALLBACKS_KEY, []):
+    # An operation that ran only autocommitted queries has created no session.
+    if db.session.registry.has():
+        db.session.commit()
+    for callback in g.pop(CALLBACKS_KEY, []):
         try:
             callback()
         except Exception:
@@ -36,6 +39,6 @@ def begin_snapshot() -> None:
 
 
 @event.listens_for(Session, "after_soft_rollback")
-def _discard_callbacks(session: Session, transaction: SessionTransaction) -> None:
+def _discard_callbacks(_session: Session, transaction: SessionTransaction) -> None:
     if transaction.parent is None:
-        session.info.pop(CALLBACKS_KEY, None)
+        g.pop(CALLBACKS_KEY, None)
