@@ -3,7 +3,7 @@
 from datetime import timedelta
 
 from flask import Flask
-from redis import Redis
+from redis import BlockingConnectionPool, ConnectionPool, Redis
 from socketio import Manager
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -37,13 +37,16 @@ def create_app(
 ) -> Flask:
     """Builds the app. Socket.IO's test client needs a `client_manager` without Redis."""
     configure_logging(settings.log_level)
-    app = Flask("linnet", static_folder=None)
-    app.config.update(_build_flask_config(settings))
-    app.extensions["settings"] = settings
-    app.extensions["gateways"] = gateways
-    app.extensions["redis"] = Redis.from_url(
+    # The default pool raises when all its connections are in use. Callers would take a
+    # burst of requests for an outage, and skip rate limits and presence.
+    redis_pool = BlockingConnectionPool.from_url(
         settings.redis_url, decode_responses=True, socket_timeout=REDIS_TIMEOUT_SECONDS
     )
+    app = Flask("linnet", static_folder=None)
+    app.config.update(_build_flask_config(settings, redis_pool))
+    app.extensions["settings"] = settings
+    app.extensions["gateways"] = gateways
+    app.extensions["redis"] = Redis(connection_pool=redis_pool)
 
     db.init_app(app)
     migrate.init_app(app, db)
@@ -70,7 +73,9 @@ def create_app(
     return app
 
 
-def _build_flask_config(settings: Settings) -> dict[str, object]:
+def _build_flask_config(
+    settings: Settings, redis_pool: ConnectionPool
+) -> dict[str, object]:
     return {
         "SECRET_KEY": settings.secret_key.get_secret_value(),
         "MAX_CONTENT_LENGTH": MAX_REQUEST_SIZE_BYTES,
@@ -87,7 +92,7 @@ def _build_flask_config(settings: Settings) -> dict[str, object]:
         "PERMANENT_SESSION_LIFETIME": CONSOLE_IDLE_TIMEOUT,
         "WTF_CSRF_TIME_LIMIT": None,
         "RATELIMIT_STORAGE_URI": settings.redis_url,
-        "RATELIMIT_STORAGE_OPTIONS": {"socket_timeout": REDIS_TIMEOUT_SECONDS},
+        "RATELIMIT_STORAGE_OPTIONS": {"connection_pool": redis_pool},
         "SQLALCHEMY_DATABASE_URI": settings.sqlalchemy_url,
         "SQLALCHEMY_ENGINE_OPTIONS": _build_engine_options(
             settings, POSTGRESQL_OPTIONS

@@ -63,7 +63,8 @@ class RedisClientManager(RedisManager, LocalClientManager):
     """Forwards each event to the LocalClientManager of every web process."""
 
     def __init__(self, redis_url: str) -> None:
-        super().__init__(
+        RedisManager.__init__(
+            self,
             redis_url,
             # Pub/sub ignores the database number, so the channel name carries it.
             channel=f"socketio{urlsplit(redis_url).path}",
