@@ -13,6 +13,7 @@ import {
   resetFileStatuses,
   setFileStatus,
   setFileUri,
+  waitForDownload,
 } from "./fileStatusStore";
 
 const MAX_CONCURRENT_DOWNLOAD_COUNT = 3;
@@ -72,6 +73,16 @@ export async function downloadFile(
       throw error;
     }
   }
+}
+
+/** Finds the file, or starts or joins its download. Resolves with its URI, or with null if it is not on the device afterwards. */
+export async function ensureFile(
+  files: Files,
+  source: FileSource,
+): Promise<string | null> {
+  await loadFileStatus(files, source);
+  await downloadFile(files, source);
+  return waitForDownload(getFileId(source));
 }
 
 export function cancelDownload(source: FileReference): void {

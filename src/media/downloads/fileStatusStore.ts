@@ -23,6 +23,24 @@ export function setFileUri(fileId: string, uri: string | null): void {
   setFileStatus(fileId, uri ? { name: "ready", uri } : { name: "absent" });
 }
 
+/** Resolves once the file is not downloading: with its URI, or with null if it is not on the device. */
+export async function waitForDownload(fileId: string): Promise<string | null> {
+  while (getFileStatus(fileId)?.name === "downloading") {
+    await waitForStatusChange();
+  }
+  const status = getFileStatus(fileId);
+  return status?.name === "ready" ? status.uri : null;
+}
+
+function waitForStatusChange(): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = useFileStatusStore.subscribe(() => {
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
 export function resetFailedDownloads(): void {
   for (const [fileId, status] of Object.entries(
     useFileStatusStore.getState(),

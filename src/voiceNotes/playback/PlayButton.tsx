@@ -16,7 +16,7 @@ import { Icon } from "../../ui/Icon";
 import { createThemedStyles } from "../../ui/theme/createThemedStyles";
 import { radii } from "../../ui/theme/tokens";
 import { useTheme } from "../../ui/theme/useTheme";
-import { pauseNote, playNote } from "./playback";
+import { downloadAndPlayNote, pauseNote, playNote } from "./playback";
 import { useNotePlayback } from "./useNotePlayback";
 
 export const PLAY_BUTTON_SIZE = 40;
@@ -26,40 +26,50 @@ interface PlayButtonProps {
   media: Media;
 }
 
-/** Plays and pauses a voice note. Until its file is transferred, it controls the transfer. */
+/** Plays and pauses a voice note. It also downloads a missing file, and cancels a transfer. */
 export function PlayButton({ noteId, media }: PlayButtonProps) {
   const { t } = useTranslation("media");
   const { colors } = useTheme();
   const styles = useStyles();
-  const { voiceAudio } = useServices();
+  const services = useServices();
   const { autoDownload, Pressable } = use(MediaHostContext);
   const file = useMediaFile(media, autoDownload);
-  const transferAction = useTransferAction(media, file);
-  const { isPlaying } = useNotePlayback(noteId);
+  const { isPlaying, isPending } = useNotePlayback(noteId);
 
   function startPlaying(): void {
     if (file.uri) {
-      void playNote(voiceAudio, noteId, file.uri);
+      void playNote(services.voiceAudio, noteId, file.uri);
+    } else {
+      void downloadAndPlayNote(services, noteId, media);
     }
   }
 
+  const transferAction = useTransferAction(media, {
+    ...file,
+    startDownload: startPlaying,
+  });
   const playbackAction: MediaAction = isPlaying
     ? { icon: PauseIcon, label: t("playback.pause"), onPress: pauseNote }
     : { icon: PlayIcon, label: t("playback.play"), onPress: startPlaying };
-  const { icon, label, progress, onPress } = transferAction ?? playbackAction;
+  // If an automatic download turned Play into Cancel, a press meant for Play could abort it.
+  const isAutoDownloading = file.status === "downloading" && !isPending;
+  const showsTransfer = transferAction !== null && !isAutoDownloading;
+  const { icon, label, onPress } = showsTransfer
+    ? transferAction
+    : playbackAction;
 
   return (
     <Pressable
       role="button"
       aria-label={label}
-      disabled={!transferAction && !file.uri}
+      disabled={!transferAction && file.status === "absent"}
       hitSlop={2}
       onPress={onPress}
       style={styles.button}
     >
-      {progress !== undefined && (
+      {transferAction?.progress !== undefined && (
         <ProgressRing
-          progress={progress}
+          progress={transferAction.progress}
           size={PLAY_BUTTON_SIZE}
           color={colors.accent.onFill}
         />
@@ -68,7 +78,7 @@ export function PlayButton({ noteId, media }: PlayButtonProps) {
         icon={icon}
         size={20}
         tone="onAccent"
-        weight={transferAction ? "bold" : "fill"}
+        weight={showsTransfer ? "bold" : "fill"}
       />
     </Pressable>
   );

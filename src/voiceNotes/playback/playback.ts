@@ -2,7 +2,11 @@ import type { AudioStatus } from "expo-audio";
 import { create } from "zustand";
 
 import { selectHasCall, useCallStore } from "../../calls/callStore";
+import { showErrorToast } from "../../connection/showErrorToast";
 import { i18n } from "../../i18n/i18n";
+import { ensureFile } from "../../media/downloads/downloads";
+import { getContentSource } from "../../media/downloads/fileSources";
+import type { Media } from "../../media/types";
 import type { Services } from "../../services/Services";
 import type { VoiceAudio, VoicePlayer } from "../../services/VoiceAudio";
 import { showToast } from "../../ui/overlays/toastStore";
@@ -14,11 +18,18 @@ interface PlaybackState {
   /** The one voice note that is playing or paused. */
   noteId: string | null;
   isPlaying: boolean;
+  /** The note plays as soon as its file is on the device. */
+  isPending: boolean;
   positionMs: number;
   rate: number;
 }
 
-const STOPPED_STATE = { noteId: null, isPlaying: false, positionMs: 0 };
+const STOPPED_STATE = {
+  noteId: null,
+  isPlaying: false,
+  isPending: false,
+  positionMs: 0,
+};
 
 export const useNotePlaybackStore = create<PlaybackState>(() => ({
   ...STOPPED_STATE,
@@ -105,9 +116,29 @@ export async function playNote(
   }
 }
 
+/** Plays a note once its file is on the device, unless playback is paused or another note is selected first. */
+export async function downloadAndPlayNote(
+  { files, voiceAudio }: Pick<Services, "files" | "voiceAudio">,
+  noteId: string,
+  media: Media,
+): Promise<void> {
+  selectNote(noteId);
+  useNotePlaybackStore.setState({ isPending: true });
+  const uri = await ensureFile(files, getContentSource(media)).catch(
+    showErrorToast,
+  );
+  const { noteId: selectedNoteId, isPending } = useNotePlaybackStore.getState();
+  if (isPending && selectedNoteId === noteId) {
+    useNotePlaybackStore.setState({ isPending: false });
+    if (uri) {
+      await playNote(voiceAudio, noteId, uri);
+    }
+  }
+}
+
 export function pauseNote(): void {
   loadedNote?.player.pause();
-  useNotePlaybackStore.setState({ isPlaying: false });
+  useNotePlaybackStore.setState({ isPlaying: false, isPending: false });
 }
 
 export function stopNote(): void {
