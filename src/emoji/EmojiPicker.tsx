@@ -2,7 +2,14 @@ import {
   BottomSheetFlatList,
   type BottomSheetFlatListMethods,
 } from "@gorhom/bottom-sheet";
-import { useCallback, useMemo, useRef, useState } from "react";
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import {
@@ -64,6 +71,14 @@ export function EmojiPicker({
     const index = rows.findIndex((row) => row.categoryId === categoryId);
     listRef.current?.scrollToIndex({ index, animated: false });
   }
+
+  // Another column count moves every category to another offset.
+  const restoreVisibleCategory = useEffectEvent(() => {
+    if (visibleCategoryId && !searchResults) {
+      scrollToCategory(visibleCategoryId);
+    }
+  });
+  useEffect(() => restoreVisibleCategory(), [columnCount]);
 
   return (
     <>
