@@ -20,6 +20,15 @@ def test_page_shows_the_channel_with_preview_metadata(anonymous_client):
     assert "The ridge path is open." in html
 
 
+def test_channel_without_a_photo_shows_the_default_avatar(anonymous_client):
+    create_channel(slug="news")
+
+    html = anonymous_client.get("/c/news").text
+
+    assert 'src="/static/planet.svg"' in html
+    assert anonymous_client.get("/static/planet.svg").mimetype == "image/svg+xml"
+
+
 def test_markup_is_shown_as_text(anonymous_client):
     create_post(create_channel(name=MARKUP, description=MARKUP, slug="news"), MARKUP)
 

@@ -25,15 +25,6 @@
   object-fit: cover;
 }
 
-.monogram {
-  display: grid;
-  place-items: center;
-  background: var(--accent-fill);
-  color: var(--on-accent);
-  font-size: 44px;
-  font-weight: 700;
-}
-
 .post-image {
   width: 100%;
   height: auto;

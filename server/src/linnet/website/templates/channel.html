@@ -29,7 +29,7 @@
       <img class="channel-photo" src="{{ image_url }}" alt="" />
     {% else %}
       {# The logo would make any channel look official. #}
-      <div class="channel-photo monogram" aria-hidden="true">{{ channel.name | first | upper }}</div>
+      <img class="channel-photo" src="{{ url_for('website.send_asset', filename='planet.svg') }}" alt="" />
     {% endif %}
     <div>
       <h1 dir="auto">{{ channel.name }}</h1>
