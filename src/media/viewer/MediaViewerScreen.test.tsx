@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { ApiError } from "../../api/ApiError";
 import { startTestSync } from "../../testing/chatFixtures";
 import { createTestServices } from "../../testing/createTestServices";
 import { FakeConversation } from "../../testing/FakeConversation";
@@ -87,6 +88,21 @@ test("the viewer names the sender and shows the caption", async () => {
     text: /^Photo · Ana/,
   });
   expect(screen.getByText("second")).toBeOnTheScreen();
+});
+
+test("pressing the failure message repeats the download", async () => {
+  fakeServer.onRequest(
+    "get",
+    "/media/{key}",
+    new ApiError("offline", "No response"),
+  );
+  await openSecondPhoto();
+  const failureMessage = await screen.findByText(/Tap to try again/);
+  fakeServer.onRequest("get", "/media/{key}", "content");
+
+  await fireEvent.press(failureMessage);
+
+  await waitFor(() => expect(screen.getByLabelText("Share")).toBeEnabled());
 });
 
 test.each([

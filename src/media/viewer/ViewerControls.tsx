@@ -2,7 +2,7 @@ import type { VideoPlayer } from "expo-video";
 import { ExportIcon } from "phosphor-react-native/src/icons/Export";
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedStyle,
   withTiming,
@@ -73,13 +73,20 @@ export function ViewerControls({
       {transferAction && (
         <View style={[StyleSheet.absoluteFill, styles.transfer]}>
           <MediaOverlayButton {...transferAction} />
-          <MediaLabel
-            text={
-              file.status === "failed"
-                ? t("media:downloadFailed")
-                : formatFileSize(media.sizeBytes)
-            }
-          />
+          <Pressable
+            accessible={false}
+            focusable={false}
+            hitSlop={spacing.md}
+            onPress={transferAction.onPress}
+          >
+            <MediaLabel
+              text={
+                file.status === "failed"
+                  ? t("media:downloadFailed")
+                  : formatFileSize(media.sizeBytes)
+              }
+            />
+          </Pressable>
         </View>
       )}
       <View style={styles.bars}>
