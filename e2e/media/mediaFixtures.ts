@@ -14,6 +14,12 @@ import {
 
 const DRAG_STEP_COUNT = 20;
 const DRAG_DURATION_SECONDS = 0.3;
+const KIND_BY_MIME_TYPE = {
+  "application/pdf": "file",
+  "audio/wav": "voice",
+  "image/jpeg": "image",
+  "video/webm": "video",
+};
 
 interface FilePayload {
   name: string;
@@ -58,6 +64,19 @@ export function createVideo(durationSeconds = 3): FilePayload {
   return { name: "video.webm", mimeType: "video/webm", buffer };
 }
 
+export function createVoiceNote(): FilePayload {
+  const buffer = encodeWithFfmpeg(
+    "sine=duration=14,tremolo=f=0.4:d=0.9",
+    "-f",
+    "wav",
+  );
+  return { name: "voice.wav", mimeType: "audio/wav", buffer };
+}
+
+export function createDocument(name: string): FilePayload {
+  return { name, mimeType: "application/pdf", buffer: Buffer.alloc(840_000) };
+}
+
 export async function createFriendConversation() {
   const sender = await createUser("Alice Moreau");
   const recipient = await createUser("Bruno Costa");
@@ -98,7 +117,7 @@ export async function sendMedia(
   file: FilePayload,
   body?: string,
 ) {
-  const [kind] = file.mimeType.split("/");
+  const kind = KIND_BY_MIME_TYPE[file.mimeType];
   const form = new FormData();
   form.set("kind", kind);
   form.set("file", new Blob([file.buffer]), file.name);

@@ -122,11 +122,27 @@ test("channel-owner", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "channel-post-offline");
 });
 
-test("channel-muted", async ({ openApp, captureScreen, t }) => {
+test("channel-visitor", async ({ openApp, captureScreen, t }) => {
+  const { preparePage, failRequests } = deferFailure(
+    "/channels/by-slug/trail_notes",
+  );
   const page = await openApp({
     session: await createUser("Ines Duarte"),
     path: "/c/trail_notes",
+    preparePage,
   });
+  await page.getByRole("button", { name: t("common:back") }).waitFor();
+  await captureScreen(page, "channel-loading");
+
+  failRequests();
+  await page.getByRole("button", { name: t("common:retry") }).waitFor();
+  await captureScreen(page, "channel-error");
+
+  await page.unrouteAll();
+  await page.getByRole("button", { name: t("common:retry") }).click();
+  await page.getByText("The ridge path").waitFor();
+  await captureScreen(page, "channel-not-followed");
+
   for (const key of ["channels:follow", "channels:mute"]) {
     await page.getByText(t(key), { exact: true }).click();
   }

@@ -5,9 +5,11 @@ import { deferFailure } from "../harness/deferFailure";
 import { test } from "../harness/fixtures";
 import {
   attachFiles,
+  createDocument,
   createFriendConversation,
   createPhoto,
   createVideo,
+  createVoiceNote,
   sendMedia,
   submitComposer,
 } from "../media/mediaFixtures";
@@ -40,6 +42,37 @@ test("media-received", async ({ openApp, captureScreen, t }) => {
   }
   await page.getByLabel(t("media:playVideo")).waitFor();
   await captureScreen(page, "media-downloaded");
+});
+
+test("media-downloading", async ({ openApp, captureScreen, t }) => {
+  const { sender, recipient, conversationId, path } =
+    await createFriendConversation();
+  for (const file of [
+    createPhoto(),
+    createDocument(
+      "Tenancy agreement for the Harbour Street flat, signed by both.pdf",
+    ),
+    createVoiceNote(),
+  ]) {
+    await sendMedia(sender, conversationId, file);
+  }
+  const { promise: failureTrigger, resolve: failDownloads } =
+    Promise.withResolvers<void>();
+  const page = await openApp({
+    session: recipient,
+    path,
+    preparePage: (newPage) =>
+      newPage.route("**/media/*", async (route) => {
+        await failureTrigger;
+        await route.abort();
+      }),
+  });
+  await page.getByLabel(t("media:cancelDownload")).nth(1).waitFor();
+  await captureScreen(page, "media-downloading");
+
+  failDownloads();
+  await expect(page.getByLabel(t("media:cancelDownload"))).toHaveCount(0);
+  await captureScreen(page, "media-download-failed");
 });
 
 test("media-viewer", async ({ openApp, captureScreen, t }) => {
@@ -110,11 +143,7 @@ test("media-sending", async ({ openApp, captureScreen, t }) => {
   await page.getByLabel(t("cancel")).click();
   await attachFiles(page, t, "library", [createPhoto(), createVideo()]);
   await attachFiles(page, t, "documents", [
-    {
-      name: "2027年 見積書 final version for the landlord.pdf",
-      mimeType: "application/pdf",
-      buffer: Buffer.alloc(840_000),
-    },
+    createDocument("2027年 見積書 final version for the landlord.pdf"),
   ]);
   await captureScreen(page, "media-staged");
 
@@ -170,6 +199,10 @@ test("shared-media-empty", async ({ openApp, captureScreen, t }) => {
   const page = await openApp({ session: sender, path: `${path}/media` });
   await page.getByText(t("media:shared.visual.emptyTitle")).waitFor();
   await captureScreen(page, "shared-media-empty");
+
+  await page.getByRole("tab", { name: t("media:shared.files.label") }).click();
+  await page.getByText(t("media:shared.files.emptyTitle")).waitFor();
+  await captureScreen(page, "shared-files-empty");
 });
 
 test("auto-download", async ({ openApp, captureScreen, t }) => {

@@ -75,6 +75,7 @@ test("voice-note-denied", async ({ openApp, captureScreen, t }) => {
     devSettings: { permissions: { microphone: "denied" } },
   });
   await page.getByRole("button", { name: /^Leila Karimi/ }).click();
+  await page.getByText("Tickets are booked").waitFor();
 
   await page.getByLabel(t("voiceNotes:record")).click();
   await page.getByText(t("voiceNotes:permission.message")).waitFor();
