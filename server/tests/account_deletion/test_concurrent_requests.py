@@ -1,27 +1,20 @@
-from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 
 import pytest
 
 from linnet.account_deletion.service import delete_account
-from linnet.transactions import commit_transaction
-from tests.concurrency import run_concurrently
+from tests.concurrency import commit_while_blocked, run_concurrently
 from tests.factories.friends import create_friendship
 from tests.factories.groups import create_group
 from tests.factories.messages import fetch_conversation
 from tests.factories.sms import build_sms_request
 from tests.factories.users import create_client, create_user
-from tests.polling import wait_for_lock_waiter
 
 
 def send_during_deletion(user, send_request):
     """The request passes its token check before the deletion commits."""
     delete_account(user.id)
-    with ThreadPoolExecutor() as executor:
-        response = executor.submit(send_request)
-        wait_for_lock_waiter()
-        commit_transaction()
-    return response.result()
+    return commit_while_blocked(send_request)
 
 
 @pytest.mark.parametrize(

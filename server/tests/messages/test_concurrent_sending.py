@@ -1,4 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 from uuid import UUID
 
@@ -8,12 +7,11 @@ from linnet.conversations.models import Conversation, Member
 from linnet.extensions import db
 from linnet.messages.models import Message, MessageKind
 from linnet.messages.timeline import append_message
-from tests.concurrency import run_concurrently
+from tests.concurrency import commit_while_blocked, run_concurrently
 from tests.factories.conversations import create_private_conversation
 from tests.factories.groups import create_group
 from tests.factories.messages import build_message_payload, create_message
 from tests.factories.users import connect_socket, create_user
-from tests.polling import wait_for_lock_waiter
 
 
 def test_concurrent_messages_get_consecutive_sequences(conversation, sender, recipient):
@@ -49,12 +47,9 @@ def test_member_removed_while_waiting_for_the_lock_cannot_send(conversation, sen
     db.session.execute(select(Conversation).with_for_update())
     db.session.execute(delete(Member).where(Member.user_id == sender.id))
 
-    with ThreadPoolExecutor() as executor:
-        acknowledgement = executor.submit(socket.emit, "message:send", payload)
-        wait_for_lock_waiter()
-        db.session.commit()
+    acknowledgement = commit_while_blocked(socket.emit, "message:send", payload)
 
-    assert acknowledgement.result()["error"]["code"] == "not_found"
+    assert acknowledgement["error"]["code"] == "not_found"
 
 
 def test_member_removed_while_a_send_waits_does_not_receive_it(sender, recipient):
@@ -64,12 +59,9 @@ def test_member_removed_while_a_send_waits_does_not_receive_it(sender, recipient
     db.session.execute(select(Conversation).with_for_update())
     db.session.execute(delete(Member).where(Member.user_id == recipient.id))
 
-    with ThreadPoolExecutor() as executor:
-        acknowledgement = executor.submit(socket.emit, "message:send", payload)
-        wait_for_lock_waiter()
-        db.session.commit()
+    acknowledgement = commit_while_blocked(socket.emit, "message:send", payload)
 
-    assert acknowledgement.result()["id"] == payload["id"]
+    assert acknowledgement["id"] == payload["id"]
     assert recipient_socket.list_events("message:new") == []
 
 
@@ -88,10 +80,7 @@ def test_concurrent_use_of_an_id_in_another_conversation_is_a_conflict(
         )
     )
 
-    with ThreadPoolExecutor() as executor:
-        acknowledgement = executor.submit(socket.emit, "message:send", payload)
-        wait_for_lock_waiter()
-        db.session.commit()
+    acknowledgement = commit_while_blocked(socket.emit, "message:send", payload)
 
-    assert acknowledgement.result()["error"]["code"] == "message_id_conflict"
+    assert acknowledgement["error"]["code"] == "message_id_conflict"
     assert create_message(conversation, sender).sequence == 1
