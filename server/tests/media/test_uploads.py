@@ -1,9 +1,10 @@
 from threading import Semaphore
+from unittest.mock import Mock
 
 import pytest
 
 from linnet.extensions import db
-from linnet.media import programs, service
+from linnet.media import programs, service, storage
 from linnet.media.file_names import sanitize_file_name
 from linnet.rate_limits import UPLOADED_MEGABYTES_PER_USER
 from tests.factories.media import encode_image, upload_file
@@ -114,3 +115,15 @@ def test_upload_is_refused_while_every_converter_is_busy(
 
     assert response.json["error"]["code"] == "server_busy"
     assert list_files(media_directory) == []
+
+
+def test_upload_is_flushed_to_disk(client, media_directory, monkeypatch):
+    run_process = Mock(wraps=storage.run_process)
+    monkeypatch.setattr(storage, "run_process", run_process)
+
+    upload_file(client, b"content", "file")
+
+    [content_path] = list_files(media_directory)
+    program, *paths = run_process.call_args.args[0]
+    assert program == "sync"
+    assert {content_path, content_path.parent} <= set(paths)

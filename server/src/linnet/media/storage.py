@@ -9,7 +9,10 @@ from tempfile import TemporaryDirectory
 from uuid import UUID
 
 from linnet.config import get_settings
+from linnet.media.processes import run_process
 from linnet.transactions import run_after_commit
+
+FLUSH_TIMEOUT_SECONDS = 60
 
 
 def get_media_directory(media_key: UUID) -> Path:
@@ -36,6 +39,7 @@ def store_media_directory(media_key: UUID, source_directory: Path) -> None:
     directory = get_media_directory(media_key)
     directory.parent.mkdir(exist_ok=True)
     source_directory.rename(directory)
+    _flush_directory(directory)
 
 
 def delete_media_directory(media_key: UUID) -> None:
@@ -51,6 +55,15 @@ def delete_staging_directories(*, modified_before: datetime) -> None:
 def list_marker_paths(*, modified_before: datetime) -> list[Path]:
     """Each is named by the key of a directory whose row may never have been committed."""
     return _list_old_paths(_get_marker_root(), modified_before)
+
+
+def _flush_directory(directory: Path) -> None:
+    """Without this, a power failure could keep the committed row and lose its files.
+
+    os.fsync would block every greenlet.
+    """
+    paths = [*directory.iterdir(), directory, *directory.parents[:2]]
+    run_process(["sync", *paths], timeout_seconds=FLUSH_TIMEOUT_SECONDS)
 
 
 def _list_old_paths(directory: Path, modified_before: datetime) -> list[Path]:
