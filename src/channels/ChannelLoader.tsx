@@ -11,7 +11,7 @@ import { ScreenHeader } from "../ui/ScreenHeader";
 import { EmptyState } from "../ui/states/EmptyState";
 import { useChannel } from "./data/channelQueries";
 import type { Channel } from "./data/types";
-import { PostListSkeleton } from "./posts/PostListSkeleton";
+import { ChannelSkeleton } from "./page/ChannelSkeleton";
 
 interface ChannelLoaderProps {
   screen: ComponentType<{ channel: Channel }>;
@@ -27,10 +27,11 @@ export function ChannelLoader({
   const { slug } = useLocalSearchParams<{ slug: string }>();
   const user = useCurrentUser();
   const { data: channel, error, refetch } = useChannel(slug.toLowerCase());
+  const header = <ScreenHeader title={t("pageTitle")} />;
 
   if (hasErrorCode(error, "not_found")) {
     return (
-      <Screen header={<ScreenHeader />}>
+      <Screen header={header}>
         <EmptyState
           icon={BroadcastIcon}
           title={t("notFound.title")}
@@ -45,11 +46,11 @@ export function ChannelLoader({
   }
   if (!channel) {
     return (
-      <Screen header={<ScreenHeader />}>
+      <Screen header={header}>
         <QueryPlaceholder
           error={error}
           onRetry={refetch}
-          skeleton={<PostListSkeleton />}
+          skeleton={<ChannelSkeleton />}
         />
       </Screen>
     );

@@ -5,7 +5,7 @@ import { SkeletonGroup } from "../ui/states/SkeletonGroup";
 import { MIN_TOUCH_SIZE, radii, spacing } from "../ui/theme/tokens";
 
 const CELL_COUNT = 12;
-const STICKER_SIZE = 60;
+const CELL_HEIGHT = 64;
 
 export function StickerPickerSkeleton() {
   return (
@@ -14,11 +14,7 @@ export function StickerPickerSkeleton() {
       <View style={styles.grid}>
         {Array.from({ length: CELL_COUNT }, (_value, index) => (
           <View key={index} style={styles.cell}>
-            <Skeleton
-              width={STICKER_SIZE}
-              height={STICKER_SIZE}
-              radius={radii.card}
-            />
+            <Skeleton height={CELL_HEIGHT} radius={radii.card} />
           </View>
         ))}
       </View>
@@ -29,5 +25,5 @@ export function StickerPickerSkeleton() {
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.xs, padding: spacing.sm },
   grid: { flexDirection: "row", flexWrap: "wrap" },
-  cell: { width: "25%", alignItems: "center", paddingVertical: spacing.sm },
+  cell: { width: "25%", padding: 6 },
 });

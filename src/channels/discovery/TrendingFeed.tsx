@@ -35,6 +35,7 @@ export function TrendingFeed({ header, onRefresh }: TrendingFeedProps) {
           <ChannelSection
             title={t("trending.channels")}
             channels={channelQuery.data}
+            isLoading={channelQuery.isPending}
             initialRowCount={3}
           />
           {postQuery.data?.length !== 0 && (
