@@ -56,6 +56,14 @@ def test_unknown_slug_gets_a_readable_page(anonymous_client, slug):
     assert (response.status_code, response.mimetype) == (404, "text/html")
 
 
+@pytest.mark.parametrize("slug", ["news", "unknown"])
+def test_page_links_to_the_configured_store(anonymous_client, monkeypatch, slug):
+    create_channel(slug="news")
+    monkeypatch.setattr(get_settings(), "app_store_url", "https://example.com/app")
+
+    assert 'href="https://example.com/app"' in anonymous_client.get(f"/c/{slug}").text
+
+
 def test_stylesheet_needs_no_token(anonymous_client):
     assert anonymous_client.get("/static/base.css").mimetype == "text/css"
 

@@ -36,20 +36,18 @@ blueprint.after_request(add_security_headers)
 def show_channel(slug: str) -> ResponseReturnValue:
     enforce_rate_limit(PUBLIC_PAGES_PER_ADDRESS, get_client_address())
     channel = find_channel_by_slug(slug)
-    locale = select_page_locale()
+    settings = get_settings()
+    context = {
+        "locale": select_page_locale(),
+        "app_store_url": settings.app_store_url,
+        "play_store_url": settings.play_store_url,
+    }
     headers = {"Vary": "Accept-Language"}
     if channel is None:
-        html = render_template("channel_not_found.html", locale=locale)
+        html = render_template("channel_not_found.html", **context)
         return html, HTTPStatus.NOT_FOUND, headers
-    settings = get_settings()
-    html = render_template(
-        "channel.html",
-        locale=locale,
-        channel=channel,
-        posts=list_channel_posts(viewer_id=None, channel_id=channel.id).items,
-        app_store_url=settings.app_store_url,
-        play_store_url=settings.play_store_url,
-    )
+    posts = list_channel_posts(viewer_id=None, channel_id=channel.id).items
+    html = render_template("channel.html", channel=channel, posts=posts, **context)
     return html, headers
 
 

@@ -114,6 +114,10 @@ a {
   text-align: center;
 }
 
+.centered .row {
+  justify-content: center;
+}
+
 .card {
   padding: 16px;
   border: 1px solid var(--border);

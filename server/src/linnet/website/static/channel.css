@@ -14,10 +14,6 @@
   margin-top: 8px;
 }
 
-.channel .row {
-  justify-content: center;
-}
-
 .channel-photo {
   width: 96px;
   height: 96px;

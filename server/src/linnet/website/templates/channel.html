@@ -39,13 +39,7 @@
       <p class="user-text" dir="auto">{{ channel.description }}</p>
     {% endif %}
     <a class="button" href="linnet://c/{{ channel.slug }}">{{ locale.texts.open }}</a>
-    {% if app_store_url or play_store_url %}
-      <p class="row muted">
-        {{ locale.texts.no_app }}
-        {% if app_store_url %}<a href="{{ app_store_url }}">App Store</a>{% endif %}
-        {% if play_store_url %}<a href="{{ play_store_url }}">Google Play</a>{% endif %}
-      </p>
-    {% endif %}
+    {% include "store_links.html" %}
   </section>
 
   <h2 class="label">{{ locale.texts.latest_posts }}</h2>

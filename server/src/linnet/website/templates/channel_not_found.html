@@ -8,5 +8,6 @@
     {{ render_status_icon("warning") }}
     <h1>{{ locale.texts.not_found_title }}</h1>
     <p class="muted">{{ locale.texts.not_found_message }}</p>
+    {% include "store_links.html" %}
   </section>
 {% endblock %}
