@@ -66,7 +66,7 @@ export function createVideo(durationSeconds = 3): FilePayload {
 
 export function createVoiceNote(): FilePayload {
   const buffer = encodeWithFfmpeg(
-    "sine=duration=14,tremolo=f=0.4:d=0.9",
+    "sine=duration=14:sample_rate=16000,tremolo=f=0.4:d=0.9",
     "-f",
     "wav",
   );

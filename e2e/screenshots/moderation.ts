@@ -52,6 +52,7 @@ test("moderation-app", async ({
     "Suspend user",
   );
   await page.getByText(t("moderation:suspension.title")).waitFor();
+  await expect(page.getByText(t("moderation:sent"))).toBeHidden();
   await captureScreen(page, "moderation-suspended");
 });
 
