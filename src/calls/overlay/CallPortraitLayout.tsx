@@ -10,6 +10,7 @@ import { createThemedStyles } from "../../ui/theme/createThemedStyles";
 import { radii, spacing } from "../../ui/theme/tokens";
 import { useAnnouncement } from "../../ui/useAnnouncement";
 import { useBottomInset } from "../../ui/useBottomInset";
+import { useIsNarrowScreen } from "../../ui/useIsNarrowScreen";
 import { UserText } from "../../ui/UserText";
 import type { Party } from "../call";
 import { CallAvatar } from "../CallAvatar";
@@ -55,6 +56,7 @@ export function CallPortraitLayout({
   const { VideoView } = useServices().webRtc;
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const isNarrowScreen = useIsNarrowScreen();
   const [portraitHeight, setPortraitHeight] = useState(Infinity);
   const avatarSize = Math.min(
     MAX_AVATAR_SIZE,
@@ -104,7 +106,8 @@ export function CallPortraitLayout({
           <UserText
             role="heading"
             text={names}
-            variant="title"
+            variant={isNarrowScreen ? "heading" : "title"}
+            numberOfLines={2}
             tone="onMedia"
             align="center"
           />
@@ -145,7 +148,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexGrow: 1,
     justifyContent: "center",
     gap: spacing.xs,
-    padding: spacing.xxl,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xxl,
   },
   headerActions: {
     position: "absolute",

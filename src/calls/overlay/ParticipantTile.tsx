@@ -32,7 +32,7 @@ export type TileSize = keyof typeof MAX_AVATAR_SIZES;
 interface ParticipantTileProps {
   party: Party;
   name: string;
-  /** Without it, only screen readers get the name. */
+  /** Without it, only screen readers get the name, and a status replaces the avatar. */
   hasName?: boolean;
   status: string | null;
   isMuted: boolean;
@@ -65,6 +65,7 @@ export function ParticipantTile({
     height * MAX_AVATAR_HEIGHT_RATIOS[size],
     height - (hasName ? NAME_CLEARANCE : 0) - (status ? STATUS_CLEARANCE : 0),
   );
+  const hasAvatar = avatarSize >= MIN_AVATAR_SIZE && (hasName || !status);
 
   return (
     <View
@@ -83,7 +84,7 @@ export function ParticipantTile({
           )}
         </>
       ) : (
-        avatarSize >= MIN_AVATAR_SIZE && (
+        hasAvatar && (
           <SpeakingRing isSpeaking={isAudible}>
             <CallAvatar parties={[party]} size={avatarSize} />
           </SpeakingRing>
@@ -101,37 +102,40 @@ export function ParticipantTile({
           </Text>
         </View>
       )}
-      {(hasName || isMuted) && (
+      {hasName ? (
         <View
           style={[
             styles.caption,
-            size === "small" && hasName && !video && styles.smallCaption,
+            size === "small" && !video && styles.smallCaption,
             size === "large" && styles.largeCaption,
           ]}
         >
           <View style={[styles.label, video && styles.scrim]}>
-            {hasName && (
-              <UserText
-                text={name}
-                variant={size === "small" ? "label" : "secondaryStrong"}
-                tone="onMedia"
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-                style={styles.name}
-              />
-            )}
-            {isMuted && (
-              <Icon
-                icon={MicrophoneSlashIcon}
-                size={16}
-                tone="onMedia"
-                weight="fill"
-              />
-            )}
+            <UserText
+              text={name}
+              variant={size === "small" ? "label" : "secondaryStrong"}
+              tone="onMedia"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              style={styles.name}
+            />
+            {isMuted && <MutedIcon />}
           </View>
         </View>
+      ) : (
+        isMuted && (
+          <View style={[styles.mutedBadge, styles.scrim]}>
+            <MutedIcon />
+          </View>
+        )
       )}
     </View>
+  );
+}
+
+function MutedIcon() {
+  return (
+    <Icon icon={MicrophoneSlashIcon} size={16} tone="onMedia" weight="fill" />
   );
 }
 
@@ -171,5 +175,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   smallCaption: { start: 0, end: 0, alignItems: "center" },
   largeCaption: { end: SELF_VIEW_SIZE.width + spacing.lg },
+  mutedBadge: {
+    position: "absolute",
+    top: spacing.xs,
+    end: spacing.xs,
+    padding: spacing.xxs,
+    borderRadius: radii.pill,
+  },
   name: { flexShrink: 1 },
 }));

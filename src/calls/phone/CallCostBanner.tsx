@@ -98,11 +98,13 @@ export function CallCostBanner({ call }: { call: LiveCall }) {
 
 const styles = StyleSheet.create({
   card: {
+    minHeight: 44,
     flexDirection: "row",
     flexWrap: "wrap",
+    alignContent: "center",
     alignItems: "center",
     columnGap: 10,
-    paddingVertical: 10,
+    paddingVertical: 6,
   },
   texts: { flexGrow: 1, flexBasis: 96 },
 });

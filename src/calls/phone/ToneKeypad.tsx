@@ -6,7 +6,7 @@ import { LtrText } from "../../ui/LtrText";
 import { sendTone } from "../callActions";
 
 const KEY_ROW_COUNT = 4;
-const DIGITS_HEIGHT = 44;
+const DIGITS_HEIGHT = 36;
 
 /** Sends tones to a phone menu. */
 export function ToneKeypad({ callId }: { callId: string }) {
@@ -25,7 +25,7 @@ export function ToneKeypad({ callId }: { callId: string }) {
       contentContainerStyle={styles.content}
     >
       <LtrText
-        variant="title"
+        variant="heading"
         align="center"
         allowFontScaling={false}
         numberOfLines={1}
