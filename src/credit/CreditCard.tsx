@@ -19,10 +19,13 @@ const UNKNOWN_BALANCE = "—";
 
 /** The balance, what it buys, and Buy credit. Its gradient is light in both themes. */
 export function CreditCard() {
-  const { t } = useTranslation("credit");
-  const { data: credit, isPending, isLoadingError } = useCredit();
+  const { t } = useTranslation(["credit", "common"]);
+  const { data: credit, isPending, isLoadingError, refetch } = useCredit();
   const estimate = useCreditEstimate(credit?.balanceCents ?? 0);
   const isNarrowScreen = useIsNarrowScreen();
+  const action = isLoadingError
+    ? { label: t("common:retry"), onPress: () => void refetch() }
+    : { label: t("buy.title"), onPress: openBuyCredit };
 
   return (
     <ThemeScope scheme="light">
@@ -33,7 +36,9 @@ export function CreditCard() {
         </Text>
         <View style={styles.balanceRow}>
           {isPending ? (
-            <Skeleton width={104} height={32} />
+            <View style={styles.skeleton}>
+              <Skeleton width={104} height={32} />
+            </View>
           ) : (
             <Text
               variant={isNarrowScreen ? "title" : "display"}
@@ -43,10 +48,9 @@ export function CreditCard() {
             </Text>
           )}
           <Button
-            label={t("buy.title")}
+            {...action}
             hue="neutral"
             size="medium"
-            onPress={openBuyCredit}
             style={styles.button}
           />
         </View>
@@ -79,6 +83,7 @@ function CardGradient() {
 
 const styles = StyleSheet.create({
   card: { padding: 18, borderRadius: radii.card, overflow: "hidden" },
+  skeleton: { opacity: 0.5 },
   button: { maxWidth: "100%" },
   balanceRow: {
     flexDirection: "row",

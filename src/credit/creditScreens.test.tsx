@@ -45,6 +45,17 @@ test("the credit card follows a balance change from another device", async () =>
   ).toBeOnTheScreen();
 });
 
+test("the credit card offers Retry when the balance fails to load", async () => {
+  fakeServer.onRequest("get", "/credit", new ApiError("server_busy", "Busy"));
+  await renderScreen(<CreditCard />, { services });
+  await screen.findByText("We couldn’t load your balance.");
+  serveBalance(843);
+
+  await pressButton("Retry");
+
+  expect(await screen.findByText("$8.43")).toBeOnTheScreen();
+});
+
 describe("Buy credit", () => {
   async function openSheet() {
     await renderScreen(
