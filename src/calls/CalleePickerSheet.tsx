@@ -131,7 +131,6 @@ function CalleeList({
       <NoResultsState message={t("contacts:noResults")} />
     ) : (
       <EmptyState
-        hasAvatars
         icon={UsersIcon}
         title={t("picker.emptyTitle")}
         message={t("picker.emptyMessage")}

@@ -104,6 +104,6 @@ function SmsThread({ phone }: { phone: string }) {
 }
 
 const styles = StyleSheet.create({
-  error: { padding: spacing.md },
+  error: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
   timeline: { flex: 1 },
 });
