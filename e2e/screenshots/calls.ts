@@ -17,6 +17,8 @@ import { test } from "../harness/fixtures";
 
 const devSettings = { callMedia: "fake" };
 const SMALL_PHONE_SIZE = { width: 320, height: 640 };
+/** The fake carrier never answers this number. */
+const UNANSWERED_PHONE = "+61491570313";
 
 test("calls-history", async ({ openApp, captureScreen, t }) => {
   const page = await openApp({
@@ -80,6 +82,10 @@ test("calls-incoming", async ({ openApp, captureScreen, t }) => {
       .click();
   await page.getByText(t("calls:history.emptyTitle")).waitFor();
   await captureScreen(page, "calls-empty");
+
+  await page.getByText(t("calls:history.emptyAction")).click();
+  await page.getByText(t("calls:picker.emptyTitle")).waitFor();
+  await captureScreen(page, "calls-new-empty");
 
   const callId = await inviteUser(ana, sam);
   await page.getByText(t("calls:incoming.app_voice")).waitFor();
@@ -169,6 +175,51 @@ test("calls-outgoing", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "calls-declined");
 });
 
+test("calls-long-name", async ({ openApp, captureScreen, t }) => {
+  const [sam, caller] = await Promise.all(
+    ["Sam Okafor", "Maximiliana Featherstonehaugh-Brown"].map(createUser),
+  );
+  const callId = await inviteUser(caller, sam);
+  const page = await openApp({
+    session: sam,
+    path: "/calls",
+    devSettings: { ...devSettings, permissions: { camera: "denied" } },
+  });
+  const pressButton = (name: string) =>
+    page.getByRole("button", { name, exact: true }).click();
+  await page.setViewportSize(SMALL_PHONE_SIZE);
+  await page.getByText(t("calls:incoming.app_voice")).waitFor();
+  await captureScreen(page, "calls-long-name-incoming");
+
+  await pressButton(t("calls:actions.answer"));
+  await pressButton(t("calls:actions.camera"));
+  await page.getByText(t("calls:permissions.camera.title")).waitFor();
+  await captureScreen(page, "calls-camera-denied");
+
+  await pressButton(t("cancel"));
+  await pressButton(t("calls:actions.mute"));
+  await emitEvent(caller, "call:hold", { callId, isHeld: true });
+  await page.getByRole("img", { name: t("calls:status.held") }).waitFor();
+  await captureScreen(page, "calls-long-name-muted");
+
+  await pressButton(t("calls:actions.hold"));
+  await page.getByText(t("calls:actions.resume")).waitFor();
+  await captureScreen(page, "calls-long-name-held");
+});
+
+test("calls-phone-outgoing", async ({ openApp, captureScreen, t }) => {
+  const session = await createUser("Sam Okafor");
+  addCredit(session, 60);
+  await emitEvent(session, "call:invite", {
+    callId: randomUUID(),
+    kind: "pstn",
+    phone: UNANSWERED_PHONE,
+  });
+  const page = await openApp({ session, path: "/calls" });
+  await page.getByText(t("calls:status.calling")).waitFor();
+  await captureScreen(page, "calls-phone-outgoing");
+});
+
 test("calls-phone", async ({ openApp, captureScreen, t }) => {
   const session = await createUser("Sam Okafor");
   addCredit(session, 60);
@@ -183,9 +234,6 @@ test("calls-phone", async ({ openApp, captureScreen, t }) => {
     kind: "pstn",
     phone: "+61491570157",
   });
-  await page.getByText(t("calls:status.calling")).waitFor();
-  await captureScreen(page, "calls-phone-outgoing");
-
   await page.getByRole("timer").waitFor();
   await captureScreen(page, "calls-phone-active");
 
@@ -198,14 +246,20 @@ test("calls-phone", async ({ openApp, captureScreen, t }) => {
   await pressButton("2");
   await captureScreen(page, "calls-phone-keypad-small");
 
-  await page.setViewportSize(viewportSize);
   backdateCall(callId, 530);
   await page.getByRole("alert").waitFor();
+  await captureScreen(page, "calls-phone-last-minute-small");
+
+  await page.setViewportSize(viewportSize);
   await captureScreen(page, "calls-phone-last-minute");
 
   backdateCall(callId, 60);
   await page.getByText(t("calls:outcomes.outOfCredit")).waitFor();
   await captureScreen(page, "calls-phone-summary");
+
+  await pressButton(t("close"));
+  await page.getByText(t("calls:kinds.mobile")).waitFor();
+  await captureScreen(page, "calls-phone-history");
 });
 
 test("calls-unanswered", async ({ openApp, captureScreen, t }) => {

@@ -70,6 +70,30 @@ test("credit-purchase", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "credit-buy-success");
 });
 
+test("credit-balance-unavailable", async ({ openApp, captureScreen, t }) => {
+  const balance = deferFailure("/credit");
+  const entries = deferFailure("/credit/entries");
+  const page = await openApp({
+    session: await signInDemoUser("sam"),
+    path: "/me",
+    preparePage: (newPage) =>
+      Promise.all([balance.preparePage(newPage), entries.preparePage(newPage)]),
+  });
+  await page.getByTestId("credit-card").waitFor();
+  await captureScreen(page, "credit-card-loading");
+
+  balance.failRequests();
+  await page.getByText(t("credit:loadError")).waitFor();
+  await captureScreen(page, "credit-card-error");
+
+  await page.getByRole("button", { name: t("credit:activity.title") }).click();
+  await captureScreen(page, "credit-activity-loading");
+
+  entries.failRequests();
+  await page.getByRole("button", { name: t("retry") }).waitFor();
+  await captureScreen(page, "credit-activity-error");
+});
+
 test("credit-unavailable", async ({ openApp, captureScreen, t }) => {
   const rates = deferFailure("/rates");
   const packs = deferFailure("/credit/packs");

@@ -1,5 +1,6 @@
 import { serveOutdatedQuotes } from "../credit/serveOutdatedQuotes";
 import { signInDemoUser } from "../harness/api";
+import { deferFailure } from "../harness/deferFailure";
 import { disableToastTimeout } from "../harness/disableToastTimeout";
 import { test } from "../harness/fixtures";
 
@@ -22,6 +23,11 @@ test("contacts-and-keypad", async ({ openApp, captureScreen, t }) => {
   await page.getByRole("tab", { name: t("dialer:segments.contacts") }).click();
   await captureScreen(page, "contacts");
 
+  await page.getByRole("searchbox").fill("zzz");
+  await page.getByText(t("contacts:noResults")).waitFor();
+  await captureScreen(page, "contacts-no-results");
+
+  await page.getByRole("searchbox").fill("");
   await page.getByRole("button", { name: /^Dewi/ }).click();
   await captureScreen(page, "contacts-actions");
 
@@ -96,6 +102,21 @@ test("contacts-error", async ({ openApp, captureScreen, t }) => {
   });
   await page.getByText(t("contacts:loadError")).waitFor();
   await captureScreen(page, "contacts-error");
+});
+
+test("keypad-unavailable", async ({ openApp, captureScreen, t }) => {
+  const { preparePage, failRequests } = deferFailure("/rates/quote");
+  const page = await openApp({
+    session: await signInDemoUser("sam"),
+    path: "/calls?segment=keypad",
+    preparePage,
+  });
+  await page.getByRole("textbox").fill("+61491570159");
+  await captureScreen(page, "keypad-loading");
+
+  failRequests();
+  await page.getByText(t("errors:server_busy")).waitFor();
+  await captureScreen(page, "keypad-error");
 });
 
 test("keypad-price-changed", async ({ openApp, captureScreen, t }) => {

@@ -51,6 +51,11 @@ test("sms-new", async ({ openApp, captureScreen, t }) => {
     session: await signInDemoUser("leila"),
     path: "/sms/new",
   });
+  await page.getByRole("textbox").fill("020");
+  await page.getByRole("button", { name: t("sms:new.submit") }).click();
+  await page.getByText(t("errors:invalid_phone")).waitFor();
+  await captureScreen(page, "sms-new-invalid");
+
   await page.getByRole("textbox").fill("020 7946 0321");
   await page.getByText("+44 20 7946 0321").waitFor();
   await captureScreen(page, "sms-new");
@@ -85,6 +90,15 @@ test("sms-unavailable", async ({ openApp, captureScreen, t }) => {
   await page.reload();
   await page.getByText(t("sms:thread.onLinnet")).waitFor();
   await captureScreen(page, "sms-on-linnet");
+});
+
+test("sms-refused", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({
+    session: await signInDemoUser("sam"),
+    path: "/sms/449098790123",
+  });
+  await page.getByText(t("errors:premium_number")).waitFor();
+  await captureScreen(page, "sms-refused");
 });
 
 test("sms-price-changed", async ({ openApp, captureScreen, t }) => {
