@@ -3,7 +3,7 @@ import { router } from "expo-router";
 
 import { setServerReachable } from "../api/connectionStore";
 import { renderScreen } from "../testing/renderScreen";
-import { SCREEN_HEADER_HEIGHT, spacing } from "../ui/theme/tokens";
+import { SCREEN_HEADER_HEIGHT } from "../ui/theme/tokens";
 import { ConnectionBanner } from "./ConnectionBanner";
 
 const BANNER_HEIGHT = 30;
@@ -20,7 +20,7 @@ test("toasts appear below the banner", async () => {
   await renderOfflineBanner();
 
   expect(screen.getByTestId("toast-host")).toHaveStyle({
-    top: SCREEN_HEADER_HEIGHT + BANNER_HEIGHT + spacing.sm,
+    top: SCREEN_HEADER_HEIGHT + BANNER_HEIGHT,
   });
 });
 

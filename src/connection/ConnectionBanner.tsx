@@ -24,7 +24,7 @@ function OfflineBanner({ style }: ConnectionBannerProps) {
   const { t } = useTranslation(["shell", "common"]);
   const styles = useStyles();
   const [height, setHeight] = useState(0);
-  useToastOffset(height + spacing.sm);
+  useToastOffset(height);
 
   return (
     <View

@@ -80,6 +80,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     start: spacing.gutter,
     end: spacing.gutter,
     alignItems: "center",
+    paddingTop: spacing.sm,
   },
   bounds: { maxWidth: "100%" },
   toast: {
