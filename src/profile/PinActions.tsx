@@ -10,7 +10,6 @@ import { showErrorToast } from "../connection/showErrorToast";
 import { Chip } from "../ui/Chip";
 import { requestConfirmation } from "../ui/overlays/dialogStore";
 import { showToast } from "../ui/overlays/toastStore";
-import { Spinner } from "../ui/Spinner";
 import { regeneratePin } from "./requests";
 
 export function PinActions() {
@@ -44,15 +43,12 @@ export function PinActions() {
         label={t("common:copy")}
         onPress={() => void copyPin()}
       />
-      {regeneration.isPending ? (
-        <Spinner />
-      ) : (
-        <Chip
-          icon={ArrowsClockwiseIcon}
-          label={t("pin.regenerate")}
-          onPress={() => void confirmRegeneration()}
-        />
-      )}
+      <Chip
+        icon={ArrowsClockwiseIcon}
+        label={t("pin.regenerate")}
+        isLoading={regeneration.isPending}
+        onPress={() => void confirmRegeneration()}
+      />
     </View>
   );
 }

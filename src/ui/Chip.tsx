@@ -2,6 +2,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { Icon, type IconComponent } from "./Icon";
 import { ScalePressable } from "./ScalePressable";
+import { Spinner } from "./Spinner";
 import { Text } from "./Text";
 import { MAX_COMPACT_FONT_SCALE } from "./text/typography";
 import type { ControlHue } from "./theme/themes";
@@ -15,6 +16,8 @@ interface ChipProps {
   onPress?: () => void;
   /** Makes the chip a toggle, whose icon is filled while selected. */
   isSelected?: boolean;
+  /** Replaces `icon` with a spinner and ignores presses. */
+  isLoading?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -25,13 +28,15 @@ export function Chip({
   hue = "neutral",
   onPress,
   isSelected,
+  isLoading = false,
   accessibilityLabel,
   style,
 }: ChipProps) {
   const { soft: backgroundColor, text: color } = useTheme().colors[hue];
   const content = (
     <View style={[styles.container, { backgroundColor }]}>
-      {icon && (
+      {isLoading && <Spinner size={16} color={color} />}
+      {icon && !isLoading && (
         <Icon
           icon={icon}
           size={16}
@@ -57,6 +62,8 @@ export function Chip({
     <ScalePressable
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
+      aria-busy={isLoading}
+      disabled={isLoading}
       onPress={onPress}
       style={[styles.touchTarget, style]}
     >

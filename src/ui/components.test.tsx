@@ -10,6 +10,7 @@ import { setLanguage } from "../i18n/languageStore";
 import { pressAndroidBack } from "../testing/androidBack";
 import { Badge } from "./Badge";
 import { Button } from "./Button";
+import { Chip } from "./Chip";
 import {
   showActionSheet,
   useActionSheetStore,
@@ -214,6 +215,15 @@ describe("controls", () => {
     await renderUi(<Button label="Save" isLoading onPress={onPress} />);
 
     await fireEvent.press(screen.getByRole("button", { name: "Save" }));
+
+    expect(onPress).not.toHaveBeenCalled();
+  });
+
+  test("a loading chip ignores presses", async () => {
+    const onPress = jest.fn();
+    await renderUi(<Chip label="New PIN" isLoading onPress={onPress} />);
+
+    await fireEvent.press(screen.getByText("New PIN"));
 
     expect(onPress).not.toHaveBeenCalled();
   });
