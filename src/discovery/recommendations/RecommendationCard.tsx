@@ -11,14 +11,16 @@ import { Card } from "../../ui/Card";
 import { Icon } from "../../ui/Icon";
 import { showToast } from "../../ui/overlays/toastStore";
 import { ScalePressable } from "../../ui/ScalePressable";
+import { Skeleton } from "../../ui/states/Skeleton";
 import { Text } from "../../ui/Text";
-import { MIN_TOUCH_SIZE, spacing } from "../../ui/theme/tokens";
+import { MIN_TOUCH_SIZE, radii, spacing } from "../../ui/theme/tokens";
 import { UserText } from "../../ui/UserText";
 import { useRecommendationDismissal } from "./useRecommendations";
 import { MAX_FONT_SCALE } from "../../ui/text/typography";
 
-export const CARD_WIDTH = 136;
-export const CARD_HEIGHT = 172;
+const CARD_WIDTH = 136;
+const CARD_HEIGHT = 172;
+const AVATAR_SIZE = 60;
 
 export function RecommendationCard({
   user,
@@ -46,7 +48,7 @@ export function RecommendationCard({
         <UserAvatar
           userId={user.id}
           photoUrl={user.avatarUrl}
-          size={60}
+          size={AVATAR_SIZE}
           style={styles.avatar}
         />
         <UserText
@@ -80,12 +82,27 @@ export function RecommendationCard({
   );
 }
 
+export function RecommendationSkeleton() {
+  return (
+    <Card style={[styles.card, styles.skeleton]}>
+      <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} radius={radii.pill} />
+      <Skeleton width="70%" height={14} />
+      <Skeleton height={36} radius={radii.pill} />
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   card: {
     minHeight: CARD_HEIGHT,
     justifyContent: "space-between",
     gap: spacing.xs,
     padding: spacing.sm,
+  },
+  skeleton: {
+    width: CARD_WIDTH,
+    alignItems: "center",
+    paddingVertical: spacing.md,
   },
   avatar: { alignSelf: "center", marginVertical: spacing.xs },
   dismissButton: {

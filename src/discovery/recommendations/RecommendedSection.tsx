@@ -4,13 +4,11 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { hasErrorCode } from "../../api/ApiError";
 import { RequestErrorBanner } from "../../connection/RequestErrorBanner";
 import { SectionLabel } from "../../ui/SectionLabel";
-import { Skeleton } from "../../ui/states/Skeleton";
-import { radii, spacing } from "../../ui/theme/tokens";
+import { spacing } from "../../ui/theme/tokens";
 import { EmptyRecommendations } from "./EmptyRecommendations";
 import {
-  CARD_HEIGHT,
-  CARD_WIDTH,
   RecommendationCard,
+  RecommendationSkeleton,
 } from "./RecommendationCard";
 import type { useRecommendations } from "./useRecommendations";
 
@@ -59,12 +57,7 @@ function RecommendationList({ query }: RecommendedSectionProps) {
             <RecommendationCard key={item.user.id} {...item} />
           ))
         : Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
-            <Skeleton
-              key={index}
-              width={CARD_WIDTH}
-              height={CARD_HEIGHT}
-              radius={radii.card}
-            />
+            <RecommendationSkeleton key={index} />
           ))}
     </ScrollView>
   );

@@ -6,9 +6,8 @@ import { QueryPlaceholder } from "../../connection/QueryPlaceholder";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { SettingsGroup } from "../../ui/settings/SettingsGroup";
-import { Skeleton } from "../../ui/states/Skeleton";
-import { SkeletonGroup } from "../../ui/states/SkeletonGroup";
-import { radii, spacing } from "../../ui/theme/tokens";
+import { ListSkeleton } from "../../ui/states/ListSkeleton";
+import { spacing } from "../../ui/theme/tokens";
 import { DeviceSessionRow } from "./DeviceSessionRow";
 import { type DeviceSession, useDeviceSessions } from "./useDeviceSessions";
 
@@ -48,10 +47,9 @@ function DeviceSessionGroups() {
         error={error}
         onRetry={refetch}
         skeleton={
-          <SkeletonGroup style={styles.skeleton}>
-            <Skeleton width={96} height={18} />
-            <Skeleton height={84} radius={radii.card} />
-          </SkeletonGroup>
+          <SettingsGroup title={t("devices.current")}>
+            <ListSkeleton rowCount={1} avatarSize={44} />
+          </SettingsGroup>
         }
       />
     );
@@ -80,6 +78,5 @@ function DeviceSessionGroups() {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { gap: spacing.sm },
   content: { gap: spacing.xl, paddingTop: spacing.sm },
 });

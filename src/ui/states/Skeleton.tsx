@@ -25,8 +25,7 @@ export function Skeleton({
   radius = radii.small,
   style,
 }: SkeletonProps) {
-  const { scheme, colors } = useTheme();
-  const backgroundColor = scheme === "dark" ? colors.raised : colors.border;
+  const backgroundColor = useTheme().colors.border;
   const opacity = useSharedValue(1);
   const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
