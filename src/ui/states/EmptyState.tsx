@@ -76,7 +76,9 @@ export function EmptyState({
       ) : null}
       <View style={styles.actions}>
         {action && <Button {...action} hue={hue === "paid" ? hue : "accent"} />}
-        {secondaryAction && <Button {...secondaryAction} variant="text" />}
+        {secondaryAction && (
+          <Button {...secondaryAction} variant={action ? "text" : "soft"} />
+        )}
       </View>
     </ScrollView>
   );
