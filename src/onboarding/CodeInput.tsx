@@ -72,8 +72,8 @@ export function CodeInput({ value, isInvalid, onChange }: CodeInputProps) {
 const useStyles = createThemedStyles(({ colors }) => ({
   cells: { flexDirection: "row", justifyContent: "center", gap: spacing.sm },
   cell: {
-    flex: 1,
-    maxWidth: 56,
+    flexShrink: 1,
+    width: 56,
     height: 60,
     alignItems: "center",
     justifyContent: "center",

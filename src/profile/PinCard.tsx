@@ -22,7 +22,9 @@ export function PinCard() {
   return (
     <Card style={styles.card}>
       <View style={[styles.row, isCompactLayout && styles.compactRow]}>
-        <View style={styles.details}>
+        <View
+          style={[styles.details, !isCompactLayout && styles.regularDetails]}
+        >
           <Text variant="label" tone="muted">
             {t("pin.title")}
           </Text>
@@ -47,5 +49,6 @@ const styles = StyleSheet.create({
   card: { paddingVertical: spacing.sm },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   compactRow: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  details: { flex: 1, paddingTop: spacing.sm },
+  details: { flex: 1 },
+  regularDetails: { paddingTop: spacing.sm },
 });

@@ -1,17 +1,24 @@
 import { VirtualList } from "../../ui/VirtualList";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { DisclosureIcon } from "../../ui/DisclosureIcon";
+import { Divider } from "../../ui/Divider";
 import { ListRow } from "../../ui/ListRow";
 import { Sheet } from "../../ui/overlays/Sheet";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
+import { spacing } from "../../ui/theme/tokens";
 import { useBottomInset } from "../../ui/useBottomInset";
 import { UserText } from "../../ui/UserText";
 import packageLicenses from "./generated/licenses.json";
 
 type PackageLicense = (typeof packageLicenses)[number];
+
+function RowDivider() {
+  return <Divider style={styles.divider} />;
+}
 
 export function LicensesScreen() {
   const { t } = useTranslation("settings");
@@ -38,6 +45,7 @@ export function LicensesScreen() {
             onPress={() => showLicense(item)}
           />
         )}
+        ItemSeparatorComponent={RowDivider}
         contentContainerStyle={{ paddingBottom: bottomInset }}
       />
       <Sheet
@@ -55,3 +63,5 @@ export function LicensesScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ divider: { marginStart: spacing.gutter } });

@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
   badgeAnchor: {
     position: "absolute",
     top: -5,
-    start: 12,
+    start: 16,
     width: 48,
     alignItems: "flex-start",
     transform: [{ scale: 0.9 }],
