@@ -17,8 +17,12 @@ export function BrowserPreview({ children }: PropsWithChildren) {
 
   return (
     <View style={styles.page}>
-      <View {...localeProps} style={styles.phone}>
-        <DevTools hasToolbar={!isToolbarHidden}>{children}</DevTools>
+      <View style={styles.phone}>
+        <DevTools hasToolbar={!isToolbarHidden}>
+          <View {...localeProps} style={styles.app}>
+            {children}
+          </View>
+        </DevTools>
       </View>
     </View>
   );
@@ -36,4 +40,5 @@ const styles = StyleSheet.create({
     maxWidth: MAX_PHONE_WIDTH,
     overflow: "hidden",
   },
+  app: { flex: 1 },
 });
