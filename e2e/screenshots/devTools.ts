@@ -8,6 +8,9 @@ test("dev-tools", async ({ openApp, captureScreen, t }) => {
   await page.getByRole("button", { name: "Dev", exact: true }).click();
   await captureScreen(page, "dev-menu");
 
+  await page.getByRole("tab", { name: "Unreadable" }).click();
+  await captureScreen(page, "dev-menu-address-book");
+
   await page.getByRole("button", { name: "Sam Okafor" }).click();
   await page.getByRole("heading", { name: t("shell:tabs.chats") }).waitFor();
   await page.getByText("Kenji Mori").waitFor();

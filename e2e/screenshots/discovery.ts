@@ -1,6 +1,7 @@
 import { createUser, requestApi, signInDemoUser } from "../harness/api";
 import { deferFailure } from "../harness/deferFailure";
 import { test } from "../harness/fixtures";
+import { pauseRequests } from "../harness/pauseRequests";
 
 function setNearbyVisibility(session, nearbyVisible) {
   return requestApi("patch", "/me", { session, body: { nearbyVisible } });
@@ -34,17 +35,18 @@ test("discover", async ({ openApp, captureScreen, t }) => {
 });
 
 test("discover-states", async ({ openApp, captureScreen, t }) => {
-  const failure = Promise.withResolvers<void>();
+  const { preparePage, failRequests } = deferFailure(
+    "/recommendations",
+    "/channels/trending",
+    "/posts/trending",
+  );
   const page = await openApp({
     session: await createUser("Hana Sato"),
     path: "/discover",
     devSettings: {
       permissions: { contacts: "undetermined", camera: "denied" },
     },
-    preparePage: (newPage) =>
-      newPage.route(/recommendations|trending/, (route) =>
-        failure.promise.then(() => route.abort()),
-      ),
+    preparePage,
   });
   const retryButton = page.getByRole("button", { name: t("retry") }).last();
   await page
@@ -52,7 +54,7 @@ test("discover-states", async ({ openApp, captureScreen, t }) => {
     .waitFor();
   await captureScreen(page, "discover-loading");
 
-  failure.resolve();
+  failRequests();
   await retryButton.waitFor();
   await captureScreen(page, "discover-error");
 
@@ -64,6 +66,34 @@ test("discover-states", async ({ openApp, captureScreen, t }) => {
   await page.getByRole("button", { name: t("discovery:pin.title") }).click();
   await page.getByRole("tab", { name: t("discovery:pin.scan") }).click();
   await captureScreen(page, "find-by-pin-camera-denied");
+});
+
+test("discover-offline", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({
+    session: await signInDemoUser("sam"),
+    path: "/discover",
+    devSettings: { networkType: "none" },
+  });
+  await page.getByRole("button", { name: t("retry") }).waitFor();
+  await captureScreen(page, "discover-offline");
+});
+
+test("discover-search-states", async ({ openApp, captureScreen, t }) => {
+  const { preparePage, failRequests } = deferFailure(
+    "/users/by-handle/atlantis",
+  );
+  const page = await openApp({
+    session: await signInDemoUser("noor"),
+    path: "/discover-search",
+    preparePage,
+  });
+  await page.getByRole("searchbox").fill("atlantis");
+  await page.getByRole("progressbar").waitFor();
+  await captureScreen(page, "discover-search-loading");
+
+  failRequests();
+  await page.getByRole("button", { name: t("retry") }).waitFor();
+  await captureScreen(page, "discover-search-error");
 });
 
 test("nearby", async ({ openApp, captureScreen, t }) => {
@@ -116,11 +146,9 @@ for (const [state, devSettings] of Object.entries(
 }
 
 test("find-by-pin", async ({ openApp, captureScreen, t }) => {
-  const { user: pinOwner } = await createUser("Mateo Rojas");
-  const page = await openApp({
-    session: await createUser("Noor Rahman"),
-    path: "/discover",
-  });
+  const session = await createUser("Noor Rahman");
+  const pinOwner = await createUser("Mateo Rojas");
+  const page = await openApp({ session, path: "/discover" });
   await page.getByRole("button", { name: t("discovery:pin.title") }).click();
   const field = page.getByRole("textbox", { name: t("discovery:pin.label") });
   await field.waitFor();
@@ -129,17 +157,25 @@ test("find-by-pin", async ({ openApp, captureScreen, t }) => {
   await field.fill("K7M0");
   await captureScreen(page, "find-by-pin-invalid");
 
+  const resumeRequests = await pauseRequests(page, "**/users/by-pin/*");
   await field.fill("ZZZZ9999");
+  await captureScreen(page, "find-by-pin-loading");
+
+  resumeRequests();
   await page.getByText(t("discovery:pin.notFound")).waitFor();
   await captureScreen(page, "find-by-pin-not-found");
 
-  await field.fill(pinOwner.pin);
-  await page.getByText(pinOwner.displayName).waitFor();
+  await field.fill(pinOwner.user.pin);
+  await page.getByText(pinOwner.user.displayName).waitFor();
   await captureScreen(page, "find-by-pin-result");
 
   await page.getByRole("button", { name: t("friends:addFriend") }).click();
   await page.getByText(t("friends:requestSent")).waitFor();
   await captureScreen(page, "find-by-pin-request-sent");
+
+  await requestApi("put", `/friends/${session.user.id}`, { session: pinOwner });
+  await page.getByText(t("discovery:pin.friends")).waitFor();
+  await captureScreen(page, "find-by-pin-friend");
 
   await page.getByRole("tab", { name: t("discovery:pin.scan") }).click();
   await captureScreen(page, "find-by-pin-scanner");

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { createFriendship, createUser, requestApi } from "../harness/api";
 import { deferFailure } from "../harness/deferFailure";
+import { disableToastTimeout } from "../harness/disableToastTimeout";
 import { test } from "../harness/fixtures";
 
 const LONG_NAME = "Maria Fernanda Albuquerque Vasconcelos";
@@ -15,6 +16,7 @@ function sendFriendRequest(sender, recipient) {
 test("friends", async ({ openApp, captureScreen, t }) => {
   const session = await createUser("Noor Rahman");
   const page = await openApp({ session });
+  await page.getByText(t("conversations:list.emptyTitle")).waitFor();
   await page
     .getByRole("tab", { name: t("conversations:segments.friends") })
     .click();
@@ -29,6 +31,11 @@ test("friends", async ({ openApp, captureScreen, t }) => {
   await page.getByText("Nguyễn Đức").waitFor();
   await captureScreen(page, "friends-list");
 
+  await page.getByRole("searchbox").fill("Atlantis");
+  await captureScreen(page, "friends-no-results");
+
+  await page.getByRole("searchbox").clear();
+  await disableToastTimeout(page);
   await page.context().setOffline(true);
   await page
     .getByLabel(t("friends:list.acceptLabel", { name: "Hana Sato" }))
@@ -43,6 +50,7 @@ test("friends-states", async ({ openApp, captureScreen, t }) => {
     session: await createUser("Noor Rahman"),
     preparePage,
   });
+  await page.getByText(t("conversations:list.emptyTitle")).waitFor();
   await page
     .getByRole("tab", { name: t("conversations:segments.friends") })
     .click();
@@ -80,6 +88,12 @@ test("user-profile", async ({ openApp, captureScreen, t }) => {
   await getButton("friends:block.confirm").click();
   await getButton("friends:unblock").waitFor();
   await captureScreen(page, "user-profile-blocked");
+
+  await disableToastTimeout(page);
+  await page.context().setOffline(true);
+  await getButton("friends:unblock").click();
+  await page.getByText(t("errors:offline")).waitFor();
+  await captureScreen(page, "user-profile-offline");
 });
 
 test("user-profile-states", async ({ openApp, captureScreen, t }) => {
@@ -101,6 +115,10 @@ test("user-profile-states", async ({ openApp, captureScreen, t }) => {
   await page.reload();
   await page.getByText(LONG_NAME).waitFor();
   await captureScreen(page, "user-profile-long-name");
+
+  await page.getByRole("button", { name: t("friends:addFriend") }).click();
+  await page.getByText(t("friends:requestSent")).waitFor();
+  await captureScreen(page, "user-profile-request-sent");
 
   await page.goto(`/users/${randomUUID()}`);
   await page.getByText(t("friends:profile.notFoundTitle")).waitFor();

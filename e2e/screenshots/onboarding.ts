@@ -1,5 +1,6 @@
 import { LANGUAGES } from "../../src/i18n/languages";
 import { generatePhone, waitForSignInCode } from "../harness/api";
+import { deferFailure } from "../harness/deferFailure";
 import { test } from "../harness/fixtures";
 
 const WRONG_CODE_LIMIT = 5;
@@ -58,6 +59,17 @@ test("code", async ({ openApp, captureScreen, t }) => {
   await codeInput.fill("045");
   await captureScreen(page, "code");
 
+  const { preparePage, failRequests } = deferFailure("/auth/verify");
+  await preparePage(page);
+  await codeInput.fill("045812");
+  await captureScreen(page, "code-submitting");
+
+  failRequests();
+  await page.getByRole("button", { name: t("retry") }).waitFor();
+  await captureScreen(page, "code-error");
+
+  await page.unrouteAll();
+  await codeInput.clear();
   for (let attemptCount = 1; attemptCount < WRONG_CODE_LIMIT; attemptCount++) {
     await codeInput.fill("000000");
     await page.getByText(t("errors:code_incorrect")).waitFor();
@@ -67,6 +79,9 @@ test("code", async ({ openApp, captureScreen, t }) => {
   await codeInput.fill("000000");
   await codeInput.waitFor({ state: "detached" });
   await captureScreen(page, "code-locked");
+
+  await page.getByRole("button", { name: t("back"), exact: true }).click();
+  await captureScreen(page, "welcome-locked");
 });
 
 test("profile-setup", async ({ openApp, captureScreen, t }) => {

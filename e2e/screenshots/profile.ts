@@ -1,5 +1,7 @@
 import { createUser, signInDemoUser } from "../harness/api";
+import { disableToastTimeout } from "../harness/disableToastTimeout";
 import { test } from "../harness/fixtures";
+import { pauseRequests } from "../harness/pauseRequests";
 
 test("me-tab", async ({ openApp, captureScreen, t }) => {
   const page = await openApp({
@@ -15,11 +17,19 @@ test("me-tab", async ({ openApp, captureScreen, t }) => {
   await page.getByText(t("profile:pin.description")).waitFor();
   await captureScreen(page, "me-qr-code");
 
+  await disableToastTimeout(page);
   await page.getByRole("button", { name: t("copy") }).click();
   await captureScreen(page, "me-pin-copied");
 
+  await page.getByText(t("profile:pin.copied")).click();
   await page.getByRole("button", { name: t("profile:pin.regenerate") }).click();
   await captureScreen(page, "me-pin-confirmation");
+
+  await pauseRequests(page, "**/me/pin");
+  await page
+    .getByRole("button", { name: t("profile:pin.regenerateConfirm") })
+    .click();
+  await captureScreen(page, "me-pin-submitting");
 });
 
 test("me-long-name-offline", async ({ openApp, captureScreen, t }) => {

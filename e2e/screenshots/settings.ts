@@ -60,6 +60,32 @@ test("settings", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "settings-appearance");
 });
 
+test("delete-account-states", async ({ openApp, captureScreen, t }) => {
+  const { preparePage, failRequests } = deferFailure("/me");
+  const page = await openApp({
+    session: await createUser("Alice Moreau"),
+    path: "/settings/delete-account",
+  });
+  const getButton = (key) => page.getByRole("button", { name: t(key) }).last();
+  await getButton("settings:deletion.submit").click();
+  await preparePage(page);
+  await getButton("settings:deletion.confirm").click();
+  await captureScreen(page, "delete-account-submitting");
+
+  failRequests();
+  await page.getByRole("alert").waitFor();
+  await captureScreen(page, "delete-account-error");
+});
+
+test("devices-single", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({
+    session: await createUser("Alice Moreau"),
+    path: "/settings/devices",
+  });
+  await page.getByText(t("settings:devices.noOthers")).waitFor();
+  await captureScreen(page, "devices-single");
+});
+
 test("about", async ({ openApp, captureScreen, t }) => {
   const page = await openApp({
     session: await signInDemoUser("sam"),
