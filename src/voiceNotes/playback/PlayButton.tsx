@@ -76,7 +76,7 @@ export function PlayButton({ noteId, media }: PlayButtonProps) {
       )}
       <Icon
         icon={icon}
-        size={20}
+        size={isAutoDownloading ? 16 : 20}
         tone="onAccent"
         weight={showsTransfer ? "bold" : "fill"}
       />
