@@ -91,7 +91,7 @@ export function ParticipantTile({
         )
       )}
       {status && (
-        <View style={[styles.label, styles.scrim]}>
+        <View style={[styles.label, hasName && styles.scrim]}>
           <Text
             variant="label"
             tone="onMedia"
