@@ -12,6 +12,7 @@ import { Sheet } from "../ui/overlays/Sheet";
 import { SearchField } from "../ui/SearchField";
 import { EmptyState } from "../ui/states/EmptyState";
 import { Text } from "../ui/Text";
+import { MAX_COMPACT_FONT_SCALE } from "../ui/text/typography";
 import { spacing } from "../ui/theme/tokens";
 import { useBottomInset } from "../ui/useBottomInset";
 import {
@@ -77,11 +78,21 @@ function CountryList({ selectedRegion, onSelect }: CountryListProps) {
       <ListRow
         aria-label={`${country.name} ${country.callingCode}`}
         aria-selected={isSelected}
-        leading={<Text variant="heading">{country.flag}</Text>}
+        leading={
+          <Text
+            variant="heading"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
+            {country.flag}
+          </Text>
+        }
         title={country.name}
         titleTone={isSelected ? "accent" : "default"}
         trailing={
-          <LtrText tone={isSelected ? "accent" : "muted"}>
+          <LtrText
+            tone={isSelected ? "accent" : "muted"}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {country.callingCode}
           </LtrText>
         }
