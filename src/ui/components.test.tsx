@@ -194,6 +194,12 @@ describe("text", () => {
     );
   });
 
+  test("a Thai heading has room for vowels below the baseline", async () => {
+    await renderUi(<UserText text="ผู้อ่าน" variant="heading" />);
+
+    expect(screen.getByText("ผู้อ่าน")).toHaveStyle({ lineHeight: 33 });
+  });
+
   test("a theme scope overrides the appearance preference", async () => {
     useAppearanceStore.getState().setAppearance("light");
 

@@ -33,6 +33,8 @@ const WEIGHT_SUFFIXES: Record<FontWeight, string> = {
 
 // Arabic ascenders and diacritics are clipped at the Latin line heights.
 const VAZIRMATN_LINE_HEIGHT_RATIO = 1.5;
+// A lower ratio clips Thai vowels below the baseline.
+const MIN_SYSTEM_LINE_HEIGHT_RATIO = 1.375;
 
 export function getFontStyle(
   variant: TextVariant,
@@ -62,6 +64,13 @@ export function getFontStyle(
         lineHeight: Math.round(fontSize * VAZIRMATN_LINE_HEIGHT_RATIO),
       };
     case "system":
-      return { fontSize, lineHeight, fontWeight };
+      return {
+        fontSize,
+        lineHeight: Math.max(
+          lineHeight,
+          Math.floor(fontSize * MIN_SYSTEM_LINE_HEIGHT_RATIO),
+        ),
+        fontWeight,
+      };
   }
 }
