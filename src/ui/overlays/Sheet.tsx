@@ -117,7 +117,7 @@ export function Sheet({
       onDismiss={handleDismiss}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       stackBehavior="push"
-      topInset={insets.top + spacing.md}
+      topInset={insets.top + spacing.sm}
     >
       {isFullHeight ? (
         content
