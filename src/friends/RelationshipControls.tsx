@@ -8,6 +8,7 @@ import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Text } from "../ui/Text";
+import { useIsLargeText } from "../ui/text/useIsLargeText";
 import { DISABLED_OPACITY, spacing } from "../ui/theme/tokens";
 import type { UserProfile } from "./types";
 import { useRelationshipAction } from "./useRelationshipAction";
@@ -16,6 +17,7 @@ import { useRelationshipAction } from "./useRelationshipAction";
 export function RelationshipControls({ profile }: { profile: UserProfile }) {
   const { t } = useTranslation(["friends", "common"]);
   const { runAction, pendingAction } = useRelationshipAction(profile.id);
+  const isLargeText = useIsLargeText();
 
   switch (profile.relationship) {
     case "self":
@@ -52,7 +54,7 @@ export function RelationshipControls({ profile }: { profile: UserProfile }) {
           <Text variant="bodyStrong" align="center">
             {t("requestReceived")}
           </Text>
-          <View style={styles.buttons}>
+          <View style={[styles.buttons, !isLargeText && styles.row]}>
             <Button
               label={t("common:decline")}
               variant="soft"
@@ -61,7 +63,7 @@ export function RelationshipControls({ profile }: { profile: UserProfile }) {
               isLoading={pendingAction === "removeFriend"}
               isDisabled={pendingAction === "addFriend"}
               onPress={() => runAction("removeFriend")}
-              style={styles.button}
+              style={!isLargeText && styles.button}
             />
             <Button
               label={t("common:accept")}
@@ -69,7 +71,7 @@ export function RelationshipControls({ profile }: { profile: UserProfile }) {
               isLoading={pendingAction === "addFriend"}
               isDisabled={pendingAction === "removeFriend"}
               onPress={() => runAction("addFriend")}
-              style={styles.button}
+              style={!isLargeText && styles.button}
             />
           </View>
         </Card>
@@ -92,6 +94,7 @@ const styles = StyleSheet.create({
   banner: { minHeight: 52 },
   pending: { opacity: DISABLED_OPACITY, pointerEvents: "none" },
   card: { gap: spacing.md },
-  buttons: { flexDirection: "row", gap: spacing.sm },
+  buttons: { gap: spacing.sm },
+  row: { flexDirection: "row" },
   button: { flex: 1 },
 });

@@ -7,6 +7,7 @@ import { Text } from "../ui/Text";
 import { createThemedStyles } from "../ui/theme/createThemedStyles";
 import { radii, spacing } from "../ui/theme/tokens";
 import { applyOpacity } from "../ui/theme/tones";
+import { useIsCompactLayout } from "../ui/useIsCompactLayout";
 import { UserText } from "../ui/UserText";
 import type { UserProfile } from "./types";
 
@@ -15,6 +16,7 @@ export const PROFILE_CARD_HEIGHT = 288;
 export function UserProfileCard({ profile }: { profile: UserProfile }) {
   const { t } = useTranslation("friends");
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const { relationship, mutualFriendCount } = profile;
   const labels = [
     relationship === "self" && t("profile.self"),
@@ -36,11 +38,16 @@ export function UserProfileCard({ profile }: { profile: UserProfile }) {
       <UserText
         role="heading"
         text={profile.displayName}
-        variant="title"
+        variant={isCompact ? "heading" : "title"}
         tone="onMedia"
         align="center"
       />
-      <UserText text={`@${profile.handle}`} tone="onMedia" align="center" />
+      <UserText
+        text={`@${profile.handle}`}
+        variant={isCompact ? "secondary" : "body"}
+        tone="onMedia"
+        align="center"
+      />
       {labels.length > 0 && (
         <View style={styles.labels}>
           {labels.map((label) => (

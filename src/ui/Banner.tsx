@@ -52,7 +52,10 @@ export function Banner({
         {action && (
           <ScalePressable
             onPress={action.onPress}
-            style={[styles.action, !isStacked && styles.inlineAction]}
+            style={[
+              styles.action,
+              isStacked ? styles.stackedAction : styles.inlineAction,
+            ]}
           >
             <Text
               variant="secondaryStrong"
@@ -86,5 +89,6 @@ const styles = StyleSheet.create({
   },
   message: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
   action: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
+  stackedAction: { paddingBottom: 10 },
   inlineAction: { maxWidth: "40%", justifyContent: "center" },
 });

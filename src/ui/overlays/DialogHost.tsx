@@ -5,6 +5,7 @@ import { Modal } from "react-native-paper";
 
 import { Button } from "../Button";
 import { Text } from "../Text";
+import { useIsLargeText } from "../text/useIsLargeText";
 import { createThemedStyles } from "../theme/createThemedStyles";
 import { radii, spacing } from "../theme/tokens";
 import { resolveConfirmation, useDialogStore } from "./dialogStore";
@@ -20,6 +21,7 @@ function cancelDialog() {
 export function DialogHost() {
   const { t } = useTranslation("common");
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { options, resolve } = useDialogStore();
   const isOpen = resolve !== null;
   const defaultHue = options?.isPaid ? "paid" : "accent";
@@ -36,7 +38,7 @@ export function DialogHost() {
       visible={isOpen}
       onDismiss={cancelDialog}
       overlayAccessibilityLabel={t("close")}
-      style={styles.overlay}
+      style={[styles.overlay, isLargeText && styles.narrowPadding]}
       contentContainerStyle={styles.dialog}
     >
       {options && (
@@ -44,7 +46,10 @@ export function DialogHost() {
           role="alertdialog"
           aria-label={options.title}
           bounces={false}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[
+            styles.content,
+            isLargeText && styles.narrowPadding,
+          ]}
         >
           <Text role="heading" variant="heading" align="center">
             {options.title}
@@ -85,5 +90,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   content: { gap: spacing.sm, padding: spacing.xxl },
+  // Leaves room for a long word of large text on one line.
+  narrowPadding: { paddingHorizontal: spacing.md },
   actions: { gap: spacing.sm, marginTop: spacing.md },
 }));
