@@ -11,11 +11,11 @@ import { getDeliveryStatus, submitMessage } from "./messages/conversationPage";
 
 const devSettings = { isToolbarHidden: false };
 
-async function selectNetwork(page: Page, name: string) {
+async function selectDevSetting(page: Page, title: string, value: string) {
   await page.getByRole("toolbar").getByRole("button", { name: /^Dev/ }).click();
   await page
-    .getByRole("group", { name: "Network" })
-    .getByRole("tab", { name })
+    .getByRole("group", { name: title })
+    .getByRole("tab", { name: value })
     .click();
   await page.getByRole("button", { name: "Done" }).click();
 }
@@ -40,7 +40,7 @@ test("the dev menu disconnects and reconnects the app", async ({ openApp }) => {
   const page = await openApp({ session, path, devSettings });
   await page.getByRole("textbox", { name: "Message" }).waitFor();
 
-  await selectNetwork(page, "Offline");
+  await selectDevSetting(page, "Network", "Offline");
   await submitMessage(page, "hi");
 
   await expect(
@@ -48,7 +48,18 @@ test("the dev menu disconnects and reconnects the app", async ({ openApp }) => {
   ).toBeVisible();
   await expect(getDeliveryStatus(page, "hi")).toHaveAccessibleName("Sending");
 
-  await selectNetwork(page, "Cellular");
+  await selectDevSetting(page, "Network", "Cellular");
 
   await expect(getDeliveryStatus(page, "hi")).toHaveAccessibleName("Sent");
+});
+
+test("the dev menu replaces the address book", async ({ openApp }) => {
+  const session = await createUser("Carla Diaz");
+  const page = await openApp({ session, path: "/calls", devSettings });
+  await page.getByRole("tab", { name: "Contacts" }).click();
+  await page.getByText("Ana Ribeiro").waitFor();
+
+  await selectDevSetting(page, "Address book", "Empty");
+
+  await expect(page.getByText("No contacts yet")).toBeVisible();
 });

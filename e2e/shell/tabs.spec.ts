@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 
+import { LANGUAGES } from "../../src/i18n/languages";
 import { signInDemoUser } from "../harness/api";
 import { test } from "../harness/fixtures";
 
@@ -10,6 +11,12 @@ function getMaxScrollOffset(): number {
   return Math.max(
     ...[...document.querySelectorAll("div")].map(({ scrollTop }) => scrollTop),
   );
+}
+
+function listTruncatedTexts(elements: Element[]): string[] {
+  return elements
+    .filter(({ scrollWidth, clientWidth }) => scrollWidth > clientWidth)
+    .map(({ textContent }) => textContent);
 }
 
 test("pressing the active tab scrolls its list to the top", async ({
@@ -38,3 +45,25 @@ test("pressing the active tab scrolls its list to the top", async ({
     });
   }
 });
+
+for (const language of ["fr", "ja", "vi"] as const) {
+  test(`tab labels in ${language} fit a 320-wide screen at 200% text size`, async ({
+    openApp,
+  }) => {
+    const page = await openApp({
+      session: await signInDemoUser("noor"),
+      language,
+      preparePage: (newPage) =>
+        newPage.setViewportSize({ ...VIEWPORT, width: 320 }),
+    });
+    const { me } = LANGUAGES[language].resources.shell.tabs;
+    const tabBar = page.getByRole("tablist").filter({ hasText: me });
+    await tabBar.waitFor();
+
+    await page.evaluate(() => globalThis.emulateFontScale(2));
+
+    await expect
+      .poll(() => tabBar.getByText(/./).evaluateAll(listTruncatedTexts))
+      .toEqual([]);
+  });
+}
