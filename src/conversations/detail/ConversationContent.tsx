@@ -49,9 +49,7 @@ export function ConversationContent({
           header={<ConversationHeader conversation={conversation} />}
         >
           <ConnectionBanner />
-          {conversation.peer && (
-            <RelationshipBar userId={conversation.peer.id} />
-          )}
+          {conversation.peer && <RelationshipBar peer={conversation.peer} />}
           <View style={styles.fill}>
             <ConversationHistory
               conversation={conversation}

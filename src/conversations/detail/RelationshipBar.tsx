@@ -1,7 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { hasErrorCode } from "../../api/ApiError";
 import { confirmRelationshipChange } from "../../friends/confirmRelationshipChange";
+import type { PublicUser } from "../../friends/types";
 import { useCachedFriends } from "../../friends/useFriends";
 import { useRelationshipAction } from "../../friends/useRelationshipAction";
 import { useUserProfile } from "../../friends/useUserProfile";
@@ -13,31 +15,31 @@ import { createThemedStyles } from "../../ui/theme/createThemedStyles";
 import { spacing } from "../../ui/theme/tokens";
 
 /** Offers to add, block or report the other user of a private conversation. Renders nothing for a friend. */
-export function RelationshipBar({ userId }: { userId: string }) {
+export function RelationshipBar({ peer }: { peer: PublicUser }) {
+  const { id: userId, displayName } = peer;
   const { t } = useTranslation(["messages", "friends", "moderation", "common"]);
   const styles = useStyles();
-  const { data: profile, isLoading } = useUserProfile(userId);
+  const { data: profile, error } = useUserProfile(userId);
   const friends = useCachedFriends();
   const { runAction, pendingAction } = useRelationshipAction(userId);
 
-  // A bar that appeared only with the profile would resize the timeline, which scrolls it past the unread separator.
-  const isPlaceholder = isLoading && friends?.every(({ id }) => id !== userId);
-  const relationship = isPlaceholder ? "none" : profile?.relationship;
+  // Until the profile has loaded, the cached friend list decides.
+  const isNonFriend =
+    !hasErrorCode(error, "not_found") &&
+    friends?.every(({ id }) => id !== userId);
+  const relationship =
+    profile?.relationship ?? (isNonFriend ? "none" : undefined);
   if (!relationship || relationship === "friend" || relationship === "self") {
     return null;
   }
   const buttonProps = {
     size: "small",
     variant: "soft",
-    isDisabled: isPlaceholder,
     style: styles.button,
   } as const;
 
   async function confirmBlock(): Promise<void> {
-    if (
-      profile &&
-      (await confirmRelationshipChange("block", profile.displayName))
-    ) {
+    if (await confirmRelationshipChange("block", displayName)) {
       runAction("block");
     }
   }
