@@ -50,35 +50,41 @@ export async function fetchOlderPage(
   }
 }
 
+/** Whether the server has messages from `sequence` on that are older than the stored range. */
+export function isBelowStoredRange(
+  conversationId: string,
+  sequence: number,
+): boolean {
+  const record = getRecord(conversationId);
+  return (
+    record !== undefined &&
+    hasOlderHistory(record) &&
+    record.oldestSequence > sequence
+  );
+}
+
 /** Extends the stored range downward until it includes `sequence` or the history ends. */
 export async function fetchHistoryFrom(
   context: SyncContext,
   conversationId: string,
   sequence: number,
 ): Promise<void> {
-  let record = getRecord(conversationId);
-  while (
-    record &&
-    hasOlderHistory(record) &&
-    record.oldestSequence > sequence
-  ) {
+  while (isBelowStoredRange(conversationId, sequence)) {
     await fetchOlderPage(context, conversationId, MAX_PAGE_SIZE);
-    record = getRecord(conversationId);
   }
 }
 
-export async function fetchUnreadMessages(
-  context: SyncContext,
-  conversationId: string,
-): Promise<void> {
+/** Returns the sequence from which unread messages are downloaded, or `Infinity` when there are none. */
+export function getUnreadStartSequence(conversationId: string): number {
   const record = getRecord(conversationId);
-  if (record && record.unreadCount > 0) {
-    const precedingSequence = Math.max(
-      record.lastReadSequence,
-      record.newestSequence - MAX_PREFETCHED_UNREAD_COUNT,
-    );
-    await fetchHistoryFrom(context, conversationId, precedingSequence + 1);
+  if (!record || record.unreadCount === 0) {
+    return Infinity;
   }
+  const precedingSequence = Math.max(
+    record.lastReadSequence,
+    record.newestSequence - MAX_PREFETCHED_UNREAD_COUNT,
+  );
+  return precedingSequence + 1;
 }
 
 /** Stores the latest page and the unread messages of every conversation, most recent first. */
@@ -95,7 +101,11 @@ export async function prefetchHistory(context: SyncContext): Promise<void> {
     if (isLatestPageMissing(record)) {
       await fetchOlderPage(context, record.id);
     }
-    await fetchUnreadMessages(context, record.id);
+    await fetchHistoryFrom(
+      context,
+      record.id,
+      getUnreadStartSequence(record.id),
+    );
   }
 }
 

@@ -26,7 +26,13 @@ export function ConversationHistory({
     return <TimelineSkeleton />;
   }
   if (history.messages.length > 0) {
-    return <LoadedHistory conversation={conversation} history={history} />;
+    return (
+      <LoadedHistory
+        key={history.windowKey}
+        conversation={conversation}
+        history={history}
+      />
+    );
   }
   if (history.loadState === "error" || history.olderLoadState === "error") {
     return (
@@ -41,17 +47,16 @@ export function ConversationHistory({
 }
 
 function LoadedHistory({ conversation, history }: ConversationHistoryProps) {
-  const [initialWindowKey] = useState(history.windowKey);
   const [isLatestVisible, setIsLatestVisible] = useState(false);
   const [visibleSequence, setVisibleSequence] = useState(0);
-  useReadMarking(conversation, isLatestVisible ? Infinity : visibleSequence);
+  const readSequence = isLatestVisible ? Infinity : visibleSequence;
+  // A receipt covers every earlier message, including those that are still downloading.
+  useReadMarking(conversation, history.isInitialJumpPending ? 0 : readSequence);
 
   return (
     <Timeline
-      key={history.windowKey}
       history={history}
       unreadCount={conversation.unreadCount}
-      startsAtUnread={history.windowKey === initialWindowKey}
       onVisibleSequenceChange={setVisibleSequence}
       onLatestVisibilityChange={setIsLatestVisible}
     />

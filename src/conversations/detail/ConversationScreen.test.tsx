@@ -193,6 +193,19 @@ describe("read marking", () => {
     expect(conversation.getState().lastReadSequence).toBe(1);
   });
 
+  test("nothing is read while earlier unread messages are downloading", async () => {
+    const conversation = new FakeConversation();
+    conversation.addMessages(30);
+    jest
+      .spyOn(conversation, "getHistoryPage")
+      .mockReturnValue(new Promise(() => undefined));
+    await renderConversation(conversation);
+
+    await receiveText(conversation, "hi");
+
+    expect(conversation.getState().lastReadSequence).toBe(0);
+  });
+
   test("only the unread messages on screen are read, and the jump button counts the rest", async () => {
     const conversation = new FakeConversation();
     conversation.addMessages(30);
@@ -204,7 +217,7 @@ describe("read marking", () => {
       expect(conversation.getState().lastReadSequence).toBe(9),
     );
     expect(
-      screen.getByRole("button", { name: "21 unread messages" }),
+      await screen.findByRole("button", { name: "21 unread messages" }),
     ).toBeOnTheScreen();
   });
 });

@@ -12,7 +12,8 @@ import { combineCleanups } from "../../services/combineCleanups";
 import {
   fetchHistoryFrom,
   fetchOlderPage,
-  fetchUnreadMessages,
+  getUnreadStartSequence,
+  isBelowStoredRange,
   MESSAGE_PAGE_SIZE,
 } from "../../sync/history";
 import type { LoadState } from "../../sync/LoadState";
@@ -36,6 +37,8 @@ interface MessageWindowState {
   maxSequence: number;
   firstUnreadSequence: number | null;
   windowKey: number;
+  startsAtUnread: boolean;
+  isInitialJumpPending: boolean;
   loadState: LoadState;
   olderLoadState: LoadState;
 }
@@ -48,6 +51,8 @@ export class MessageWindow {
     maxSequence: LATEST_SEQUENCE,
     firstUnreadSequence: null,
     windowKey: 0,
+    startsAtUnread: false,
+    isInitialJumpPending: false,
     loadState: "loading",
     olderLoadState: "ready",
   }));
@@ -87,7 +92,14 @@ export class MessageWindow {
     this.extendUpward(getSyncContext()).catch(logUnexpectedError);
   };
 
+  readonly cancelInitialJump = (): void => {
+    if (this.store.getState().isInitialJumpPending) {
+      this.store.setState({ isInitialJumpPending: false });
+    }
+  };
+
   readonly jumpToMessage = async (sequence: number): Promise<boolean> => {
+    this.cancelInitialJump();
     const { messages } = this.store.getState();
     if (messages.some((message) => message.sequence === sequence)) {
       return true;
@@ -108,6 +120,7 @@ export class MessageWindow {
   };
 
   readonly jumpToLatest = async (): Promise<void> => {
+    this.cancelInitialJump();
     if (!this.includesSequence(LATEST_SEQUENCE)) {
       await getSyncContext().database.runTransaction((transaction) =>
         this.centerOnSequence(transaction, LATEST_SEQUENCE),
@@ -126,24 +139,33 @@ export class MessageWindow {
   private async readInitialMessages(context: SyncContext): Promise<void> {
     const { conversationId, initialSequence } = this;
     const lastReadSequence = getRecord(conversationId)?.lastReadSequence ?? 0;
-    // These make no request once the background download has run. Offline, the stored part opens.
-    await (
-      initialSequence === undefined
-        ? fetchUnreadMessages(context, conversationId)
-        : fetchHistoryFrom(context, conversationId, initialSequence)
-    ).catch(logUnexpectedError);
+    const startSequence =
+      initialSequence ?? getUnreadStartSequence(conversationId);
+
+    if (isBelowStoredRange(conversationId, startSequence)) {
+      await context.database.runTransaction((transaction) =>
+        this.centerOnSequence(transaction, LATEST_SEQUENCE, {
+          isInitialJumpPending: true,
+        }),
+      );
+      // After a failure, the window opens at the first stored unread message.
+      await fetchHistoryFrom(context, conversationId, startSequence).catch(
+        logUnexpectedError,
+      );
+      if (!this.store.getState().isInitialJumpPending) {
+        return;
+      }
+    }
 
     await context.database.runTransaction(async (transaction) => {
       const { firstSequence } = await selectUnreadSummary(transaction, {
         conversationId,
         minSequence: lastReadSequence + 1,
       });
-      transaction.runAfterCommit(() =>
-        this.store.setState({ firstUnreadSequence: firstSequence }),
-      );
       await this.centerOnSequence(
         transaction,
         initialSequence ?? firstSequence ?? LATEST_SEQUENCE,
+        { firstUnreadSequence: firstSequence, startsAtUnread: true },
       );
     });
     if (this.store.getState().messages.length < MESSAGE_PAGE_SIZE) {
@@ -151,9 +173,11 @@ export class MessageWindow {
     }
   }
 
+  /** Replaces the window, and applies `state` in the same update. */
   private async centerOnSequence(
     transaction: Transaction,
     sequence: number,
+    state: Partial<MessageWindowState> = {},
   ): Promise<void> {
     const olderPage = await selectOlderPage(
       transaction,
@@ -174,7 +198,10 @@ export class MessageWindow {
         minSequence: olderPage.minSequence,
         maxSequence: newerPage.maxSequence,
         windowKey: windowKey + 1,
+        startsAtUnread: false,
+        isInitialJumpPending: false,
         loadState: "ready",
+        ...state,
       })),
     );
   }

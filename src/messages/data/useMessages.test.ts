@@ -46,6 +46,53 @@ test("a conversation opens around its first unread message, which outlasts readi
   expect(getBounds(result)).toEqual([151, 250]);
 });
 
+describe("unread messages that are still downloading", () => {
+  async function openDuringDownload() {
+    const conversation = new FakeConversation();
+    conversation.addMessages(120);
+    const page = conversation.getHistoryPage(120, 200);
+    const response = Promise.withResolvers();
+    jest
+      .spyOn(conversation, "getHistoryPage")
+      .mockReturnValue(response.promise);
+    await runAndFlush(() => startTestSync([conversation]));
+    return {
+      result: await renderConversation(conversation.id),
+      finishDownload: () => runAndFlush(() => response.resolve(page)),
+    };
+  }
+
+  test("do not delay the stored messages", async () => {
+    const { result } = await openDuringDownload();
+
+    expect(result.current).toMatchObject({
+      loadState: "ready",
+      bodies: ["Message 120"],
+    });
+  });
+
+  test("move the window to the first of them on arrival", async () => {
+    const { result, finishDownload } = await openDuringDownload();
+
+    await finishDownload();
+
+    expect(result.current).toMatchObject({
+      firstUnreadSequence: 1,
+      startsAtUnread: true,
+    });
+    expect(getBounds(result)).toEqual([1, 50]);
+  });
+
+  test("leave the window where the user has moved it", async () => {
+    const { result, finishDownload } = await openDuringDownload();
+    await runAndFlush(result.current.jumpToLatest);
+
+    await finishDownload();
+
+    expect(getBounds(result)).toEqual([1, 120]);
+  });
+});
+
 test("a window opened at a message leaves out arrivals until it is paged to the end", async () => {
   const { conversation, result } = await openConversation(100, {
     initialSequence: 10,

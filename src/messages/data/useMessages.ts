@@ -20,6 +20,12 @@ export interface MessageHistory {
   firstUnreadSequence: number | null;
   /** Changes when a jump replaces `messages` rather than extending them. */
   windowKey: number;
+  /** False once the user has jumped elsewhere. */
+  startsAtUnread: boolean;
+  /** The message to open at is still downloading, and `messages` holds later ones. */
+  isInitialJumpPending: boolean;
+  /** Keeps the present position when that download ends. */
+  cancelInitialJump: () => void;
   hasOlder: boolean;
   olderLoadState: LoadState;
   /** Reads the next page from the database, or else from the server. Also retries either error state. */
@@ -91,6 +97,7 @@ export function useMessages(
       windowState.loadState === "ready" &&
       (minSequence > 0 || hasOlderHistory(record)),
     hasNewer,
+    cancelInitialJump: messageWindow.cancelInitialJump,
     loadOlderPage: messageWindow.loadOlderPage,
     loadNewerPage: messageWindow.loadNewerPage,
     jumpToMessage: messageWindow.jumpToMessage,

@@ -1,6 +1,12 @@
 import type { ListRenderItemInfo } from "@shopify/flash-list";
 import { VirtualList } from "../../ui/VirtualList";
-import { useCallback, useEffect, useMemo, useState } from "react";
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+} from "react";
 
 import { ComposerScrollView } from "../composer/ComposerScrollView";
 import type { MessageHistory } from "../data/useMessages";
@@ -18,7 +24,6 @@ import { useTimelineScroll } from "./useTimelineScroll";
 interface TimelineProps {
   history: MessageHistory;
   unreadCount: number;
-  startsAtUnread: boolean;
   /** Reports the highest sequence on screen. */
   onVisibleSequenceChange: (sequence: number) => void;
   onLatestVisibilityChange: (isVisible: boolean) => void;
@@ -32,7 +37,6 @@ function getSequence(item: TimelineItem | undefined): number {
 export function Timeline({
   history,
   unreadCount,
-  startsAtUnread,
   onVisibleSequenceChange,
   onLatestVisibilityChange,
 }: TimelineProps) {
@@ -47,27 +51,36 @@ export function Timeline({
       buildTimeline(messages, { hasOlder, firstUnreadSequence, pageStartIds }),
     [messages, hasOlder, firstUnreadSequence, pageStartIds],
   );
-  const { listRef, isLoaded, isAtEnd, endThreshold, scrollProps } =
-    useTimelineScroll(items, startsAtUnread);
+  const lastMessage = messages.at(-1);
+  const [initialLastMessageId] = useState(lastMessage?.id);
+  const newMessageId =
+    lastMessage?.id === initialLastMessageId ? undefined : lastMessage?.id;
+
+  const { listRef, isLoaded, isLatestVisible, scrollProps } = useTimelineScroll(
+    items,
+    {
+      startsAtUnread: history.startsAtUnread,
+      hasNewer,
+      hasNewMessage: newMessageId !== undefined,
+    },
+  );
   const olderPageProps = useOlderPageLoading(listRef, isLoaded, history);
 
-  const isLatestVisible = isLoaded && isAtEnd && !hasNewer;
   useEffect(
     () => onLatestVisibilityChange(isLatestVisible),
     [isLatestVisible, onLatestVisibilityChange],
   );
 
-  const lastMessage = messages.at(-1);
-  const [initialLastMessageId] = useState(lastMessage?.id);
-  const newMessageId =
-    lastMessage?.id === initialLastMessageId ? undefined : lastMessage?.id;
-  const sendingMessageId =
-    lastMessage?.status === "sending" ? newMessageId : undefined;
-  useEffect(() => {
-    if (sendingMessageId) {
+  const showNewMessage = useEffectEvent(() => {
+    if (isLatestVisible || lastMessage?.status === "sending") {
       listRef.current?.scrollToEnd({ animated: false });
     }
-  }, [listRef, sendingMessageId]);
+  });
+  useEffect(() => {
+    if (newMessageId) {
+      showNewMessage();
+    }
+  }, [newMessageId]);
 
   const renderItem = useCallback(
     ({ item }: ListRenderItemInfo<TimelineItem>) => {
@@ -93,9 +106,8 @@ export function Timeline({
   );
 
   function showLatest(): void {
-    if (hasNewer) {
-      history.jumpToLatest().catch(showErrorToast);
-    } else {
+    history.jumpToLatest().catch(showErrorToast);
+    if (!hasNewer) {
       listRef.current?.scrollToEnd({ animated: false });
     }
   }
@@ -112,15 +124,7 @@ export function Timeline({
           "message" in item ? item.message.kind : item.type
         }
         renderScrollComponent={ComposerScrollView}
-        maintainVisibleContentPosition={{
-          startRenderingFromBottom: true,
-          // An appended page of history must not be scrolled past.
-          autoscrollToBottomThreshold: hasNewer ? undefined : endThreshold,
-          // The intermediate offsets of an animated scroll would count as leaving the end.
-          animateAutoScrollToBottom: false,
-        }}
-        // Keeps the latest message visible when the composer grows.
-        onLayout={() => isLatestVisible && showLatest()}
+        onScrollBeginDrag={history.cancelInitialJump}
         onViewableItemsChanged={({ viewableItems }) =>
           onVisibleSequenceChange(
             Math.max(0, ...viewableItems.map(({ item }) => getSequence(item))),

@@ -8,8 +8,10 @@ import type { TimelineItem } from "./buildTimeline";
 
 /** Within this fraction of the viewport from its end, the list follows new messages. */
 const END_THRESHOLD = 0.2;
-/** Applies until the list first reaches its end, so that it holds an initial position just above the end. */
+/** Applies while the list holds its initial position, which may be just above the end. */
 const INITIAL_END_THRESHOLD = 0.02;
+/** FlashList repeats its initial scroll for 100 ms, and offsets from estimated heights can overshoot to the end. */
+const INITIAL_SCROLL_DURATION_MS = 150;
 const HIGHLIGHT_DURATION_MS = 1800;
 /** Leaves the preceding messages visible above a highlighted one. */
 const HIGHLIGHT_OFFSET = -160;
@@ -23,10 +25,25 @@ function getDistanceFromEnd(
   return (contentHeight - offset - viewportHeight) / viewportHeight;
 }
 
-/** Positions the list at the highlighted message or the unread separator, and tracks whether it is at its end. */
+/** Returns the offset that puts the item at the top. The scroll view limits it to the end of the list. */
+function getItemOffset(
+  list: FlashListRef<TimelineItem>,
+  index: number,
+): number {
+  return list.getFirstItemOffset() + (list.getLayout(index)?.y ?? 0);
+}
+
+interface TimelineScrollOptions {
+  startsAtUnread: boolean;
+  hasNewer: boolean;
+  /** A message has been appended since the list was mounted. */
+  hasNewMessage: boolean;
+}
+
+/** Positions the list at the highlighted message or the unread separator, and follows its end once there. */
 export function useTimelineScroll(
   items: TimelineItem[],
-  startsAtUnread: boolean,
+  { startsAtUnread, hasNewer, hasNewMessage }: TimelineScrollOptions,
 ) {
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
   const { interactionStore } = useConversationContext();
@@ -41,24 +58,28 @@ export function useTimelineScroll(
           (item) =>
             "message" in item && item.message.sequence === highlightedSequence,
         );
+  const unreadIndex = startsAtUnread
+    ? items.findIndex(({ type }) => type === "unread")
+    : -1;
 
-  const [initialScrollIndex] = useState(() => {
-    const unreadIndex = startsAtUnread
-      ? items.findIndex(({ type }) => type === "unread")
-      : -1;
-    return [highlightedIndex, unreadIndex].find((index) => index >= 0);
-  });
+  const [initialScrollIndex] = useState(() =>
+    [highlightedIndex, unreadIndex].find((index) => index >= 0),
+  );
   const [initialScrollIndexParams] = useState({
     viewOffset: highlightedIndex >= 0 ? HIGHLIGHT_OFFSET : 0,
   });
-  const [isLoaded, setIsLoaded] = useState(false);
-  const [isAtEnd, setIsAtEnd] = useState(initialScrollIndex === undefined);
-  const [endThreshold, setEndThreshold] = useState(
-    isAtEnd ? END_THRESHOLD : INITIAL_END_THRESHOLD,
+  const [isDrawn, setIsDrawn] = useState(false);
+  const [isPositioned, setIsPositioned] = useState(
+    initialScrollIndex === undefined,
   );
-  if (isLoaded && isAtEnd && endThreshold !== END_THRESHOLD) {
-    setEndThreshold(END_THRESHOLD);
-  }
+  const isLoaded = isDrawn && isPositioned;
+  const [isAtEnd, setIsAtEnd] = useState(initialScrollIndex === undefined);
+  const isLatestVisible = isLoaded && isAtEnd && !hasNewer;
+  const holdsInitialPosition =
+    initialScrollIndex !== undefined && !hasNewMessage;
+  const endThreshold = holdsInitialPosition
+    ? INITIAL_END_THRESHOLD
+    : END_THRESHOLD;
 
   const scrollToHighlight = useEffectEvent(() => {
     void listRef.current?.scrollToIndex({
@@ -80,22 +101,37 @@ export function useTimelineScroll(
     return () => clearTimeout(timeoutId);
   }, [canShowHighlight, highlightedSequence, interactionStore]);
 
-  // Content that fits the viewport causes no scroll event.
-  function onLoad(): void {
+  const finishInitialScroll = useEffectEvent(() => {
     const list = listRef.current;
-    if (list && initialScrollIndex !== undefined) {
+    if (list) {
+      const offset =
+        highlightedIndex < 0 && unreadIndex >= 0
+          ? getItemOffset(list, unreadIndex)
+          : list.getAbsoluteLastScrollOffset();
+      list.scrollToOffset({ offset, animated: false });
+      // Content that fits the viewport causes no scroll event.
       const contentHeight =
         list.getFirstItemOffset() + list.getChildContainerDimensions().height;
       setIsAtEnd(
         getDistanceFromEnd(
-          list.getAbsoluteLastScrollOffset(),
+          offset,
           list.getWindowSize().height,
           contentHeight,
         ) <= endThreshold,
       );
     }
-    setIsLoaded(true);
-  }
+    setIsPositioned(true);
+  });
+  useEffect(() => {
+    if (!isDrawn || initialScrollIndex === undefined) {
+      return;
+    }
+    const timeoutId = setTimeout(
+      () => finishInitialScroll(),
+      INITIAL_SCROLL_DURATION_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [initialScrollIndex, isDrawn]);
 
   function onScroll({
     nativeEvent,
@@ -110,16 +146,42 @@ export function useTimelineScroll(
     );
   }
 
+  /** Keeps the latest message visible after a resize, as far as that leaves the unread separator on screen. */
+  function followEnd(): void {
+    const list = listRef.current;
+    if (!list || !isLatestVisible) {
+      return;
+    }
+    if (
+      holdsInitialPosition &&
+      unreadIndex >= Math.max(0, list.getFirstVisibleIndex())
+    ) {
+      const offset = getItemOffset(list, unreadIndex);
+      list.scrollToOffset({ offset, animated: false });
+    } else {
+      list.scrollToEnd({ animated: false });
+    }
+  }
+
   return {
     listRef,
     isLoaded,
-    isAtEnd,
-    endThreshold,
+    isLatestVisible,
     scrollProps: {
       initialScrollIndex,
       initialScrollIndexParams,
-      onLoad,
+      maintainVisibleContentPosition: {
+        startRenderingFromBottom: true,
+        // FlashList would scroll past an appended page of history, and past the separator on a resize.
+        autoscrollToBottomThreshold:
+          hasNewer || holdsInitialPosition ? undefined : END_THRESHOLD,
+        // The intermediate offsets of an animated scroll would count as leaving the end.
+        animateAutoScrollToBottom: false,
+      },
+      onLoad: () => setIsDrawn(true),
       onScroll,
+      onLayout: followEnd,
+      onContentSizeChange: holdsInitialPosition ? followEnd : undefined,
     },
   };
 }
