@@ -5,9 +5,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { ConnectionBanner } from "../connection/ConnectionBanner";
+import { getShortName } from "../conversations/getShortName";
+import { SelectedRecipientList } from "../conversations/SelectedRecipientList";
 import { filterUsers } from "../friends/filterUsers";
 import type { PublicUser } from "../friends/types";
 import { useFriends } from "../friends/useFriends";
+import { UserAvatar } from "../ui/avatar/UserAvatar";
 import { showToast } from "../ui/overlays/toastStore";
 import { Divider } from "../ui/Divider";
 import { Screen } from "../ui/Screen";
@@ -17,7 +20,6 @@ import { spacing } from "../ui/theme/tokens";
 import { FriendSelectionPlaceholder } from "./FriendSelectionPlaceholder";
 import { FriendSelectionRow } from "./FriendSelectionRow";
 import { MAX_MEMBER_COUNT } from "./groupRules";
-import { SelectedUserList } from "./SelectedUserList";
 
 interface FriendSelectionScreenProps {
   title: string;
@@ -74,8 +76,12 @@ export function FriendSelectionScreen({
       footer={
         <>
           {hasSelection && (
-            <SelectedUserList
-              users={selectedUsers}
+            <SelectedRecipientList
+              recipients={selectedUsers}
+              getName={getShortName}
+              renderAvatar={({ id, avatarUrl }, size) => (
+                <UserAvatar userId={id} photoUrl={avatarUrl} size={size} />
+              )}
               onRemove={toggleSelection}
             />
           )}

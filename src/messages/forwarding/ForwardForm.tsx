@@ -9,6 +9,7 @@ import { showErrorToast } from "../../connection/showErrorToast";
 import { ConversationAvatar } from "../../conversations/ConversationAvatar";
 import { openPrivateConversation } from "../../conversations/data/actions";
 import { useConversations } from "../../conversations/data/useConversations";
+import { SelectedRecipientList } from "../../conversations/SelectedRecipientList";
 import { useFriends } from "../../friends/useFriends";
 import { matchesSearch } from "../../i18n/search";
 import { UserAvatar } from "../../ui/avatar/UserAvatar";
@@ -38,15 +39,15 @@ function resolveConversationId(recipient: Recipient): Promise<string> {
     : Promise.resolve(recipient.conversation.id);
 }
 
-function renderAvatar(recipient: Recipient) {
+function renderAvatar(recipient: Recipient, size: number) {
   return "friend" in recipient ? (
     <UserAvatar
       userId={recipient.friend.id}
       photoUrl={recipient.friend.avatarUrl}
-      size={44}
+      size={size}
     />
   ) : (
-    <ConversationAvatar conversation={recipient.conversation} size={44} />
+    <ConversationAvatar conversation={recipient.conversation} size={size} />
   );
 }
 
@@ -59,12 +60,15 @@ export function ForwardForm({ message, onForwarded }: ForwardFormProps) {
   const recipients = listRecipients(conversations, friends);
   const [searchText, setSearchText] = useState("");
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const selectedRecipients = selectedIds.flatMap(
+    (selectedId) => recipients.find(({ id }) => id === selectedId) ?? [],
+  );
 
   function toggleSelection(id: string): void {
     if (selectedIds.includes(id)) {
       setSelectedIds(selectedIds.filter((selectedId) => selectedId !== id));
     } else if (selectedIds.length < MAX_RECIPIENT_COUNT) {
-      setSelectedIds([...selectedIds, id]);
+      setSelectedIds([id, ...selectedIds]);
     } else {
       showToast({
         message: t("forwarding.limit", { maxCount: MAX_RECIPIENT_COUNT }),
@@ -75,11 +79,7 @@ export function ForwardForm({ message, onForwarded }: ForwardFormProps) {
 
   const { mutate: submitSelection, isPending } = useMutation({
     mutationFn: () =>
-      Promise.all(
-        recipients
-          .filter(({ id }) => selectedIds.includes(id))
-          .map(resolveConversationId),
-      ),
+      Promise.all(selectedRecipients.map(resolveConversationId)),
     onSuccess: (conversationIds) => {
       forwardMessage(message, conversationIds);
       setSelectedIds([]);
@@ -107,7 +107,7 @@ export function ForwardForm({ message, onForwarded }: ForwardFormProps) {
           <ListRow
             accessibilityRole="checkbox"
             aria-checked={selectedIds.includes(item.id)}
-            leading={renderAvatar(item)}
+            leading={renderAvatar(item, 44)}
             title={item.title}
             trailing={
               <SelectionIcon isSelected={selectedIds.includes(item.id)} />
@@ -126,7 +126,16 @@ export function ForwardForm({ message, onForwarded }: ForwardFormProps) {
           { paddingBottom: Math.max(insets.bottom, spacing.md) },
         ]}
       >
-        <Quote source={message} />
+        {/* Hiding the quote leaves room for search results above the keyboard. */}
+        {searchText === "" && <Quote source={message} />}
+        {selectedRecipients.length > 0 && (
+          <SelectedRecipientList
+            recipients={selectedRecipients}
+            getName={({ title }) => title}
+            renderAvatar={renderAvatar}
+            onRemove={({ id }) => toggleSelection(id)}
+          />
+        )}
         <Button
           label={
             selectedIds.length > 1

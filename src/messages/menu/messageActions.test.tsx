@@ -195,6 +195,20 @@ describe("the message menu", () => {
     });
   });
 
+  test("Forward shows a selected conversation that the search does not match", async () => {
+    const destination = new FakeConversation({ displayName: "Leila" });
+    destination.addMessage();
+    await renderConversation(createFriendConversation(), [destination]);
+    await selectAction("Forward");
+    await fireEvent.press(await screen.findByText("Leila"));
+
+    await enterText("Search", "Zoe");
+
+    expect(
+      screen.getByRole("button", { name: /Deselect .*Leila/ }),
+    ).toBeOnTheScreen();
+  });
+
   test("Forward starts a conversation with a friend who has none", async () => {
     const source = createFriendConversation();
     const destination = new FakeConversation({ displayName: "Leila" });

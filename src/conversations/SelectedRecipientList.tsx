@@ -1,22 +1,30 @@
 import { XIcon } from "phosphor-react-native/src/icons/X";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
-import { getShortName } from "../conversations/getShortName";
-import type { PublicUser } from "../friends/types";
-import { UserAvatar } from "../ui/avatar/UserAvatar";
 import { Icon } from "../ui/Icon";
 import { ScalePressable } from "../ui/ScalePressable";
 import { createThemedStyles } from "../ui/theme/createThemedStyles";
 import { MIN_TOUCH_SIZE, radii, spacing } from "../ui/theme/tokens";
 import { UserText } from "../ui/UserText";
 
-interface SelectedUserListProps {
-  users: PublicUser[];
-  onRemove: (user: PublicUser) => void;
+const AVATAR_SIZE = 32;
+
+interface SelectedRecipientListProps<Recipient> {
+  recipients: Recipient[];
+  getName: (recipient: Recipient) => string;
+  renderAvatar: (recipient: Recipient, size: number) => ReactNode;
+  onRemove: (recipient: Recipient) => void;
 }
 
-export function SelectedUserList({ users, onRemove }: SelectedUserListProps) {
+/** A row of removable chips, for a footer that is padded by the gutter. */
+export function SelectedRecipientList<Recipient extends { id: string }>({
+  recipients,
+  getName,
+  renderAvatar,
+  onRemove,
+}: SelectedRecipientListProps<Recipient>) {
   const { t } = useTranslation("groups");
   const styles = useStyles();
   return (
@@ -27,16 +35,16 @@ export function SelectedUserList({ users, onRemove }: SelectedUserListProps) {
       style={styles.list}
       contentContainerStyle={styles.content}
     >
-      {users.map((user) => (
+      {recipients.map((recipient) => (
         <ScalePressable
-          key={user.id}
-          aria-label={t("picker.deselect", { name: user.displayName })}
-          onPress={() => onRemove(user)}
+          key={recipient.id}
+          aria-label={t("picker.deselect", { name: getName(recipient) })}
+          onPress={() => onRemove(recipient)}
           style={styles.item}
         >
-          <UserAvatar userId={user.id} photoUrl={user.avatarUrl} size={32} />
+          {renderAvatar(recipient, AVATAR_SIZE)}
           <UserText
-            text={getShortName(user)}
+            text={getName(recipient)}
             variant="secondaryStrong"
             numberOfLines={1}
             style={styles.name}
@@ -49,7 +57,7 @@ export function SelectedUserList({ users, onRemove }: SelectedUserListProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  list: { marginHorizontal: -spacing.gutter },
+  list: { flexGrow: 0, marginHorizontal: -spacing.gutter },
   content: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
@@ -60,8 +68,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: "center",
     gap: spacing.sm,
     minHeight: MIN_TOUCH_SIZE,
-    paddingStart: 6,
+    paddingStart: 5,
     paddingEnd: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.pill,
     backgroundColor: colors.raised,
   },
