@@ -2,10 +2,9 @@ import { router } from "expo-router";
 import { UsersIcon } from "phosphor-react-native/src/icons/Users";
 import { useTranslation } from "react-i18next";
 
-import { QueryPlaceholder } from "../connection/QueryPlaceholder";
+import { FriendsQueryPlaceholder } from "../conversations/FriendsQueryPlaceholder";
 import { useFriends } from "../friends/useFriends";
 import { EmptyState } from "../ui/states/EmptyState";
-import { ListSkeleton } from "../ui/states/ListSkeleton";
 import { NoResultsState } from "../ui/states/NoResultsState";
 
 /** Explains why no friend is listed. */
@@ -15,16 +14,11 @@ export function FriendSelectionPlaceholder({
   isSearching: boolean;
 }) {
   const { t } = useTranslation(["groups", "conversations"]);
-  const { data: friends, error, refetch } = useFriends();
+  const friendsQuery = useFriends();
+  const friends = friendsQuery.data;
 
   if (!friends) {
-    return (
-      <QueryPlaceholder
-        error={error}
-        onRetry={refetch}
-        skeleton={<ListSkeleton rowCount={6} avatarSize={48} />}
-      />
-    );
+    return <FriendsQueryPlaceholder query={friendsQuery} />;
   }
   if (isSearching) {
     return <NoResultsState message={t("picker.noResults")} />;

@@ -3,7 +3,6 @@ import { UsersIcon } from "phosphor-react-native/src/icons/Users";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { QueryPlaceholder } from "../../connection/QueryPlaceholder";
 import { filterUsers } from "../../friends/filterUsers";
 import { useFriends } from "../../friends/useFriends";
 import { UserAvatar } from "../../ui/avatar/UserAvatar";
@@ -11,16 +10,16 @@ import { ListRow } from "../../ui/ListRow";
 import { SectionLabel } from "../../ui/SectionLabel";
 import { Spinner } from "../../ui/Spinner";
 import { EmptyState } from "../../ui/states/EmptyState";
-import { ListSkeleton } from "../../ui/states/ListSkeleton";
 import { NoResultsState } from "../../ui/states/NoResultsState";
 import { spacing } from "../../ui/theme/tokens";
 import { useBottomInset } from "../../ui/useBottomInset";
+import { FriendsQueryPlaceholder } from "../FriendsQueryPlaceholder";
 import { useOpenConversation } from "../useOpenConversation";
 import { NewConversationShortcuts } from "./NewConversationShortcuts";
 
 export function RecipientList({ searchText }: { searchText: string }) {
   const { t } = useTranslation("conversations");
-  const { data: friends = [] } = useFriends();
+  const { data: friends = [], isPending } = useFriends();
   const { openConversation, openingUserId } = useOpenConversation("replace");
   const bottomInset = useBottomInset();
 
@@ -47,7 +46,7 @@ export function RecipientList({ searchText }: { searchText: string }) {
       ListHeaderComponent={
         <>
           {searchText === "" && <NewConversationShortcuts />}
-          {matchingFriends.length > 0 && (
+          {(isPending || matchingFriends.length > 0) && (
             <SectionLabel title={t("segments.friends")} style={styles.label} />
           )}
         </>
@@ -63,18 +62,12 @@ export function RecipientList({ searchText }: { searchText: string }) {
 
 function RecipientListPlaceholder() {
   const { t } = useTranslation("conversations");
-  const { data: friends, error, refetch } = useFriends();
+  const friendsQuery = useFriends();
 
-  if (!friends) {
-    return (
-      <QueryPlaceholder
-        error={error}
-        onRetry={refetch}
-        skeleton={<ListSkeleton rowCount={6} avatarSize={48} />}
-      />
-    );
+  if (!friendsQuery.data) {
+    return <FriendsQueryPlaceholder query={friendsQuery} />;
   }
-  if (friends.length === 0) {
+  if (friendsQuery.data.length === 0) {
     return (
       <EmptyState
         icon={UsersIcon}
