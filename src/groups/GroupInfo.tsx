@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useCurrentUser } from "../auth/sessionStore";
-import { QueryPlaceholder } from "../connection/QueryPlaceholder";
+import { RequestErrorBanner } from "../connection/RequestErrorBanner";
 import type { Conversation } from "../conversations/data/types";
 import { useMembers } from "../conversations/data/useMembers";
 import { ConversationSettingsGroup } from "../conversations/info/ConversationSettingsGroup";
@@ -38,11 +38,17 @@ function MemberList({ group }: { group: Conversation }) {
   const { t } = useTranslation("groups");
   const [searchText, setSearchText] = useState("");
   const { id: userId } = useCurrentUser();
-  const { data: members = [] } = useMembers(group.id);
+  const {
+    data: members = [],
+    error,
+    isPending,
+    isLoadingError,
+    refetch,
+  } = useMembers(group.id);
   const showMemberMenu = useMemberMenu(group);
   const bottomInset = useBottomInset();
   // Hiding the overview keeps the results above the keyboard.
-  const isSearching = searchText !== "";
+  const isSearching = searchText !== "" && !isLoadingError;
 
   return (
     <VirtualList
@@ -62,12 +68,21 @@ function MemberList({ group }: { group: Conversation }) {
               <SectionLabel title={t("members.title")} />
             </View>
           )}
-          <SearchField
-            value={searchText}
-            onChangeText={setSearchText}
-            placeholder={t("members.search")}
-            style={styles.search}
-          />
+          {isLoadingError ? (
+            <View style={styles.search}>
+              <RequestErrorBanner
+                error={error}
+                onRetry={() => void refetch()}
+              />
+            </View>
+          ) : (
+            <SearchField
+              value={searchText}
+              onChangeText={setSearchText}
+              placeholder={t("members.search")}
+              style={styles.search}
+            />
+          )}
           {!isSearching && canManageGroup(group) && (
             <ListRow
               leading={<IconCircle icon={UserPlusIcon} size={48} />}
@@ -80,26 +95,18 @@ function MemberList({ group }: { group: Conversation }) {
           )}
         </>
       }
-      ListEmptyComponent={<MemberListPlaceholder groupId={group.id} />}
+      ListEmptyComponent={
+        <>
+          {isPending && <ListSkeleton rowCount={4} avatarSize={48} />}
+          {!isPending && isSearching && (
+            <NoResultsState message={t("members.noResults")} />
+          )}
+        </>
+      }
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: bottomInset }}
-    />
-  );
-}
-
-function MemberListPlaceholder({ groupId }: { groupId: string }) {
-  const { t } = useTranslation("groups");
-  const { data: members, error, refetch } = useMembers(groupId);
-  if (members) {
-    return <NoResultsState message={t("members.noResults")} />;
-  }
-  return (
-    <QueryPlaceholder
-      error={error}
-      onRetry={refetch}
-      skeleton={<ListSkeleton rowCount={4} avatarSize={48} />}
     />
   );
 }
@@ -110,5 +117,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.gutter,
   },
+  error: { marginHorizontal: spacing.gutter, marginTop: spacing.sm },
   search: { marginHorizontal: spacing.gutter, marginVertical: spacing.sm },
 });

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { ApiError } from "../api/ApiError";
 import { ConversationInfoScreen } from "../shell/ConversationInfoScreen";
-import { startTestSync } from "../testing/chatFixtures";
+import { serveConversations, startTestSync } from "../testing/chatFixtures";
 import { FakeConversation } from "../testing/FakeConversation";
 import { fakeServer } from "../testing/fakeServer";
 import {
@@ -157,6 +157,23 @@ describe("Conversation info", () => {
 
     expect(await screen.findByText("Omar")).toBeOnTheScreen();
     expect(screen.queryByText("Ana")).toBeNull();
+  });
+
+  test("offers Retry in place of the search field when the members fail to load", async () => {
+    const group = await startWithGroup();
+    fakeServer.onRequest(
+      "get",
+      "/conversations/{id}/members",
+      new ApiError("offline", "Timeout"),
+    );
+    await renderScreen(<ConversationInfoScreen conversationId={group.id} />);
+    await screen.findByText("Retry");
+    expect(screen.queryByLabelText("Search members")).toBeNull();
+    serveConversations([group]);
+
+    await pressButton("Retry");
+
+    expect(await screen.findByText("Omar")).toBeOnTheScreen();
   });
 
   test("renames the group", async () => {

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { QueryPlaceholder } from "../../connection/QueryPlaceholder";
+import { RequestErrorBanner } from "../../connection/RequestErrorBanner";
 import { useMembers } from "../../conversations/data/useMembers";
 import type { PublicUser } from "../../friends/types";
 import { formatCount } from "../../i18n/formatting";
@@ -68,15 +68,15 @@ export function MessageMemberList({
 
   if (!members) {
     return (
-      <QueryPlaceholder
-        error={error}
-        onRetry={refetch}
-        skeleton={
-          <View style={!isFullHeight && styles.section}>
-            <ListSkeleton rowCount={4} avatarSize={40} />
+      <View style={!isFullHeight && styles.section}>
+        {error ? (
+          <View style={styles.error}>
+            <RequestErrorBanner error={error} onRetry={() => void refetch()} />
           </View>
-        }
-      />
+        ) : (
+          <ListSkeleton rowCount={4} avatarSize={40} />
+        )}
+      </View>
     );
   }
   const allSections =
@@ -117,10 +117,11 @@ export function MessageMemberList({
 
 const styles = StyleSheet.create({
   section: { marginHorizontal: -spacing.gutter },
+  error: { paddingHorizontal: spacing.gutter },
   header: {
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "space-between",
+    gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
