@@ -1,5 +1,6 @@
 import type { ListRenderItemInfo } from "@shopify/flash-list";
 import { VirtualList } from "../ui/VirtualList";
+import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -10,6 +11,7 @@ import { useFriends } from "../friends/useFriends";
 import { UserRow } from "../friends/UserRow";
 import { SmsThreadRow } from "../sms/SmsThreadRow";
 import { useSmsThreadSearch } from "../sms/useSmsThreadSearch";
+import { Banner } from "../ui/Banner";
 import { SectionLabel } from "../ui/SectionLabel";
 import { ErrorState } from "../ui/states/ErrorState";
 import { ListSkeleton } from "../ui/states/ListSkeleton";
@@ -23,7 +25,7 @@ import { useMessageSearch } from "./useMessageSearch";
 
 /** Chats, friends and messages that match `searchText`, from the data on this device. */
 export function SearchResults({ searchText }: { searchText: string }) {
-  const { t } = useTranslation("chats");
+  const { t } = useTranslation(["chats", "common"]);
   const bottomInset = useBottomInset();
   const { conversations } = useConversations();
   const { data: friends } = useFriends();
@@ -68,7 +70,7 @@ export function SearchResults({ searchText }: { searchText: string }) {
     }
   }
 
-  if (loadState === "error") {
+  if (items.length === 0 && loadState === "error") {
     return (
       <ErrorState
         message={t("search.error")}
@@ -89,6 +91,20 @@ export function SearchResults({ searchText }: { searchText: string }) {
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
+      ListFooterComponent={
+        loadState === "error" ? (
+          <Banner
+            hue="danger"
+            icon={WarningCircleIcon}
+            message={t("search.error")}
+            action={{
+              label: t("common:retry"),
+              onPress: messageSearch.retrySearch,
+            }}
+            style={styles.error}
+          />
+        ) : null
+      }
       onEndReached={messageSearch.loadNextPage}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
@@ -99,6 +115,7 @@ export function SearchResults({ searchText }: { searchText: string }) {
 }
 
 const styles = StyleSheet.create({
+  error: { marginHorizontal: spacing.gutter, marginTop: spacing.md },
   heading: {
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
