@@ -111,6 +111,11 @@ test("conversation-history", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "conversation-history-error");
 
   await page.unroute(historyPattern);
+  const resumeHistory = await pauseRequests(page, historyPattern);
+  await getButton(page, t("messages:loadOlder")).click();
+  await captureScreen(page, "conversation-history-loading");
+
+  resumeHistory();
   await getButton(page, t("back")).click();
   for (let sequence = 1; sequence <= 24; sequence += 1) {
     await sendMessage(peerSession, id, `Shopping list, item ${sequence}`);
@@ -143,4 +148,27 @@ test("conversation-loading", async ({ openApp, captureScreen, t }) => {
     })
     .waitFor();
   await captureScreen(page, "conversation-loading");
+});
+
+test("friend-picker-states", async ({ openApp, captureScreen, t }) => {
+  const friendsPattern = /\/friends$/;
+  const page = await openApp({
+    session: await signInDemoUser("sam"),
+    path: "/conversations/new",
+    preparePage: (newPage) =>
+      newPage.route(friendsPattern, (route) => route.abort()),
+  });
+  await getButton(page, t("retry")).waitFor();
+  await captureScreen(page, "chats-new-error");
+
+  const resumeFriends = await pauseRequests(page, friendsPattern);
+  await getButton(page, t("retry")).click();
+  await captureScreen(page, "chats-new-loading");
+
+  resumeFriends();
+  await getButton(page, t("retry")).waitFor();
+  await pauseRequests(page, friendsPattern);
+  await page.getByText(t("groups:new.title"), { exact: true }).click();
+  await page.getByLabel(t("groups:name.label")).waitFor();
+  await captureScreen(page, "group-new-loading");
 });

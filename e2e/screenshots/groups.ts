@@ -42,6 +42,9 @@ test("group-info", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "group-add-members");
 
   await page.getByRole("button", { name: t("back") }).click();
+  await page.getByLabel(t("groups:members.search")).fill("Zoe");
+  await captureScreen(page, "group-members-no-results");
+
   await page.getByLabel(t("groups:members.search")).fill("k");
   await page.getByText("@kenji").click();
   await getButton(page, t("groups:menu.remove")).waitFor();
@@ -101,7 +104,7 @@ test("group-members-states", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "group-members-loading");
 
   resumeMembers();
-  await getButton(page, t("retry")).scrollIntoViewIfNeeded();
+  await getButton(page, t("retry")).waitFor();
   await captureScreen(page, "group-members-error");
 
   await pauseRequests(page, membersPattern);

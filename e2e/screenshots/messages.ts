@@ -9,6 +9,7 @@ import {
   signInDemoUser,
 } from "../harness/api";
 import { test } from "../harness/fixtures";
+import { pauseRequests } from "../harness/pauseRequests";
 import {
   closeSheet,
   getButton,
@@ -20,6 +21,14 @@ import {
 async function openMenu(page, t, text) {
   await page.getByTestId("message").getByText(text).last().click(LONG_PRESS);
   await getButton(page, t("messages:actions.copy")).waitFor();
+}
+
+async function sendText(page, t, text) {
+  await getComposerInput(page, t).fill(text);
+  await getButton(page, t("send")).click();
+  await page
+    .getByRole("img", { name: t("messages:status.sending") })
+    .waitFor({ state: "hidden" });
 }
 
 test("message-actions", async ({ openApp, captureScreen, t }) => {
@@ -39,11 +48,7 @@ test("message-actions", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "message-reactions");
 
   await closeSheet(page);
-  await input.fill(body);
-  await pressButton("send");
-  await page
-    .getByRole("img", { name: t("messages:status.sending") })
-    .waitFor({ state: "hidden" });
+  await sendText(page, t, body);
   await openMenu(page, t, body);
   await captureScreen(page, "message-menu");
 
@@ -71,6 +76,22 @@ test("message-actions", async ({ openApp, captureScreen, t }) => {
   await input.fill("Maybe @");
   await page.getByText("@kenji").last().waitFor();
   await captureScreen(page, "message-reply-mention");
+});
+
+test("message-read-by-states", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({ session: await signInDemoUser("sam") });
+  const membersPattern = /\/members$/;
+  await page.route(membersPattern, (route) => route.abort());
+  await openConversation(page, "Sunday lunch");
+  await sendText(page, t, "See you at noon");
+  await openMenu(page, t, "See you at noon");
+  const resumeMembers = await pauseRequests(page, membersPattern);
+  await getButton(page, t("messages:actions.readBy")).click();
+  await captureScreen(page, "message-read-by-loading");
+
+  resumeMembers();
+  await getButton(page, t("retry")).waitFor();
+  await captureScreen(page, "message-read-by-error");
 });
 
 test("message-variants", async ({ openApp, captureScreen, t }) => {
