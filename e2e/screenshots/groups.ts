@@ -1,3 +1,5 @@
+import { expect } from "@playwright/test";
+
 import {
   createFriendship,
   createUser,
@@ -75,9 +77,9 @@ test("group-states", async ({ openApp, captureScreen, t }) => {
   resumeCreation();
   await page.getByRole("heading", { name: "Neighbours" }).click();
   await pressButton("groups:rename");
-  await page
-    .getByLabel(t("groups:name.label"), { exact: true })
-    .fill(LONG_TITLE);
+  const titleField = page.getByLabel(t("groups:name.label"), { exact: true });
+  await expect(titleField).toBeFocused();
+  await titleField.fill(LONG_TITLE);
   await captureScreen(page, "group-rename");
 
   await pressButton("save");

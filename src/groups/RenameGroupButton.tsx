@@ -1,18 +1,15 @@
-import { useBottomSheet } from "@gorhom/bottom-sheet";
 import { useMutation } from "@tanstack/react-query";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import { type ComponentRef, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextInput } from "react-native";
-import { useAnimatedReaction } from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
 
 import { showErrorToast } from "../connection/showErrorToast";
 import type { Conversation } from "../conversations/data/types";
 import { Button } from "../ui/Button";
 import { IconButton } from "../ui/IconButton";
 import { Sheet } from "../ui/overlays/Sheet";
-import { spacing } from "../ui/theme/tokens";
+import { durations, spacing } from "../ui/theme/tokens";
 import { validateGroupTitle } from "./groupRules";
 import { GroupTitleField } from "./GroupTitleField";
 import { updateGroup } from "./requests";
@@ -55,21 +52,13 @@ function RenameForm({
 
   // Focusing the field while the sheet is still off screen would scroll the sheet's container.
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
-  const { animatedIndex } = useBottomSheet();
-  const [hasOpened, setHasOpened] = useState(false);
-  useAnimatedReaction(
-    () => animatedIndex.get() >= 0,
-    (isOpen) => {
-      if (isOpen) {
-        scheduleOnRN(setHasOpened, true);
-      }
-    },
-  );
   useEffect(() => {
-    if (hasOpened) {
-      inputRef.current?.focus();
-    }
-  }, [hasOpened]);
+    const timer = setTimeout(
+      () => inputRef.current?.focus(),
+      durations.sheetMs,
+    );
+    return () => clearTimeout(timer);
+  }, []);
 
   function submitForm() {
     setIsSubmitted(true);
