@@ -8,6 +8,9 @@ import { useConversationContext } from "../ConversationContext";
 import type { Message } from "../data/types";
 import { MessageLayout } from "../timeline/MessageLayout";
 
+/** Smaller text would be illegible, so a taller message is cropped. */
+const MIN_SCALE = 0.5;
+
 /** A copy of `message`, scaled down when it is taller than its parent. */
 export function MessagePreview({ message }: { message: Message }) {
   const { isGroup } = useConversationContext();
@@ -15,7 +18,9 @@ export function MessagePreview({ message }: { message: Message }) {
   const [availableHeight, setAvailableHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
   const scale =
-    contentHeight > availableHeight ? availableHeight / contentHeight : 1;
+    contentHeight > availableHeight
+      ? Math.max(MIN_SCALE, availableHeight / contentHeight)
+      : 1;
 
   // Unlike a view, a scroll view measures its content without a height limit.
   return (
@@ -29,6 +34,7 @@ export function MessagePreview({ message }: { message: Message }) {
       style={styles.viewport}
     >
       <View
+        testID="message-preview"
         style={{
           transform: [{ scale }],
           transformOrigin: isRightAligned ? "right top" : "left top",

@@ -225,6 +225,21 @@ describe("the message menu", () => {
   });
 });
 
+test("the menu scales a tall message to no less than half its size", async () => {
+  await renderConversation(createFriendConversation());
+  await fireEvent(screen.getByText("Door 4411"), "longPress");
+  const preview = await screen.findByTestId("message-preview", {
+    includeHiddenElements: true,
+  });
+
+  await fireEvent(preview, "layout", {
+    nativeEvent: { layout: { height: 300 } },
+  });
+  await fireEvent(preview, "contentSizeChange", 390, 1500);
+
+  expect(preview).toHaveStyle({ transform: [{ scale: 0.5 }] });
+});
+
 describe("Android back", () => {
   test("closes the message menu", async () => {
     await renderConversation(createFriendConversation());
