@@ -96,6 +96,20 @@ describe("Recommended", () => {
     expect(screen.getAllByRole("button", { name: "Retry" })).toHaveLength(1);
   });
 
+  test("a server error in every section has one Retry", async () => {
+    const error = new ApiError("server_busy", "Lock timeout");
+    fakeServer.onRequest("post", "/recommendations", error);
+    fakeServer.onRequest("get", "/posts/trending", error);
+    const services = createTestServices();
+    await startTestSession(services);
+    stopContacts = startContacts(services);
+
+    await renderScreen(<DiscoverScreen />, { services });
+
+    await waitFor(() => expect(screen.queryByText("Recommended")).toBeNull());
+    expect(screen.getAllByRole("button", { name: "Retry" })).toHaveLength(1);
+  });
+
   test("Add friend confirms the request", async () => {
     await renderDiscover();
 

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { hasErrorCode } from "../../api/ApiError";
+import { useTrendingPosts } from "../../channels/data/postQueries";
 import { RequestErrorBanner } from "../../connection/RequestErrorBanner";
 import { SectionLabel } from "../../ui/SectionLabel";
 import { spacing } from "../../ui/theme/tokens";
@@ -20,9 +20,10 @@ interface RecommendedSectionProps {
 
 export function RecommendedSection({ query }: RecommendedSectionProps) {
   const { t } = useTranslation("discovery");
+  const postQuery = useTrendingPosts();
 
-  // The screen already says that it is offline.
-  if (!query.data && hasErrorCode(query.error, "offline")) {
+  // The feed already shows an error, whose Retry also refetches `query`.
+  if (query.isLoadingError && postQuery.isLoadingError) {
     return null;
   }
   return (
