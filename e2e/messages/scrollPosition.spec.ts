@@ -10,6 +10,7 @@ import {
 import { expectVerticalPosition } from "../harness/expectVerticalPosition";
 import { test } from "../harness/fixtures";
 import { pauseRequests } from "../harness/pauseRequests";
+import { waitForScrollEnd } from "../harness/waitForScrollEnd";
 import { getButton, getMessage } from "./conversationPage";
 
 const MESSAGE_COUNT = 120;
@@ -64,8 +65,7 @@ test("the scroll position holds when history loads and when a message arrives", 
     });
     expect(await getScrollTop()).toBe(0);
   }).toPass();
-  // Hovering waits until the element has stopped moving.
-  await anchor.hover();
+  await waitForScrollEnd(anchor);
   const expectedBox = await anchor.boundingBox();
 
   resumeHistory();

@@ -4,6 +4,7 @@ import { executeSql } from "../calls/phoneCallSetup";
 import { createUser, type Session } from "../harness/api";
 import { expectVerticalPosition } from "../harness/expectVerticalPosition";
 import { test } from "../harness/fixtures";
+import { waitForScrollEnd } from "../harness/waitForScrollEnd";
 
 const PHONE = "+61491570159";
 const PAGE_SIZE = 50;
@@ -49,8 +50,7 @@ for (const [pageName, recordCount] of [
       expect(await getScrollTop()).toBe(0);
     }).toPass();
     const anchor = getSms(recordCount - PAGE_SIZE + 3);
-    // Hovering waits until the element has stopped moving.
-    await anchor.hover();
+    await waitForScrollEnd(anchor);
     const expectedBox = await anchor.boundingBox();
 
     olderPageResponse.resolve();
