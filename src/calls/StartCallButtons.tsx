@@ -13,14 +13,14 @@ export function StartCallButtons({ user }: { user: CallUser }) {
   return (
     <>
       <IconButton
-        icon={VideoCameraIcon}
-        label={t("start.app_video")}
-        onPress={() => startCall(user, "app_video")}
-      />
-      <IconButton
         icon={PhoneIcon}
         label={t("start.app_voice")}
         onPress={() => startCall(user, "app_voice")}
+      />
+      <IconButton
+        icon={VideoCameraIcon}
+        label={t("start.app_video")}
+        onPress={() => startCall(user, "app_video")}
       />
     </>
   );
