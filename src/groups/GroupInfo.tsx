@@ -117,6 +117,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.gutter,
   },
-  error: { marginHorizontal: spacing.gutter, marginTop: spacing.sm },
   search: { marginHorizontal: spacing.gutter, marginVertical: spacing.sm },
 });
