@@ -15,6 +15,8 @@ import { useIsLargeText } from "../ui/text/useIsLargeText";
 import { spacing } from "../ui/theme/tokens";
 import type { PublicUser } from "./types";
 
+export const CONTACT_ACTIONS_HEIGHT = 74;
+
 export function ContactActions({ user }: { user: PublicUser }) {
   const { t } = useTranslation("friends");
   const { openConversation, isOpening } = useOpenConversation();

@@ -10,16 +10,15 @@ import { QueryPlaceholder } from "../connection/QueryPlaceholder";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { EmptyState } from "../ui/states/EmptyState";
-import { Skeleton } from "../ui/states/Skeleton";
-import { SkeletonGroup } from "../ui/states/SkeletonGroup";
-import { radii, spacing } from "../ui/theme/tokens";
+import { spacing } from "../ui/theme/tokens";
 import { useBottomInset } from "../ui/useBottomInset";
 import { canContactUser } from "./canContactUser";
-import { ContactActions } from "./ContactActions";
+import { CONTACT_ACTIONS_HEIGHT, ContactActions } from "./ContactActions";
 import { MutualFriendsSection } from "./MutualFriendsSection";
 import { RelationshipControls } from "./RelationshipControls";
-import { PROFILE_CARD_HEIGHT, UserProfileCard } from "./UserProfileCard";
+import { UserProfileCard } from "./UserProfileCard";
 import { UserProfileOptions } from "./UserProfileOptions";
+import { UserProfileSkeleton } from "./UserProfileSkeleton";
 import { useUserProfile } from "./useUserProfile";
 
 export function UserProfileScreen({ userId }: { userId: string }) {
@@ -55,7 +54,9 @@ function UserProfileContent({ userId }: { userId: string }) {
       <QueryPlaceholder
         error={error}
         onRetry={refetch}
-        skeleton={<UserProfileSkeleton />}
+        skeleton={
+          <UserProfileSkeleton controlsHeight={CONTACT_ACTIONS_HEIGHT} />
+        }
       />
     );
   }
@@ -76,20 +77,6 @@ function UserProfileContent({ userId }: { userId: string }) {
       )}
       <UserProfileOptions profile={profile} />
     </ScrollView>
-  );
-}
-
-function UserProfileSkeleton() {
-  return (
-    <SkeletonGroup style={styles.content}>
-      <Skeleton
-        width="100%"
-        height={PROFILE_CARD_HEIGHT}
-        radius={radii.sheet}
-      />
-      <Skeleton width="100%" height={74} radius={radii.card} />
-      <Skeleton width="100%" height={106} radius={radii.card} />
-    </SkeletonGroup>
   );
 }
 

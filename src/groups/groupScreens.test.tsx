@@ -137,6 +137,20 @@ describe("Add members", () => {
 });
 
 describe("Conversation info", () => {
+  test("has a title while the conversation loads", async () => {
+    await startTestSync([]);
+    fakeServer.onRequest(
+      "get",
+      "/conversations/{id}",
+      () => new Promise(() => undefined),
+    );
+
+    await renderScreen(<ConversationInfoScreen conversationId="uncached" />);
+
+    expect(screen.getByRole("progressbar")).toBeOnTheScreen();
+    expect(screen.getByText("Chat info")).toBeOnTheScreen();
+  });
+
   test("offers a member no admin controls", async () => {
     await renderGroupInfo({ role: "member" });
 

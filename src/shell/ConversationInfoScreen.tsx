@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import { ConnectionBanner } from "../connection/ConnectionBanner";
 import { useConversation } from "../conversations/data/useConversation";
+import { ConversationInfoSkeleton } from "../conversations/info/ConversationInfoSkeleton";
 import { PrivateConversationInfo } from "../conversations/info/PrivateConversationInfo";
 import { GroupInfo } from "../groups/GroupInfo";
 import { canManageGroup } from "../groups/groupRules";
 import { RenameGroupButton } from "../groups/RenameGroupButton";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
-import { ListSkeleton } from "../ui/states/ListSkeleton";
 
 export function ConversationInfoScreen({
   conversationId,
@@ -21,8 +21,9 @@ export function ConversationInfoScreen({
 
   if (loadState === "loading") {
     return (
-      <Screen header={<ScreenHeader />}>
-        <ListSkeleton rowCount={6} />
+      <Screen header={<ScreenHeader title={t("info.privateTitle")} />}>
+        <ConnectionBanner />
+        <ConversationInfoSkeleton />
       </Screen>
     );
   }
