@@ -5,11 +5,12 @@ import { createPinLink } from "../../src/profile/pin";
 import type { QrScannerProps } from "../../src/services/QrScanner";
 import { Button } from "../../src/ui/Button";
 import { themes } from "../../src/ui/theme/themes";
+import { spacing } from "../../src/ui/theme/tokens";
 
 const DEMO_USER_PIN = "RBN23456";
 
-/** Each button acts as a QR code in front of the camera. */
-export function FakeQrScanner({ onScan }: QrScannerProps) {
+/** The buttons simulate a QR code in front of the camera, or a camera failure. */
+export function FakeQrScanner({ onScan, onError }: QrScannerProps) {
   const textsByLabel = {
     "Scan Robin’s code": createPinLink(DEMO_USER_PIN),
     "Scan my own code": createPinLink(useCurrentUser().pin),
@@ -27,6 +28,15 @@ export function FakeQrScanner({ onScan }: QrScannerProps) {
           onPress={() => onScan(text)}
         />
       ))}
+      <View style={styles.footer}>
+        <Button
+          label="Simulate a failure"
+          variant="soft"
+          hue="danger"
+          size="small"
+          onPress={onError}
+        />
+      </View>
     </View>
   );
 }
@@ -39,4 +49,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     backgroundColor: themes.dark.colors.pressed,
   },
+  footer: { position: "absolute", bottom: spacing.xs },
 });

@@ -150,6 +150,17 @@ test("conversation-loading", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "conversation-loading");
 });
 
+test("conversation-info-loading", async ({ openApp, captureScreen }) => {
+  const { session, path } = await createFriendConversation("Inés Duarte");
+  const page = await openApp({
+    session,
+    path: `${path}/info`,
+    preparePage: (newPage) => pauseRequests(newPage, /\/sync$/),
+  });
+  await page.getByRole("progressbar").last().waitFor();
+  await captureScreen(page, "conversation-info-loading");
+});
+
 test("friend-picker-states", async ({ openApp, captureScreen, t }) => {
   const friendsPattern = /\/friends$/;
   const page = await openApp({

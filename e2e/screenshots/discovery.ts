@@ -110,6 +110,10 @@ test("nearby", async ({ openApp, captureScreen, t }) => {
   await enableButton.click();
   await page.getByText("Sofia Cruz").waitFor();
   await captureScreen(page, "nearby");
+
+  await page.context().setOffline(true);
+  await page.getByText(t("shell:reconnecting")).last().waitFor();
+  await captureScreen(page, "nearby-offline-cached");
 });
 
 test("nearby-states", async ({ openApp, captureScreen, t }) => {
@@ -124,6 +128,17 @@ test("nearby-states", async ({ openApp, captureScreen, t }) => {
   await page.getByRole("button", { name: t("retry") }).waitFor();
   await captureScreen(page, "nearby-error");
   await setNearbyVisibility(session, false);
+});
+
+test("nearby-offline", async ({ openApp, captureScreen, t }) => {
+  const session = await createUser("Hana Sato");
+  const page = await openApp({
+    session: { ...session, user: { ...session.user, nearbyVisible: true } },
+    path: "/nearby",
+    devSettings: { networkType: "none" },
+  });
+  await page.getByRole("button", { name: t("retry") }).waitFor();
+  await captureScreen(page, "nearby-offline");
 });
 
 const DEV_SETTINGS_BY_NEARBY_STATE = {
@@ -178,8 +193,6 @@ test("find-by-pin", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "find-by-pin-friend");
 
   await page.getByRole("tab", { name: t("discovery:pin.scan") }).click();
-  await captureScreen(page, "find-by-pin-scanner");
-
   await page.getByRole("button", { name: "Scan a website" }).click();
   await captureScreen(page, "find-by-pin-unrelated-code");
 
@@ -191,4 +204,20 @@ test("find-by-pin", async ({ openApp, captureScreen, t }) => {
   await field.fill("ZZZZ8888");
   await page.getByRole("button", { name: t("retry") }).waitFor();
   await captureScreen(page, "find-by-pin-offline");
+});
+
+test("find-by-pin-scanner", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({
+    session: await createUser("Noor Rahman"),
+    path: "/discover",
+  });
+  await page.getByRole("button", { name: t("discovery:pin.title") }).click();
+  await page.getByRole("tab", { name: t("discovery:pin.scan") }).click();
+  await page.getByRole("button", { name: "Simulate a failure" }).click();
+  await page.getByText(t("discovery:scanner.cameraFailed")).waitFor();
+  await captureScreen(page, "find-by-pin-scanner-error");
+
+  await page.getByRole("button", { name: t("retry") }).click();
+  await page.getByText(t("discovery:scanner.hint")).waitFor();
+  await captureScreen(page, "find-by-pin-scanner");
 });

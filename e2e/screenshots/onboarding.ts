@@ -1,6 +1,7 @@
 import { LANGUAGES } from "../../src/i18n/languages";
 import { generatePhone, waitForSignInCode } from "../harness/api";
 import { deferFailure } from "../harness/deferFailure";
+import { disableToastTimeout } from "../harness/disableToastTimeout";
 import { test } from "../harness/fixtures";
 
 const WRONG_CODE_LIMIT = 5;
@@ -84,6 +85,37 @@ test("code", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "welcome-locked");
 });
 
+test("code-resend", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp();
+  const resendButton = page.getByRole("button", {
+    name: t("auth:code.resend"),
+  });
+  const stubCodeResponse = (resendAfterSeconds: number) =>
+    page.route("**/auth/code", (route) =>
+      route.fulfill({ json: { resendAfterSeconds } }),
+    );
+  await stubCodeResponse(0);
+  await page.getByLabel(t("phone:phoneNumber")).fill(await generatePhone());
+  await page.getByLabel(t("auth:welcome.sendCode")).click();
+  await resendButton.waitFor();
+  await captureScreen(page, "code-resend");
+
+  const { preparePage, failRequests } = deferFailure("/auth/code");
+  await preparePage(page);
+  await resendButton.click();
+  await captureScreen(page, "code-resend-submitting");
+
+  failRequests();
+  await page.getByRole("alert").waitFor();
+  await captureScreen(page, "code-resend-error");
+
+  await stubCodeResponse(60);
+  await disableToastTimeout(page);
+  await resendButton.click();
+  await page.getByText(t("auth:code.resent")).waitFor();
+  await captureScreen(page, "code-resent");
+});
+
 test("profile-setup", async ({ openApp, captureScreen, t }) => {
   const page = await openApp();
   const phone = await generatePhone();
@@ -103,6 +135,17 @@ test("profile-setup", async ({ openApp, captureScreen, t }) => {
   await nameInput.fill("Noor Rahman");
   await page.getByText(t("profile:form.handleAvailable")).waitFor();
   await captureScreen(page, "profile-setup");
+
+  const { preparePage, failRequests } = deferFailure("/me");
+  await preparePage(page);
+  await page
+    .getByRole("button", { name: t("auth:profileSetup.submit") })
+    .click();
+  await captureScreen(page, "profile-setup-submitting");
+
+  failRequests();
+  await page.getByRole("alert").waitFor();
+  await captureScreen(page, "profile-setup-error");
 
   await nameInput.fill("Maria Fernanda de Albuquerque e Vasconcelos");
   await page.getByLabel(t("profile:form.handle")).fill("sam");

@@ -64,3 +64,22 @@ test("edit-profile", async ({ openApp, captureScreen, t }) => {
   await page.getByRole("button", { name: t("media:avatar.add") }).click();
   await captureScreen(page, "edit-profile-photo");
 });
+
+test("edit-profile-submitting", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({
+    session: await createUser("Alice Moreau"),
+    path: "/me",
+  });
+  await page.getByRole("button", { name: t("profile:edit") }).click();
+  await page
+    .getByLabel(t("profile:form.name"), { exact: true })
+    .fill("Alice Laurent");
+  const resumeRequests = await pauseRequests(page, "**/me");
+  await page.getByRole("button", { name: t("save"), exact: true }).click();
+  await captureScreen(page, "edit-profile-submitting");
+
+  await disableToastTimeout(page);
+  resumeRequests();
+  await page.getByText(t("profile:saved")).waitFor();
+  await captureScreen(page, "edit-profile-saved");
+});

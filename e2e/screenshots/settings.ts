@@ -129,4 +129,14 @@ for (const [name, apiPath] of [
     await page.getByRole("button", { name: t("retry") }).waitFor();
     await captureScreen(page, `${name}-error`);
   });
+
+  test(`${name}-offline`, async ({ openApp, captureScreen, t }) => {
+    const page = await openApp({
+      session: await createUser("Alice Moreau"),
+      path: `/settings/${name}`,
+      devSettings: { networkType: "none" },
+    });
+    await page.getByRole("button", { name: t("retry") }).waitFor();
+    await captureScreen(page, `${name}-offline`);
+  });
 }
