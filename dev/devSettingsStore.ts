@@ -17,7 +17,7 @@ export interface DevSettings {
   networkType: Override<NetworkType>;
   callMedia: "automatic" | "real" | "fake";
   location: "london" | "suva" | "off";
-  addressBook: "demo" | "empty" | "unreadable";
+  addressBook: "demo" | "empty" | "busy" | "unreadable";
   permissions: Partial<Record<PermissionName, Override<PermissionStatus>>>;
 }
 

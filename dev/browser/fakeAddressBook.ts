@@ -17,6 +17,10 @@ const DEMO_ENTRIES = [
 export const fakeAddressBook: AddressBook = {
   async listEntries() {
     const { addressBook } = useDevSettingsStore.getState();
+    if (addressBook === "busy") {
+      // Never settles, so the app stays in its loading state.
+      return new Promise(() => undefined);
+    }
     if (addressBook === "unreadable") {
       throw new Error("listEntries failed because addressBook=unreadable");
     }

@@ -8,7 +8,8 @@ import { SegmentedSetting } from "./SegmentedSetting";
 const SEGMENTS: Segment<DevSettings["addressBook"]>[] = [
   { value: "demo", label: "Demo" },
   { value: "empty", label: "Empty" },
-  { value: "unreadable", label: "Unreadable" },
+  { value: "busy", label: "Busy" },
+  { value: "unreadable", label: "Error" },
 ];
 
 export function AddressBookSection() {

@@ -71,6 +71,21 @@ test("calls-unavailable", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "calls-error");
 });
 
+test("calls-new-unavailable", async ({ openApp, captureScreen, t }) => {
+  const { preparePage, failRequests } = deferFailure("/friends");
+  const session = await signInDemoUser("sam");
+  const page = await openApp({ session, path: "/calls", preparePage });
+  await page
+    .getByRole("button", { name: t("calls:newCall"), exact: true })
+    .click();
+  await page.getByRole("searchbox").waitFor();
+  await captureScreen(page, "calls-new-loading");
+
+  failRequests();
+  await page.getByRole("button", { name: t("retry") }).waitFor();
+  await captureScreen(page, "calls-new-error");
+});
+
 test("calls-incoming", async ({ openApp, captureScreen, t }) => {
   const [sam, ana, kenji, leila] = await Promise.all(
     ["Sam Okafor", "Ana Ribeiro", "Kenji Mori", "Leila Karimi"].map(createUser),

@@ -1,7 +1,10 @@
+import { expect } from "@playwright/test";
+
 import { createChannel, createPost } from "../channels/channelApi";
-import { createUser, signInDemoUser } from "../harness/api";
+import { createUser, requestApi, signInDemoUser } from "../harness/api";
 import { deferFailure } from "../harness/deferFailure";
 import { test } from "../harness/fixtures";
+import { pauseRequests } from "../harness/pauseRequests";
 import { createPhoto } from "../media/mediaFixtures";
 
 test("channels", async ({ openApp, captureScreen, t, language }) => {
@@ -43,6 +46,46 @@ test("channels", async ({ openApp, captureScreen, t, language }) => {
 
   await page.goto(`${process.env.E2E_SERVER_URL}/c/no_such_channel`);
   await captureScreen(page, "channel-public-not-found");
+});
+
+test("channels-new-posts", async ({ openApp, captureScreen, t }) => {
+  const [owner, session] = await Promise.all(
+    ["Maria Fernanda", "Ines Duarte"].map(createUser),
+  );
+  const channel = await createChannel(owner, "Harbour Times");
+  await requestApi("put", `/channels/${channel.id}/follow`, { session });
+  for (let index = 1; index <= 10; index++) {
+    await createPost(
+      owner,
+      channel.id,
+      `The ferry from pier ${index} is on time.`,
+    );
+  }
+  const page = await openApp({ session, path: "/channels" });
+  const newestPost = page.getByText("pier 10");
+  await newestPost.hover();
+  await page.mouse.wheel(0, 420);
+  await expect(newestPost).not.toBeInViewport();
+
+  for (const body of ["Fog in the harbour.", "All ferries are delayed."]) {
+    await createPost(owner, channel.id, body);
+  }
+  await page.getByText(t("channels:post.newCount", { count: 2 })).waitFor();
+  await captureScreen(page, "channels-new-posts");
+});
+
+test("channel-submitting", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({
+    session: await createUser("Maria Fernanda"),
+    path: "/new-channel",
+  });
+  await page
+    .getByRole("textbox", { name: t("channels:form.name") })
+    .fill("Harbour Bees");
+  await page.getByText(t("channels:form.slugAvailable")).waitFor();
+  await pauseRequests(page, /\/channels$/);
+  await page.getByRole("button", { name: t("channels:form.submit") }).click();
+  await captureScreen(page, "channel-submitting");
 });
 
 test("channel-owner", async ({ openApp, captureScreen, t }) => {

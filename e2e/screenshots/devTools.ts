@@ -8,7 +8,7 @@ test("dev-tools", async ({ openApp, captureScreen, t }) => {
   await page.getByRole("button", { name: "Dev", exact: true }).click();
   await captureScreen(page, "dev-menu");
 
-  await page.getByRole("tab", { name: "Unreadable" }).click();
+  await page.getByRole("tab", { name: "Error" }).click();
   await captureScreen(page, "dev-menu-address-book");
 
   await page.getByRole("button", { name: "Sam Okafor" }).click();

@@ -94,6 +94,20 @@ test("contacts-empty", async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, "contacts-empty");
 });
 
+test("contacts-loading", async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({
+    session: await signInDemoUser("leila"),
+    path: "/calls?segment=contacts",
+    devSettings: { addressBook: "busy" },
+  });
+  await page.getByRole("progressbar").last().waitFor();
+  await captureScreen(page, "contacts-loading");
+
+  await page.getByRole("tab", { name: t("dialer:segments.keypad") }).click();
+  await page.getByRole("button", { name: t("contacts:choose") }).click();
+  await captureScreen(page, "contacts-picker-loading");
+});
+
 test("contacts-error", async ({ openApp, captureScreen, t }) => {
   const page = await openApp({
     session: await signInDemoUser("leila"),

@@ -9,6 +9,7 @@ import {
 } from "../harness/api";
 import { confirmReportAction, openConsole } from "../harness/console";
 import { test } from "../harness/fixtures";
+import { pauseRequests } from "../harness/pauseRequests";
 
 function createReport(session, targetType, targetId) {
   return requestApi("post", "/reports", {
@@ -40,7 +41,11 @@ test("moderation-app", async ({
   await page.getByRole("radio").first().click();
   await captureScreen(page, "moderation-report");
 
+  const resumeReport = await pauseRequests(page, /\/reports$/);
   await page.getByRole("button", { name: t("moderation:send") }).click();
+  await captureScreen(page, "moderation-submitting");
+
+  resumeReport();
   await page.getByText(t("moderation:sent")).waitFor();
   await captureScreen(page, "moderation-sent");
 
