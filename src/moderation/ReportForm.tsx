@@ -62,6 +62,7 @@ export function ReportForm({ target }: { target: ReportTarget }) {
             label={t(`reasons.${reason}.label`)}
             description={t(`reasons.${reason}.description`)}
             isSelected={reason === selectedReason}
+            isDisabled={isPending}
             onPress={() => setSelectedReason(reason)}
           />
         ))}
@@ -72,6 +73,7 @@ export function ReportForm({ target }: { target: ReportTarget }) {
             icon={ProhibitIcon}
             label={t("alsoBlock", { name: isolateText(author.displayName) })}
             value={shouldBlock}
+            isDisabled={isPending}
             onValueChange={setShouldBlock}
           />
         </SettingsGroup>
@@ -88,6 +90,7 @@ export function ReportForm({ target }: { target: ReportTarget }) {
           variant="text"
           hue="danger"
           size="medium"
+          isDisabled={isPending}
           onPress={() => void confirmBlock(author.displayName)}
         />
       )}

@@ -74,3 +74,15 @@ test("a failed report shows the error and keeps the reason", async () => {
   expect(await screen.findByText(/offline/i)).toBeOnTheScreen();
   expect(screen.getByRole("radio", { name: /Spam/ })).toBeChecked();
 });
+
+test("the controls are disabled during submission", async () => {
+  await renderSheet({ response: () => new Promise(() => undefined) });
+  await selectReason(/Spam/);
+
+  await pressButton("Send report");
+
+  await screen.findByRole("button", { name: "Send report", busy: true });
+  expect(screen.getByRole("radio", { name: /Abuse/ })).toBeDisabled();
+  expect(await screen.findByRole("switch")).toBeDisabled();
+  expect(screen.getByLabelText("Block without reporting")).toBeDisabled();
+});

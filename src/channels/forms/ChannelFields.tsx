@@ -28,6 +28,7 @@ export function ChannelFields({ form }: { form: ChannelForm }) {
         }
         value={form.nameText}
         onChangeText={form.setNameText}
+        readOnly={form.isSaving}
         autoFocus={form.nameText === ""}
         autoCapitalize="words"
         enterKeyHint="next"
@@ -49,6 +50,7 @@ export function ChannelFields({ form }: { form: ChannelForm }) {
         isAvailable={form.isSlugAvailable}
         value={form.slugText}
         onChangeText={form.setSlugText}
+        readOnly={form.isSaving}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => descriptionInputRef.current?.focus()}
@@ -66,6 +68,7 @@ export function ChannelFields({ form }: { form: ChannelForm }) {
         }
         value={form.descriptionText}
         onChangeText={form.setDescriptionText}
+        readOnly={form.isSaving}
       />
     </>
   );

@@ -47,3 +47,19 @@ test("a slug that is claimed during submission is reported beside its field", as
   ).toBeOnTheScreen();
   expect(screen.getByLabelText("Link")).toHaveDisplayValue("my_news");
 });
+
+test("the fields are read-only during submission", async () => {
+  fakeServer.onRequest("get", "/channels/slug-availability", {
+    isAvailable: true,
+  });
+  fakeServer.onRequest("post", "/channels", () => new Promise(() => undefined));
+  await renderScreen(<ChannelFormScreen />);
+  await enterText("Name", "My News");
+
+  await pressButton("Create channel");
+
+  await screen.findByRole("button", { name: "Create channel", busy: true });
+  for (const label of ["Name", "Link", /^Description/]) {
+    expect(screen.getByLabelText(label)).toHaveProp("readOnly", true);
+  }
+});
