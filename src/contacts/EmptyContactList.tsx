@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { useServices } from "../services/useServices";
 import { EmptyState } from "../ui/states/EmptyState";
 import { ErrorState } from "../ui/states/ErrorState";
-import { ListSkeleton } from "../ui/states/ListSkeleton";
 import { PermissionDeniedState } from "../ui/states/PermissionDeniedState";
+import { ContactListSkeleton } from "./ContactListSkeleton";
 import { loadContacts, requestContacts, useContactStore } from "./contactStore";
 
 interface EmptyContactListProps {
@@ -20,7 +20,7 @@ export function EmptyContactList({ onEnterNumber }: EmptyContactListProps) {
 
   switch (status) {
     case "loading":
-      return <ListSkeleton avatarSize={48} />;
+      return <ContactListSkeleton />;
     case "undetermined":
       return (
         <EmptyState
