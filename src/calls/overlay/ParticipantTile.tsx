@@ -91,7 +91,9 @@ export function ParticipantTile({
         )
       )}
       {status && (
-        <View style={[styles.label, hasName && styles.scrim]}>
+        <View
+          style={[styles.label, hasName ? styles.scrim : styles.compactLabel]}
+        >
           <Text
             variant="label"
             tone="onMedia"
@@ -165,6 +167,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.xxs,
     borderRadius: radii.pill,
   },
+  compactLabel: { paddingHorizontal: spacing.xs },
   scrim: { backgroundColor: colors.scrim },
   caption: {
     position: "absolute",
