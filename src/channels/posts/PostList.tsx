@@ -106,6 +106,7 @@ export function PostList({
           icon={ArrowUpIcon}
           label={t("post.newCount", { count: deferredCount })}
           size="small"
+          variant="soft"
           onPress={scrollToNewPosts}
           style={styles.newPostsButton}
         />
