@@ -78,6 +78,7 @@ export function ChannelFormScreen({ channel }: { channel?: Channel }) {
     >
       <AvatarEditor
         hasPhoto={Boolean(form.photoUrl)}
+        isDisabled={form.isSaving}
         onChange={form.setAvatarKey}
       >
         {channel ? (

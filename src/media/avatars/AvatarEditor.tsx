@@ -23,6 +23,7 @@ import { uploadMedia } from "../uploadMedia";
 
 interface AvatarEditorProps {
   hasPhoto: boolean;
+  isDisabled?: boolean;
   /** Receives the uploaded photo's key, or null for removal. A rejection is shown as a toast. */
   onChange: (avatarKey: string | null) => unknown;
   /** The avatar. */
@@ -31,6 +32,7 @@ interface AvatarEditorProps {
 
 export function AvatarEditor({
   hasPhoto,
+  isDisabled = false,
   onChange,
   children,
 }: AvatarEditorProps) {
@@ -94,7 +96,7 @@ export function AvatarEditor({
     <ScalePressable
       aria-label={label}
       aria-busy={isPending}
-      disabled={isPending}
+      disabled={isDisabled || isPending}
       onPress={showActions}
       style={styles.editor}
     >
