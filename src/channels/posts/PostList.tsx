@@ -106,7 +106,6 @@ export function PostList({
           icon={ArrowUpIcon}
           label={t("post.newCount", { count: deferredCount })}
           size="small"
-          variant="soft"
           onPress={scrollToNewPosts}
           style={styles.newPostsButton}
         />
