@@ -3,8 +3,6 @@ import { deferFailure } from "../harness/deferFailure";
 import { disableToastTimeout } from "../harness/disableToastTimeout";
 import { test } from "../harness/fixtures";
 
-const devSettings = { callMedia: "fake" };
-
 test("calls-history", async ({ openApp, captureScreen, t }) => {
   const page = await openApp({
     session: await signInDemoUser("sam"),
